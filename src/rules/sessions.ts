@@ -1,0 +1,56 @@
+import type { Booking } from '../types/bookings';
+import type { Verdict } from '../types/errors';
+import type { Role } from '../types/route';
+import { DAY, HOUR, MINUTE } from './time';
+import { allowed, refused } from './verdict';
+
+export const JOIN_OPENS_BEFORE = 10 * MINUTE;
+export const JOIN_CLOSES_AFTER = 15 * MINUTE;
+export const CHANGE_NOTICE = 24 * HOUR;
+export const THERAPIST_ACCESS_AFTER = 90 * DAY;
+
+export type Session = Pick<Booking, 'startAt' | 'endAt' | 'status'>;
+
+const CANCELLED = 'This session was cancelled.';
+
+export function joinWindow(session: Session): { opensAt: number; closesAt: number } {
+  return {
+    opensAt: Date.parse(session.startAt) - JOIN_OPENS_BEFORE,
+    closesAt: Date.parse(session.endAt) + JOIN_CLOSES_AFTER,
+  };
+}
+
+export function isOver(session: Session, now: number): boolean {
+  return now > joinWindow(session).closesAt;
+}
+
+export function canJoin(session: Session, now: number): Verdict {
+  if (session.status === 'cancelled') return refused(CANCELLED);
+  if (now < joinWindow(session).opensAt) {
+    return refused('You can join from 10 minutes before the start.');
+  }
+  return isOver(session, now) ? refused('This session has ended.') : allowed;
+}
+
+export function isShortNotice(startAt: string, now: number): boolean {
+  return Date.parse(startAt) - now < CHANGE_NOTICE;
+}
+
+export function canCancel(session: Session, role: Role, now: number): Verdict {
+  if (session.status === 'cancelled') return refused(CANCELLED);
+  if (session.status === 'completed') return refused('This session has already taken place.');
+  if (role === 'parent' && isShortNotice(session.startAt, now)) {
+    return refused(
+      'Sessions can be cancelled up to 24 hours before they start. If you cannot come, please tell the school.',
+    );
+  }
+  return allowed;
+}
+
+export function canWriteNote(session: Session, now: number): Verdict {
+  if (session.status === 'cancelled') return refused(CANCELLED);
+  if (session.status === 'booked' && now < Date.parse(session.startAt)) {
+    return refused('You can write the note once the session has started.');
+  }
+  return allowed;
+}

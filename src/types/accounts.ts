@@ -1,0 +1,100 @@
+import * as z from 'zod';
+import { id, instant, text } from './fields';
+import { anyoneSignedIn, roles, type Routes } from './route';
+
+const EMAIL_HINT = 'Enter an email address, such as name@example.com.';
+
+export const email = z
+  .string(EMAIL_HINT)
+  .trim()
+  .toLowerCase()
+  .max(254, EMAIL_HINT)
+  .regex(/^[^\s@,;:<>()"\\\p{C}]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u, EMAIL_HINT);
+
+export const newPassword = z
+  .string('Choose a password.')
+  .min(8, 'Use at least 8 characters.')
+  .max(128, 'Use 128 characters or fewer.');
+
+export const currentPassword = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(128, 'Use 128 characters or fewer.');
+
+export const displayName = text(80, 'Enter your name.');
+export const token = text(400, 'The token is missing.');
+
+export const user = z.object({
+  id,
+  role: z.enum(roles),
+  email: z.string(),
+  displayName: z.string(),
+  createdAt: instant,
+});
+export type User = z.infer<typeof user>;
+
+export const signed = z.object({ accessToken: z.string(), refreshToken: z.string(), user });
+export type Signed = z.infer<typeof signed>;
+
+const newAccount = z.object({ email, password: newPassword, displayName });
+
+export const accountRoutes = {
+  setup: {
+    method: 'POST',
+    path: '/setup',
+    summary: 'Create an admin from a one-time link',
+    access: 'public',
+    body: newAccount.extend({ token }),
+    reply: signed,
+    status: 201,
+  },
+  register: {
+    method: 'POST',
+    path: '/auth/register',
+    summary: 'Create a parent or therapist account',
+    access: 'public',
+    body: newAccount.extend({
+      role: z.enum(['parent', 'therapist'], 'Choose parent or therapist.'),
+    }),
+    reply: signed,
+    status: 201,
+  },
+  login: {
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in with a password',
+    access: 'public',
+    body: z.object({ email, password: currentPassword }),
+    reply: signed,
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token for new tokens',
+    access: 'public',
+    body: z.object({ refreshToken: token }),
+    reply: signed,
+  },
+  logout: {
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'End a sign-in',
+    access: 'public',
+    body: z.object({ refreshToken: token }),
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset',
+    summary: 'Set a new password from a one-time link, and end every other sign-in',
+    access: 'public',
+    body: z.object({ token, password: newPassword }),
+    reply: signed,
+  },
+  me: {
+    method: 'GET',
+    path: '/me',
+    summary: 'The signed-in user',
+    access: anyoneSignedIn,
+    reply: user,
+  },
+} as const satisfies Routes;

@@ -1,0 +1,79 @@
+import * as z from 'zod';
+import { byId, calendarDate, id, listOf, optionalText, page, text } from './fields';
+import type { Routes } from './route';
+
+export const MAX_ACTIVE_GOALS = 10;
+
+export const goalTitle = text(120, 'Describe the goal, or remove it.');
+
+export const goal = z.object({ id, childId: id, title: z.string(), active: z.boolean() });
+export type Goal = z.infer<typeof goal>;
+
+export const child = z.object({
+  id,
+  parentId: id,
+  name: z.string(),
+  dateOfBirth: calendarDate,
+  conditions: z.array(z.string()),
+  notes: z.string(),
+  /** Archived goals too, in the order they were added. */
+  goals: z.array(goal),
+});
+export type Child = z.infer<typeof child>;
+
+export const childInput = z.object({
+  name: text(60, "Enter your child's name."),
+  dateOfBirth: calendarDate,
+  conditions: listOf(text(100, 'Name the condition, or remove it.'), 30),
+  notes: optionalText(4000),
+  /** The active goals. One that is left out is archived if it has scores, and deleted if not. */
+  goals: z
+    .array(z.object({ id: id.optional(), title: goalTitle }), 'Give a list of goals.')
+    .max(MAX_ACTIVE_GOALS, `Keep to ${MAX_ACTIVE_GOALS} goals at a time.`),
+});
+export type ChildInput = z.infer<typeof childInput>;
+
+export const childRoutes = {
+  addChild: {
+    method: 'POST',
+    path: '/children',
+    summary: 'Add a child; with an id, sending it again is harmless',
+    access: ['parent'],
+    body: childInput.partial({ conditions: true, notes: true, goals: true }).extend({
+      id: id.optional(),
+    }),
+    reply: child,
+    status: 201,
+  },
+  children: {
+    method: 'GET',
+    path: '/children',
+    summary: "A parent's children, or those whom a therapist may see now",
+    access: ['parent', 'therapist'],
+    reply: page(child),
+  },
+  child: {
+    method: 'GET',
+    path: '/children/:id',
+    summary: "A child's profile and goals",
+    access: ['parent', 'therapist'],
+    params: byId,
+    reply: child,
+  },
+  editChild: {
+    method: 'PATCH',
+    path: '/children/:id',
+    summary: 'Change the fields that are given',
+    access: ['parent'],
+    params: byId,
+    body: childInput.partial(),
+    reply: child,
+  },
+  deleteChild: {
+    method: 'DELETE',
+    path: '/children/:id',
+    summary: "Cancel the child's coming sessions and remove their record",
+    access: ['parent'],
+    params: byId,
+  },
+} as const satisfies Routes;

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+
+// A NUL or half a surrogate pair cannot be stored as text.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
+
+export const id = z.uuid('That is not a valid id.').toLowerCase();
+
+export const instant = z.iso.datetime({
+  offset: true,
+  error: 'Give a time such as 2027-03-01T14:00:00Z.',
+});
+
+export const calendarDate = z.iso.date('Enter a real date, with the year in four digits.');
+
+export const optionalText = (max: number) =>
+  z
+    .string('Enter this as text.')
+    .trim()
+    .max(max, `Use ${max.toLocaleString('en')} characters or fewer.`)
+    .refine((value) => !UNSTORABLE.test(value), 'Remove the hidden characters, or retype this.');
+
+export const text = (max: number, whenEmpty: string) => optionalText(max).min(1, whenEmpty);
+
+export const listOf = <Item extends z.ZodType>(item: Item, max: number) =>
+  z.array(item, 'Give a list.').max(max, `List ${max} or fewer.`);
+
+export const byId = z.object({ id });
+
+export const pageQuery = z.object({
+  cursor: optionalText(400).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(200).optional(),
+});
+
+export const page = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor?: string;
+}

@@ -1,0 +1,121 @@
+import * as z from 'zod';
+import { byId, id, listOf, optionalText, page, pageQuery, text } from './fields';
+import type { Routes } from './route';
+
+export const therapyTypes = [
+  'speech',
+  'occupational',
+  'behavioral',
+  'play',
+  'music_dance',
+] as const;
+export const therapyType = z.enum(therapyTypes, 'Choose a type of therapy.');
+export type TherapyType = z.infer<typeof therapyType>;
+
+export const supportAreas = [
+  'conditions',
+  'mental_behavioral',
+  'physical_rehab',
+  'healthcare',
+] as const;
+export const supportArea = z.enum(supportAreas, 'Choose a support area.');
+export type SupportArea = z.infer<typeof supportArea>;
+
+export const therapistStatuses = ['pending', 'approved', 'rejected', 'suspended'] as const;
+export type TherapistStatus = (typeof therapistStatuses)[number];
+
+export const sessionLengths = [30, 45, 60] as const;
+
+export const profileInput = z.object({
+  bio: optionalText(2000),
+  qualifications: listOf(text(200, 'Enter a qualification, or remove this line.'), 20),
+  therapyTypes: listOf(therapyType, therapyTypes.length).min(1, 'Choose at least one therapy.'),
+  supportAreas: listOf(supportArea, supportAreas.length),
+  languages: listOf(text(40, 'Enter a language, or remove this line.'), 20),
+  sessionMinutes: z.literal(sessionLengths, 'Choose 30, 45 or 60 minutes.'),
+});
+export type ProfileInput = z.infer<typeof profileInput>;
+
+export const therapistProfile = z.object({
+  userId: id,
+  displayName: z.string(),
+  bio: z.string(),
+  qualifications: z.array(z.string()),
+  therapyTypes: z.array(therapyType),
+  supportAreas: z.array(supportArea),
+  languages: z.array(z.string()),
+  sessionMinutes: z.literal(sessionLengths),
+  status: z.enum(therapistStatuses),
+  /** The zone of the weekly hours, once there are some. */
+  timezone: z.string().nullable(),
+});
+export type TherapistProfile = z.infer<typeof therapistProfile>;
+
+/** What only the therapist and the school's staff see. */
+export const privateProfile = therapistProfile.extend({
+  email: z.string(),
+  statusReason: z.string().nullable(),
+});
+export type PrivateProfile = z.infer<typeof privateProfile>;
+
+export const therapistFilters = z.object({
+  therapyType: therapyType.optional(),
+  supportArea: supportArea.optional(),
+});
+export type TherapistFilters = z.infer<typeof therapistFilters>;
+
+export const statusReason = text(500, 'Give a reason. The therapist will read it.');
+
+export const therapistRoutes = {
+  myProfile: {
+    method: 'GET',
+    path: '/me/profile',
+    summary: "The therapist's own profile and status",
+    access: ['therapist', 'applicant'],
+    reply: privateProfile,
+  },
+  saveProfile: {
+    method: 'PUT',
+    path: '/me/profile',
+    summary: 'Save the profile; a rejected therapist applies again by this',
+    access: ['therapist', 'applicant'],
+    body: profileInput,
+    reply: privateProfile,
+  },
+  findTherapists: {
+    method: 'GET',
+    path: '/therapists',
+    summary: 'Approved therapists, by name',
+    access: ['parent'],
+    query: pageQuery.extend(therapistFilters.shape),
+    reply: page(therapistProfile),
+  },
+  therapist: {
+    method: 'GET',
+    path: '/therapists/:id',
+    summary: 'An approved therapist',
+    access: ['parent'],
+    params: byId,
+    reply: therapistProfile,
+  },
+  allTherapists: {
+    method: 'GET',
+    path: '/admin/therapists',
+    summary: 'Every therapist, pending first',
+    access: ['admin'],
+    query: pageQuery,
+    reply: page(privateProfile),
+  },
+  reviewTherapist: {
+    method: 'PATCH',
+    path: '/admin/therapists/:id',
+    summary: 'Approve a therapist, or reject one with a reason',
+    access: ['admin'],
+    params: byId,
+    body: z.object({
+      status: z.enum(['approved', 'rejected'], 'Choose approved or rejected.'),
+      reason: statusReason.optional(),
+    }),
+    reply: privateProfile,
+  },
+} as const satisfies Routes;
