@@ -1,0 +1,50 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { callState, initialCallState } from './callState';
+
+const after = (events) => events.reduce(callState, initialCallState);
+const steps = (...types) => types.map((type) => ({ type }));
+const muted = { type: 'peerSending', sending: { microphone: false, camera: true } };
+
+const peerEvent = fc.constantFrom(
+  ...steps('waiting', 'connecting', 'connected', 'interrupted', 'unreachable'),
+  muted,
+);
+const seeded = { seed: 1 };
+
+test('a peer who leaves and returns is not shown as muted from their last visit', () => {
+  const first = [...steps('waiting', 'connecting', 'connected'), muted];
+  expect(after(first).peer).toEqual(muted.sending);
+  expect(after([...first, ...steps('waiting')])).toMatchObject({ peer: null, hasMetPeer: true });
+  expect(after([...first, ...steps('connecting', 'connected')])).toMatchObject({
+    phase: 'connected',
+    peer: null,
+  });
+});
+
+test('late news of a peer who has left changes nothing', () => {
+  const alone = after(steps('connecting', 'connected', 'waiting'));
+  for (const late of [...steps('connected', 'interrupted', 'unreachable'), muted]) {
+    expect(callState(alone, late)).toBe(alone);
+  }
+});
+
+test('nothing that the peer does turns a device on', () => {
+  const start = [{ type: 'device', device: 'camera', state: 'denied' }];
+  fc.assert(
+    fc.property(fc.array(peerEvent), (events) => {
+      expect(after([...start, ...events])).toMatchObject({ microphone: 'off', camera: 'denied' });
+    }),
+    seeded,
+  );
+});
+
+test('the first ending is final', () => {
+  fc.assert(
+    fc.property(fc.array(peerEvent), fc.array(peerEvent), (before, later) => {
+      const ended = after([...before, { type: 'ended', ending: 'replaced' }]);
+      expect([...later, { type: 'ended', ending: 'lost' }].reduce(callState, ended)).toBe(ended);
+    }),
+    seeded,
+  );
+});
