@@ -1,0 +1,112 @@
+import type { WebSocket } from '@fastify/websocket';
+import { SECOND } from '../../../src/rules/time';
+import {
+  closeCodes,
+  deviceMessage,
+  HEARTBEAT_MS,
+  type DeviceMessage,
+  type ServerEnding,
+} from '../../../src/types/signalling';
+import type { Rooms, Seat } from './Rooms';
+
+export const MAX_MESSAGE_BYTES = 64 * 1024;
+export const MAX_MESSAGES_PER_HEARTBEAT = 300;
+export const HELLO_TIMEOUT_MS = 5 * SECOND;
+export const RECHECK_MS = 2 * SECOND;
+const MAX_UNREAD_BYTES = 1024 * 1024;
+
+const POLICY_VIOLATION = 1008;
+const INTERNAL_ERROR = 1011;
+
+export interface Admission {
+  bookingId: string;
+  userId: string;
+  /** Why this person must leave now, if they must. */
+  recheck(): Promise<ServerEnding | null>;
+}
+
+interface Door {
+  rooms: Rooms;
+  admit(token: string): Promise<Admission | ServerEnding>;
+  onError(error: unknown): void;
+}
+
+function parse(text: string): DeviceMessage | undefined {
+  try {
+    return deviceMessage.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Looks after one device's socket, from its hello until it closes. */
+export function attendSocket(socket: WebSocket, { rooms, admit, onError }: Door): void {
+  let seat: Seat | undefined;
+  let greeted = false;
+  let answeredPing = true;
+  let messages = 0;
+
+  const helloTimeout = setTimeout(() => end('refused'), HELLO_TIMEOUT_MS);
+  const timers = [helloTimeout, setInterval(beat, HEARTBEAT_MS)];
+  const isOpen = () => socket.readyState === socket.OPEN;
+
+  function release(): void {
+    timers.forEach(clearTimeout);
+    if (seat) rooms.leave(seat);
+  }
+
+  // The seat is given up at once: a device may never answer the closing handshake.
+  function close(code: number, reason: string): void {
+    release();
+    socket.close(code, reason);
+  }
+
+  function end(ending: ServerEnding): void {
+    close(closeCodes[ending], ending);
+  }
+
+  function fail(error: unknown): void {
+    if (!isOpen()) return;
+    onError(error);
+    close(INTERNAL_ERROR, 'The server had a problem.');
+  }
+
+  const send: Seat['send'] = (message) => {
+    if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
+    else socket.send(JSON.stringify(message));
+  };
+
+  function beat(): void {
+    if (!answeredPing) return socket.terminate();
+    answeredPing = false;
+    messages = 0;
+    socket.ping();
+    send({ type: 'heartbeat' });
+  }
+
+  async function greet(token: string): Promise<void> {
+    greeted = true;
+    clearTimeout(helloTimeout);
+    const admission = await admit(token);
+    if (!isOpen()) return;
+    if (typeof admission === 'string') return end(admission);
+
+    const recheck = () => admission.recheck().then((ending) => ending && end(ending), fail);
+    timers.push(setInterval(recheck, RECHECK_MS));
+    seat = { bookingId: admission.bookingId, userId: admission.userId, send, end };
+    rooms.enter(seat);
+  }
+
+  socket.on('close', release);
+  socket.on('pong', () => (answeredPing = true));
+  socket.on('message', (data) => {
+    if (!isOpen()) return;
+    messages += 1;
+    if (messages > MAX_MESSAGES_PER_HEARTBEAT) return close(POLICY_VIOLATION, 'Too many messages.');
+
+    const message = parse(data.toString());
+    if (message?.type === 'hello' && !greeted) greet(message.token).catch(fail);
+    else if (message?.type === 'signal' && seat) rooms.relay(seat, message.pairing, message.signal);
+    else close(POLICY_VIOLATION, 'That message is not expected here.');
+  });
+}

@@ -1,0 +1,11 @@
+import { Linking } from 'react-native';
+import type { VideoService } from './VideoService';
+
+/** The phone app has no WebRTC of its own, so it hands calls to the phone's browser. */
+export function createVideo(serverUrl: string): VideoService {
+  return {
+    mode: 'handOff',
+    // A fragment is never sent to a server, so the ticket stays out of logs.
+    openInBrowser: (ticket) => Linking.openURL(`${serverUrl}/call#${ticket}`),
+  };
+}
