@@ -1,0 +1,56 @@
+import Fastify, { type FastifyInstance } from 'fastify';
+import { MINUTE } from '../src/rules/time';
+import { SERVER_TIME_HEADER } from '../src/types/route';
+import { accountsFeature } from './features/accounts/routes';
+import { healthFeature } from './features/health/routes';
+import { guardRoutes } from './platform/access';
+import type { Clock } from './platform/clock';
+import type { Db } from './platform/database';
+import type { Feature } from './platform/Feature';
+import { acceptJson } from './platform/http/acceptJson';
+import { sendError } from './platform/http/sendError';
+import { serveOn } from './platform/http/serve';
+import { notFound } from './platform/Refusal';
+import type { Settings } from './platform/settings';
+
+const features: Feature[] = [healthFeature, accountsFeature];
+
+const BODY_LIMIT = 256 * 1024;
+
+export interface AppOptions {
+  db: Db;
+  clock: Clock;
+  settings?: Partial<Settings>;
+}
+
+/** The API under `/api`. The instance is not started, so the caller can add the browser app. */
+export function buildApp({ db, clock, settings = {} }: AppOptions): FastifyInstance {
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: MINUTE,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  app.addHook('onSend', (_request, reply, payload, done) => {
+    reply.header(SERVER_TIME_HEADER, clock());
+    done(null, payload);
+  });
+
+  app.register(
+    async (api) => {
+      api.addHook('onRequest', (_request, reply, done) => {
+        reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+        done();
+      });
+      acceptJson(api);
+      guardRoutes(api, db, clock);
+      api.setNotFoundHandler(() => {
+        throw notFound('page');
+      });
+      const serve = serveOn(api);
+      for (const feature of features) await feature({ db, clock, settings, serve, api });
+    },
+    { prefix: '/api' },
+  );
+  return app;
+}

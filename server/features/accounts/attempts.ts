@@ -1,0 +1,59 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { HOUR, MINUTE } from '../../../src/rules/time';
+import { iso } from '../../platform/clock';
+import type { Db, Tx } from '../../platform/database';
+import { Refusal } from '../../platform/Refusal';
+import { digest } from '../../platform/secrets';
+import { attempts } from './schema';
+
+/** The limits per address leave room for a school's open day behind one router. */
+export const limits = {
+  signInByAccount: { max: 10, window: 15 * MINUTE },
+  signInByAddress: { max: 300, window: 15 * MINUTE },
+  signUpByAddress: { max: 400, window: HOUR },
+  linkByAddress: { max: 30, window: 15 * MINUTE },
+};
+
+type Limit = keyof typeof limits;
+
+const keyOf = (limit: Limit, subject: string): string => digest(`${limit} ${subject}`);
+
+/** Counts an attempt before it is judged, so that guesses sent together cannot outrun the count. */
+export async function countAttempt(
+  db: Db,
+  limit: Limit,
+  subject: string,
+  now: number,
+): Promise<void> {
+  const { max, window } = limits[limit];
+  const expiresAt = iso(now + window);
+  const isOpen = gt(attempts.expiresAt, iso(now));
+  const [tally] = await db
+    .insert(attempts)
+    .values({ keyHash: keyOf(limit, subject), count: 1, expiresAt })
+    .onConflictDoUpdate({
+      target: attempts.keyHash,
+      set: {
+        count: sql`case when ${isOpen} then ${attempts.count} + 1 else 1 end`,
+        expiresAt: sql`case when ${isOpen} then ${attempts.expiresAt} else ${expiresAt} end`,
+      },
+    })
+    .returning();
+  if (tally && tally.count > max) {
+    const minutes = Math.ceil((Date.parse(tally.expiresAt) - now) / MINUTE);
+    const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
+    throw new Refusal('rate_limited', `Too many tries. Please try again in ${wait}.`);
+  }
+}
+
+/** Takes back the count of an attempt that succeeded. */
+export async function forgiveAttempt(tx: Tx, limit: Limit, subject: string): Promise<void> {
+  await tx
+    .update(attempts)
+    .set({ count: sql`${attempts.count} - 1` })
+    .where(and(eq(attempts.keyHash, keyOf(limit, subject)), gt(attempts.count, 0)));
+}
+
+export async function clearAttempts(tx: Tx, limit: Limit, subject: string): Promise<void> {
+  await tx.delete(attempts).where(eq(attempts.keyHash, keyOf(limit, subject)));
+}

@@ -1,0 +1,37 @@
+import { and, eq } from 'drizzle-orm';
+import type { Signed } from '../../../src/types/accounts';
+import type { Db } from '../../platform/database';
+import { Refusal } from '../../platform/Refusal';
+import { clearAttempts, countAttempt, forgiveAttempt } from './attempts';
+import { passwordMatches } from './passwords';
+import { users } from './schema';
+import { startSignIn } from './signIns';
+import { userColumns } from './users';
+
+const wrongCredentials = (): Refusal =>
+  new Refusal('wrong_credentials', 'That email address and password do not match.');
+
+export async function logIn(
+  db: Db,
+  { email, password, address }: { email: string; password: string; address: string },
+  now: number,
+): Promise<Signed> {
+  await countAttempt(db, 'signInByAddress', address, now);
+  await countAttempt(db, 'signInByAccount', email, now);
+  const [account] = await db.select().from(users).where(eq(users.email, email));
+  const matches = await passwordMatches(account?.passwordHash, password);
+  if (!account || !matches) throw wrongCredentials();
+
+  return db.transaction(async (tx) => {
+    // The password may have been reset while it was being checked.
+    const [user] = await tx
+      .select(userColumns)
+      .from(users)
+      .where(and(eq(users.id, account.id), eq(users.passwordHash, account.passwordHash)))
+      .for('share');
+    if (!user) throw wrongCredentials();
+    await forgiveAttempt(tx, 'signInByAddress', address);
+    await clearAttempts(tx, 'signInByAccount', email);
+    return startSignIn(tx, user, now);
+  });
+}

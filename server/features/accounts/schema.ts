@@ -1,0 +1,52 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Role } from '../../../src/types/route';
+import { instant } from '../../platform/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  role: text().$type<Role>().notNull(),
+  email: text().notNull().unique(),
+  displayName: text().notNull(),
+  passwordHash: text().notNull(),
+  createdAt: instant().notNull(),
+});
+
+/** One device's sign-in. Deleting it ends every token that it was given. */
+export const signIns = pgTable(
+  'sign_ins',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const tokenPairs = pgTable(
+  'token_pairs',
+  {
+    accessHash: text().primaryKey(),
+    refreshHash: text().notNull().unique('token_pairs_refresh_hash_unique'),
+    signInId: uuid()
+      .notNull()
+      .references(() => signIns.id, { onDelete: 'cascade' }),
+    accessExpiresAt: instant().notNull(),
+    refreshExpiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.signInId)],
+);
+
+export const oneTimeLinks = pgTable('one_time_links', {
+  tokenHash: text().primaryKey(),
+  purpose: text().$type<'setup' | 'password'>().notNull(),
+  userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+  expiresAt: instant().notNull(),
+});
+
+export const attempts = pgTable('attempts', {
+  keyHash: text().primaryKey(),
+  count: integer().notNull(),
+  expiresAt: instant().notNull(),
+});

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { DAY, MINUTE, SECOND } from '../../../src/rules/time';
+import type { Signed, User } from '../../../src/types/accounts';
+import { iso } from '../../platform/clock';
+import type { Db, Tx } from '../../platform/database';
+import { Refusal } from '../../platform/Refusal';
+import { digest, newSecret } from '../../platform/secrets';
+import { signIns, tokenPairs, users } from './schema';
+import { userColumns } from './users';
+
+const ACCESS_LIFE = 15 * MINUTE;
+const REFRESH_LIFE = 60 * DAY;
+const RETRY_WINDOW = 60 * SECOND;
+
+async function issueTokens(tx: Tx, signInId: string, user: User, now: number): Promise<Signed> {
+  const accessToken = newSecret();
+  const refreshToken = newSecret();
+  await tx.insert(tokenPairs).values({
+    signInId,
+    accessHash: digest(accessToken),
+    refreshHash: digest(refreshToken),
+    accessExpiresAt: iso(now + ACCESS_LIFE),
+    refreshExpiresAt: iso(now + REFRESH_LIFE),
+  });
+  return { accessToken, refreshToken, user };
+}
+
+export async function startSignIn(tx: Tx, user: User, now: number): Promise<Signed> {
+  const id = randomUUID();
+  await tx.insert(signIns).values({ id, userId: user.id, expiresAt: iso(now + REFRESH_LIFE) });
+  return issueTokens(tx, id, user, now);
+}
+
+/** A used token lasts one more minute from its first use, in case the reply was lost. */
+export function refreshSignIn(db: Db, refreshToken: string, now: number): Promise<Signed> {
+  const thisPair = eq(tokenPairs.refreshHash, digest(refreshToken));
+  return db.transaction(async (tx) => {
+    const [signIn] = await tx
+      .select({ id: signIns.id, user: userColumns })
+      .from(tokenPairs)
+      .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
+      .innerJoin(users, eq(users.id, signIns.userId))
+      .where(and(thisPair, gt(tokenPairs.refreshExpiresAt, iso(now))))
+      .for('no key update', { of: signIns });
+    if (!signIn) throw new Refusal('unauthenticated', 'Please sign in again.');
+
+    await tx
+      .update(tokenPairs)
+      .set({
+        refreshExpiresAt: sql`least(${tokenPairs.refreshExpiresAt}, ${iso(now + RETRY_WINDOW)})`,
+      })
+      .where(thisPair);
+    await tx
+      .update(signIns)
+      .set({ expiresAt: iso(now + REFRESH_LIFE) })
+      .where(eq(signIns.id, signIn.id));
+    return issueTokens(tx, signIn.id, signIn.user, now);
+  });
+}
+
+export async function endSignIn(db: Db, refreshToken: string): Promise<void> {
+  const owner = db
+    .select({ id: tokenPairs.signInId })
+    .from(tokenPairs)
+    .where(eq(tokenPairs.refreshHash, digest(refreshToken)));
+  await db.delete(signIns).where(inArray(signIns.id, owner));
+}

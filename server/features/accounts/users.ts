@@ -1,0 +1,30 @@
+import type { User } from '../../../src/types/accounts';
+import { iso } from '../../platform/clock';
+import type { Tx } from '../../platform/database';
+import { Refusal } from '../../platform/Refusal';
+import { therapistProfiles } from '../therapists/schema';
+import { users } from './schema';
+
+export const userColumns = {
+  id: users.id,
+  role: users.role,
+  email: users.email,
+  displayName: users.displayName,
+  createdAt: users.createdAt,
+};
+
+type NewUser = Pick<typeof users.$inferInsert, 'role' | 'email' | 'displayName' | 'passwordHash'>;
+
+export async function createUser(tx: Tx, details: NewUser, now: number): Promise<User> {
+  const [user] = await tx
+    .insert(users)
+    .values({ ...details, createdAt: iso(now) })
+    .onConflictDoNothing({ target: users.email })
+    .returning(userColumns);
+  if (!user) {
+    const message = 'This email address already has an account. Sign in instead.';
+    throw new Refusal('email_taken', message, { email: message });
+  }
+  if (user.role === 'therapist') await tx.insert(therapistProfiles).values({ userId: user.id });
+  return user;
+}

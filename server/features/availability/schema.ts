@@ -1,0 +1,20 @@
+import { integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { therapistProfiles } from '../therapists/schema';
+
+export const availabilityBlocks = pgTable(
+  'availability_blocks',
+  {
+    therapistId: uuid()
+      .notNull()
+      .references(() => therapistProfiles.userId, { onDelete: 'cascade' }),
+    weekday: integer().notNull(),
+    startMinute: integer().notNull(),
+    endMinute: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'availability_blocks_pk',
+      columns: [table.therapistId, table.weekday, table.startMinute],
+    }),
+  ],
+);

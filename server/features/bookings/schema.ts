@@ -1,0 +1,34 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { BookingStatus } from '../../../src/types/bookings';
+import type { TherapyType } from '../../../src/types/therapists';
+import { instant } from '../../platform/columns';
+import { users } from '../accounts/schema';
+import { children } from '../children/schema';
+
+/** A hand-written migration adds the constraints that refuse overlapping sessions. */
+export const bookings = pgTable(
+  'bookings',
+  {
+    id: uuid().primaryKey(),
+    childId: uuid().references(() => children.id, { onDelete: 'set null' }),
+    parentId: uuid()
+      .notNull()
+      .references(() => users.id),
+    therapistId: uuid()
+      .notNull()
+      .references(() => users.id),
+    therapyType: text().$type<TherapyType>().notNull(),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    status: text().$type<BookingStatus>().notNull().default('booked'),
+    cancelledBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    roomId: uuid().notNull().defaultRandom(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.parentId, table.startAt, table.id),
+    index().on(table.therapistId, table.startAt, table.id),
+    index().on(table.therapistId, table.endAt),
+    index().on(table.childId, table.startAt, table.id),
+  ],
+);

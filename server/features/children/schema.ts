@@ -1,0 +1,31 @@
+import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/schema';
+
+export const children = pgTable(
+  'children',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    parentId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    dateOfBirth: date({ mode: 'string' }).notNull(),
+    conditions: text().array().notNull().default([]),
+    notes: text().notNull().default(''),
+  },
+  (table) => [index().on(table.parentId)],
+);
+
+export const goals = pgTable(
+  'goals',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    childId: uuid()
+      .notNull()
+      .references(() => children.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    active: boolean().notNull().default(true),
+    position: integer().generatedAlwaysAsIdentity(),
+  },
+  (table) => [index().on(table.childId, table.position)],
+);

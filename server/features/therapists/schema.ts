@@ -1,0 +1,24 @@
+import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type {
+  ProfileInput,
+  SupportArea,
+  TherapistStatus,
+  TherapyType,
+} from '../../../src/types/therapists';
+import { users } from '../accounts/schema';
+
+export const therapistProfiles = pgTable('therapist_profiles', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  bio: text().notNull().default(''),
+  qualifications: text().array().notNull().default([]),
+  therapyTypes: text().$type<TherapyType>().array().notNull().default([]),
+  supportAreas: text().$type<SupportArea>().array().notNull().default([]),
+  languages: text().array().notNull().default([]),
+  sessionMinutes: integer().$type<ProfileInput['sessionMinutes']>().notNull().default(45),
+  status: text().$type<TherapistStatus>().notNull().default('pending'),
+  statusReason: text(),
+  /** The zone that all of the weekly hours share; null while there are none. */
+  timezone: text(),
+});

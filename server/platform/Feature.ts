@@ -1,0 +1,16 @@
+import type { FastifyInstance } from 'fastify';
+import type { Clock } from './clock';
+import type { Db } from './database';
+import type { Serve } from './http/serve';
+import type { Settings } from './settings';
+
+export interface FeatureContext {
+  db: Db;
+  clock: Clock;
+  settings: Partial<Settings>;
+  serve: Serve;
+  /** The `/api` scope, for what `serve` cannot say. A route without `config.access` admits nobody. */
+  api: FastifyInstance;
+}
+
+export type Feature = (context: FeatureContext) => void | Promise<void>;

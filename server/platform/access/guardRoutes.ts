@@ -1,0 +1,69 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+import type { Route } from '../../../src/types/route';
+import { signIns, tokenPairs, users } from '../../features/accounts/schema';
+import { therapistProfiles } from '../../features/therapists/schema';
+import { iso, type Clock } from '../clock';
+import type { Db } from '../database';
+import { Refusal } from '../Refusal';
+import { digest } from '../secrets';
+import type { Caller } from './Caller';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Route['access'];
+  }
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+/** Admits to each route only the audiences in its `config.access`, before any body is read. */
+export function guardRoutes(api: FastifyInstance, db: Db, clock: Clock): void {
+  // Asked on every request, so that a sign-out or a rejection acts at once.
+  const tokenHolder = db
+    .select({
+      id: users.id,
+      role: users.role,
+      signInId: signIns.id,
+      status: therapistProfiles.status,
+    })
+    .from(tokenPairs)
+    .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
+    .innerJoin(users, eq(users.id, signIns.userId))
+    .leftJoin(therapistProfiles, eq(therapistProfiles.userId, users.id))
+    .where(
+      and(
+        eq(tokenPairs.accessHash, sql.placeholder('hash')),
+        gt(tokenPairs.accessExpiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('token_holder');
+
+  async function identify(authorization = ''): Promise<Caller> {
+    const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+    const [holder] = token
+      ? await tokenHolder.execute({ hash: digest(token), now: iso(clock()) })
+      : [];
+    if (!holder) throw new Refusal('unauthenticated', 'Please sign in again.');
+    const { status, ...caller } = holder;
+    const isApplicant = caller.role === 'therapist' && status !== 'approved';
+    return { ...caller, audience: isApplicant ? 'applicant' : caller.role };
+  }
+
+  api.decorateRequest('caller', null);
+  api.addHook('onRequest', async (request) => {
+    const { access = [] } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+    const caller = await identify(request.headers.authorization);
+    if (!access.includes(caller.audience)) {
+      throw new Refusal(
+        'forbidden',
+        caller.audience === 'applicant' && access.includes('therapist')
+          ? 'This opens once the school has approved your profile.'
+          : 'Your account cannot do that.',
+      );
+    }
+    request.caller = caller;
+  });
+}

@@ -1,0 +1,48 @@
+import { and, eq, gt, inArray, ne, sql, type Column, type SQL } from 'drizzle-orm';
+import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
+import { THERAPIST_ACCESS_AFTER } from '../../../src/rules/sessions';
+import { bookings } from '../../features/bookings/schema';
+import { children } from '../../features/children/schema';
+import { iso } from '../clock';
+import type { Caller } from './Caller';
+
+// Who sees what, as conditions for a query's `where`. An audience that is not named sees nothing.
+
+type Viewer = Pick<Caller, 'id' | 'audience'>;
+
+const nothing = sql`false`;
+
+function inCareOf(therapistId: string, childId: Column, now: number): SQL {
+  const care = alias(bookings, 'care');
+  const clients = new QueryBuilder()
+    .select({ childId: care.childId })
+    .from(care)
+    .where(
+      and(
+        eq(care.therapistId, therapistId),
+        ne(care.status, 'cancelled'),
+        gt(care.endAt, iso(now - THERAPIST_ACCESS_AFTER)),
+      ),
+    );
+  return inArray(childId, clients);
+}
+
+/** On `bookings`. A placeholder for the id lets a prepared query use it. */
+export function visibleBooking(viewer: { id: string | SQL; audience: Caller['audience'] }): SQL {
+  if (viewer.audience === 'parent') return eq(bookings.parentId, viewer.id);
+  if (viewer.audience === 'therapist') return eq(bookings.therapistId, viewer.id);
+  return nothing;
+}
+
+/** On `children`: the profile, goals and progress. */
+export function visibleChild(viewer: Viewer, now: number): SQL {
+  if (viewer.audience === 'parent') return eq(children.parentId, viewer.id);
+  if (viewer.audience === 'therapist') return inCareOf(viewer.id, children.id, now);
+  return nothing;
+}
+
+/** On the note's row of `bookings`. Therapists keep the notes that they wrote. */
+export function visibleNote(viewer: Viewer, now: number): SQL {
+  if (viewer.audience !== 'therapist') return visibleBooking(viewer);
+  return sql`(${visibleBooking(viewer)} or ${inCareOf(viewer.id, bookings.childId, now)})`;
+}

@@ -1,0 +1,20 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from '../Refusal';
+import { reportFault } from '../reportFault';
+
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  const status = error.statusCode ?? 500;
+  if (status === 413) return new Refusal('too_large', 'That is too much to send at once.');
+  if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY') {
+    return new Refusal('bad_request', 'The request is not valid JSON.');
+  }
+  if (status < 500) return new Refusal('bad_request', 'The request could not be read.');
+  reportFault(`${request.method} ${request.routeOptions.url}`, error);
+  return new Refusal('internal', 'Something went wrong on our side. Please try again.');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message, fields } = asRefusal(error, request);
+  reply.code(status).send({ code, message, fields });
+}

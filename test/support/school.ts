@@ -1,0 +1,57 @@
+import type { FastifyInstance } from 'fastify';
+import { buildApp, type AppOptions } from '../../server/app';
+import { openDatabase, type Db } from '../../server/platform/database';
+import { createBuilders, type Builders } from './builders';
+import { createClient, type Client } from './client';
+
+export { PASSWORD, type Family } from './builders';
+
+/** Monday 1 March 2027, 08:00 UTC. */
+export const MONDAY_MORNING = Date.parse('2027-03-01T08:00:00Z');
+
+export interface TestClock {
+  now(): number;
+  set(time: number | string): void;
+  advance(milliseconds: number): void;
+}
+
+export interface School extends Client, Builders {
+  app: FastifyInstance;
+  db: Db;
+  clock: TestClock;
+  /** Serves on a free loopback port, and returns the origin. */
+  listen(): Promise<string>;
+  close(): Promise<void>;
+}
+
+interface SchoolOptions {
+  now?: number | string;
+  settings?: AppOptions['settings'];
+}
+
+/** The real server on an in-memory database, with a clock that stands still until it is moved. */
+export async function startSchool({ now, settings }: SchoolOptions = {}): Promise<School> {
+  let time = new Date(now ?? MONDAY_MORNING).getTime();
+  const clock: TestClock = {
+    now: () => time,
+    set: (to) => void (time = new Date(to).getTime()),
+    advance: (milliseconds) => void (time += milliseconds),
+  };
+  const database = await openDatabase({});
+  const { db } = database;
+  const app = buildApp({ db, clock: clock.now, settings });
+  const client = createClient(app, db, clock.now);
+
+  return {
+    app,
+    db,
+    clock,
+    ...client,
+    ...createBuilders(client, db, clock.now),
+    listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
+    async close() {
+      await app.close();
+      await database.close();
+    },
+  };
+}
