@@ -1,0 +1,33 @@
+import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { OperatorError } from '../server/platform/OperatorError';
+import { runProgram } from '../server/platform/runProgram';
+import { exportApp } from './web/exportApp';
+
+// Bundling for the phones catches imports that only the browser accepts.
+const platforms = ['android', 'ios', 'web'];
+
+// The Hermes compiler's Linux build runs only on x64.
+const bytecodeOptions = process.arch.startsWith('arm') ? ['--no-bytecode'] : [];
+
+async function bundleBytes(output: string, platform: string): Promise<number> {
+  const folder = join(output, '_expo/static/js', platform);
+  const files = await Promise.all((await readdir(folder)).map((name) => stat(join(folder, name))));
+  return files.reduce((total, file) => total + file.size, 0);
+}
+
+await runProgram(async () => {
+  const output = await mkdtemp(join(tmpdir(), 'okt-bundles-'));
+  try {
+    const platformOptions = platforms.flatMap((platform) => ['--platform', platform]);
+    await exportApp(output, [...platformOptions, ...bytecodeOptions]);
+    for (const platform of platforms) {
+      const bytes = await bundleBytes(output, platform);
+      if (bytes === 0) throw new OperatorError(`The ${platform} bundle is empty.`);
+      console.log(`${platform}: ${(bytes / 2 ** 20).toFixed(1)} MB`);
+    }
+  } finally {
+    await rm(output, { recursive: true, force: true });
+  }
+});

@@ -1,0 +1,45 @@
+import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { exportApp, projectRoot } from './exportApp';
+import { inputsHash } from './inputsHash';
+
+const STAMP = '.inputs';
+const COMPRESSIBLE = /\.(js|css|ttf)$/;
+
+const exportForWeb = (outputDir: string) => exportApp(outputDir, ['--platform', 'web']);
+
+/**
+ * Builds the browser app into dist/web if that is missing or stale, and returns the folder. It is
+ * built aside, so a build that fails leaves the last one in place.
+ */
+export async function ensureWebBuild(project = projectRoot, build = exportForWeb): Promise<string> {
+  const dist = join(project, 'dist');
+  const webRoot = join(dist, 'web');
+  const hash = inputsHash(project);
+  if ((await readFile(join(webRoot, STAMP), 'utf8').catch(() => '')) === hash) return webRoot;
+
+  console.log('Building the browser app. The first time takes about a minute.');
+  await mkdir(dist, { recursive: true });
+  const scratch = await mkdtemp(join(dist, 'building-'));
+  try {
+    const fresh = join(scratch, 'web');
+    await build(fresh);
+    await compress(fresh);
+    await writeFile(join(fresh, STAMP), hash);
+    await rm(webRoot, { recursive: true, force: true });
+    await rename(fresh, webRoot);
+  } finally {
+    await rm(scratch, { recursive: true, force: true });
+  }
+  return webRoot;
+}
+
+/** Done once here, so that the server sends the small copy at no cost. */
+async function compress(folder: string): Promise<void> {
+  for (const name of await readdir(folder, { recursive: true })) {
+    if (!COMPRESSIBLE.test(name)) continue;
+    const file = join(folder, name);
+    await writeFile(`${file}.gz`, gzipSync(await readFile(file), { level: 9 }));
+  }
+}
