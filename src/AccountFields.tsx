@@ -1,0 +1,66 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { IconButton } from '../IconButton';
+import { Row } from '../Stack';
+import { Field } from './Field';
+import { Input } from './Input';
+import { TextField, type Bound } from './TextField';
+
+type Props<Values extends FieldValues> = Omit<Bound<Values>, 'label'> & {
+  label?: string;
+  onSubmit?: () => void;
+};
+
+export function EmailField<Values extends FieldValues>({ onSubmit, ...bound }: Props<Values>) {
+  return (
+    <TextField
+      label="Email"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      onSubmitEditing={onSubmit}
+      {...bound}
+    />
+  );
+}
+
+export function PasswordField<Values extends FieldValues>({
+  label = 'Password',
+  isNew,
+  onSubmit,
+  ...bound
+}: Props<Values> & { isNew?: boolean }) {
+  const { field, fieldState } = useController(bound);
+  const [shown, setShown] = useState(false);
+  return (
+    <Field
+      label={label}
+      hint={isNew ? 'At least 8 characters.' : undefined}
+      error={fieldState.error?.message}
+    >
+      <Row gap="xs">
+        <Input
+          label={label}
+          ref={field.ref}
+          value={field.value}
+          onChangeText={field.onChange}
+          onSubmitEditing={onSubmit}
+          invalid={fieldState.invalid}
+          secureTextEntry={!shown}
+          autoComplete={isNew ? 'new-password' : 'current-password'}
+          autoCapitalize="none"
+          autoCorrect={false}
+          style={{ flex: 1 }}
+        />
+        <IconButton
+          icon={shown ? EyeOff : Eye}
+          label={shown ? 'Hide what you typed' : 'Show what you typed'}
+          onPress={() => setShown(!shown)}
+        />
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+import { useColors, type Tint } from './theme';
+
+const TINTS: Tint[] = ['sky', 'leaf', 'lilac', 'marigold', 'coral', 'plum'];
+
+function initials(name: string): string {
+  const letters = name.split(/\s+/).map((word) => [...word][0] ?? '');
+  return (letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('')).toUpperCase();
+}
+
+export function Avatar({ name, size = 56 }: { name: string; size?: number }) {
+  const seed = [...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
+  const { fill, ink } = useColors().tints[TINTS[seed % TINTS.length] ?? 'plum'];
+  return (
+    <View
+      aria-hidden
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        backgroundColor: fill,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Text
+        variant="strong"
+        color={ink}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+      >
+        {initials(name)}
+      </Text>
+    </View>
+  );
+}

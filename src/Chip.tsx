@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import { Pressable } from 'react-native';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { makeStyles, MIN_TARGET, pressed, radius, space, useColors } from '../theme';
+
+interface Props {
+  label: string;
+  role: 'radio' | 'checkbox';
+  checked: boolean;
+  onPress: () => void;
+  icon?: LucideIcon;
+  accessibilityLabel?: string;
+}
+
+export function Chip({ label, role, checked, onPress, icon, accessibilityLabel }: Props) {
+  const styles = useStyles();
+  const colors = useColors();
+  const ink = checked ? colors.onAccent : colors.ink;
+  const shownIcon = checked && role === 'checkbox' ? Check : icon;
+
+  // In browsers a Pressable takes the space bar only when its role is button.
+  const pressOnSpace = {
+    onKeyDown(event: { key: string; preventDefault: () => void }) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+
+  return (
+    <Pressable
+      role={role}
+      aria-checked={checked}
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={(state) => [styles.chip, checked && styles.checked, state.pressed && pressed]}
+      {...pressOnSpace}
+    >
+      {shownIcon && <Icon icon={shownIcon} color={ink} size={18} />}
+      <Text color={ink} centered>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  chip: {
+    minHeight: MIN_TARGET,
+    minWidth: MIN_TARGET,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.surface,
+  },
+  checked: { backgroundColor: colors.accent, borderColor: colors.accent },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { KeyboardAwareScroll } from './KeyboardAwareScroll';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { makeStyles, radius, space } from './theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Shown for as long as it is mounted. */
+export function Dialog({ title, onClose, children }: Props) {
+  const styles = useStyles();
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAwareScroll
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}
+      >
+        <Stack gap="lg" style={styles.box}>
+          <Text variant="heading">{title}</Text>
+          {children}
+        </Stack>
+      </KeyboardAwareScroll>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  centre: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.lg },
+  box: {
+    width: '100%',
+    maxWidth: 440,
+    padding: space.xl,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { space, type Tint } from './theme';
+import { Tile } from './Tile';
+
+interface Props {
+  icon: LucideIcon;
+  tint?: Tint;
+  title: string;
+  message: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, tint = 'plum', title, message, children }: Props) {
+  return (
+    <Stack gap="lg" style={{ alignItems: 'center', paddingVertical: space.xxl }}>
+      <Tile icon={icon} tint={tint} size={88} />
+      <Stack gap="xs" style={{ maxWidth: 400 }}>
+        <Text variant="heading" centered>
+          {title}
+        </Text>
+        <Text tone="muted" centered>
+          {message}
+        </Text>
+      </Stack>
+      {children}
+    </Stack>
+  );
+}

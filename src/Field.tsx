@@ -1,0 +1,45 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { Icon } from '../Icon';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { useColors } from '../theme';
+import { useAnnouncement } from '../useAnnouncement';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function FieldError({ message }: { message: string | undefined }) {
+  const colors = useColors();
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <Row accessible role="alert" gap="xs" style={{ alignItems: 'flex-start' }}>
+      <Icon icon={CircleAlert} color={colors.danger} size={20} />
+      <Text variant="label" tone="danger">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** The label, hint and error around any control. */
+export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  return (
+    <Stack gap="sm">
+      <Stack style={{ gap: 0 }}>
+        <Text variant="strong">{label}</Text>
+        {hint ? (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </Stack>
+      {children}
+      <FieldError message={error} />
+    </Stack>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Stack } from './Stack';
+import { column, makeStyles, space } from './theme';
+
+/** Holds a screen's main action under the thumb, clear of the home bar. */
+export function Footer({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+      <Stack gap="sm" style={styles.content}>
+        {children}
+      </Stack>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.ground },
+  content: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

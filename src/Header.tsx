@@ -1,0 +1,35 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { column, makeStyles, space } from './theme';
+
+interface Props {
+  title: string;
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+export function Header({ title, onBack, actions }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
+      <Row gap="xs" style={[styles.row, { paddingLeft: onBack ? space.xs : space.lg }]}>
+        {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
+        <Text variant="heading" aria-level={1} numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {actions}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { backgroundColor: colors.ground },
+  row: { ...column, minHeight: 60, paddingRight: space.xs },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,23 @@
+import type { Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useColors } from '../theme';
+import { useControlStyles } from './controlStyles';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({ label, invalid, style, ...rest }: InputProps) {
+  const styles = useControlStyles();
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={invalid}
+      placeholderTextColor={useColors().muted}
+      style={[styles.box, rest.multiline && styles.multiline, invalid && styles.invalid, style]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { ScrollView as KeyboardAwareScroll } from 'react-native';

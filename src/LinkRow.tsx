@@ -1,0 +1,36 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { MIN_TARGET, pressed, space } from './theme';
+
+interface Props {
+  picture?: ReactNode;
+  children: ReactNode;
+  onPress: () => void;
+}
+
+const row = {
+  minHeight: MIN_TARGET,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.md,
+} as const;
+
+/** A row that opens another screen. */
+export function LinkRow({ picture, children, onPress }: Props) {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={(state) => [row, state.pressed && pressed]}
+    >
+      {picture}
+      <Stack grow style={{ gap: 2 }}>
+        {children}
+      </Stack>
+      <Icon icon={ChevronRight} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,34 @@
+import { Picker } from '@react-native-picker/picker';
+import { Platform, View } from 'react-native';
+import { useColors } from '../theme';
+import { useControlStyles } from './controlStyles';
+
+interface Props<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** The platform's own picker. */
+export function Select<Value extends string>({ label, options, value, onChange }: Props<Value>) {
+  const styles = useControlStyles();
+  const colors = useColors();
+  const picker = (
+    <Picker
+      accessibilityLabel={label}
+      selectedValue={value}
+      onValueChange={(chosen) => onChange(chosen)}
+      dropdownIconColor={colors.ink}
+      style={Platform.OS === 'web' ? styles.box : { color: colors.ink }}
+      // iOS shows a wheel, whose full height would push the form off a small screen.
+      itemStyle={{ height: 112, fontSize: 17, color: colors.ink }}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+  if (Platform.OS === 'web') return picker;
+  return <View style={[styles.box, { paddingHorizontal: 0, paddingVertical: 0 }]}>{picker}</View>;
+}

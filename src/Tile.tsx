@@ -1,0 +1,30 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { useColors, type Tint } from './theme';
+
+interface Props {
+  icon: LucideIcon;
+  tint: Tint;
+  size?: number;
+}
+
+/** A tinted picture, like a card on a child's visual timetable. */
+export function Tile({ icon, tint, size = 56 }: Props) {
+  const { fill, ink } = useColors().tints[tint];
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * 0.36,
+        borderBottomLeftRadius: size * 0.09,
+        backgroundColor: fill,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Icon icon={icon} color={ink} size={size / 2} />
+    </View>
+  );
+}

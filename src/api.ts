@@ -1,0 +1,52 @@
+import { createApi, type BaseQueryFn, type EndpointBuilder } from '@reduxjs/toolkit/query/react';
+import type { ApiFailure } from '../types/errors';
+import type { Route, RouteInput, RouteReply } from '../types/route';
+import type { Client } from './client';
+import type { ApiRequest } from './transport';
+
+export interface StoreExtra {
+  client: Client;
+}
+
+const tagTypes = ['Bookings', 'Children', 'Hours', 'Notes', 'Slots', 'Therapists'] as const;
+type Tag = (typeof tagTypes)[number];
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = (request, { extra }) =>
+  (extra as StoreExtra).client.send(request);
+
+/** Each feature adds its endpoints with `injectEndpoints` and the three helpers below. */
+export const api = createApi({
+  baseQuery,
+  tagTypes,
+  refetchOnMountOrArgChange: true,
+  endpoints: () => ({}),
+});
+
+type Builder = EndpointBuilder<typeof baseQuery, Tag, 'api'>;
+type Argument<R extends Route> = keyof RouteInput<R> extends never ? void : RouteInput<R>;
+
+export const read = <R extends Route>(build: Builder, route: R, providesTags: Tag[]) =>
+  build.query<RouteReply<R>, Argument<R>>({
+    query: (input) => ({ route, ...(input as object) }),
+    providesTags,
+  });
+
+export const readPages = <R extends Route>(build: Builder, route: R, providesTags: Tag[]) =>
+  build.infiniteQuery<RouteReply<R>, RouteInput<R>, string | null>({
+    infiniteQueryOptions: {
+      initialPageParam: null,
+      getNextPageParam: (last) => (last as { nextCursor?: string }).nextCursor,
+    },
+    query: ({ queryArg, pageParam }) => {
+      const input = queryArg as { query?: object };
+      return { route, ...input, query: { ...input.query, cursor: pageParam ?? undefined } };
+    },
+    providesTags,
+  });
+
+/** A refusal also refreshes `tags`, since it often means that what we showed was out of date. */
+export const write = <R extends Route>(build: Builder, route: R, tags: Tag[]) =>
+  build.mutation<RouteReply<R>, Argument<R>>({
+    query: (input) => ({ route, ...(input as object) }),
+    invalidatesTags: (_, error) => (error?.code === 'offline' ? [] : tags),
+  });

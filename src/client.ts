@@ -1,0 +1,93 @@
+import { accountRoutes, type Signed } from '../types/accounts';
+import type { Credentials } from '../types/credentials';
+import type { ApiFailure } from '../types/errors';
+import type { ApiRequest, ApiResult, Transport } from './transport';
+
+/** One sign-in. A request stays with the one it began under, so it is never sent as someone else. */
+interface SignIn {
+  signed: Signed;
+  refreshing?: Promise<ApiFailure | undefined>;
+}
+
+export interface Client {
+  send(request: ApiRequest): Promise<ApiResult>;
+  restore(): Promise<Signed | null>;
+  begin(signed: Signed): Promise<void>;
+  end(): Promise<void>;
+}
+
+const SIGNED_OUT: ApiFailure = { code: 'unauthenticated', message: 'Please sign in again.' };
+
+/** Sends requests as the signed-in user, and keeps their tokens fresh. */
+export function createClient(
+  transport: Transport,
+  credentials: Credentials,
+  onExpired: () => void,
+): Client {
+  let current: SignIn | null = null;
+
+  async function refresh(signIn: SignIn): Promise<ApiFailure | undefined> {
+    const request = {
+      route: accountRoutes.refresh,
+      body: { refreshToken: signIn.signed.refreshToken },
+    };
+    let result = await transport(request);
+    // If only the reply was lost, the old token works for another minute and no longer.
+    if (result.error?.code === 'offline') result = await transport(request);
+    if (signIn !== current) return SIGNED_OUT;
+
+    if (!result.error) {
+      signIn.signed = result.data as Signed;
+      await credentials.save(signIn.signed);
+    } else if (result.error.code === 'unauthenticated') {
+      current = null;
+      await credentials.clear();
+      onExpired();
+    }
+    return result.error;
+  }
+
+  async function sendAs(signIn: SignIn, request: ApiRequest): Promise<ApiResult> {
+    const { accessToken } = signIn.signed;
+    const result = await transport(request, accessToken);
+    if (result.error?.code !== 'unauthenticated' || signIn !== current) return result;
+
+    if (signIn.signed.accessToken === accessToken) {
+      signIn.refreshing ??= refresh(signIn).finally(() => delete signIn.refreshing);
+      const error = await signIn.refreshing;
+      if (error) return { error };
+    }
+    return transport(request, signIn.signed.accessToken);
+  }
+
+  function revoke(signIn: SignIn | null): void {
+    if (!signIn) return;
+    const { refreshToken } = signIn.signed;
+    // Not awaited: signing out must also work offline.
+    void transport({ route: accountRoutes.logout, body: { refreshToken } });
+  }
+
+  return {
+    async send(request) {
+      if (request.route.access === 'public') return transport(request);
+      const signIn = current;
+      const result = signIn && (await sendAs(signIn, request));
+      return result && signIn === current ? result : { error: SIGNED_OUT };
+    },
+    async restore() {
+      const signed = await credentials.load().catch(() => null);
+      current = signed && { signed };
+      return signed;
+    },
+    async begin(signed) {
+      revoke(current);
+      current = { signed };
+      await credentials.save(signed);
+    },
+    async end() {
+      revoke(current);
+      current = null;
+      await credentials.clear();
+    },
+  };
+}

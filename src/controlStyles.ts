@@ -1,0 +1,19 @@
+import { makeStyles, MIN_TARGET, radius, space } from '../theme';
+import { typography } from '../typography';
+
+export const useControlStyles = makeStyles((colors) => ({
+  box: {
+    ...typography.body,
+    minHeight: MIN_TARGET + space.xs,
+    minWidth: 0,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+    borderWidth: 1.5,
+    borderColor: colors.edge,
+    backgroundColor: colors.surface,
+    color: colors.ink,
+  },
+  multiline: { minHeight: 128, paddingVertical: space.md, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.danger, borderWidth: 2 },
+}));

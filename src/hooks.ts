@@ -1,0 +1,23 @@
+import { useEffect, useReducer } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { MINUTE } from '../rules/time';
+import type { User } from '../types/accounts';
+import type { AppDispatch, AppState } from './createStore';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<AppState>();
+
+export const useUser = (): User | null => useAppSelector((state) => state.auth.user);
+
+/** The server's time. Every rule turns on a whole minute, so that is when this redraws. */
+export function useNow(): number {
+  const offset = useAppSelector((state) => state.clock.offset);
+  const [ticks, tick] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    const timer = setTimeout(tick, MINUTE - ((Date.now() + offset) % MINUTE) + 1);
+    return () => clearTimeout(timer);
+  }, [offset, ticks]);
+
+  return Date.now() + offset;
+}

@@ -1,0 +1,40 @@
+import Blocks from 'lucide-react-native/icons/blocks';
+import Hand from 'lucide-react-native/icons/hand';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Music from 'lucide-react-native/icons/music';
+import {
+  supportAreas,
+  therapyTypes,
+  type SupportArea,
+  type TherapyType,
+} from '../../types/therapists';
+import type { TagLook } from '../Tag';
+
+export const therapyLooks: Record<TherapyType, Required<TagLook>> = {
+  speech: { label: 'Speech', tint: 'sky', icon: MessageCircle },
+  occupational: { label: 'Occupational', tint: 'leaf', icon: Hand },
+  behavioral: { label: 'Behavioral', tint: 'lilac', icon: HeartHandshake },
+  play: { label: 'Play', tint: 'marigold', icon: Blocks },
+  music_dance: { label: 'Music and dance', tint: 'coral', icon: Music },
+};
+
+export const therapyName = (type: TherapyType): string => `${therapyLooks[type].label} therapy`;
+
+export const therapyOptions = therapyTypes.map((value) => ({
+  value,
+  label: therapyLooks[value].label,
+  icon: therapyLooks[value].icon,
+}));
+
+export const supportAreaLabels: Record<SupportArea, string> = {
+  conditions: 'Managing conditions',
+  mental_behavioral: 'Mental and behavioral health',
+  physical_rehab: 'Physical therapy and rehabilitation',
+  healthcare: 'General child healthcare',
+};
+
+export const supportAreaOptions = supportAreas.map((value) => ({
+  value,
+  label: supportAreaLabels[value],
+}));

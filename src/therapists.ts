@@ -1,0 +1,27 @@
+import { availabilityRoutes } from '../types/availability';
+import { therapistRoutes } from '../types/therapists';
+import { api, read, readPages, write } from './api';
+
+export const {
+  useMyProfileQuery,
+  useSaveProfileMutation,
+  useFindTherapistsInfiniteQuery,
+  useTherapistQuery,
+  useAllTherapistsInfiniteQuery,
+  useReviewTherapistMutation,
+  useMyAvailabilityQuery,
+  useSaveAvailabilityMutation,
+  useSlotsQuery,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    myProfile: read(build, therapistRoutes.myProfile, ['Therapists']),
+    saveProfile: write(build, therapistRoutes.saveProfile, ['Therapists']),
+    findTherapists: readPages(build, therapistRoutes.findTherapists, ['Therapists']),
+    therapist: read(build, therapistRoutes.therapist, ['Therapists']),
+    allTherapists: readPages(build, therapistRoutes.allTherapists, ['Therapists']),
+    reviewTherapist: write(build, therapistRoutes.reviewTherapist, ['Therapists']),
+    myAvailability: read(build, availabilityRoutes.myAvailability, ['Hours']),
+    saveAvailability: write(build, availabilityRoutes.saveAvailability, ['Hours', 'Therapists']),
+    slots: read(build, availabilityRoutes.slots, ['Slots']),
+  }),
+});

@@ -1,0 +1,61 @@
+import axios from 'axios';
+import { SECOND } from '../rules/time';
+import type { ApiFailure } from '../types/errors';
+import { SERVER_TIME_HEADER, type Route } from '../types/route';
+
+export interface ApiRequest {
+  route: Route;
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+}
+
+export type ApiResult<Data = unknown> =
+  { data: Data; error?: undefined } | { error: ApiFailure; data?: undefined };
+
+export type Transport = (request: ApiRequest, accessToken?: string) => Promise<ApiResult>;
+
+const OFFLINE: ApiFailure = {
+  code: 'offline',
+  message: 'We could not reach the school. Check your connection and try again.',
+};
+
+const UNAVAILABLE: ApiFailure = {
+  code: 'unavailable',
+  message: 'The service is not answering just now. Please try again in a moment.',
+};
+
+function pathOf({ route, params }: ApiRequest): string {
+  const values = params as Record<string, string>;
+  return route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(values[name] ?? ''));
+}
+
+export function createTransport(serverUrl: string, onServerTime: (now: number) => void): Transport {
+  const http = axios.create({
+    baseURL: `${serverUrl}/api`,
+    timeout: 20 * SECOND,
+    validateStatus: null,
+  });
+
+  return async (request, accessToken) => {
+    const response = await http
+      .request({
+        method: request.route.method,
+        url: pathOf(request),
+        params: request.query,
+        data: request.body,
+        headers: {
+          authorization: accessToken && `Bearer ${accessToken}`,
+          'content-type': request.body !== undefined && 'application/json',
+        },
+      })
+      .catch(() => null);
+    if (!response) return { error: OFFLINE };
+
+    // A reply without our header came from a proxy or a Wi-Fi sign-in page.
+    const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
+    if (!serverTime) return { error: UNAVAILABLE };
+    onServerTime(serverTime);
+    return response.status < 400 ? { data: response.data } : { error: response.data as ApiFailure };
+  };
+}
