@@ -47,11 +47,12 @@ export function attendSocket(socket: WebSocket, { rooms, admit, onError }: Door)
   let messages = 0;
 
   const helloTimeout = setTimeout(() => end('refused'), HELLO_TIMEOUT_MS);
-  const timers = [helloTimeout, setInterval(beat, HEARTBEAT_MS)];
+  const intervals = [setInterval(beat, HEARTBEAT_MS)];
   const isOpen = () => socket.readyState === socket.OPEN;
 
   function release(): void {
-    timers.forEach(clearTimeout);
+    clearTimeout(helloTimeout);
+    intervals.forEach(clearInterval);
     if (seat) rooms.leave(seat);
   }
 
@@ -92,7 +93,7 @@ export function attendSocket(socket: WebSocket, { rooms, admit, onError }: Door)
     if (typeof admission === 'string') return end(admission);
 
     const recheck = () => admission.recheck().then((ending) => ending && end(ending), fail);
-    timers.push(setInterval(recheck, RECHECK_MS));
+    intervals.push(setInterval(recheck, RECHECK_MS));
     seat = { bookingId: admission.bookingId, userId: admission.userId, send, end };
     rooms.enter(seat);
   }
