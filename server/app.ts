@@ -2,10 +2,15 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { MINUTE } from '../src/rules/time';
 import { SERVER_TIME_HEADER } from '../src/types/route';
 import { accountsFeature } from './features/accounts/routes';
+import { availabilityFeature } from './features/availability/routes';
+import { bookingsFeature } from './features/bookings/routes';
+import { childrenFeature } from './features/children/routes';
 import { healthFeature } from './features/health/routes';
+import { notesFeature } from './features/notes/routes';
+import { therapistsFeature } from './features/therapists/routes';
 import { guardRoutes } from './platform/access';
 import type { Clock } from './platform/clock';
-import type { Db } from './platform/database';
+import type { Db } from './platform/database/openDatabase';
 import type { Feature } from './platform/Feature';
 import { acceptJson } from './platform/http/acceptJson';
 import { sendError } from './platform/http/sendError';
@@ -13,7 +18,15 @@ import { serveOn } from './platform/http/serve';
 import { notFound } from './platform/Refusal';
 import type { Settings } from './platform/settings';
 
-const features: Feature[] = [healthFeature, accountsFeature];
+const features: Feature[] = [
+  healthFeature,
+  accountsFeature,
+  therapistsFeature,
+  availabilityFeature,
+  childrenFeature,
+  bookingsFeature,
+  notesFeature,
+];
 
 const BODY_LIMIT = 256 * 1024;
 
@@ -28,6 +41,7 @@ export function buildApp({ db, clock, settings = {} }: AppOptions): FastifyInsta
   const app = Fastify({
     bodyLimit: BODY_LIMIT,
     requestTimeout: MINUTE,
+    trustProxy: settings.trustProxy,
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);

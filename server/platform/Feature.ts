@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Clock } from './clock';
-import type { Db } from './database';
+import type { Db } from './database/openDatabase';
 import type { Serve } from './http/serve';
 import type { Settings } from './settings';
 

@@ -1,11 +1,13 @@
-import type * as z from 'zod';
-import { instant, type Page } from '../../src/types/fields';
+import * as z from 'zod';
+import { id, instant, type Page, type pageQuery } from '../../src/types/fields';
 import { invalidField } from './Refusal';
 
 export const DEFAULT_LIMIT = 100;
 
-/** An instant in a cursor: UTC, and in a year that the database accepts. */
-export const cursorInstant = instant.regex(/^[1-9].*Z$/);
+export type PageQuery = z.output<typeof pageQuery>;
+
+/** The key of a list in time order. Its instant is in UTC, in a year that the database accepts. */
+export const timeKey = z.tuple([instant.regex(/^[1-9].*Z$/), id]);
 
 /** A cursor holds the sort key of the last row that was sent. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
@@ -24,3 +26,7 @@ export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unk
   if (last === undefined || rows.length === items.length) return { items };
   return { items, nextCursor: Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') };
 }
+
+/** With these, a first page is a page after a key like any other, and shares its prepared query. */
+export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+export const HIGHEST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';

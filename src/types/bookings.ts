@@ -3,6 +3,8 @@ import { byId, id, instant, page, pageQuery } from './fields';
 import type { Routes } from './route';
 import { therapyType } from './therapists';
 
+export const MAX_COMING_BOOKINGS = 30;
+
 export const bookingStatuses = ['booked', 'in_call', 'completed', 'cancelled', 'no_show'] as const;
 export type BookingStatus = (typeof bookingStatuses)[number];
 

@@ -2,7 +2,9 @@ import * as z from 'zod';
 import { byId, calendarDate, id, listOf, optionalText, page, text } from './fields';
 import type { Routes } from './route';
 
+export const MAX_CHILDREN = 20;
 export const MAX_ACTIVE_GOALS = 10;
+export const GOAL_LIMIT_HINT = `Keep to ${MAX_ACTIVE_GOALS} goals at a time.`;
 
 export const goalTitle = text(120, 'Describe the goal, or remove it.');
 
@@ -29,7 +31,7 @@ export const childInput = z.object({
   /** The active goals. One that is left out is archived if it has scores, and deleted if not. */
   goals: z
     .array(z.object({ id: id.optional(), title: goalTitle }), 'Give a list of goals.')
-    .max(MAX_ACTIVE_GOALS, `Keep to ${MAX_ACTIVE_GOALS} goals at a time.`),
+    .max(MAX_ACTIVE_GOALS, GOAL_LIMIT_HINT),
 });
 export type ChildInput = z.infer<typeof childInput>;
 

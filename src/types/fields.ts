@@ -28,7 +28,7 @@ export const listOf = <Item extends z.ZodType>(item: Item, max: number) =>
 export const byId = z.object({ id });
 
 export const pageQuery = z.object({
-  cursor: optionalText(400).optional(),
+  cursor: optionalText(1000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(200).optional(),
 });
 

@@ -64,7 +64,8 @@ export const therapistFilters = z.object({
 });
 export type TherapistFilters = z.infer<typeof therapistFilters>;
 
-export const statusReason = text(500, 'Give a reason. The therapist will read it.');
+export const REASON_HINT = 'Give a reason. The therapist will read it.';
+export const statusReason = text(500, REASON_HINT);
 
 export const therapistRoutes = {
   myProfile: {

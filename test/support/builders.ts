@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createSetupLink } from '../../server/features/accounts/links';
 import type { Clock } from '../../server/platform/clock';
-import type { Db } from '../../server/platform/database';
+import type { Db } from '../../server/platform/database/openDatabase';
 import { accountRoutes, type Signed } from '../../src/types/accounts';
 import { availabilityRoutes, type AvailabilityBlock } from '../../src/types/availability';
 import { bookingRoutes, type Booking } from '../../src/types/bookings';

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp, type AppOptions } from '../../server/app';
-import { openDatabase, type Db } from '../../server/platform/database';
+import { openDatabase, type Db } from '../../server/platform/database/openDatabase';
 import { createBuilders, type Builders } from './builders';
 import { createClient, type Client } from './client';
 

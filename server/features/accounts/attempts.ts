@@ -1,7 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { HOUR, MINUTE } from '../../../src/rules/time';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database';
+import type { Db, Tx } from '../../platform/database/openDatabase';
 import { Refusal } from '../../platform/Refusal';
 import { digest } from '../../platform/secrets';
 import { attempts } from './schema';

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Signed } from '../../../src/types/accounts';
-import type { Db } from '../../platform/database';
+import type { Db } from '../../platform/database/openDatabase';
 import { Refusal } from '../../platform/Refusal';
 import { clearAttempts, countAttempt, forgiveAttempt } from './attempts';
 import { passwordMatches } from './passwords';

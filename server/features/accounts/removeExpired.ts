@@ -1,6 +1,6 @@
 import { and, lte } from 'drizzle-orm';
 import { iso } from '../../platform/clock';
-import type { Db } from '../../platform/database';
+import type { Db } from '../../platform/database/openDatabase';
 import { attempts, oneTimeLinks, signIns, tokenPairs } from './schema';
 
 export async function removeExpired(db: Db, now: number): Promise<void> {

@@ -3,7 +3,7 @@ import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { DAY, MINUTE, SECOND } from '../../../src/rules/time';
 import type { Signed, User } from '../../../src/types/accounts';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database';
+import type { Db, Tx } from '../../platform/database/openDatabase';
 import { Refusal } from '../../platform/Refusal';
 import { digest, newSecret } from '../../platform/secrets';
 import { signIns, tokenPairs, users } from './schema';

@@ -1,6 +1,6 @@
 import type { User } from '../../../src/types/accounts';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database';
+import type { Tx } from '../../platform/database/openDatabase';
 import { Refusal } from '../../platform/Refusal';
 import { therapistProfiles } from '../therapists/schema';
 import { users } from './schema';

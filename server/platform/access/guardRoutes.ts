@@ -4,7 +4,7 @@ import type { Route } from '../../../src/types/route';
 import { signIns, tokenPairs, users } from '../../features/accounts/schema';
 import { therapistProfiles } from '../../features/therapists/schema';
 import { iso, type Clock } from '../clock';
-import type { Db } from '../database';
+import type { Db } from '../database/openDatabase';
 import { Refusal } from '../Refusal';
 import { digest } from '../secrets';
 import type { Caller } from './Caller';

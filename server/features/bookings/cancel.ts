@@ -1,0 +1,45 @@
+import { and, eq, gt, inArray, notInArray, type SQL } from 'drizzle-orm';
+import { canCancel } from '../../../src/rules/sessions';
+import type { Booking } from '../../../src/types/bookings';
+import type { Caller } from '../../platform/access';
+import { iso } from '../../platform/clock';
+import type { Tx } from '../../platform/database/openDatabase';
+import { enforce } from '../../platform/Refusal';
+import { lockBooking } from './records';
+import { bookings } from './schema';
+
+export async function cancel(tx: Tx, caller: Caller, id: string, now: number): Promise<Booking> {
+  const booking = await lockBooking(tx, caller, id);
+  const isResent = booking.status === 'cancelled' && booking.cancelledBy === caller.id;
+  if (isResent) return booking;
+
+  enforce(canCancel(booking, caller.role, now));
+  const change = { status: 'cancelled', cancelledBy: caller.id } as const;
+  await tx.update(bookings).set(change).where(eq(bookings.id, id));
+  return { ...booking, ...change };
+}
+
+/** Cancels the sessions among `which` that have not ended, whatever the 24-hour rule says. */
+export async function cancelComing(
+  tx: Tx,
+  which: SQL,
+  cancelledBy: string,
+  now: number,
+): Promise<void> {
+  const coming = tx
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        which,
+        gt(bookings.endAt, iso(now)),
+        notInArray(bookings.status, ['completed', 'cancelled']),
+      ),
+    )
+    .orderBy(bookings.id)
+    .for('no key update');
+  await tx
+    .update(bookings)
+    .set({ status: 'cancelled', cancelledBy })
+    .where(inArray(bookings.id, coming));
+}

@@ -1,0 +1,24 @@
+import { childRoutes } from '../../../src/types/children';
+import type { Feature } from '../../platform/Feature';
+import { addChild, deleteChild, editChild } from './changes';
+import { childFor, childrenFor } from './records';
+
+export const childrenFeature: Feature = ({ db, clock, serve }) => {
+  serve(childRoutes.addChild, ({ caller, body }) =>
+    db.transaction((tx) => addChild(tx, caller, body, clock())),
+  );
+
+  serve(childRoutes.children, async ({ caller }) => ({
+    items: await childrenFor(db, caller, clock()),
+  }));
+
+  serve(childRoutes.child, ({ caller, params }) => childFor(db, caller, params.id, clock()));
+
+  serve(childRoutes.editChild, ({ caller, params, body }) =>
+    db.transaction((tx) => editChild(tx, caller, params.id, body, clock())),
+  );
+
+  serve(childRoutes.deleteChild, ({ caller, params }) =>
+    db.transaction((tx) => deleteChild(tx, caller, params.id, clock())),
+  );
+};

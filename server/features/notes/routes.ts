@@ -1,0 +1,16 @@
+import { noteRoutes } from '../../../src/types/notes';
+import type { Feature } from '../../platform/Feature';
+import { noteFor, progressFor } from './records';
+import { saveNote } from './saveNote';
+
+export const notesFeature: Feature = ({ db, clock, serve }) => {
+  serve(noteRoutes.saveNote, ({ caller, params, body }) =>
+    db.transaction((tx) => saveNote(tx, caller, params.id, body, clock())),
+  );
+
+  serve(noteRoutes.note, ({ caller, params }) => noteFor(db, caller, params.id, clock()));
+
+  serve(noteRoutes.progress, ({ caller, params, query }) =>
+    progressFor(db, caller, params.id, query, clock()),
+  );
+};
