@@ -12,6 +12,7 @@ export const limits = {
   signInByAddress: { max: 300, window: 15 * MINUTE },
   signUpByAddress: { max: 400, window: HOUR },
   linkByAddress: { max: 30, window: 15 * MINUTE },
+  joinByAccount: { max: 120, window: 15 * MINUTE },
 };
 
 type Limit = keyof typeof limits;

@@ -14,7 +14,7 @@ const nothing = sql`false`;
 
 function inCareOf(therapistId: string, childId: Column, now: number): SQL {
   const care = alias(bookings, 'care');
-  const clients = new QueryBuilder()
+  const clients = new QueryBuilder({ casing: 'snake_case' })
     .select({ childId: care.childId })
     .from(care)
     .where(
