@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { callState, initialCallState } from './callState';
 
-const after = (events) => events.reduce(callState, initialCallState);
+const after = (events) =>
+  events.reduce(callState, initialCallState({ microphone: false, camera: true }));
 const steps = (...types) => types.map((type) => ({ type }));
 const muted = { type: 'peerSending', sending: { microphone: false, camera: true } };
 

@@ -1,14 +1,14 @@
-import type { CallEnding, CallEvent, CallState } from '../types/calls';
+import type { CallEnding, CallEvent, CallState, Sending } from '../types/calls';
 
-export const initialCallState: CallState = {
+export const initialCallState = (sending: Sending): CallState => ({
   phase: 'starting',
   ending: null,
-  microphone: 'off',
-  camera: 'off',
+  microphone: sending.microphone ? 'on' : 'off',
+  camera: sending.camera ? 'on' : 'off',
   peer: null,
   hasMetPeer: false,
   playbackBlocked: false,
-};
+});
 
 /** Folds any provider's events into what the call screen shows. */
 export function callState(state: CallState, event: CallEvent): CallState {

@@ -41,8 +41,9 @@ export class LocalMedia {
 
   async set(device: Device, on: boolean): Promise<void> {
     this.wanted[device] = on;
-    if (this.closed || this.opening.has(device)) return;
-    if (!on || this.tracks[device]) return this.apply(device);
+    if (this.closed) return;
+    this.apply(device);
+    if (!on || this.tracks[device] || this.opening.has(device)) return;
     const problem = await this.open([device]);
     if (problem && !this.closed) this.onChange(device, problem);
   }

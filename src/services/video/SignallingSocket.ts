@@ -7,6 +7,7 @@ import {
   type ServerEnding,
   type ServerMessage,
 } from '../../types/signalling';
+import { serverUrl } from '../serverUrl';
 
 const SILENCE_LIMIT_MS = 3 * HEARTBEAT_MS;
 
@@ -22,13 +23,12 @@ export class SignallingSocket {
   private readonly socket: WebSocket;
   private silence?: ReturnType<typeof setTimeout>;
 
-  constructor(serverUrl: string, token: string, { onMessage, onEnd }: Listener) {
+  constructor(token: string, { onMessage, onEnd }: Listener) {
     const expectMessage = () => {
       clearTimeout(this.silence);
       this.silence = setTimeout(() => onEnd('lost'), SILENCE_LIMIT_MS);
     };
-    const url = new URL(`${serverUrl}/api${SIGNALLING_PATH}`, window.location.href);
-    this.socket = new WebSocket(url.href.replace(/^http/, 'ws'));
+    this.socket = new WebSocket(`${serverUrl().replace(/^http/, 'ws')}/api${SIGNALLING_PATH}`);
     // The token travels as a message, because addresses end up in proxies' logs.
     this.socket.onopen = () => this.send({ type: 'hello', token });
     this.socket.onclose = ({ code }) => onEnd(endingOf(code));

@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 import type { CallAccess, CallEvent, Device, Sending } from '../../types/calls';
 
+/** The browser app's page that trades a ticket for a call. */
+export const TICKET_PATH = '/call';
+
 export interface PictureProps {
   side: 'self' | 'peer';
 }
@@ -21,8 +24,8 @@ export type ReportCallEvent = (event: CallEvent) => void;
 export interface VideoProvider {
   mode: 'inApp';
   start(access: CallAccess, sending: Sending, report: ReportCallEvent): Call;
-  /** The ticket that this page was opened with. It is removed from the address. */
-  takeTicket(): string | null;
+  /** Gives the ticket that this page was opened with, then any later one. Returns a way to stop. */
+  watchTickets(listener: (ticket: string | null) => void): () => void;
 }
 
 export interface BrowserHandOff {

@@ -8,7 +8,6 @@ import type { Call, ReportCallEvent } from './VideoService';
 
 /** A call straight from this browser to the other person's, which our server only introduces. */
 export function startDirectCall(
-  serverUrl: string,
   access: CallAccess,
   sending: Sending,
   onEvent: ReportCallEvent,
@@ -63,7 +62,7 @@ export function startDirectCall(
     if (!window.RTCPeerConnection || !navigator.mediaDevices) return end('unsupported');
     // Devices come first: a browser reveals its direct addresses only once it may capture.
     await media.start();
-    if (!closed) socket = new SignallingSocket(serverUrl, access.token, { onMessage, onEnd: end });
+    if (!closed) socket = new SignallingSocket(access.token, { onMessage, onEnd: end });
   }
 
   enter().catch(() => end('lost'));

@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Video from 'lucide-react-native/icons/video';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { leaf, makeStyles, pressed, space, useColors } from '../../components/theme';
+import type { Device, Sending } from '../../types/calls';
+
+interface Props extends Sending {
+  onSetDevice(device: Device, on: boolean): void;
+  onHangUp(): void;
+}
+
+export function CallControls({ microphone, camera, onSetDevice, onHangUp }: Props) {
+  return (
+    <Row gap="xs" style={useStyles().bar}>
+      <Control
+        label={microphone ? 'Mute' : 'Unmute'}
+        icon={microphone ? Mic : MicOff}
+        look={microphone ? 'on' : 'off'}
+        onPress={() => onSetDevice('microphone', !microphone)}
+      />
+      <Control
+        label={camera ? 'Stop camera' : 'Start camera'}
+        icon={camera ? Video : VideoOff}
+        look={camera ? 'on' : 'off'}
+        onPress={() => onSetDevice('camera', !camera)}
+      />
+      <Control label="Hang up" icon={PhoneOff} look="danger" onPress={onHangUp} />
+    </Row>
+  );
+}
+
+interface ControlProps {
+  label: string;
+  icon: LucideIcon;
+  look: 'on' | 'off' | 'danger';
+  onPress(): void;
+}
+
+function Control({ label, icon, look, onPress }: ControlProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={(state) => [styles.control, state.pressed && pressed]}
+    >
+      <View style={[styles.face, styles[look]]}>
+        <Icon icon={icon} size={26} color={look === 'on' ? colors.ink : colors.onAccent} />
+      </View>
+      <Text variant="label" centered>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { justifyContent: 'center', alignItems: 'flex-start', paddingVertical: space.xs },
+  control: { flex: 1, maxWidth: 120, alignItems: 'center', gap: space.xs },
+  face: { ...leaf, width: 72, height: 56, alignItems: 'center', justifyContent: 'center' },
+  on: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.edge },
+  off: { backgroundColor: colors.ink },
+  danger: { backgroundColor: colors.danger },
+}));

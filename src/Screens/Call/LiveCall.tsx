@@ -1,0 +1,78 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useEffect } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { column, makeStyles, space } from '../../components/theme';
+import type { VideoProvider } from '../../services/video/VideoService';
+import type { CallAccess, CallEnding, Device, Sending } from '../../types/calls';
+import { CallControls } from './CallControls';
+import { CallTiles } from './CallTiles';
+import { useCall } from './useCall';
+import { deviceProblems } from './wording';
+
+interface Props {
+  provider: VideoProvider;
+  access: CallAccess;
+  sendingAtStart: Sending;
+  onSetDevice(device: Device, on: boolean): void;
+  onRetry(): void;
+  onEnd(ending: CallEnding): void;
+}
+
+export function LiveCall({ provider, access, sendingAtStart, onSetDevice, onRetry, onEnd }: Props) {
+  const styles = useStyles();
+  const { state, call } = useCall(provider, access, sendingAtStart);
+
+  useEffect(() => {
+    if (state.ending) onEnd(state.ending);
+  }, [state.ending, onEnd]);
+
+  if (!call) return null;
+  const problem = deviceProblems(state);
+  return (
+    <SafeAreaView style={styles.screen}>
+      <Stack gap="sm" grow style={styles.content}>
+        <Row gap="lg" style={styles.heading}>
+          <Text variant="heading" aria-level={1} numberOfLines={1}>
+            {access.peerName}
+          </Text>
+          {access.childName ? (
+            <Text variant="small" tone="muted" numberOfLines={1}>
+              Session for {access.childName}
+            </Text>
+          ) : null}
+        </Row>
+        <CallTiles
+          state={state}
+          peerName={access.peerName}
+          Picture={call.Picture}
+          action={state.phase === 'unreachable' && <Button label="Try again" onPress={onRetry} />}
+        />
+        <Stack gap="sm" style={column}>
+          <Notice kind="error" message={problem} />
+          {state.playbackBlocked && (
+            <Button label="Turn on sound" icon={Volume2} onPress={call.resumePlayback} />
+          )}
+          <CallControls
+            microphone={state.microphone === 'on'}
+            camera={state.camera === 'on'}
+            onSetDevice={(device, on) => {
+              call.setDevice(device, on);
+              onSetDevice(device, on);
+            }}
+            onHangUp={() => onEnd('left')}
+          />
+        </Stack>
+      </Stack>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  content: { padding: space.sm },
+  heading: { justifyContent: 'space-between', paddingHorizontal: space.sm, minHeight: 36 },
+}));

@@ -1,0 +1,84 @@
+import type { CallEnding, CallState, DeviceProblem } from '../../types/calls';
+
+export interface Message {
+  title: string;
+  detail?: string;
+}
+
+export const CANNOT_JOIN = 'Could not join the call';
+
+export const endings: Record<CallEnding, Required<Message>> = {
+  left: { title: 'You left the call', detail: 'You can close this page and go back to the app.' },
+  replaced: {
+    title: 'The call moved to another device',
+    detail: 'You joined this session from another device or tab, so it has stopped here.',
+  },
+  over: { title: 'This session has ended', detail: 'A call closes 15 minutes after its session.' },
+  cancelled: { title: 'This session was cancelled', detail: 'Its call has closed.' },
+  refused: {
+    title: 'You can no longer join this call',
+    detail: 'Your sign-in or your access to this session has ended. Check the session in the app.',
+  },
+  lost: {
+    title: 'The connection was lost',
+    detail: 'Check your internet connection, then join again.',
+  },
+  insecure: {
+    title: 'Calls need a secure address',
+    detail:
+      'Browsers allow the camera and microphone only at addresses that start with https. Ask the school for its secure address.',
+  },
+  unsupported: {
+    title: 'This browser cannot make video calls',
+    detail: 'Open the session in a current version of Chrome, Edge, Firefox or Safari.',
+  },
+};
+
+/** What stands in place of the other person's picture, or null while it shows. */
+export function peerStatus(state: CallState, name: string): Message | null {
+  switch (state.phase) {
+    case 'starting':
+      return {
+        title: 'Getting ready…',
+        detail: 'If your browser asks, allow the camera and microphone.',
+      };
+    case 'waiting':
+      return {
+        title: `Waiting for ${name}…`,
+        detail: state.hasMetPeer
+          ? 'They have left the call. It carries on if they come back.'
+          : 'The call starts by itself when they join.',
+      };
+    case 'connecting':
+      return { title: `Connecting to ${name}…` };
+    case 'interrupted':
+      return { title: 'Reconnecting…', detail: 'The connection is weak. Please stay here.' };
+    case 'unreachable':
+      return {
+        title: `Cannot connect to ${name}`,
+        detail:
+          'A network is down or blocks video calls. Try other Wi-Fi or mobile data, and tell the school if it keeps happening.',
+      };
+    case 'connected':
+      return state.peer?.camera === false ? { title: name, detail: 'Their camera is off.' } : null;
+  }
+}
+
+const causes: Record<DeviceProblem, (devices: string) => string> = {
+  denied: (devices) =>
+    `Your browser is blocking the ${devices}. Allow access in this site's settings, beside the address bar, then use the buttons below.`,
+  missing: (devices) => `We found no ${devices}.`,
+  unavailable: (devices) =>
+    `We could not start the ${devices}. Close other apps that make calls, then use the buttons below.`,
+};
+
+/** Why the other person cannot see or hear this one, unless that is by choice. */
+export function deviceProblems(state: CallState): string | undefined {
+  const sentences = Object.entries(causes).flatMap(([problem, cause]) => {
+    const devices = (['camera', 'microphone'] as const).filter((name) => state[name] === problem);
+    if (devices.length === 0) return [];
+    const senses = devices.map((name) => (name === 'camera' ? 'seen' : 'heard')).join(' or ');
+    return `You cannot be ${senses}. ${cause(devices.join(' and '))}`;
+  });
+  return sentences.join(' ') || undefined;
+}

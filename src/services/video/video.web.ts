@@ -1,0 +1,28 @@
+import { startDirectCall } from './startDirectCall';
+import { TICKET_PATH, type VideoService } from './VideoService';
+
+function takeTicket(address: string): string | null {
+  const { pathname, hash } = new URL(address);
+  if (pathname !== TICKET_PATH || !hash) return null;
+  window.history.replaceState(window.history.state, '', pathname);
+  return hash.slice(1);
+}
+
+// Taken on load, before navigation rewrites the address.
+let firstTicket = takeTicket(window.location.href);
+
+export const video: VideoService = {
+  mode: 'inApp',
+  start: startDirectCall,
+  watchTickets(listener) {
+    listener(firstTicket);
+    firstTicket = null;
+    // A browser may reuse this tab for the next ticket, without loading the page again.
+    const onChange = ({ newURL }: HashChangeEvent) => {
+      const ticket = takeTicket(newURL);
+      if (ticket) listener(ticket);
+    };
+    window.addEventListener('hashchange', onChange);
+    return () => window.removeEventListener('hashchange', onChange);
+  },
+};
