@@ -1,5 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { notFound } from './Refusal';
 
 const contentSecurityPolicy = [
   "default-src 'self'",
@@ -35,6 +36,9 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     dotfiles: 'ignore',
   });
 
+  app.setNotFoundHandler(() => {
+    throw notFound('page');
+  });
   app.get<{ Params: { '*': string } }>('/*', (request, reply) => {
     const path = request.params['*'];
     if (API_PATH.test(path)) return reply.callNotFound();

@@ -1,0 +1,70 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { afterAll, expect, test } from 'vitest';
+import { startSchool } from '../../test/support/school';
+import { serveWebApp } from './webApp';
+
+const SCRIPT = '/_expo/static/js/web/index-0123.js';
+
+const folder = mkdtempSync(join(tmpdir(), 'okt-test-'));
+const files = {
+  'beside.txt': 'private',
+  'web/.inputs': 'private',
+  'web/index.html': 'the page',
+  [`web${SCRIPT}`]: 'the script',
+  [`web${SCRIPT}.gz`]: gzipSync('the script'),
+};
+for (const [name, content] of Object.entries(files)) {
+  mkdirSync(dirname(join(folder, name)), { recursive: true });
+  writeFileSync(join(folder, name), content);
+}
+
+const { app, close } = await startSchool();
+await serveWebApp(app, join(folder, 'web'));
+afterAll(async () => {
+  await close();
+  rmSync(folder, { recursive: true });
+});
+
+test.each(['/', '/setup?token=a.b', '/children/42/progress', '/apiary'])(
+  '%s gets the page, which cannot be framed and sends no referrer',
+  async (url) => {
+    const { statusCode, body, headers } = await app.inject({
+      url,
+      headers: { 'accept-encoding': 'gzip, br' },
+    });
+    expect([statusCode, body]).toEqual([200, 'the page']);
+    expect(headers).toMatchObject({
+      'content-type': 'text/html; charset=utf-8',
+      'cache-control': expect.stringContaining('max-age=0'),
+      'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
+      'referrer-policy': 'no-referrer',
+      'x-frame-options': 'DENY',
+    });
+  },
+);
+
+test('a hashed file is cached for good, and compressed for those who accept it', async () => {
+  const small = await app.inject({ url: SCRIPT, headers: { 'accept-encoding': 'gzip, br' } });
+  expect(gunzipSync(small.rawPayload).toString()).toBe('the script');
+  expect(small.headers['content-type']).toContain('javascript');
+  expect(small.headers['cache-control']).toContain('immutable');
+  expect((await app.inject(SCRIPT)).body).toBe('the script');
+});
+
+test.each(['/api', '/api/nothing', '/missing.js', '/assets/missing.ttf', '/.inputs'])(
+  '%s gets a JSON 404, not the page',
+  async (url) => {
+    const reply = await app.inject(url);
+    expect([reply.statusCode, reply.json().code]).toEqual([404, 'not_found']);
+  },
+);
+
+test.each(['/..%2fbeside.txt', '/assets/..%2f..%2fbeside.txt', '/a%00.js', '/%zz', '/assets/'])(
+  '%s is refused',
+  async (url) => {
+    expect([400, 404]).toContain((await app.inject(url)).statusCode);
+  },
+);

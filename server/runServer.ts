@@ -1,0 +1,44 @@
+import { buildApp } from './app';
+import { parseCommand } from './commands';
+import { createSetupLink } from './features/accounts/links';
+import { acceptCommands } from './platform/controlSocket';
+import { openDatabase } from './platform/database';
+import { listen, stopListening } from './platform/listen';
+import { closeOnSignal } from './platform/runProgram';
+import type { Settings } from './platform/settings';
+import { serveWebApp } from './platform/webApp';
+
+const SECURE_ORIGIN = /^https:|^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/;
+
+/** Serves the API and the browser app in `webRoot`, until the process is told to stop. */
+export async function runServer(settings: Settings, webRoot: string): Promise<void> {
+  const clock = Date.now;
+  const { db, close: closeDatabase } = await openDatabase({ dataDir: settings.dataDir });
+  const app = buildApp({ db, clock, settings });
+  await serveWebApp(app, webRoot);
+  const localUrl = await listen(app, settings).catch(async (error) => {
+    await closeDatabase();
+    throw error;
+  });
+
+  const url = settings.publicUrl ?? localUrl;
+  const stopCommands = await acceptCommands(settings.dataDir, (words) =>
+    parseCommand(words)({ db, clock, url }),
+  );
+  const setupPath = await createSetupLink(db, clock());
+  closeOnSignal(async () => {
+    await stopCommands();
+    await stopListening(app);
+    await closeDatabase();
+  });
+
+  const lines = [
+    `Online Kids Therapy is running at ${url}`,
+    url !== localUrl && `It listens on ${localUrl}`,
+    `Its data is in ${settings.dataDir}`,
+    !SECURE_ORIGIN.test(url) &&
+      'Without HTTPS, passwords travel unprotected and browsers allow no calls. See docs/operations.md.',
+    setupPath && `\nOpen this link to create the first admin:\n${url}${setupPath}`,
+  ];
+  console.log(lines.filter(Boolean).join('\n'));
+}
