@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { parseCommand } from './commands';
 import { sendCommand } from './platform/controlSocket';
-import { openDatabase } from './platform/database';
+import { openDatabase } from './platform/database/openDatabase';
 import { clusterPath } from './platform/database/openEmbedded';
 import { localOrigin } from './platform/listen';
 import { OperatorError } from './platform/OperatorError';

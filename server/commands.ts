@@ -1,6 +1,6 @@
 import { createPasswordLink } from './features/accounts/links';
 import type { Clock } from './platform/clock';
-import type { Db } from './platform/database';
+import type { Db } from './platform/database/openDatabase';
 import { OperatorError } from './platform/OperatorError';
 
 export interface CommandContext {

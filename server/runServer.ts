@@ -2,7 +2,7 @@ import { buildApp } from './app';
 import { parseCommand } from './commands';
 import { createSetupLink } from './features/accounts/links';
 import { acceptCommands } from './platform/controlSocket';
-import { openDatabase } from './platform/database';
+import { openDatabase } from './platform/database/openDatabase';
 import { listen, stopListening } from './platform/listen';
 import { closeOnSignal } from './platform/runProgram';
 import type { Settings } from './platform/settings';

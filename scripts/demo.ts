@@ -1,0 +1,44 @@
+import { buildApp } from '../server/app';
+import { openDatabase } from '../server/platform/database/openDatabase';
+import { listen, stopListening } from '../server/platform/listen';
+import { closeOnSignal, runProgram } from '../server/platform/runProgram';
+import { readSettings } from '../server/platform/settings';
+import { serveWebApp } from '../server/platform/webApp';
+import { isKnownZone } from '../src/rules/slots';
+import { seedDemo, type Demo } from './demo/seedDemo';
+import { ensureWebBuild } from './web/ensureWebBuild';
+
+const welcome = (url: string, { emails, password }: Demo): string => `
+The demo school is running at ${url}
+Everyone in it is invented, and nothing is kept after you stop it with Ctrl-C.
+
+  Parent             ${emails.parent}
+  Therapist          ${emails.therapist}
+  Pending therapist  ${emails.applicant}
+  Admin              ${emails.admin}
+  Password for all   ${password}
+
+A session is about to start. To try the call, sign in as the parent in one tab
+and as the therapist in another, then press Join in both.`;
+
+await runProgram(async () => {
+  // Its passwords are public, so it takes no other setting and never leaves this machine.
+  const settings = readSettings({ PORT: process.env.PORT });
+  const webRoot = await ensureWebBuild();
+  const { db, close: closeDatabase } = await openDatabase();
+
+  let seedTime: number | undefined;
+  const clock = { now: () => seedTime ?? Date.now(), set: (time: number) => (seedTime = time) };
+  const app = buildApp({ db, clock: clock.now, settings });
+  await serveWebApp(app, webRoot);
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const demo = await seedDemo({ app, db, clock }, isKnownZone(timeZone) ? timeZone : 'UTC');
+  seedTime = undefined;
+
+  const url = await listen(app, settings).catch(() => listen(app, { ...settings, port: 0 }));
+  closeOnSignal(async () => {
+    await stopListening(app);
+    await closeDatabase();
+  });
+  console.log(welcome(url, demo));
+});
