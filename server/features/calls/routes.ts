@@ -1,0 +1,65 @@
+import websocket from '@fastify/websocket';
+import { callRoutes, type CallAccess } from '../../../src/types/calls';
+import { SIGNALLING_PATH } from '../../../src/types/signalling';
+import type { Caller } from '../../platform/access';
+import type { Tx } from '../../platform/database';
+import type { Feature } from '../../platform/Feature';
+import { Refusal } from '../../platform/Refusal';
+import { reportFault } from '../../platform/reportFault';
+import { countAttempt } from '../accounts/attempts';
+import { admit } from './admit';
+import { attendSocket, MAX_MESSAGE_BYTES } from './attendSocket';
+import { issueTicket, joinCall } from './joinCall';
+import type { Claim } from './participants';
+import { removeExpiredPasses, spendTicket } from './passes';
+import { Rooms } from './Rooms';
+
+export const callsFeature: Feature = async ({ db, clock, settings, serve, api }) => {
+  const { iceServers = [] } = settings;
+  const rooms = new Rooms();
+
+  async function join(tx: Tx, claim: Claim): Promise<CallAccess> {
+    return { provider: 'direct', iceServers, ...(await joinCall(tx, claim, clock())) };
+  }
+
+  async function claimPlace(caller: Caller, bookingId: string): Promise<Claim> {
+    await countAttempt(db, 'joinByAccount', caller.id, clock());
+    await removeExpiredPasses(db, clock());
+    return { bookingId, signInId: caller.signInId };
+  }
+
+  serve(callRoutes.join, async ({ caller, params }) => {
+    const claim = await claimPlace(caller, params.id);
+    return db.transaction((tx) => join(tx, claim));
+  });
+
+  serve(callRoutes.callTicket, async ({ caller, params }) => {
+    const claim = await claimPlace(caller, params.id);
+    return { ticket: await db.transaction((tx) => issueTicket(tx, claim, clock())) };
+  });
+
+  serve(callRoutes.joinWithTicket, ({ body }) =>
+    db.transaction(async (tx) => {
+      const claim = await spendTicket(tx, body.ticket, clock());
+      if (claim) return join(tx, claim);
+      throw new Refusal(
+        'not_allowed',
+        'This link has expired or was already used. Go back to the app and open the call again.',
+      );
+    }),
+  );
+
+  await api.register(websocket, {
+    options: { maxPayload: MAX_MESSAGE_BYTES },
+    // Waiting for a device that has dropped off the network would hold up a shutdown.
+    preClose: async () => api.websocketServer.clients.forEach((socket) => socket.terminate()),
+  });
+  // Public, because a browser cannot give a socket a header: the first message carries the token.
+  api.get(SIGNALLING_PATH, { websocket: true, config: { access: 'public' } }, (socket) =>
+    attendSocket(socket, {
+      rooms,
+      admit: (token) => admit(db, clock, token),
+      onError: (error) => reportFault('a call', error),
+    }),
+  );
+};

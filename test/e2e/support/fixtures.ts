@@ -1,0 +1,65 @@
+import { test as base, type BrowserContextOptions, type Page } from '@playwright/test';
+import { fileURLToPath } from 'node:url';
+import { startSignIn } from '../../../server/features/accounts/signIns';
+import { serveWebApp } from '../../../server/platform/webApp';
+import type { Signed } from '../../../src/types/accounts';
+import { startSchool, type School } from '../../support/school';
+import { watchMedia } from './media';
+
+export { expect } from '@playwright/test';
+export { expectAudioFlows, expectMediaFlows, liveDevices, received } from './media';
+
+const WEB_BUILD = fileURLToPath(new URL('../../../dist/web', import.meta.url));
+
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1280, height: 800 };
+
+interface Fixtures {
+  /** The real server, serving the browser build. Relative addresses lead to it. */
+  school: School;
+  /**
+   * A separate browser with a camera and a microphone, signed in as `person` if one is given.
+   * The app is not loaded until the test goes to an address. An uncaught error fails the test.
+   */
+  openDevice(person?: Signed | null, options?: BrowserContextOptions): Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
+  // eslint-disable-next-line no-empty-pattern
+  school: async ({}, provide) => {
+    const school = await startSchool();
+    await serveWebApp(school.app, WEB_BUILD);
+    await provide(school);
+    // Browsers hold spare connections open, which a graceful close would wait for.
+    school.app.server.closeAllConnections();
+    await school.close();
+  },
+
+  baseURL: async ({ school }, provide) => provide(await school.listen()),
+
+  openDevice: async ({ browser, baseURL, school }, provide) => {
+    const pages: Page[] = [];
+    const errors: Error[] = [];
+
+    await provide(async (person, options) => {
+      const permissions = ['camera', 'microphone'];
+      const context = await browser.newContext({ baseURL, permissions, ...options });
+      await watchMedia(context);
+      const page = await context.newPage();
+      pages.push(page);
+      page.on('pageerror', (error) => errors.push(error));
+      if (person) await signIn(page, school, person);
+      return page;
+    });
+
+    await Promise.all(pages.map((page) => page.context().close()));
+    base.expect(errors).toEqual([]);
+  },
+});
+
+async function signIn(page: Page, { db, clock }: School, { user }: Signed) {
+  const signed = await db.transaction((tx) => startSignIn(tx, user, clock.now()));
+  await page.goto('/api/health');
+  await page.evaluate((value) => sessionStorage.setItem('sign-in', value), JSON.stringify(signed));
+}

@@ -1,0 +1,68 @@
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+
+declare global {
+  interface Window {
+    watched: { connections: RTCPeerConnection[]; tracks: MediaStreamTrack[] };
+  }
+}
+
+/** Records each page's connections and captured tracks, so the app needs no hooks for tests. */
+export async function watchMedia(context: BrowserContext) {
+  await context.addInitScript(() => {
+    window.watched = { connections: [], tracks: [] };
+    window.RTCPeerConnection = new Proxy(RTCPeerConnection, {
+      construct(Real, [configuration]) {
+        const connection = new Real(configuration);
+        window.watched.connections.push(connection);
+        return connection;
+      },
+    });
+    const devices = navigator.mediaDevices;
+    if (!devices) return;
+    const capture = devices.getUserMedia.bind(devices);
+    devices.getUserMedia = async (constraints) => {
+      const stream = await capture(constraints);
+      window.watched.tracks.push(...stream.getTracks());
+      return stream;
+    };
+  });
+}
+
+/** Totals for the page's latest connection. Audio energy grows only with sound, not silence. */
+export function received(page: Page) {
+  return page.evaluate(async () => {
+    const totals = { frames: 0, audioEnergy: 0 };
+    const connection = window.watched.connections.at(-1);
+    if (connection?.connectionState !== 'connected') return totals;
+    (await connection.getStats()).forEach((stat) => {
+      if (stat.type !== 'inbound-rtp') return;
+      totals.frames += stat.framesDecoded ?? 0;
+      totals.audioEnergy += stat.totalAudioEnergy ?? 0;
+    });
+    return totals;
+  });
+}
+
+async function expectGrowth(page: Page, total: 'frames' | 'audioEnergy') {
+  const read = async () => (await received(page))[total];
+  await expect.poll(read, { message: `${total} arrive` }).toBeGreaterThan(0);
+  const before = await read();
+  await expect.poll(read, { message: `${total} keep arriving` }).toBeGreaterThan(before);
+}
+
+export const expectAudioFlows = (page: Page) => expectGrowth(page, 'audioEnergy');
+
+/** The page keeps decoding the other side's video and playing their sound. */
+export async function expectMediaFlows(page: Page) {
+  await Promise.all([expectGrowth(page, 'frames'), expectAudioFlows(page)]);
+}
+
+/** The kinds of the devices that the page holds open and unmuted. */
+export function liveDevices(page: Page) {
+  return page.evaluate(() =>
+    window.watched.tracks
+      .filter((track) => track.readyState === 'live' && track.enabled)
+      .map((track) => track.kind)
+      .sort(),
+  );
+}
