@@ -1,0 +1,57 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { canJoin, joinWindow } from '../../../src/rules/sessions';
+import { HOUR, SECOND } from '../../../src/rules/time';
+import type { CallAccess } from '../../../src/types/calls';
+import { iso } from '../../platform/clock';
+import type { Tx } from '../../platform/database';
+import { enforce, found } from '../../platform/Refusal';
+import { bookings } from '../bookings/schema';
+import { selectParticipant, type Claim } from './participants';
+import { issuePass } from './passes';
+import { attendances } from './schema';
+
+const TICKET_LIFE = 60 * SECOND;
+
+/** A token outlives the join window only so that a latecomer can be told that the session ended. */
+const TOKEN_GRACE = HOUR;
+
+async function lockJoinable(tx: Tx, claim: Claim, now: number) {
+  const rows = await selectParticipant(tx, claim, now).for('no key update', { of: bookings });
+  const session = found(rows, 'session');
+  enforce(canJoin(session, now));
+  return session;
+}
+
+/** A ticket is not yet a join: the browser that it is meant for may never open. */
+export async function issueTicket(tx: Tx, claim: Claim, now: number): Promise<string> {
+  await lockJoinable(tx, claim, now);
+  return issuePass(tx, { ...claim, kind: 'ticket', expiresAt: iso(now + TICKET_LIFE) });
+}
+
+export async function joinCall(
+  tx: Tx,
+  claim: Claim,
+  now: number,
+): Promise<Omit<CallAccess, 'provider' | 'iceServers'>> {
+  const { bookingId } = claim;
+  const session = await lockJoinable(tx, claim, now);
+  await tx
+    .update(bookings)
+    .set({ status: 'in_call' })
+    .where(and(eq(bookings.id, bookingId), inArray(bookings.status, ['booked', 'no_show'])));
+  await tx
+    .insert(attendances)
+    .values({ bookingId, userId: session.userId, joinedAt: iso(now) })
+    .onConflictDoNothing();
+
+  const expiresAt = iso(joinWindow(session).closesAt + TOKEN_GRACE);
+  const isParent = session.userId === session.parentId;
+  return {
+    bookingId,
+    roomId: session.roomId,
+    token: await issuePass(tx, { ...claim, kind: 'token', expiresAt }),
+    role: isParent ? 'parent' : 'therapist',
+    peerName: isParent ? session.therapistName : session.parentName,
+    childName: session.childName,
+  };
+}

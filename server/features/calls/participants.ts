@@ -1,0 +1,48 @@
+import { and, eq, gt, or } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { iso } from '../../platform/clock';
+import type { Db, Tx } from '../../platform/database';
+import { signIns, users } from '../accounts/schema';
+import { bookings } from '../bookings/schema';
+import { children } from '../children/schema';
+import { therapistProfiles } from '../therapists/schema';
+
+/** A sign-in's claim to a place in one booking's call. */
+export interface Claim {
+  bookingId: string;
+  signInId: string;
+}
+
+const parents = alias(users, 'parents');
+const therapists = alias(users, 'therapists');
+
+/** The booking, if the sign-in still stands and is its parent's or its approved therapist's. */
+export function selectParticipant(db: Db | Tx, { bookingId, signInId }: Claim, now: number) {
+  return db
+    .select({
+      userId: signIns.userId,
+      parentId: bookings.parentId,
+      startAt: bookings.startAt,
+      endAt: bookings.endAt,
+      status: bookings.status,
+      roomId: bookings.roomId,
+      parentName: parents.displayName,
+      therapistName: therapists.displayName,
+      childName: children.name,
+    })
+    .from(bookings)
+    .innerJoin(signIns, and(eq(signIns.id, signInId), gt(signIns.expiresAt, iso(now))))
+    .innerJoin(parents, eq(parents.id, bookings.parentId))
+    .innerJoin(therapists, eq(therapists.id, bookings.therapistId))
+    .innerJoin(therapistProfiles, eq(therapistProfiles.userId, bookings.therapistId))
+    .leftJoin(children, eq(children.id, bookings.childId))
+    .where(
+      and(
+        eq(bookings.id, bookingId),
+        or(
+          eq(bookings.parentId, signIns.userId),
+          and(eq(bookings.therapistId, signIns.userId), eq(therapistProfiles.status, 'approved')),
+        ),
+      ),
+    );
+}

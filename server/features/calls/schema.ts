@@ -1,0 +1,36 @@
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../platform/columns';
+import { signIns, users } from '../accounts/schema';
+import { bookings } from '../bookings/schema';
+
+/** When each person first joined a session's call. */
+export const attendances = pgTable(
+  'attendances',
+  {
+    bookingId: uuid()
+      .notNull()
+      .references(() => bookings.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    joinedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.bookingId, table.userId] })],
+);
+
+/** A secret that opens one call and nothing else. It ends with the sign-in that asked for it. */
+export const callPasses = pgTable(
+  'call_passes',
+  {
+    secretHash: text().primaryKey(),
+    kind: text().$type<'token' | 'ticket'>().notNull(),
+    bookingId: uuid()
+      .notNull()
+      .references(() => bookings.id, { onDelete: 'cascade' }),
+    signInId: uuid()
+      .notNull()
+      .references(() => signIns.id, { onDelete: 'cascade' }),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.signInId)],
+);
