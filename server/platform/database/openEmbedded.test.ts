@@ -47,6 +47,16 @@ test('kill -9 loses no acknowledged write, halves no transaction and leaves no l
   expect(fs.readdirSync(dataDir)).toEqual(['database']);
 });
 
+test('a full disk ends the process without acknowledging the write, and loses nothing', async () => {
+  const dataDir = scratchFolder();
+  const { status, output } = await launch('test/process/fillDisk.ts', [dataDir]).ended;
+  expect(status).toBe(1);
+  expect(output).toMatch(/^The database stopped.*\n$/);
+  const { client, close } = await openEmbedded(dataDir);
+  expect((await client.query('select * from things')).rows).toEqual([{ name: 'before' }]);
+  await close();
+});
+
 test('a second process is refused while the first is busy, and while it is paused', async () => {
   const dataDir = scratchFolder();
   const writer = launch(WRITER, [dataDir]);
