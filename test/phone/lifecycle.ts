@@ -1,0 +1,36 @@
+import { afterAll, afterEach, beforeEach, expect, jest } from '@jest/globals';
+import { cleanup, configure } from '@testing-library/react-native';
+import { startFaultyProxy, type FaultyProxy } from '../support/faultyProxy';
+import { dropTimers, installDeviceClock } from './deviceClock';
+import { resetStandIns } from './installStandIns';
+import { launchSchool, school, stopSchool } from './remoteSchool';
+
+/** What lies between this test's phone and the server. */
+export let network: FaultyProxy;
+
+const logged = jest.spyOn(console, 'error');
+
+configure({ asyncUtilTimeout: 30_000 });
+installDeviceClock();
+// The server starts while Jest loads the app.
+launchSchool();
+
+beforeEach(async () => {
+  // Real replies arrive when they will, so React schedules its own work, as on a phone.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  logged.mockClear();
+  await resetStandIns();
+  network = await startFaultyProxy(await school.reset());
+  process.env.EXPO_PUBLIC_API_URL = network.url;
+});
+
+afterEach(async () => {
+  cleanup();
+  await network.close();
+  expect(logged.mock.calls).toEqual([]);
+});
+
+afterAll(async () => {
+  await stopSchool();
+  dropTimers();
+});

@@ -1,0 +1,61 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import type { Builders } from '../support/builders';
+import type { Client } from '../support/client';
+
+interface RemoteSchool extends Builders, Client {
+  now(): Promise<number>;
+  /** The server's clock starts at Monday 1 March 2027, 08:00 UTC, and stands still. */
+  setTime(time: number | string): Promise<void>;
+  advance(milliseconds: number): Promise<void>;
+  /** Empties the school, and returns its origin. */
+  reset(): Promise<string>;
+}
+
+const waiting = new Map<number, { resolve(result: unknown): void; reject(error: Error): void }>();
+let lastId = 0;
+let child: ChildProcess;
+let ready: Promise<unknown>;
+
+export function launchSchool() {
+  child = fork(join(__dirname, 'schoolProcess.ts'), {
+    execArgv: ['--import', 'tsx'],
+    serialization: 'advanced',
+  });
+  ready = once(child, 'message');
+  child.on('message', ({ id, result, error }: any) => {
+    if (error) waiting.get(id)?.reject(new Error(error));
+    // The copy belongs to Jest's realm, which strict equality needs.
+    else waiting.get(id)?.resolve(result && JSON.parse(JSON.stringify(result)));
+    waiting.delete(id);
+  });
+  child.on('exit', (status) => {
+    if (!status) return;
+    for (const { reject } of waiting.values()) reject(new Error('The test server crashed.'));
+  });
+}
+
+export async function stopSchool() {
+  if (child.kill()) await once(child, 'exit');
+}
+
+// A route's schemas cannot cross to another process, and the server needs only its address.
+const portable = (value) =>
+  value?.method && value.path ? { method: value.method, path: value.path } : value;
+
+function ask(name: string, args: unknown[]) {
+  return new Promise((resolve, reject) => {
+    const id = ++lastId;
+    waiting.set(id, { resolve, reject });
+    ready.then(() => child.send({ id, name, args: args.map(portable) }), reject);
+  });
+}
+
+/** The real server, with the builders of `test/support`. Every call returns a promise. */
+export const school = new Proxy({} as RemoteSchool, {
+  get:
+    (_, name: string) =>
+    (...args: unknown[]) =>
+      ask(name, args),
+});

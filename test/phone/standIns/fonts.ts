@@ -1,0 +1,3 @@
+import { jest } from '@jest/globals';
+
+jest.doMock('expo-font', () => ({ useFonts: () => [true, null] }));
