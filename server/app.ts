@@ -4,6 +4,7 @@ import { SERVER_TIME_HEADER } from '../src/types/route';
 import { accountsFeature } from './features/accounts/routes';
 import { availabilityFeature } from './features/availability/routes';
 import { bookingsFeature } from './features/bookings/routes';
+import { callsFeature } from './features/calls/routes';
 import { childrenFeature } from './features/children/routes';
 import { healthFeature } from './features/health/routes';
 import { notesFeature } from './features/notes/routes';
@@ -26,6 +27,7 @@ const features: Feature[] = [
   childrenFeature,
   bookingsFeature,
   notesFeature,
+  callsFeature,
 ];
 
 const BODY_LIMIT = 256 * 1024;

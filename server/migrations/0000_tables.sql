@@ -58,6 +58,21 @@ CREATE TABLE "bookings" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "attendances" (
+	"booking_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "attendances_booking_id_user_id_pk" PRIMARY KEY("booking_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "call_passes" (
+	"secret_hash" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"sign_in_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "children" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"parent_id" uuid NOT NULL,
@@ -114,6 +129,10 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_child_id_children_id_fk" FOREIGN
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_parent_id_users_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_therapist_id_users_id_fk" FOREIGN KEY ("therapist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_cancelled_by_users_id_fk" FOREIGN KEY ("cancelled_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_passes" ADD CONSTRAINT "call_passes_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_passes" ADD CONSTRAINT "call_passes_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "children" ADD CONSTRAINT "children_parent_id_users_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goal_scores" ADD CONSTRAINT "goal_scores_note_id_session_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."session_notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -126,6 +145,7 @@ CREATE INDEX "bookings_parent_id_start_at_id_index" ON "bookings" USING btree ("
 CREATE INDEX "bookings_therapist_id_start_at_id_index" ON "bookings" USING btree ("therapist_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_therapist_id_end_at_index" ON "bookings" USING btree ("therapist_id","end_at");--> statement-breakpoint
 CREATE INDEX "bookings_child_id_start_at_id_index" ON "bookings" USING btree ("child_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "call_passes_sign_in_id_index" ON "call_passes" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "children_parent_id_index" ON "children" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "goals_child_id_position_index" ON "goals" USING btree ("child_id","position");--> statement-breakpoint
 CREATE INDEX "goal_scores_goal_id_index" ON "goal_scores" USING btree ("goal_id");
