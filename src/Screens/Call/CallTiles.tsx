@@ -24,12 +24,12 @@ export function CallTiles({ state, peerName, Picture, action }: Props) {
   const styles = useStyles();
   const status = peerStatus(state, peerName);
   const { width, height } = useWindowDimensions();
-  const long = Math.min(240, Math.max(width, height) / 6);
+  const long = Math.max(128, Math.min(240, Math.max(width, height) / 6));
   const short = long * 0.75;
   const selfSize = width > height ? { width: long, height: short } : { width: short, height: long };
 
   return (
-    <View style={styles.stage}>
+    <View style={[styles.stage, !status && styles.behindVideo]}>
       <View
         role="img"
         aria-label={`${peerName}'s video`}
@@ -58,7 +58,7 @@ export function CallTiles({ state, peerName, Picture, action }: Props) {
       <View
         role="img"
         aria-label={state.camera === 'on' ? 'Your video' : 'Your camera is off'}
-        style={[styles.self, selfSize]}
+        style={[styles.self, selfSize, state.camera === 'on' && styles.behindVideo]}
       >
         {state.camera === 'on' ? <Picture side="self" /> : <Icon icon={VideoOff} size={28} />}
         <Caption muted={state.microphone !== 'on'} label="You" />
@@ -81,7 +81,8 @@ function Caption({ label, muted }: { label: string; muted: boolean }) {
 
 const useStyles = makeStyles((colors) => ({
   stage: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
-  fill: { position: 'absolute', inset: 0, backgroundColor: colors.ink },
+  fill: { position: 'absolute', inset: 0 },
+  behindVideo: { backgroundColor: colors.ink },
   cover: { backgroundColor: colors.sunken },
   centre: {
     flexGrow: 1,

@@ -1,9 +1,16 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import type { PictureProps } from './VideoService';
 
-function createVideo(style: Partial<CSSStyleDeclaration>): HTMLVideoElement {
+/** Never cropped: gestures at the edge matter in therapy, and people must see all that they send. */
+function createVideo(transform = 'none'): HTMLVideoElement {
   const video = Object.assign(document.createElement('video'), { muted: true, playsInline: true });
-  Object.assign(video.style, { display: 'block', width: '100%', height: '100%' }, style);
+  Object.assign(video.style, {
+    display: 'block',
+    width: '100%',
+    height: '100%',
+    objectFit: 'contain',
+    transform,
+  });
   return video;
 }
 
@@ -13,9 +20,8 @@ function createVideo(style: Partial<CSSStyleDeclaration>): HTMLVideoElement {
  */
 export class Playback {
   private readonly elements = {
-    self: createVideo({ objectFit: 'cover', transform: 'scaleX(-1)' }),
-    // Never cropped: hands and feet at the edge of the picture matter in therapy.
-    peer: createVideo({ objectFit: 'contain' }),
+    self: createVideo('scaleX(-1)'),
+    peer: createVideo(),
     sound: document.createElement('audio'),
   };
 

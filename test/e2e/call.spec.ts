@@ -1,0 +1,243 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { MINUTE } from '../../src/rules/time';
+import type { Signed } from '../../src/types/accounts';
+import { bookingRoutes, type Booking } from '../../src/types/bookings';
+import { callRoutes } from '../../src/types/calls';
+import {
+  test as base,
+  expect,
+  expectAudioFlows,
+  expectMediaFlows,
+  liveDevices,
+  received,
+} from './support/fixtures';
+
+interface Session {
+  family: Signed;
+  therapist: Signed;
+  booking: Booking;
+  url: string;
+}
+
+const test = base.extend<{ session: Session; parent: Page; host: Page }>({
+  session: async ({ school }, provide) => {
+    const [family, therapist] = await Promise.all([school.family(), school.therapist()]);
+    const booking = await school.booking(family, therapist);
+    school.clock.set(booking.startAt);
+    await provide({ family, therapist, booking, url: `/sessions/${booking.id}/call` });
+  },
+  parent: async ({ openDevice, session }, provide) => provide(await openDevice(session.family)),
+  // The therapist is already waiting.
+  host: async ({ openDevice, session }, provide) => {
+    const page = await openDevice(session.therapist);
+    await page.goto(session.url);
+    await sees(page, 'Waiting for Dana Parent…');
+    await provide(page);
+  },
+});
+
+const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+const sees = (page: Page, text: string | RegExp) => expect(page.getByText(text)).toBeVisible();
+const bothFlow = (...pages: Page[]) => Promise.all(pages.map(expectMediaFlows));
+const expectDevices = (page: Page, kinds: string[]) =>
+  expect.poll(() => liveDevices(page)).toEqual(kinds);
+
+test('two people see and hear each other, mute, and hang up', async ({ parent, host, session }) => {
+  const axe = new AxeBuilder({ page: host }).withTags(['wcag2a', 'wcag2aa', 'wcag22aa']);
+  expect((await axe.analyze()).violations).toEqual([]);
+  await parent.goto(session.url);
+  await bothFlow(parent, host);
+  for (const name of ['Your video', "Maya Therapist's video"]) {
+    const picture = parent.getByRole('img', { name }).locator('video');
+    await expect(picture).toHaveJSProperty('paused', false);
+    await expect(picture).not.toHaveJSProperty('videoWidth', 0);
+  }
+
+  await press(parent, 'Mute');
+  await press(parent, 'Stop camera');
+  await sees(host, 'Dana Parent is muted');
+  await sees(host, 'Their camera is off.');
+  await expectDevices(parent, []);
+  await press(parent, 'Unmute');
+  await press(parent, 'Start camera');
+  await expect(host.getByText(/is muted|camera is off/)).toHaveCount(0);
+  await expectMediaFlows(host);
+
+  await press(parent, 'Hang up');
+  await expect(parent).not.toHaveURL(/call$/);
+  await expectDevices(parent, []);
+  await sees(host, /They have left the call/);
+  await press(host, 'Hang up');
+  await expect(host).toHaveURL(/note$/);
+  await expectDevices(host, []);
+});
+
+test('a peer who reloads connects again, and mute and camera-off hold', async ({
+  parent,
+  host,
+  session,
+}) => {
+  await parent.goto(session.url);
+  await bothFlow(parent, host);
+  await press(host, 'Mute');
+  await press(host, 'Stop camera');
+  await parent.reload();
+  await sees(parent, 'Maya Therapist is muted');
+  await expectMediaFlows(host);
+  expect((await received(parent)).frames).toBe(0);
+  await expectDevices(host, []);
+});
+
+test('with the camera denied, a parent is heard and sees the therapist', async ({
+  openDevice,
+  host,
+  session,
+}) => {
+  const parent = await openDevice(session.family, { permissions: ['microphone'] });
+  await parent.goto(session.url);
+  await sees(parent, /blocking the camera\./);
+  await sees(host, 'Their camera is off.');
+  await Promise.all([expectMediaFlows(parent), expectAudioFlows(host)]);
+
+  await parent.context().grantPermissions(['camera', 'microphone']);
+  await press(parent, 'Start camera');
+  await expectMediaFlows(host);
+});
+
+test('with both devices denied, a parent still sees and hears', async ({
+  openDevice,
+  host,
+  session,
+}) => {
+  const parent = await openDevice(session.family, { permissions: [] });
+  await parent.goto(session.url);
+  await sees(parent, /blocking the camera and microphone/);
+  await sees(host, 'Dana Parent is muted');
+  await expectMediaFlows(parent);
+});
+
+test('hanging up during the permission prompt publishes nothing', async ({ parent, session }) => {
+  await parent.addInitScript(() => {
+    const capture = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    const allowed = new Promise((resolve) => window.addEventListener('allow', resolve));
+    navigator.mediaDevices.getUserMedia = (wanted) => allowed.then(() => capture(wanted));
+  });
+  const sockets: unknown[] = [];
+  parent.on('websocket', (socket) => sockets.push(socket));
+  await parent.goto(session.url);
+  await press(parent, 'Hang up');
+  await expect(parent).not.toHaveURL(/call$/);
+  await parent.evaluate(() => window.dispatchEvent(new Event('allow')));
+
+  await expect
+    .poll(() => parent.evaluate(() => window.watched.tracks.map((track) => track.readyState)))
+    .toEqual(['ended', 'ended']);
+  expect(sockets).toEqual([]);
+});
+
+test("Join is one tap, and the browser's Back leaves the call", async ({ parent, host }) => {
+  await parent.goto('/');
+  await parent.getByRole('button', { name: /^Join/ }).click();
+  await bothFlow(parent, host);
+  await parent.goBack();
+  await expectDevices(parent, []);
+  await sees(host, /They have left the call/);
+});
+
+test("a phone's ticket joins without a sign-in, and replaces the other device", async ({
+  school,
+  openDevice,
+  parent,
+  host,
+  session,
+}) => {
+  const newTicket = async () =>
+    (await school.call(session.family, callRoutes.callTicket, { params: session.booking })).ticket;
+  await parent.goto(session.url);
+  await expectMediaFlows(parent);
+
+  const phone = await openDevice();
+  await phone.goto(`/call#${await newTicket()}`);
+  await sees(parent, 'The call moved to another device');
+  await expectDevices(parent, []);
+  await bothFlow(phone, host);
+  await expect(phone).toHaveURL('/call');
+
+  await press(phone, 'Mute');
+  await press(phone, 'Hang up');
+  await sees(host, /They have left the call/);
+  await press(phone, 'Join again');
+  await sees(host, 'Dana Parent is muted');
+  await expectDevices(phone, ['video']);
+
+  await phone.reload();
+  await sees(phone, 'Open the call from the app');
+  await phone.goto(`/call#${await newTicket()}`);
+  await bothFlow(phone, host);
+  await expect(phone).toHaveURL('/call');
+});
+
+test('a call says why it has closed or cannot start', async ({ school, parent, host, session }) => {
+  school.clock.advance(76 * MINUTE);
+  await sees(host, 'This session has ended');
+  await expectDevices(host, []);
+
+  await school.call(session.therapist, bookingRoutes.cancelBooking, { params: session.booking });
+  await parent.goto(session.url);
+  await sees(parent, 'This session was cancelled.');
+  expect(await parent.evaluate(() => window.watched.tracks.length)).toBe(0);
+});
+
+test('a lost connection to the server offers to join again', async ({ parent, host, session }) => {
+  let cutOff = async () => {};
+  await parent.routeWebSocket(/socket$/, (socket) => {
+    socket.connectToServer();
+    cutOff = () => socket.close();
+  });
+  await parent.goto(session.url);
+  await expectMediaFlows(parent);
+  await press(parent, 'Stop camera');
+  await cutOff();
+  await sees(parent, 'The connection was lost');
+  await expectDevices(parent, []);
+
+  await press(parent, 'Join again');
+  await Promise.all([expectMediaFlows(parent), expectAudioFlows(host)]);
+  await expectDevices(parent, ['audio']);
+  expect((await received(host)).frames).toBe(0);
+});
+
+test('a call with no route between the two says so', async ({ parent, host, session }) => {
+  // Relay-only with no relay is what a firewall that blocks calls amounts to.
+  await parent.addInitScript(() => {
+    window.RTCPeerConnection = new Proxy(RTCPeerConnection, {
+      construct: (Real, [options]) => new Real({ ...options, iceTransportPolicy: 'relay' }),
+    });
+  });
+  await parent.goto(session.url);
+  await sees(parent, 'Cannot connect to Maya Therapist');
+  await sees(host, 'Cannot connect to Dana Parent');
+  await press(parent, 'Try again');
+  await sees(host, 'Connecting to Dana Parent…');
+});
+
+test('an insecure address is explained', async ({ parent, session }) => {
+  await parent.addInitScript(() =>
+    Object.defineProperty(window, 'isSecureContext', { value: false }),
+  );
+  await parent.goto(session.url);
+  await sees(parent, 'Calls need a secure address');
+});
+
+test('blocked autoplay is mended with one tap', async ({ parent, host, session }) => {
+  await parent.addInitScript(() => {
+    const play = HTMLAudioElement.prototype.play;
+    HTMLAudioElement.prototype.play = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+    window.addEventListener('pointerdown', () => (HTMLAudioElement.prototype.play = play), true);
+  });
+  await parent.goto(session.url);
+  await press(parent, 'Turn on sound');
+  await bothFlow(parent, host);
+  await expect(parent.getByText('Turn on sound')).toHaveCount(0);
+});
