@@ -1,3 +1,5 @@
+import type { TherapyType } from './therapists';
+
 export type HomeTab = 'Upcoming' | 'Children' | 'Progress' | 'Today' | 'Schedule' | 'Clients';
 
 /** Each screen and what it is opened with. Only ids belong here, since params become the URL. */
@@ -11,7 +13,7 @@ export type ScreenParams = {
   AddChild: undefined;
   EditChild: { id: string };
   FindTherapist: undefined;
-  TherapistDetail: { id: string };
+  TherapistDetail: { id: string; therapyType?: TherapyType };
   BookingConfirmed: { id: string };
   SessionDetail: { id: string };
   PastSessions: undefined;

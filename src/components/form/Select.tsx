@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { Platform, View } from 'react-native';
+import { Platform, View, type TextStyle } from 'react-native';
 import { useColors } from '../theme';
 import { useControlStyles } from './controlStyles';
 
@@ -20,7 +20,7 @@ export function Select<Value extends string>({ label, options, value, onChange }
       selectedValue={value}
       onValueChange={(chosen) => onChange(chosen)}
       dropdownIconColor={colors.ink}
-      style={Platform.OS === 'web' ? styles.box : { color: colors.ink }}
+      style={Platform.OS === 'web' ? (styles.box as TextStyle) : { color: colors.ink }}
       // iOS shows a wheel, whose full height would push the form off a small screen.
       itemStyle={{ height: 112, fontSize: 17, color: colors.ink }}
     >

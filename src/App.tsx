@@ -1,0 +1,33 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ConfirmProvider } from './components/ConfirmProvider';
+import { DeviceProviders } from './components/DeviceProviders';
+import { fontFiles } from './components/fontFiles';
+import { RootNavigator } from './Screens/navigation/RootNavigator';
+import { credentials } from './services/credentials';
+import { serverUrl } from './services/serverUrl';
+import { createStore } from './store/createStore';
+import { restoreSignIn } from './store/signIn';
+
+export function App() {
+  const [store] = useState(() => createStore({ serverUrl: serverUrl(), credentials }));
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+
+  useEffect(() => {
+    void store.dispatch(restoreSignIn());
+  }, [store]);
+
+  return (
+    <Provider store={store}>
+      <DeviceProviders>
+        <SafeAreaProvider>
+          <StatusBar style="dark" />
+          <ConfirmProvider>{(fontsLoaded || fontError) && <RootNavigator />}</ConfirmProvider>
+        </SafeAreaProvider>
+      </DeviceProviders>
+    </Provider>
+  );
+}

@@ -1,0 +1,33 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { useBookingQuery } from '../../store/bookings';
+import { useNow } from '../../store/hooks';
+import type { ScreenProps } from '../../types/navigation';
+import { SessionSummary } from '../shared/SessionSummary';
+import { useNavigator } from '../shared/useNavigator';
+
+export function BookingConfirmedScreen({ route }: ScreenProps<'BookingConfirmed'>) {
+  const navigator = useNavigator();
+  const now = useNow();
+
+  return (
+    <Loaded query={useBookingQuery({ params: route.params })}>
+      {(booking) => (
+        <Page footer={<Button label="Done" onPress={navigator.popToTop} />}>
+          {booking.status === 'booked' && (
+            <EmptyState
+              icon={CalendarCheck}
+              tint="leaf"
+              title="You're booked"
+              message="Open Upcoming and tap Join, from 10 minutes before the start."
+            />
+          )}
+          <SessionSummary booking={booking} now={now} />
+        </Page>
+      )}
+    </Loaded>
+  );
+}

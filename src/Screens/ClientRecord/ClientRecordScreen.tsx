@@ -1,0 +1,25 @@
+import { Card } from '../../components/Card';
+import { ChildFacts } from '../../components/ChildFacts';
+import { Loaded } from '../../components/Loaded';
+import { useChildQuery } from '../../store/children';
+import { useNow } from '../../store/hooks';
+import type { ScreenProps } from '../../types/navigation';
+import { ProgressList } from '../shared/ProgressList';
+
+export function ClientRecordScreen({ route }: ScreenProps<'ClientRecord'>) {
+  const now = useNow();
+  return (
+    <Loaded query={useChildQuery({ params: route.params })}>
+      {(child) => (
+        <ProgressList
+          childId={child.id}
+          header={
+            <Card>
+              <ChildFacts child={child} now={now} />
+            </Card>
+          }
+        />
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,81 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Choices } from '../../components/form/Choices';
+import { Select } from '../../components/form/Select';
+import { LinkRow } from '../../components/LinkRow';
+import { allItems, List } from '../../components/List';
+import { TherapistSummary } from '../../components/TherapistSummary';
+import { supportAreaOptions, therapyOptions } from '../../components/wording/therapies';
+import { useFindTherapistsInfiniteQuery } from '../../store/therapists';
+import type { SupportArea, TherapistFilters, TherapyType } from '../../types/therapists';
+import { useFresh } from '../shared/useFresh';
+import { useNavigator } from '../shared/useNavigator';
+
+const THERAPIES = [{ value: undefined, label: 'All therapies' }, ...therapyOptions];
+const AREAS = [{ value: '' as const, label: 'All support areas' }, ...supportAreaOptions];
+
+export function FindTherapistScreen() {
+  const navigator = useNavigator();
+  const [filters, setFilters] = useState<TherapistFilters>({});
+  const { therapyType, supportArea } = filters;
+  const filtered = Boolean(therapyType ?? supportArea);
+
+  return (
+    <List
+      query={useFresh(useFindTherapistsInfiniteQuery({ query: { ...filters, limit: 30 } }))}
+      items={allItems}
+      keyOf={(therapist) => therapist.userId}
+      header={
+        <>
+          <Choices<TherapyType | undefined>
+            label="Type of therapy"
+            options={THERAPIES}
+            selected={[therapyType]}
+            onPress={(chosen) => setFilters({ supportArea, therapyType: chosen })}
+          />
+          <Select<SupportArea | ''>
+            label="Support area"
+            options={AREAS}
+            value={supportArea ?? ''}
+            onChange={(chosen) => setFilters({ therapyType, supportArea: chosen || undefined })}
+          />
+        </>
+      }
+      renderItem={(therapist) => (
+        <Card>
+          <LinkRow
+            picture={<Avatar name={therapist.displayName} />}
+            onPress={() =>
+              navigator.navigate('TherapistDetail', {
+                id: therapist.userId,
+                ...(therapyType && { therapyType }),
+              })
+            }
+          >
+            <TherapistSummary therapist={therapist} />
+          </LinkRow>
+        </Card>
+      )}
+      empty={
+        <EmptyState
+          icon={SearchX}
+          tint="sand"
+          title={filtered ? 'No therapist matches' : 'No therapists yet'}
+          message={
+            filtered
+              ? 'Try another therapy or support area.'
+              : 'They appear here once the school has approved them.'
+          }
+        >
+          {filtered && (
+            <Button kind="secondary" label="Show everyone" onPress={() => setFilters({})} />
+          )}
+        </EmptyState>
+      }
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { LinkRow } from '../../components/LinkRow';
+import { List } from '../../components/List';
+import { Text } from '../../components/Text';
+import { counted } from '../../components/wording/counted';
+import { ageLabel } from '../../components/wording/times';
+import { useChildrenQuery } from '../../store/children';
+import { useNow } from '../../store/hooks';
+import { useFresh } from '../shared/useFresh';
+import { useNavigator } from '../shared/useNavigator';
+
+export function ChildrenTab() {
+  const navigator = useNavigator();
+  const now = useNow();
+
+  return (
+    <List
+      query={useFresh(useChildrenQuery())}
+      items={(data) => data.items}
+      keyOf={(child) => child.id}
+      renderItem={(child) => (
+        <Card>
+          <LinkRow
+            picture={<Avatar name={child.name} />}
+            onPress={() => navigator.navigate('EditChild', { id: child.id })}
+          >
+            <Text variant="heading">{child.name}</Text>
+            <Text tone="muted">
+              {ageLabel(child.dateOfBirth, now)} ·{' '}
+              {counted(child.goals.filter((goal) => goal.active).length, 'goal')}
+            </Text>
+          </LinkRow>
+        </Card>
+      )}
+      empty={
+        <EmptyState
+          icon={Sprout}
+          tint="leaf"
+          title="Tell us about your child"
+          message="A name and a date of birth are enough to start."
+        />
+      }
+      footer={
+        <Button icon={Plus} label="Add a child" onPress={() => navigator.navigate('AddChild')} />
+      }
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Choices } from '../../components/form/Choices';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { AdviceBanner } from '../../components/progress/AdviceBanner';
+import { useChildrenQuery } from '../../store/children';
+import type { Child } from '../../types/children';
+import { ProgressList } from '../shared/ProgressList';
+import { useNavigator } from '../shared/useNavigator';
+
+export function ProgressTab() {
+  return <Loaded query={useChildrenQuery()}>{({ items }) => <Progress family={items} />}</Loaded>;
+}
+
+function Progress({ family }: { family: Child[] }) {
+  const navigator = useNavigator();
+  const [chosenId, setChosenId] = useState<string>();
+  const child = family.find(({ id }) => id === chosenId) ?? family[0];
+
+  if (!child) {
+    return (
+      <Page>
+        <AdviceBanner />
+        <EmptyState
+          icon={ChartLine}
+          tint="leaf"
+          title="Progress will show here"
+          message="Add your child and their goals. Each session then adds a point to the chart."
+        >
+          <Button label="Add a child" onPress={() => navigator.navigate('AddChild')} />
+        </EmptyState>
+      </Page>
+    );
+  }
+
+  return (
+    <ProgressList
+      childId={child.id}
+      header={
+        family.length > 1 && (
+          <Choices
+            label="Child"
+            options={family.map(({ id, name }) => ({ value: id, label: name }))}
+            selected={[child.id]}
+            onPress={setChosenId}
+          />
+        )
+      }
+    />
+  );
+}

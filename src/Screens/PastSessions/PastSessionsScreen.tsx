@@ -1,0 +1,27 @@
+import History from 'lucide-react-native/icons/history';
+import { EmptyState } from '../../components/EmptyState';
+import { allItems, List } from '../../components/List';
+import { useBookingsInfiniteQuery } from '../../store/bookings';
+import { useNow } from '../../store/hooks';
+import { SessionCard } from '../shared/SessionCard';
+import { useFresh } from '../shared/useFresh';
+
+export function PastSessionsScreen() {
+  const now = useNow();
+  return (
+    <List
+      query={useFresh(useBookingsInfiniteQuery({ query: { view: 'past', limit: 30 } }))}
+      items={allItems}
+      keyOf={(booking) => booking.id}
+      renderItem={(booking) => <SessionCard brief booking={booking} now={now} />}
+      empty={
+        <EmptyState
+          icon={History}
+          tint="sand"
+          title="No past sessions"
+          message="Sessions appear here once they have started."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { Button } from '../../components/Button';
+import { useConfirm } from '../../components/ConfirmProvider';
+import { Notice } from '../../components/Notice';
+import { whenLabel } from '../../components/wording/times';
+import { canCancel, isOver } from '../../rules/sessions';
+import { useCancelBookingMutation } from '../../store/bookings';
+import { useUser } from '../../store/hooks';
+import type { Booking } from '../../types/bookings';
+
+export function CancelButton({ booking, now }: { booking: Booking; now: number }) {
+  const confirm = useConfirm();
+  const role = useUser()?.role ?? 'parent';
+  const [cancel, { error, isLoading }] = useCancelBookingMutation();
+
+  const verdict = canCancel(booking, role, now);
+  const settled = booking.status === 'cancelled' || booking.status === 'completed';
+  if (settled || (!verdict.allowed && isOver(booking, now))) return null;
+
+  async function askAndCancel(): Promise<void> {
+    const sure = await confirm({
+      title: 'Cancel this session?',
+      message: `${booking.childName}, ${whenLabel(booking.startAt, now)}. This cannot be undone.`,
+      yes: 'Yes, cancel it',
+      no: 'Keep it',
+    });
+    if (sure) await cancel({ params: { id: booking.id } });
+  }
+
+  return (
+    <>
+      <Button
+        kind="danger"
+        label="Cancel session"
+        busy={isLoading}
+        disabledReason={verdict.allowed ? undefined : verdict.reason}
+        onPress={askAndCancel}
+      />
+      <Notice kind="error" message={error?.message} />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { Card } from '../../components/Card';
+import { ChildFacts } from '../../components/ChildFacts';
+import { LinkRow } from '../../components/LinkRow';
+import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useChildQuery } from '../../store/children';
+import { useNavigator } from '../shared/useNavigator';
+
+export function ClientProfile({ childId, now }: { childId: string; now: number }) {
+  const navigator = useNavigator();
+  const child = useChildQuery({ params: { id: childId } });
+
+  if (child.error?.code === 'not_found') {
+    return (
+      <Notice message="You can see a child's profile while you have a session with them that is coming or under 90 days past." />
+    );
+  }
+  return (
+    <Loaded query={child}>
+      {(data) => (
+        <Card>
+          <ChildFacts child={data} now={now} />
+          <LinkRow onPress={() => navigator.navigate('ClientRecord', { id: childId })}>
+            <Text variant="strong" tone="accent">
+              Progress and earlier notes
+            </Text>
+          </LinkRow>
+        </Card>
+      )}
+    </Loaded>
+  );
+}

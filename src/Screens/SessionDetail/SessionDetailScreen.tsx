@@ -1,0 +1,47 @@
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { NoteCard } from '../../components/progress/NoteCard';
+import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import { useBookingQuery } from '../../store/bookings';
+import { useNow, useUser } from '../../store/hooks';
+import { useNoteQuery } from '../../store/notes';
+import type { ScreenProps } from '../../types/navigation';
+import { JoinButton } from '../shared/JoinButton';
+import { NoteButton } from '../shared/NoteButton';
+import { SessionSummary } from '../shared/SessionSummary';
+import { useFresh } from '../shared/useFresh';
+import { CancelButton } from './CancelButton';
+import { ClientProfile } from './ClientProfile';
+
+export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
+  const now = useNow();
+  const isTherapist = useUser()?.role === 'therapist';
+
+  return (
+    <Loaded query={useFresh(useBookingQuery({ params: route.params }))}>
+      {(booking) => (
+        <Page>
+          <SessionSummary booking={booking} now={now} />
+          <Stack>
+            <JoinButton booking={booking} now={now} />
+            {isTherapist && <NoteButton booking={booking} now={now} />}
+            <CancelButton booking={booking} now={now} />
+          </Stack>
+          {booking.status === 'completed' && <Note bookingId={booking.id} now={now} />}
+          {isTherapist && booking.childId && <ClientProfile childId={booking.childId} now={now} />}
+        </Page>
+      )}
+    </Loaded>
+  );
+}
+
+function Note({ bookingId, now }: { bookingId: string; now: number }) {
+  return (
+    <Section title="Session note">
+      <Loaded query={useNoteQuery({ params: { id: bookingId } })}>
+        {(note) => <NoteCard note={note} now={now} />}
+      </Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { LinkRow } from '../../components/LinkRow';
+import { Page } from '../../components/Page';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useAppDispatch, useUser } from '../../store/hooks';
+import { signOut } from '../../store/signIn';
+import { useNavigator } from '../shared/useNavigator';
+
+export function SettingsScreen() {
+  const navigator = useNavigator();
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  if (!user) return null;
+
+  return (
+    <Page>
+      <Card>
+        <Row>
+          <Avatar name={user.displayName} />
+          <Stack grow style={{ gap: 0 }}>
+            <Text variant="heading">{user.displayName}</Text>
+            <Text tone="muted">{user.email}</Text>
+          </Stack>
+        </Row>
+        {user.role === 'therapist' && (
+          <LinkRow onPress={() => navigator.navigate('TherapistProfile')}>
+            <Text variant="strong">Your profile</Text>
+          </LinkRow>
+        )}
+      </Card>
+      <Button kind="secondary" icon={LogOut} label="Sign out" onPress={() => dispatch(signOut())} />
+    </Page>
+  );
+}

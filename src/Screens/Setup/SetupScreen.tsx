@@ -1,0 +1,29 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { useSubmit } from '../../components/form/useSubmit';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { useSetupMutation } from '../../store/accounts';
+import { accountRoutes } from '../../types/accounts';
+import type { ScreenProps } from '../../types/navigation';
+import { NewAccountFields } from '../shared/NewAccountFields';
+import { useBeginSignIn } from '../shared/useBeginSignIn';
+
+export function SetupScreen({ route }: ScreenProps<'Setup'>) {
+  const [setup] = useSetupMutation();
+  const begin = useBeginSignIn();
+  const form = useForm({
+    resolver: zodResolver(accountRoutes.setup.body.omit({ token: true })),
+    defaultValues: { displayName: '', email: '', password: '' },
+  });
+  const token = route.params?.token ?? '';
+  const submission = useSubmit(form, (values) => begin(setup({ body: { ...values, token } })));
+
+  return (
+    <Page footer={<SubmitButton label="Create admin account" submission={submission} />}>
+      <Text>This account runs the service for your school. It approves therapists.</Text>
+      <NewAccountFields control={form.control} onSubmit={submission.submit} />
+    </Page>
+  );
+}

@@ -1,0 +1,51 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { LinkRow } from '../../components/LinkRow';
+import { List } from '../../components/List';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { counted } from '../../components/wording/counted';
+import { whenLabel } from '../../components/wording/times';
+import { useClientsQuery } from '../../store/bookings';
+import { useNow } from '../../store/hooks';
+import { NoteButton } from '../shared/NoteButton';
+import { useFresh } from '../shared/useFresh';
+import { useNavigator } from '../shared/useNavigator';
+
+export function ClientsTab() {
+  const navigator = useNavigator();
+  const now = useNow();
+
+  return (
+    <List
+      query={useFresh(useClientsQuery())}
+      items={(data) => data.items}
+      keyOf={(client) => client.childId}
+      renderItem={({ childId, childName, session, notesDue }) => (
+        <Card>
+          <LinkRow
+            picture={<Avatar name={childName} />}
+            onPress={() => navigator.navigate('ClientRecord', { id: childId })}
+          >
+            <Text variant="heading">{childName}</Text>
+            <Text tone="muted">{whenLabel(session.startAt, now)}</Text>
+            {notesDue > 1 && (
+              <Tag label={`${counted(notesDue, 'note')} to write`} tint="marigold" />
+            )}
+          </LinkRow>
+          <NoteButton booking={session} now={now} />
+        </Card>
+      )}
+      empty={
+        <EmptyState
+          icon={UsersRound}
+          tint="sky"
+          title="No clients yet"
+          message="A child appears here after your first session together."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { Loaded } from '../../components/Loaded';
+import { useMyProfileQuery } from '../../store/therapists';
+import { HomeTabs } from '../shared/HomeTabs';
+import { WeeklyHoursEditor } from '../shared/hours/WeeklyHoursEditor';
+import { useFresh } from '../shared/useFresh';
+import { Application } from './Application';
+import { ClientsTab } from './ClientsTab';
+import { TodayTab } from './TodayTab';
+
+const tabs = { Today: TodayTab, Schedule: WeeklyHoursEditor, Clients: ClientsTab };
+
+export function TherapistHomeScreen() {
+  return (
+    <Loaded query={useFresh(useMyProfileQuery())}>
+      {(profile) =>
+        profile.status === 'approved' ? <HomeTabs tabs={tabs} /> : <Application profile={profile} />
+      }
+    </Loaded>
+  );
+}

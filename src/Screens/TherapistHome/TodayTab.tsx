@@ -1,0 +1,71 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+import { EmptyState } from '../../components/EmptyState';
+import { allItems, List } from '../../components/List';
+import { Text } from '../../components/Text';
+import { localDate } from '../../components/wording/times';
+import { isOver } from '../../rules/sessions';
+import { useBookingsInfiniteQuery } from '../../store/bookings';
+import { useNow } from '../../store/hooks';
+import { useMyProfileQuery } from '../../store/therapists';
+import type { Booking } from '../../types/bookings';
+import { PastSessionsLink } from '../shared/PastSessionsLink';
+import { SessionCard } from '../shared/SessionCard';
+import { useFresh } from '../shared/useFresh';
+import { isBookable, SetupSteps } from './SetupSteps';
+
+type Entry = { heading: string } | { booking: Booking; isToday: boolean };
+
+function entriesOf(bookings: Booking[], now: number): Entry[] {
+  const date = localDate(now);
+  const today: Entry[] = [];
+  const coming: Entry[] = [];
+  const cancelled: Entry[] = [];
+  for (const booking of bookings) {
+    const day = localDate(booking.startAt);
+    if (day < date && isOver(booking, now)) continue;
+    const group = booking.status === 'cancelled' ? cancelled : day <= date ? today : coming;
+    group.push({ booking, isToday: group === today });
+  }
+  if (!today.length && !coming.length && !cancelled.length) return [];
+
+  const under = (heading: string, entries: Entry[]) =>
+    entries.length ? [{ heading }, ...entries] : [];
+  return [
+    { heading: today.length ? "Today's sessions" : 'No sessions today' },
+    ...today,
+    ...under('Newly cancelled', cancelled),
+    ...under('Coming up', coming),
+  ];
+}
+
+export function TodayTab() {
+  const now = useNow();
+  const profile = useMyProfileQuery().data;
+
+  return (
+    <List
+      query={useFresh(useBookingsInfiniteQuery({ query: { view: 'current' } }))}
+      items={(data) => entriesOf(allItems(data), now)}
+      keyOf={(entry) => ('heading' in entry ? entry.heading : entry.booking.id)}
+      header={profile && !isBookable(profile) && <SetupSteps profile={profile} />}
+      renderItem={(entry) =>
+        'heading' in entry ? (
+          <Text variant="strong" role="heading" aria-level={2} tone="muted">
+            {entry.heading}
+          </Text>
+        ) : (
+          <SessionCard booking={entry.booking} brief={!entry.isToday} now={now} />
+        )
+      }
+      empty={
+        <EmptyState
+          icon={Coffee}
+          tint="marigold"
+          title="No sessions today"
+          message="Sessions appear here when families book the hours in your Schedule."
+        />
+      }
+      after={<PastSessionsLink />}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { Tile } from '../../components/Tile';
+import { therapyLooks } from '../../components/wording/therapies';
+import { useAppSelector } from '../../store/hooks';
+import { useNavigator } from '../shared/useNavigator';
+import { PasswordSignIn } from './PasswordSignIn';
+
+export function WelcomeScreen() {
+  const navigator = useNavigator();
+  const expired = useAppSelector((state) => state.auth.expired);
+  const paddingTop = useSafeAreaInsets().top + space.xl;
+
+  return (
+    <Page>
+      <Stack gap="xl" style={{ paddingTop, width: '100%', maxWidth: 420, alignSelf: 'center' }}>
+        <Row gap="sm">
+          {Object.values(therapyLooks).map((look) => (
+            <Tile key={look.label} {...look} size={50} />
+          ))}
+        </Row>
+        <Stack gap="xs">
+          <Text variant="title">Online Kids Therapy</Text>
+          <Text tone="muted">Your school's therapists, by video, at home.</Text>
+        </Stack>
+        {expired && <Notice message="You were signed out. Please sign in again." />}
+        <PasswordSignIn />
+        <Button
+          kind="secondary"
+          label="Create account"
+          onPress={() => navigator.navigate('CreateAccount')}
+        />
+      </Stack>
+    </Page>
+  );
+}

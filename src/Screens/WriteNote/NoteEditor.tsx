@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { useSubmit } from '../../components/form/useSubmit';
+import { Page } from '../../components/Page';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
+import { therapyLooks } from '../../components/wording/therapies';
+import { whenLabel } from '../../components/wording/times';
+import { useNow } from '../../store/hooks';
+import { useSaveNoteMutation } from '../../store/notes';
+import type { Booking } from '../../types/bookings';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useNavigator } from '../shared/useNavigator';
+import { GoalScores } from './GoalScores';
+import { noteForm, type NoteValues } from './noteForm';
+
+export function NoteEditor({ booking, initial }: { booking: Booking; initial: NoteValues }) {
+  const navigator = useNavigator();
+  const now = useNow();
+  const [save] = useSaveNoteMutation();
+  const form = useForm({ resolver: zodResolver(noteForm), defaultValues: initial });
+  const { control } = form;
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const submission = useSubmit(form, async (body) => {
+    await save({ params: { id: booking.id }, body }).unwrap();
+    leave(navigator.goBack);
+  });
+
+  return (
+    <Page footer={<SubmitButton label="Save note" submission={submission} />}>
+      <Row>
+        <Tile {...therapyLooks[booking.therapyType]} />
+        <Stack grow style={{ gap: 0 }}>
+          <Text variant="heading">{booking.childName}</Text>
+          <Text tone="muted">{whenLabel(booking.startAt, now)}</Text>
+        </Stack>
+      </Row>
+      <TextField
+        control={control}
+        name="summary"
+        label="Session summary"
+        hint="The family reads this. Saving marks the session completed."
+        multiline
+      />
+      <GoalScores control={control} />
+      <TextField
+        control={control}
+        name="homeActivities"
+        label="Home activities"
+        hint="Optional. What the family can try before next time."
+        multiline
+      />
+    </Page>
+  );
+}

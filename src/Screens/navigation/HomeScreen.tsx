@@ -1,0 +1,33 @@
+import Settings from 'lucide-react-native/icons/settings';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { useUser } from '../../store/hooks';
+import { AdminHomeScreen } from '../AdminHome/AdminHomeScreen';
+import { ParentHomeScreen } from '../ParentHome/ParentHomeScreen';
+import { useNavigator } from '../shared/useNavigator';
+import { TherapistHomeScreen } from '../TherapistHome/TherapistHomeScreen';
+
+const homes = { parent: ParentHomeScreen, therapist: TherapistHomeScreen, admin: AdminHomeScreen };
+
+export function HomeScreen() {
+  const navigator = useNavigator();
+  const user = useUser();
+  if (!user) return null;
+  const Home = homes[user.role];
+
+  return (
+    <>
+      <Header
+        title={`Hello, ${user.displayName}`}
+        actions={
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            onPress={() => navigator.navigate('Settings')}
+          />
+        }
+      />
+      <Home />
+    </>
+  );
+}

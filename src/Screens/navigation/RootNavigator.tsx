@@ -1,0 +1,77 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useMemo, useRef, type ComponentType } from 'react';
+import { Header } from '../../components/Header';
+import { useColors } from '../../components/theme';
+import { useReducedMotion } from '../../components/useReducedMotion';
+import { useAppSelector } from '../../store/hooks';
+import { destinationOf, linking, mayOpen, stateFor, type Destination } from './linking';
+import { screens, type Viewer } from './screens';
+
+const Stack = createStackNavigator();
+
+export function RootNavigator() {
+  const { restored, user } = useAppSelector((state) => state.auth);
+  const viewer: Viewer = user?.role ?? 'guest';
+  const colors = useColors();
+  const reducedMotion = useReducedMotion();
+
+  // A link that needs a sign-in is kept until there is one.
+  const awaited = useRef<Destination>(undefined);
+  // Each user gets a navigator of their own. Only the first of them starts from the address.
+  const started = useRef(false);
+  const links = useMemo(
+    () => ({
+      ...linking,
+      getStateFromPath(path: string) {
+        const destination = destinationOf(path);
+        if (viewer === 'guest' && destination && !mayOpen(viewer, destination)) {
+          awaited.current = destination;
+        }
+        return stateFor(viewer, destination);
+      },
+    }),
+    [viewer],
+  );
+
+  useEffect(() => {
+    if (restored) started.current = true;
+    if (user) awaited.current = undefined;
+  }, [restored, user]);
+
+  if (!restored) return null;
+  return (
+    <NavigationContainer
+      key={user?.id ?? 'guest'}
+      linking={links}
+      initialState={started.current ? stateFor(viewer, awaited.current) : undefined}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }}
+      documentTitle={{
+        formatter: (options, route) => `${options?.title ?? route?.name} · Online Kids Therapy`,
+      }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          // Without this a card grows with its content in browsers, and lists draw every row.
+          cardStyle: { flex: 1 },
+          headerMode: 'screen',
+          ...(reducedMotion && { animation: 'none' }),
+          header: ({ navigation, options, back }) => (
+            <Header title={options.title ?? ''} onBack={back && navigation.goBack} />
+          ),
+        }}
+      >
+        {Object.entries(screens)
+          .filter(([, screen]) => screen.viewers.includes(viewer))
+          .map(([name, { component, title, bare }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component as ComponentType}
+              options={{ title, headerShown: !bare }}
+            />
+          ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

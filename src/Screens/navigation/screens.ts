@@ -1,0 +1,76 @@
+import type { ComponentType } from 'react';
+import type { ScreenName, ScreenProps } from '../../types/navigation';
+import type { Role } from '../../types/route';
+import { BookingConfirmedScreen } from '../BookingConfirmed/BookingConfirmedScreen';
+import { CallScreen } from '../Call/CallScreen';
+import { CallTicketScreen } from '../Call/CallTicketScreen';
+import { AddChildScreen, EditChildScreen } from '../ChildProfile/ChildProfileScreens';
+import { ClientRecordScreen } from '../ClientRecord/ClientRecordScreen';
+import { CreateAccountScreen } from '../CreateAccount/CreateAccountScreen';
+import { FindTherapistScreen } from '../FindTherapist/FindTherapistScreen';
+import { PastSessionsScreen } from '../PastSessions/PastSessionsScreen';
+import { ResetPasswordScreen } from '../ResetPassword/ResetPasswordScreen';
+import { SessionDetailScreen } from '../SessionDetail/SessionDetailScreen';
+import { SettingsScreen } from '../Settings/SettingsScreen';
+import { SetupScreen } from '../Setup/SetupScreen';
+import { TherapistDetailScreen } from '../TherapistDetail/TherapistDetailScreen';
+import { TherapistProfileScreen } from '../TherapistProfile/TherapistProfileScreen';
+import { WeeklyHoursScreen } from '../WeeklyHours/WeeklyHoursScreen';
+import { WelcomeScreen } from '../Welcome/WelcomeScreen';
+import { WriteNoteScreen } from '../WriteNote/WriteNoteScreen';
+import { HomeScreen } from './HomeScreen';
+
+export type Viewer = Role | 'guest';
+
+interface Screen<Name extends ScreenName> {
+  component: ComponentType<ScreenProps<Name>>;
+  path: string;
+  title: string;
+  viewers: Viewer[];
+  /** Draws its own top, with no header. */
+  bare?: boolean;
+}
+
+const guest: Viewer[] = ['guest'];
+const parent: Viewer[] = ['parent'];
+const therapist: Viewer[] = ['therapist'];
+const participants: Viewer[] = ['parent', 'therapist'];
+const users: Viewer[] = [...participants, 'admin'];
+const anyone: Viewer[] = [...users, 'guest'];
+
+const screen = <Name extends ScreenName>(
+  component: Screen<Name>['component'],
+  path: string,
+  title: string,
+  viewers: Viewer[],
+  options?: { bare: true },
+): Screen<Name> => ({ component, path, title, viewers, ...options });
+
+const bare = { bare: true } as const;
+
+/** Every screen, with its URL. A viewer starts on the first one that they may see. */
+// prettier-ignore
+export const screens: { [Name in ScreenName]: Screen<Name> } = {
+  Welcome: screen(WelcomeScreen, 'welcome', 'Welcome', guest, bare),
+  Home: screen(HomeScreen, '', 'Home', users, bare),
+  CreateAccount: screen(CreateAccountScreen, 'create-account', 'Create account', guest),
+  Setup: screen(SetupScreen, 'setup', 'Set up your admin account', anyone),
+  ResetPassword: screen(ResetPasswordScreen, 'reset', 'Choose a new password', anyone),
+  Settings: screen(SettingsScreen, 'settings', 'Settings', users),
+
+  AddChild: screen(AddChildScreen, 'add-child', 'Add a child', parent),
+  EditChild: screen(EditChildScreen, 'children/:id', 'Child profile', parent),
+  FindTherapist: screen(FindTherapistScreen, 'therapists', 'Find a therapist', parent),
+  TherapistDetail: screen(TherapistDetailScreen, 'therapists/:id', 'Book a session', parent),
+  BookingConfirmed: screen(BookingConfirmedScreen, 'sessions/:id/confirmed', 'Booking confirmed', parent),
+
+  PastSessions: screen(PastSessionsScreen, 'past-sessions', 'Past sessions', participants),
+  SessionDetail: screen(SessionDetailScreen, 'sessions/:id', 'Session', participants),
+  Call: screen(CallScreen, 'sessions/:id/call', 'Call', participants, bare),
+  CallTicket: screen(CallTicketScreen, 'call', 'Call', anyone, bare),
+
+  TherapistProfile: screen(TherapistProfileScreen, 'profile', 'Your profile', therapist),
+  WeeklyHours: screen(WeeklyHoursScreen, 'hours', 'Schedule', therapist),
+  ClientRecord: screen(ClientRecordScreen, 'clients/:id', 'Client', therapist),
+  WriteNote: screen(WriteNoteScreen, 'sessions/:id/note', 'Session note', therapist),
+};

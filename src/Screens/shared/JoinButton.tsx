@@ -1,0 +1,26 @@
+import Video from 'lucide-react-native/icons/video';
+import { Button } from '../../components/Button';
+import { localDate, timeLabel } from '../../components/wording/times';
+import { canJoin, isOver, joinWindow } from '../../rules/sessions';
+import type { Booking } from '../../types/bookings';
+import { useNavigator } from './useNavigator';
+
+/** Shown until the session is over or cancelled, and active inside its join window. */
+export function JoinButton({ booking, now }: { booking: Booking; now: number }) {
+  const navigator = useNavigator();
+  if (booking.status === 'cancelled' || isOver(booking, now)) return null;
+
+  const { opensAt } = joinWindow(booking);
+  const day = localDate(opensAt) === localDate(now) ? '' : ' on the day';
+  return (
+    <Button
+      label="Join"
+      icon={Video}
+      kind={booking.status === 'completed' ? 'secondary' : 'primary'}
+      disabledReason={
+        canJoin(booking, now).allowed ? undefined : `You can join from ${timeLabel(opensAt)}${day}`
+      }
+      onPress={() => navigator.navigate('Call', { id: booking.id })}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { Card } from '../../components/Card';
+import { LinkRow } from '../../components/LinkRow';
+import { SessionStatus } from '../../components/SessionStatus';
+import { Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
+import { therapyLooks, therapyName } from '../../components/wording/therapies';
+import { whenLabel } from '../../components/wording/times';
+import { useUser } from '../../store/hooks';
+import type { Booking } from '../../types/bookings';
+import { JoinButton } from './JoinButton';
+import { NoteButton } from './NoteButton';
+import { useNavigator } from './useNavigator';
+
+interface Props {
+  booking: Booking;
+  now: number;
+  /** Leaves out Join. */
+  brief?: boolean;
+}
+
+export function SessionCard({ booking, now, brief }: Props) {
+  const navigator = useNavigator();
+  const isTherapist = useUser()?.role === 'therapist';
+  const therapy = therapyName(booking.therapyType);
+
+  return (
+    <Card>
+      <LinkRow
+        picture={<Tile {...therapyLooks[booking.therapyType]} />}
+        onPress={() => navigator.navigate('SessionDetail', { id: booking.id })}
+      >
+        <Text variant="heading">{whenLabel(booking.startAt, now)}</Text>
+        <Text>
+          {booking.childName ?? 'Deleted profile'}
+          {isTherapist ? `, with ${booking.parentName}` : ` with ${booking.therapistName}`}
+        </Text>
+        <Text variant="small" tone="muted">
+          {therapy}
+        </Text>
+        <SessionStatus session={booking} now={now} />
+      </LinkRow>
+      {!brief && <JoinButton booking={booking} now={now} />}
+      {isTherapist && booking.status !== 'completed' && <NoteButton booking={booking} now={now} />}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
+import { SessionStatus } from '../../components/SessionStatus';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
+import { therapyLooks, therapyName } from '../../components/wording/therapies';
+import {
+  localDate,
+  longDateLabel,
+  otherZoneLabel,
+  timeLabel,
+} from '../../components/wording/times';
+import type { Booking } from '../../types/bookings';
+
+function cancelledBy(booking: Booking): string | undefined {
+  if (booking.status !== 'cancelled') return undefined;
+  if (booking.cancelledBy === booking.parentId) return booking.parentName;
+  return booking.cancelledBy === booking.therapistId ? booking.therapistName : 'The school';
+}
+
+export function SessionSummary({ booking, now }: { booking: Booking; now: number }) {
+  return (
+    <Card>
+      <Row>
+        <Tile {...therapyLooks[booking.therapyType]} size={64} />
+        <Stack grow style={{ gap: 2 }}>
+          <Text variant="heading">{longDateLabel(localDate(booking.startAt), now)}</Text>
+          <Text>
+            {timeLabel(booking.startAt)} to {timeLabel(booking.endAt)}
+          </Text>
+          <SessionStatus session={booking} now={now} />
+        </Stack>
+      </Row>
+      <Fact label="Child" value={booking.childName ?? 'Deleted profile'} />
+      <Fact label={therapyName(booking.therapyType)} value={`With ${booking.therapistName}`} />
+      <Fact
+        label="For the therapist"
+        value={otherZoneLabel(booking.startAt, booking.therapistTimezone)}
+      />
+      <Fact label="Cancelled by" value={cancelledBy(booking)} />
+    </Card>
+  );
+}

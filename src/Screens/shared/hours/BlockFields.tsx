@@ -1,0 +1,47 @@
+import X from 'lucide-react-native/icons/x';
+import { useController, type Control, type FieldValues } from 'react-hook-form';
+import { FieldError } from '../../../components/form/Field';
+import { Input } from '../../../components/form/Input';
+import { IconButton } from '../../../components/IconButton';
+import { Row, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import type { HoursValues } from './hoursForm';
+
+interface Props {
+  control: Control<HoursValues, unknown, FieldValues>;
+  index: number;
+  /** Tells this block from the others, such as "Monday" or "Monday 2". */
+  name: string;
+  onRemove: () => void;
+}
+
+export function BlockFields({ control, index, name, onRemove }: Props) {
+  const start = useController({ control, name: `blocks.${index}.startMinute` });
+  const end = useController({ control, name: `blocks.${index}.endMinute` });
+
+  const input = ({ field, fieldState }: typeof start | typeof end, label: string) => (
+    <Input
+      ref={field.ref}
+      label={label}
+      value={field.value}
+      onChangeText={field.onChange}
+      invalid={fieldState.invalid}
+      autoCapitalize="none"
+      autoCorrect={false}
+      selectTextOnFocus
+      style={{ flex: 1 }}
+    />
+  );
+
+  return (
+    <Stack gap="xs">
+      <Row gap="sm">
+        {input(start, `${name} from`)}
+        <Text style={{ flexShrink: 0 }}>to</Text>
+        {input(end, `${name} until`)}
+        <IconButton icon={X} label={`Remove ${name} hours`} onPress={onRemove} />
+      </Row>
+      <FieldError message={(start.fieldState.error ?? end.fieldState.error)?.message} />
+    </Stack>
+  );
+}

@@ -1,0 +1,106 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Plus from 'lucide-react-native/icons/plus';
+import { useFieldArray, useForm } from 'react-hook-form';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { SubmitButton } from '../../../components/form/SubmitButton';
+import { useSubmit } from '../../../components/form/useSubmit';
+import { Loaded } from '../../../components/Loaded';
+import { Notice } from '../../../components/Notice';
+import { Page } from '../../../components/Page';
+import { Section } from '../../../components/Section';
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { clockLabel, deviceZone, WEEKDAYS, zoneLabel } from '../../../components/wording/times';
+import { useMyAvailabilityQuery, useSaveAvailabilityMutation } from '../../../store/therapists';
+import type { AvailabilityBlock } from '../../../types/availability';
+import { useLeaveGuard } from '../useLeaveGuard';
+import { BlockFields } from './BlockFields';
+import { hoursForm, toHoursValues } from './hoursForm';
+
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+export function WeeklyHoursEditor() {
+  return <Loaded query={useMyAvailabilityQuery()}>{({ items }) => <Form saved={items} />}</Loaded>;
+}
+
+function Form({ saved }: { saved: AvailabilityBlock[] }) {
+  const [save, { isSuccess }] = useSaveAvailabilityMutation();
+  const form = useForm({ resolver: zodResolver(hoursForm), defaultValues: toHoursValues(saved) });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'blocks' });
+  const { isDirty } = form.formState;
+  const timezone = form.watch('timezone');
+  useLeaveGuard(isDirty);
+
+  const submission = useSubmit(form, async (body) => {
+    form.reset(toHoursValues((await save({ body }).unwrap()).items));
+  });
+
+  // A new day starts as a copy of the last one, since most weeks repeat.
+  function addHours(weekday: number): void {
+    const blocks = form.getValues('blocks');
+    const hasHours = blocks.some((block) => block.weekday === weekday);
+    const model = hasHours
+      ? []
+      : blocks.filter((block) => block.weekday === blocks.at(-1)?.weekday);
+    const [from, until] = hasHours ? [13, 17] : [9, 12];
+    const usual = { startMinute: clockLabel(from * 60), endMinute: clockLabel(until * 60) };
+    append(
+      (model.length ? model : [usual]).map((block) => ({ ...block, weekday })),
+      { shouldFocus: false },
+    );
+  }
+
+  return (
+    <Page
+      footer={
+        <>
+          {isSuccess && !isDirty && <Notice kind="success" message="Your hours are saved." />}
+          <SubmitButton label="Save hours" submission={submission} />
+        </>
+      }
+    >
+      <Section
+        title="Weekly hours"
+        hint={`In ${zoneLabel(timezone)}. Families can book these up to 14 days ahead. Changes never move a booked session.`}
+      >
+        {timezone !== deviceZone() && (
+          <Button
+            kind="secondary"
+            label={`Use ${zoneLabel(deviceZone())} instead`}
+            onPress={() => form.setValue('timezone', deviceZone(), { shouldDirty: true })}
+          />
+        )}
+        {MONDAY_FIRST.map((weekday) => {
+          const day = WEEKDAYS[weekday] ?? '';
+          const blocks = fields.filter((block) => block.weekday === weekday);
+          return (
+            <Card key={weekday}>
+              <Row wrap gap="xs" style={{ marginVertical: -10, marginRight: -10 }}>
+                <Text variant="strong" style={{ flexGrow: 1 }}>
+                  {day}
+                </Text>
+                <Button
+                  kind="quiet"
+                  icon={Plus}
+                  label="Add hours"
+                  accessibilityLabel={`Add hours on ${day}`}
+                  onPress={() => addHours(weekday)}
+                />
+              </Row>
+              {blocks.map((block, position) => (
+                <BlockFields
+                  key={block.id}
+                  control={form.control}
+                  index={fields.indexOf(block)}
+                  name={position ? `${day} ${position + 1}` : day}
+                  onRemove={() => remove(fields.indexOf(block))}
+                />
+              ))}
+            </Card>
+          );
+        })}
+      </Section>
+    </Page>
+  );
+}

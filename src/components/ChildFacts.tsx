@@ -1,0 +1,24 @@
+import type { Child } from '../types/children';
+import { Avatar } from './Avatar';
+import { Fact } from './Fact';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { ageLabel } from './wording/times';
+
+export function ChildFacts({ child, now }: { child: Child; now: number }) {
+  const goals = child.goals.filter((goal) => goal.active).map((goal) => goal.title);
+  return (
+    <>
+      <Row>
+        <Avatar name={child.name} />
+        <Stack grow style={{ gap: 0 }}>
+          <Text variant="heading">{child.name}</Text>
+          <Text tone="muted">{ageLabel(child.dateOfBirth, now)}</Text>
+        </Stack>
+      </Row>
+      <Fact label="Conditions" value={child.conditions.join(', ')} />
+      <Fact label="From the family" value={child.notes} />
+      <Fact label="Goals" value={goals.join('\n')} />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useMemo, useState } from 'react';
+import { Pressable } from 'react-native';
+import type { Slot } from '../types/availability';
+import { Choices } from './form/Choices';
+import { Notice } from './Notice';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { makeStyles, pressed, radius, space, useColors } from './theme';
+import { dateParts, localDate, longDateLabel, shortDateLabel, timeLabel } from './wording/times';
+
+interface Props {
+  slots: Slot[];
+  now: number;
+  /** The chosen slot's start. */
+  value: string | undefined;
+  onChange: (startAt: string | undefined) => void;
+}
+
+/** The days that have open times, and the times of one of them, in this device's zone. */
+export function SlotPicker({ slots, now, value, onChange }: Props) {
+  const styles = useStyles();
+  const colors = useColors();
+  const [chosenDay, setChosenDay] = useState('');
+  const days = useMemo(() => {
+    const byDay = new Map<string, string[]>();
+    for (const { startAt } of slots) {
+      const date = localDate(startAt);
+      byDay.set(date, [...(byDay.get(date) ?? []), startAt]);
+    }
+    return byDay;
+  }, [slots]);
+
+  const day = days.has(chosenDay) ? chosenDay : [...days.keys()][0];
+  if (!day) return <Notice message="No open times in the next 14 days. Please look again soon." />;
+
+  return (
+    <Stack>
+      <Row wrap gap="sm" role="group" aria-label="Day">
+        {[...days.keys()].map((date) => (
+          <Pressable
+            key={date}
+            role="button"
+            aria-label={longDateLabel(date, now)}
+            aria-current={date === day ? 'date' : undefined}
+            accessibilityState={{ selected: date === day }}
+            onPress={() => {
+              setChosenDay(date);
+              if (date !== day) onChange(undefined);
+            }}
+            style={(state) => [styles.day, date === day && styles.open, state.pressed && pressed]}
+          >
+            <Text variant="label" color={date === day ? colors.accent : colors.ink}>
+              {dateParts(date).weekday.slice(0, 3)}
+            </Text>
+            <Text variant="small" color={date === day ? colors.accent : colors.muted}>
+              {shortDateLabel(date)}
+            </Text>
+          </Pressable>
+        ))}
+      </Row>
+      <Text variant="strong">{longDateLabel(day, now)}</Text>
+      <Choices
+        label="Time"
+        options={(days.get(day) ?? []).map((start) => ({ value: start, label: timeLabel(start) }))}
+        selected={value ? [value] : []}
+        onPress={onChange}
+      />
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  day: {
+    minWidth: 64,
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.field,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: colors.sunken,
+  },
+  open: { borderColor: colors.accent, backgroundColor: colors.tints.plum.fill },
+}));

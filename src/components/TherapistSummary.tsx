@@ -1,0 +1,25 @@
+import type { TherapistProfile } from '../types/therapists';
+import { Row } from './Stack';
+import { Tag } from './Tag';
+import { Text } from './Text';
+import { space } from './theme';
+import { therapyLooks } from './wording/therapies';
+
+/** A therapist's name, languages and therapies, to stand beside their picture. */
+export function TherapistSummary({ therapist }: { therapist: TherapistProfile }) {
+  return (
+    <>
+      <Text variant="heading">{therapist.displayName}</Text>
+      {therapist.languages.length > 0 && (
+        <Text variant="small" tone="muted">
+          Speaks {therapist.languages.join(', ')}
+        </Text>
+      )}
+      <Row wrap gap="xs" style={{ marginTop: space.xs }}>
+        {therapist.therapyTypes.map((type) => (
+          <Tag key={type} {...therapyLooks[type]} />
+        ))}
+      </Row>
+    </>
+  );
+}

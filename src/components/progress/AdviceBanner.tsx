@@ -1,0 +1,11 @@
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { Notice } from '../Notice';
+
+export function AdviceBanner() {
+  return (
+    <Notice
+      icon={Stethoscope}
+      message="This is not a diagnosis. For any health concern, get medical advice from your child's doctor without delay."
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import { MAX_SCORE, type GoalScore } from '../../types/notes';
+import { useColors } from '../theme';
+
+const HEIGHT = 116;
+const MARGIN = { left: 34, right: 10, vertical: 10 };
+
+/** One goal's scores over time. It is only a picture: its parent gives the values as text. */
+export function ScoreLine({ scores }: { scores: GoalScore[] }) {
+  const colors = useColors();
+  const [width, setWidth] = useState(300);
+
+  const times = scores.map((score) => Date.parse(score.recordedAt));
+  const first = Math.min(...times);
+  const span = Math.max(...times) - first;
+  const xOf = (time: number) =>
+    MARGIN.left + (span ? (time - first) / span : 0.5) * (width - MARGIN.left - MARGIN.right);
+  const yOf = (score: number) =>
+    MARGIN.vertical + (1 - score / MAX_SCORE) * (HEIGHT - 2 * MARGIN.vertical);
+  const points = scores.map(({ id, score, recordedAt }) => ({
+    id,
+    x: xOf(Date.parse(recordedAt)),
+    y: yOf(score),
+  }));
+
+  return (
+    <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}>
+      <Svg width="100%" height={HEIGHT}>
+        {[0, MAX_SCORE / 2, MAX_SCORE].map((level) => (
+          <G key={level}>
+            <Line x1={24} x2={width} y1={yOf(level)} y2={yOf(level)} stroke={colors.line} />
+            <SvgText
+              x={18}
+              y={yOf(level) + 4}
+              textAnchor="end"
+              fontFamily="Atkinson"
+              fontSize={13}
+              fill={colors.muted}
+            >
+              {level}
+            </SvgText>
+          </G>
+        ))}
+        <Polyline
+          points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+          fill="none"
+          stroke={colors.accent}
+          strokeWidth={2.5}
+          strokeLinejoin="round"
+        />
+        {points.map(({ id, x, y }, index) => (
+          <Circle
+            key={id}
+            cx={x}
+            cy={y}
+            r={index === points.length - 1 ? 6 : 3.5}
+            fill={index === points.length - 1 ? colors.accent : colors.surface}
+            stroke={colors.accent}
+            strokeWidth={2}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
