@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, notInArray, sql } from 'drizzle-orm';
-import { canWriteNote } from '../../../src/rules/sessions';
+import { canWriteNote, THERAPIST_ACCESS_AFTER } from '../../../src/rules/sessions';
 import { GOAL_LIMIT_HINT, MAX_ACTIVE_GOALS } from '../../../src/types/children';
 import type { NoteInput, SessionNote } from '../../../src/types/notes';
 import type { Caller } from '../../platform/access';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
-import { enforce, invalidField, notFound } from '../../platform/Refusal';
+import { enforce, invalidField, notFound, Refusal } from '../../platform/Refusal';
 import { bookingFor, lockBooking } from '../bookings/records';
 import { bookings } from '../bookings/schema';
 import { addGoal, goalsOf } from '../children/goals';
@@ -75,6 +75,9 @@ export async function saveNote(
 ): Promise<SessionNote> {
   const booking = await bookingFor(tx, caller, bookingId);
   enforce(canWriteNote(booking, now));
+  if (now >= Date.parse(booking.endAt) + THERAPIST_ACCESS_AFTER) {
+    throw new Refusal('not_allowed', 'A note can be written up to 90 days after its session.');
+  }
   if (!booking.childId) throw notFound('child');
   await lockChild(tx, caller, booking.childId, now);
   // Judged again under the lock, which may only be taken after the child's.

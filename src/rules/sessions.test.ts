@@ -1,0 +1,68 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { bookingStatuses } from '../types/bookings';
+import { canCancel, canJoin, canWriteNote, isOver, isShortNotice } from './sessions';
+import { DAY, HOUR, MINUTE } from './time';
+
+// Whole minutes, give or take a millisecond, so that runs land on each side of every boundary.
+const moments = fc
+  .record({
+    start: fc.integer({ min: Date.UTC(2020, 0), max: Date.UTC(2040, 0) }),
+    minutes: fc.constantFrom(30, 45, 60),
+    status: fc.constantFrom(...bookingStatuses),
+    minutesIn: fc.oneof(
+      fc.constantFrom(-1440, -10, 0, 45, 60, 75),
+      fc.integer({ min: -3000, max: 200 }),
+    ),
+    nudge: fc.integer({ min: -1, max: 1 }),
+  })
+  .map(({ start, minutes, status, minutesIn, nudge }) => ({
+    session: {
+      status,
+      startAt: new Date(start).toISOString(),
+      endAt: new Date(start + minutes * MINUTE).toISOString(),
+    },
+    length: minutes * MINUTE,
+    elapsed: minutesIn * MINUTE + nudge,
+    now: start + minutesIn * MINUTE + nudge,
+  }));
+
+const always = (check) => fc.assert(fc.property(moments, check), { seed: 1, numRuns: 2000 });
+
+test('a session that is not cancelled opens 10 minutes early and closes 15 minutes late', () => {
+  always(({ session, length, elapsed, now }) => {
+    const isInWindow = elapsed >= -10 * MINUTE && elapsed <= length + 15 * MINUTE;
+    expect(canJoin(session, now).allowed).toBe(isInWindow && session.status !== 'cancelled');
+    expect(isOver(session, now)).toBe(elapsed > 0 && !isInWindow);
+  });
+});
+
+test('a therapist can cancel whatever is unfinished; a parent needs 24 hours too', () => {
+  always(({ session, elapsed, now }) => {
+    const isOpen = !['completed', 'cancelled'].includes(session.status);
+    expect(canCancel(session, 'therapist', now).allowed).toBe(isOpen);
+    expect(canCancel(session, 'parent', now).allowed).toBe(isOpen && elapsed <= -24 * HOUR);
+    expect(isShortNotice(session.startAt, now)).toBe(elapsed > -24 * HOUR);
+  });
+});
+
+test('a note needs a session that has begun, and once allowed stays allowed', () => {
+  always(({ session, elapsed, now }) => {
+    const hasBegun = elapsed >= 0 || session.status !== 'booked';
+    const { allowed } = canWriteNote(session, now);
+    expect(allowed).toBe(hasBegun && session.status !== 'cancelled');
+    if (allowed) expect(canWriteNote(session, now + DAY).allowed).toBe(true);
+  });
+});
+
+test('every refusal is a sentence', () => {
+  always(({ session, now }) => {
+    for (const verdict of [
+      canJoin(session, now),
+      canCancel(session, 'parent', now),
+      canWriteNote(session, now),
+    ]) {
+      if (!verdict.allowed) expect(verdict.reason).toMatch(/^[A-Z].+\.$/);
+    }
+  });
+});

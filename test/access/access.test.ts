@@ -1,0 +1,66 @@
+import { afterAll, describe, expect, test } from 'vitest';
+import { accountRoutes } from '../../src/types/accounts';
+import { PASSWORD, startSchool } from '../support/school';
+import { everyone } from './Row';
+
+const rows = Object.values(import.meta.glob('./rows/*.ts', { eager: true, import: 'rows' })).flat();
+
+const school = await startSchool();
+afterAll(() => school.close());
+
+// HEAD is Fastify's copy of a GET, with the same configuration.
+const registered = [];
+school.app.addHook('onRoute', ({ method, url }) => {
+  if (method !== 'HEAD') registered.push(`${method} ${url}`);
+});
+
+const parent = await school.family();
+const therapist = await school.therapist();
+const rejected = await school.therapist();
+const heldByRejected = await school.booking(parent, rejected, { startAt: '2027-03-02T10:00:00Z' });
+const session = await school.booking(parent, therapist, { startAt: '2027-03-02T11:00:00Z' });
+school.clock.set(session.startAt);
+await school.note(rejected, heldByRejected);
+await school.review(rejected, 'rejected', 'Registration has lapsed.');
+await school.note(therapist, session);
+
+const credentials = { email: parent.user.email, password: PASSWORD };
+const ended = await school.call(null, accountRoutes.login, { body: credentials });
+await school.call(null, accountRoutes.logout, { body: { refreshToken: ended.refreshToken } });
+
+const world = { school, parent, therapist, session };
+const callers = {
+  nobody: null,
+  signedOut: ended.accessToken,
+  parent,
+  otherParent: await school.family(),
+  therapist,
+  otherTherapist: await school.therapist(),
+  pending: await school.applicant(),
+  rejected,
+  admin: await school.admin(),
+};
+
+function expectedStatus({ route, allowed, hidden = [], status }, kind) {
+  if (allowed.includes(kind)) return status ?? route.status ?? (route.reply ? 200 : 204);
+  if (hidden.includes(kind)) return 404;
+  return kind === 'nobody' || kind === 'signedOut' ? 401 : 403;
+}
+
+test('every registered route has exactly one row', () => {
+  const covered = rows.map(({ route }) => `${route.method} /api${route.path}`);
+  expect(covered.sort()).toEqual(registered.sort());
+});
+
+describe.each(rows.map((row) => [`${row.route.method} ${row.route.path}`, row]))('%s', (_, row) => {
+  test.each(everyone.map((kind) => [kind, expectedStatus(row, kind)]))(
+    '%s gets %i',
+    async (kind, status) => {
+      // Saving a profile applies again, so the rejection is renewed.
+      if (kind === 'rejected') await school.review(rejected, 'rejected', 'Still lapsed.');
+      const reply = await school.send(callers[kind], row.route, await row.input?.(world));
+      expect(reply.status).toBe(status);
+      if (!row.allowed.includes(kind)) expect(Object.keys(reply.body)).toEqual(['code', 'message']);
+    },
+  );
+});

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { availabilityRoutes } from '../../../src/types/availability';
+import { bookingRoutes as routes } from '../../../src/types/bookings';
+import { parentsAndApproved, thePair, theParent, theSession, type Row } from '../Row';
+
+export const rows: Row[] = [
+  {
+    route: routes.book,
+    ...theParent,
+    input: async ({ school, parent }) => ({
+      body: {
+        id: randomUUID(),
+        childId: parent.child.id,
+        therapistId: (await school.therapist()).user.id,
+        therapyType: 'speech',
+        startAt: '2027-03-10T09:00:00Z',
+      },
+    }),
+  },
+  { route: routes.bookings, allowed: parentsAndApproved },
+  { route: routes.booking, ...thePair, input: theSession },
+  {
+    route: routes.cancelBooking,
+    ...thePair,
+    async input({ school, parent, therapist }) {
+      const { items } = await school.call(parent, availabilityRoutes.slots, {
+        params: { id: therapist.user.id },
+      });
+      const { id } = await school.booking(parent, therapist, { startAt: items.at(-1)?.startAt });
+      return { params: { id } };
+    },
+  },
+  { route: routes.clients, allowed: ['therapist', 'otherTherapist'] },
+];

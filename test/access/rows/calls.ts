@@ -1,0 +1,21 @@
+import { callRoutes as routes } from '../../../src/types/calls';
+import { SIGNALLING_PATH } from '../../../src/types/signalling';
+import { everyone, thePair, theSession, type Row } from '../Row';
+
+export const rows: Row[] = [
+  { route: routes.join, ...thePair, input: theSession },
+  { route: routes.callTicket, ...thePair, input: theSession },
+  {
+    route: routes.joinWithTicket,
+    allowed: everyone,
+    input: async ({ school, parent, session }) => ({
+      body: await school.call(parent, routes.callTicket, { params: { id: session.id } }),
+    }),
+  },
+  // It answers only an upgrade. Whom the socket admits is tested with the calls feature.
+  {
+    route: { method: 'GET', path: SIGNALLING_PATH, summary: 'Signalling', access: 'public' },
+    allowed: everyone,
+    status: 404,
+  },
+];

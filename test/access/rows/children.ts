@@ -1,0 +1,22 @@
+import { childRoutes as routes } from '../../../src/types/children';
+import { anyParent, parentsAndApproved, theChild, thePair, theParent, type Row } from '../Row';
+
+export const rows: Row[] = [
+  {
+    route: routes.addChild,
+    allowed: anyParent,
+    input: () => ({ body: { name: 'Noa', dateOfBirth: '2020-03-01' } }),
+  },
+  { route: routes.children, allowed: parentsAndApproved },
+  { route: routes.child, ...thePair, input: theChild },
+  {
+    route: routes.editChild,
+    ...theParent,
+    input: (world) => ({ ...theChild(world), body: { notes: 'Likes trains.' } }),
+  },
+  {
+    route: routes.deleteChild,
+    ...theParent,
+    input: async ({ school, parent }) => ({ params: { id: (await school.child(parent)).id } }),
+  },
+];

@@ -1,0 +1,10 @@
+import { afterAll, beforeEach } from 'vitest';
+import { MONDAY_MORNING, startSchool, type School } from './school';
+
+/** One school for a Vitest file. Each test starts on Monday morning and makes its own people. */
+export async function useSchool(): Promise<School> {
+  const school = await startSchool();
+  beforeEach(() => school.clock.set(MONDAY_MORNING));
+  afterAll(() => school.close());
+  return school;
+}
