@@ -72,3 +72,14 @@ test('guessing at links is limited', async () => {
   expect(await post(routes.resetPassword, '192.0.2.54', guess)).toBe(429);
   expect(await post(routes.setup, '192.0.2.54', guess)).toBe(429);
 });
+
+test('a device that refreshes without end is slowed, and stays signed in', async () => {
+  let { refreshToken } = await school.parent();
+  const refresh = () => school.send(null, routes.refresh, { body: { refreshToken } });
+  for (let count = 0; count < limits.refreshBySignIn.max; count++) {
+    ({ refreshToken } = (await refresh()).body);
+  }
+  expect((await refresh()).status).toBe(429);
+  school.clock.advance(15 * MINUTE);
+  expect((await refresh()).status).toBe(200);
+});

@@ -11,6 +11,7 @@ export const limits = {
   signInByAccount: { max: 10, window: 15 * MINUTE },
   signInByAddress: { max: 300, window: 15 * MINUTE },
   signUpByAddress: { max: 400, window: HOUR },
+  refreshBySignIn: { max: 30, window: 15 * MINUTE },
   linkByAddress: { max: 30, window: 15 * MINUTE },
   joinByAccount: { max: 120, window: 15 * MINUTE },
 };
@@ -21,7 +22,7 @@ const keyOf = (limit: Limit, subject: string): string => digest(`${limit} ${subj
 
 /** Counts an attempt before it is judged, so that guesses sent together cannot outrun the count. */
 export async function countAttempt(
-  db: Db,
+  db: Db | Tx,
   limit: Limit,
   subject: string,
   now: number,

@@ -6,6 +6,7 @@ import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { Refusal } from '../../platform/Refusal';
 import { digest, newSecret } from '../../platform/secrets';
+import { countAttempt } from './attempts';
 import { signIns, tokenPairs, users } from './schema';
 import { userColumns } from './users';
 
@@ -44,6 +45,7 @@ export function refreshSignIn(db: Db, refreshToken: string, now: number): Promis
       .where(and(thisPair, gt(tokenPairs.refreshExpiresAt, iso(now))))
       .for('no key update', { of: signIns });
     if (!signIn) throw new Refusal('unauthenticated', 'Please sign in again.');
+    await countAttempt(tx, 'refreshBySignIn', signIn.id, now);
 
     await tx
       .update(tokenPairs)

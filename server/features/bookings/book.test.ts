@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { accountRoutes } from '../../../src/types/accounts';
+import { availabilityRoutes } from '../../../src/types/availability';
 import { bookingRoutes as routes, MAX_COMING_BOOKINGS } from '../../../src/types/bookings';
 import { therapistRoutes } from '../../../src/types/therapists';
 import { everyDay, sampleProfile } from '../../../test/support/builders';
+import { PASSWORD } from '../../../test/support/school';
 import { useSchool } from '../../../test/support/useSchool';
 import { bookings } from './schema';
 
@@ -125,5 +128,22 @@ test('the database itself refuses an overlap for a therapist or a child', async 
   const therapistId = (await school.therapist()).user.id;
   await expect(insert({ therapistId })).rejects.toMatchObject(
     refusedBy('bookings_child_no_overlap'),
+  );
+});
+
+test('a therapist who has saved no profile cannot be booked for any therapy', async () => {
+  const account = {
+    email: 'blank@example.com',
+    password: PASSWORD,
+    displayName: 'Kim',
+    role: 'therapist',
+  };
+  const therapist = await school.call(null, accountRoutes.register, { body: account });
+  await school.call(therapist, availabilityRoutes.saveAvailability, {
+    body: { blocks: everyDay() },
+  });
+  await school.review(therapist, 'approved');
+  await expect(school.booking(await school.family(), therapist)).rejects.toThrow(
+    /422.*therapyType/,
   );
 });
