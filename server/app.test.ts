@@ -56,6 +56,7 @@ test.each([
     headers: { authorization: `Bearer ${accessToken}` },
   });
   expect([reply.statusCode, reply.json().code]).toEqual([status, code]);
+  expect(reply.headers).toHaveProperty(SERVER_TIME_HEADER);
 });
 
 test.each(['application/json', 'application/x-www-form-urlencoded'])(

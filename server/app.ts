@@ -44,7 +44,9 @@ export function buildApp({ db, clock, settings = {} }: AppOptions): FastifyInsta
     bodyLimit: BODY_LIMIT,
     requestTimeout: MINUTE,
     trustProxy: settings.trustProxy,
-    frameworkErrors: sendError,
+    // A malformed URL is refused before any hook runs.
+    frameworkErrors: (error, request, reply) =>
+      sendError(error, request, reply.header(SERVER_TIME_HEADER, clock())),
   });
   app.setErrorHandler(sendError);
   app.addHook('onSend', (_request, reply, payload, done) => {
