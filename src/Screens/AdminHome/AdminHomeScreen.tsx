@@ -10,7 +10,7 @@ export function AdminHomeScreen() {
   return (
     <List
       query={useFresh(useAllTherapistsInfiniteQuery({ query: { limit: 30 } }))}
-      items={allItems}
+      items={(data) => allItems(data)}
       keyOf={(therapist) => therapist.userId}
       header={<Text variant="heading">Therapists</Text>}
       renderItem={(therapist) => <ReviewCard therapist={therapist} />}

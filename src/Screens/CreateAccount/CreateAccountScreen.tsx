@@ -20,7 +20,7 @@ export function CreateAccountScreen() {
   const begin = useBeginSignIn();
   const form = useForm({
     resolver: zodResolver(accountRoutes.register.body),
-    defaultValues: { role: 'parent', displayName: '', email: '', password: '' },
+    defaultValues: { role: 'parent' as const, displayName: '', email: '', password: '' },
   });
   const submission = useSubmit(form, (body) => begin(register({ body })));
 

@@ -27,7 +27,7 @@ export function FindTherapistScreen() {
   return (
     <List
       query={useFresh(useFindTherapistsInfiniteQuery({ query: { ...filters, limit: 30 } }))}
-      items={allItems}
+      items={(data) => allItems(data)}
       keyOf={(therapist) => therapist.userId}
       header={
         <>

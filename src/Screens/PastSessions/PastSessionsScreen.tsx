@@ -11,7 +11,7 @@ export function PastSessionsScreen() {
   return (
     <List
       query={useFresh(useBookingsInfiniteQuery({ query: { view: 'past', limit: 30 } }))}
-      items={allItems}
+      items={(data) => allItems(data)}
       keyOf={(booking) => booking.id}
       renderItem={(booking) => <SessionCard brief booking={booking} now={now} />}
       empty={

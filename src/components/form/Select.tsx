@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { Platform, View, type TextStyle } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { useColors } from '../theme';
 import { useControlStyles } from './controlStyles';
 
@@ -20,7 +20,7 @@ export function Select<Value extends string>({ label, options, value, onChange }
       selectedValue={value}
       onValueChange={(chosen) => onChange(chosen)}
       dropdownIconColor={colors.ink}
-      style={Platform.OS === 'web' ? (styles.box as TextStyle) : { color: colors.ink }}
+      style={Platform.OS === 'web' ? styles.box : { color: colors.ink }}
       // iOS shows a wheel, whose full height would push the form off a small screen.
       itemStyle={{ height: 112, fontSize: 17, color: colors.ink }}
     >
@@ -30,5 +30,9 @@ export function Select<Value extends string>({ label, options, value, onChange }
     </Picker>
   );
   if (Platform.OS === 'web') return picker;
-  return <View style={[styles.box, { paddingHorizontal: 0, paddingVertical: 0 }]}>{picker}</View>;
+  return (
+    <View style={[styles.box as ViewStyle, { paddingHorizontal: 0, paddingVertical: 0 }]}>
+      {picker}
+    </View>
+  );
 }
