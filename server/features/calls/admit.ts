@@ -1,7 +1,7 @@
 import { canJoin } from '../../../src/rules/sessions';
 import type { ServerEnding } from '../../../src/types/signalling';
 import type { Clock } from '../../platform/clock';
-import type { Db } from '../../platform/database';
+import type { Db } from '../../platform/database/openDatabase';
 import type { Admission } from './attendSocket';
 import { selectParticipant, type Claim } from './participants';
 import { findToken } from './passes';

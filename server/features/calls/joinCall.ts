@@ -3,7 +3,7 @@ import { canJoin, joinWindow } from '../../../src/rules/sessions';
 import { HOUR, SECOND } from '../../../src/rules/time';
 import type { CallAccess } from '../../../src/types/calls';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database';
+import type { Tx } from '../../platform/database/openDatabase';
 import { enforce, found } from '../../platform/Refusal';
 import { bookings } from '../bookings/schema';
 import { selectParticipant, type Claim } from './participants';

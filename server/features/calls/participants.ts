@@ -1,7 +1,7 @@
 import { and, eq, gt, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database';
+import type { Db, Tx } from '../../platform/database/openDatabase';
 import { signIns, users } from '../accounts/schema';
 import { bookings } from '../bookings/schema';
 import { children } from '../children/schema';

@@ -1,6 +1,6 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database';
+import type { Db, Tx } from '../../platform/database/openDatabase';
 import { digest, newSecret } from '../../platform/secrets';
 import type { Claim } from './participants';
 import { callPasses } from './schema';

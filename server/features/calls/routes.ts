@@ -2,7 +2,7 @@ import websocket from '@fastify/websocket';
 import { callRoutes, type CallAccess } from '../../../src/types/calls';
 import { SIGNALLING_PATH } from '../../../src/types/signalling';
 import type { Caller } from '../../platform/access';
-import type { Tx } from '../../platform/database';
+import type { Tx } from '../../platform/database/openDatabase';
 import type { Feature } from '../../platform/Feature';
 import { Refusal } from '../../platform/Refusal';
 import { reportFault } from '../../platform/reportFault';
