@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Replaces the text of each field, by its label. */
+export async function fill(page: Page, fields: Record<string, string>) {
+  for (const [name, text] of Object.entries(fields)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+}
+
+export async function signIn(page: Page, email: string, password: string) {
+  await fill(page, { Email: email, Password: password });
+  await button(page, 'Sign in').click();
+}
