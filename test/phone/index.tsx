@@ -1,11 +1,12 @@
-import { act, cleanup, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { credentials } from '../../src/services/credentials';
 import type { Signed } from '../../src/types/accounts';
 import { skipDeviceTime } from './deviceClock';
+import { launch, quit } from './launch';
 import { school } from './remoteSchool';
 
-export { screen, waitFor, within } from '@testing-library/react-native';
+export { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 export { network } from './lifecycle';
 export { school };
 
@@ -13,18 +14,21 @@ type Name = string | RegExp;
 
 /** Launches the whole app afresh: signed in as `person`, or else with whatever the phone holds. */
 export async function openApp(person?: Signed) {
-  cleanup();
+  quit();
   if (person) {
     const { accessToken, refreshToken, user } = person;
     await credentials.save({ accessToken, refreshToken, user });
   }
-  render(<App />);
+  launch(<App />);
   await screen.findAllByRole('heading');
 }
 
-/** Waits for a control to be shown and ready, and taps it. */
+/**
+ * Waits for a control to be shown and ready, and taps it. `userEvent` is not used: its
+ * asynchronous `act` overlaps with real replies.
+ */
 export async function press(name: Name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
 }
 
 export const openTab = (name: Name) => press(name, 'tab');

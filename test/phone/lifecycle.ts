@@ -1,8 +1,10 @@
 import { afterAll, afterEach, beforeEach, expect, jest } from '@jest/globals';
-import { cleanup, configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { configure } from '@testing-library/react-native';
 import { startFaultyProxy, type FaultyProxy } from '../support/faultyProxy';
 import { dropTimers, installDeviceClock } from './deviceClock';
 import { resetStandIns } from './installStandIns';
+import { quit } from './launch';
 import { launchSchool, school, stopSchool } from './remoteSchool';
 
 /** What lies between this test's phone and the server. */
@@ -10,14 +12,14 @@ export let network: FaultyProxy;
 
 const logged = jest.spyOn(console, 'error');
 
+// Real replies arrive when they will, so React schedules its own work, as on a phone.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 configure({ asyncUtilTimeout: 30_000 });
 installDeviceClock();
 // The server starts while Jest loads the app.
 launchSchool();
 
 beforeEach(async () => {
-  // Real replies arrive when they will, so React schedules its own work, as on a phone.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   logged.mockClear();
   await resetStandIns();
   network = await startFaultyProxy(await school.reset());
@@ -25,7 +27,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  cleanup();
+  quit();
   await network.close();
   expect(logged.mock.calls).toEqual([]);
 });
