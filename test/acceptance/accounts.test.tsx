@@ -4,6 +4,7 @@ import { childRoutes } from '../../src/types/children';
 import { choose, fill, network, openApp, openTab, press, school, screen, see } from '../phone';
 import { storage } from '../phone/standIns/asyncStorage';
 import { keychain } from '../phone/standIns/keychain';
+import { links } from '../phone/standIns/linking';
 import { expectErrorBeside, expectTyped } from '../phone/steps';
 
 const Password = 'a long password';
@@ -101,4 +102,16 @@ test("on a shared phone, the next parent sees nothing of the last one's child", 
 
   await see('Tell us about your child');
   expect(screen.queryByText('Ari', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a link that launches the app continues after the account is created', async () => {
+  const therapist = await school.therapist();
+  links.initial = `onlinekidstherapy://therapists/${therapist.user.id}`;
+  await openApp();
+
+  await createAccount(/Parent/, { 'Your name': 'Lee', Email: 'lee@example.com', Password });
+
+  await see('Choose a time');
+  await press('Back');
+  await see('Hello, Lee');
 });
