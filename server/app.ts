@@ -16,8 +16,10 @@ import type { Feature } from './platform/Feature';
 import { acceptJson } from './platform/http/acceptJson';
 import { sendError } from './platform/http/sendError';
 import { serveOn } from './platform/http/serve';
+import { scheduleJobs } from './platform/jobs';
 import { notFound } from './platform/Refusal';
 import type { Settings } from './platform/settings';
+import { createProviders, type Providers } from './providers/createProviders';
 
 const features: Feature[] = [
   healthFeature,
@@ -36,10 +38,15 @@ export interface AppOptions {
   db: Db;
   clock: Clock;
   settings?: Partial<Settings>;
+  /** Take the place of those that the settings would make. */
+  providers?: Partial<Providers>;
+  /** Background jobs then run only when `runJobs` is called. */
+  manualJobs?: boolean;
 }
 
 /** The API under `/api`. The instance is not started, so the caller can add the browser app. */
-export function buildApp({ db, clock, settings = {} }: AppOptions): FastifyInstance {
+export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): FastifyInstance {
+  const providers = { ...createProviders(settings), ...options.providers };
   const app = Fastify({
     bodyLimit: BODY_LIMIT,
     requestTimeout: MINUTE,
@@ -48,6 +55,7 @@ export function buildApp({ db, clock, settings = {} }: AppOptions): FastifyInsta
     frameworkErrors: (error, request, reply) =>
       sendError(error, request, reply.header(SERVER_TIME_HEADER, clock())),
   });
+  const every = scheduleJobs(app, !options.manualJobs);
   app.setErrorHandler(sendError);
   app.addHook('onSend', (_request, reply, payload, done) => {
     reply.header(SERVER_TIME_HEADER, clock());
@@ -65,8 +73,8 @@ export function buildApp({ db, clock, settings = {} }: AppOptions): FastifyInsta
       api.setNotFoundHandler(() => {
         throw notFound('page');
       });
-      const serve = serveOn(api);
-      for (const feature of features) await feature({ db, clock, settings, serve, api });
+      const context = { db, clock, settings, providers, serve: serveOn(api), every, api };
+      for (const feature of features) await feature(context);
     },
     { prefix: '/api' },
   );

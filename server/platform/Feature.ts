@@ -1,14 +1,18 @@
 import type { FastifyInstance } from 'fastify';
+import type { Providers } from '../providers/createProviders';
 import type { Clock } from './clock';
 import type { Db } from './database/openDatabase';
 import type { Serve } from './http/serve';
+import type { Every } from './jobs';
 import type { Settings } from './settings';
 
 export interface FeatureContext {
   db: Db;
   clock: Clock;
   settings: Partial<Settings>;
+  providers: Providers;
   serve: Serve;
+  every: Every;
   /** The `/api` scope, for what `serve` cannot say. A route without `config.access` admits nobody. */
   api: FastifyInstance;
 }

@@ -1,12 +1,12 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import * as z from 'zod';
+import { mailSettings } from '../providers/mail/settings';
+import { videoSettings } from '../providers/video/settings';
 import { OperatorError } from './OperatorError';
 
 const PORT_HINT = 'must be a whole number from 0 to 65535.';
 const URL_HINT = 'must be an address with no path, such as https://therapy.example.org.';
-const ICE_HINT =
-  'must be a JSON list such as [{"urls":"stun:turn.example.org"}]. A turn: address also needs "username" and "credential".';
 
 const port = z
   .string()
@@ -27,30 +27,6 @@ const origin = z
   .refine((url) => url.href === `${url.origin}/`, URL_HINT)
   .transform((url) => url.origin);
 
-const iceUrl = z.string().regex(/^(stun|turn)s?:[^\s/]+$/);
-
-const iceServer = z
-  .object({
-    urls: z.union([iceUrl, z.array(iceUrl).min(1)]),
-    username: z.string().optional(),
-    credential: z.string().optional(),
-  })
-  // A browser refuses to make any call at all if a TURN server lacks these.
-  .refine(
-    ({ urls, username, credential }) =>
-      [urls].flat().every((url) => url.startsWith('stun')) || Boolean(username && credential),
-  );
-export type IceServer = z.infer<typeof iceServer>;
-
-const iceServers = z.string().transform((json, context) => {
-  try {
-    return z.array(iceServer).max(10).parse(JSON.parse(json));
-  } catch {
-    context.addIssue(ICE_HINT);
-    return z.NEVER;
-  }
-});
-
 const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const proxies = z
@@ -61,26 +37,28 @@ const proxies = z
     'must list IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8.',
   );
 
-const environment = z.object({
-  PORT: port.default(3000),
-  HOST: host.default('127.0.0.1'),
-  PUBLIC_URL: origin.optional(),
-  DATA_DIR: z.string().default('data'),
-  ICE_SERVERS: iceServers.default([]),
-  TRUST_PROXY: proxies.default([]),
-});
+const serverSettings = z
+  .object({
+    PORT: port.default(3000),
+    HOST: host.default('127.0.0.1'),
+    PUBLIC_URL: origin.optional(),
+    DATA_DIR: z.string().default('data'),
+    TRUST_PROXY: proxies.default([]),
+  })
+  .transform((given) => ({
+    port: given.PORT,
+    host: given.HOST,
+    /** The origin that people reach the server at, where that is not its own address. */
+    publicUrl: given.PUBLIC_URL,
+    /** An absolute path. */
+    dataDir: resolve(given.DATA_DIR),
+    /** The reverse proxies whose X-Forwarded-For header is believed. */
+    trustProxy: given.TRUST_PROXY,
+  }));
 
-export interface Settings {
-  port: number;
-  host: string;
-  /** The origin that people reach the server at, where that is not its own address. */
-  publicUrl?: string;
-  /** An absolute path. */
-  dataDir: string;
-  iceServers: IceServer[];
-  /** The reverse proxies whose X-Forwarded-For header is believed. */
-  trustProxy: string[];
-}
+const environment = serverSettings.and(videoSettings).and(mailSettings);
+
+export type Settings = z.output<typeof environment>;
 
 /** An empty variable counts as unset. Messages leave the value out, since it may be a secret. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
@@ -90,12 +68,5 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     const problems = error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
     throw new OperatorError(problems.join('\n'));
   }
-  return {
-    port: data.PORT,
-    host: data.HOST,
-    publicUrl: data.PUBLIC_URL,
-    dataDir: resolve(data.DATA_DIR),
-    iceServers: data.ICE_SERVERS,
-    trustProxy: data.TRUST_PROXY,
-  };
+  return data;
 }

@@ -8,7 +8,17 @@ export interface StoreExtra {
   client: Client;
 }
 
-const tagTypes = ['Bookings', 'Children', 'Hours', 'Notes', 'Slots', 'Therapists'] as const;
+const tagTypes = [
+  'Account',
+  'Bookings',
+  'Children',
+  'Hours',
+  'Notes',
+  'Notifications',
+  'Slots',
+  'Therapists',
+  'TimeOff',
+] as const;
 type Tag = (typeof tagTypes)[number];
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = (request, { extra }) =>

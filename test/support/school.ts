@@ -21,16 +21,19 @@ export interface School extends Client, Builders {
   clock: TestClock;
   /** Serves on a free loopback port, and returns the origin. */
   listen(): Promise<string>;
+  /** Does the background work that is due by the clock. Nothing else runs it. */
+  runJobs(): Promise<void>;
   close(): Promise<void>;
 }
 
 interface SchoolOptions {
   now?: number | string;
   settings?: AppOptions['settings'];
+  providers?: AppOptions['providers'];
 }
 
 /** The real server on an in-memory database, with a clock that stands still until it is moved. */
-export async function startSchool({ now, settings }: SchoolOptions = {}): Promise<School> {
+export async function startSchool({ now, ...options }: SchoolOptions = {}): Promise<School> {
   let time = new Date(now ?? MONDAY_MORNING).getTime();
   const clock: TestClock = {
     now: () => time,
@@ -39,7 +42,7 @@ export async function startSchool({ now, settings }: SchoolOptions = {}): Promis
   };
   const database = await openDatabase({});
   const { db } = database;
-  const app = buildApp({ db, clock: clock.now, settings });
+  const app = buildApp({ db, clock: clock.now, manualJobs: true, ...options });
   const client = createClient(app, db, clock.now);
 
   return {
@@ -48,6 +51,7 @@ export async function startSchool({ now, settings }: SchoolOptions = {}): Promis
     clock,
     ...client,
     ...createBuilders(client, db, clock.now),
+    runJobs: async () => (await app.ready()).runJobs(),
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
     async close() {
       await app.close();
