@@ -11,6 +11,7 @@ import { bookingFor, lockBooking } from '../bookings/records';
 import { bookings } from '../bookings/schema';
 import { addGoal, goalsOf } from '../children/goals';
 import { lockChild } from '../children/records';
+import { notePosted } from '../notifications/sessionEvents';
 import { noteFor } from './records';
 import { goalScores, sessionNotes } from './schema';
 
@@ -101,6 +102,7 @@ export async function saveNote(
       .values({ id, bookingId, summary, homeActivities, createdAt: iso(now) });
     await replaceScores(tx, id, scores);
     await tx.update(bookings).set({ status: 'completed' }).where(eq(bookings.id, bookingId));
+    await notePosted(tx, booking, now);
   }
   return noteFor(tx, caller, bookingId, now);
 }

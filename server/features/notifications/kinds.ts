@@ -1,0 +1,43 @@
+import { DAY, HOUR, MINUTE } from '../../../src/rules/time';
+import type { NotificationKind } from '../../../src/types/notifications';
+
+interface Kind {
+  /** Fixed words, since a push or a mail passes through others' hands and shows on a lock screen. */
+  title: string;
+  body: string;
+  /** How long after it is due a push or a mail is still of use. */
+  usefulFor: number;
+}
+
+export const kinds: Record<NotificationKind, Kind> = {
+  session_booked: {
+    title: 'A session was booked',
+    body: 'Open the app to see when it is.',
+    usefulFor: 3 * DAY,
+  },
+  session_moved: {
+    title: 'A session was moved',
+    body: 'Open the app to see its new time.',
+    usefulFor: 3 * DAY,
+  },
+  session_cancelled: {
+    title: 'A session was cancelled',
+    body: 'Open the app to see which one.',
+    usefulFor: 3 * DAY,
+  },
+  reminder_24h: {
+    title: 'You have a session coming up',
+    body: 'It starts within 24 hours. Open the app to see when.',
+    usefulFor: 23 * HOUR,
+  },
+  reminder_15m: {
+    title: 'Your session starts soon',
+    body: 'It starts within 15 minutes. Open the app to join.',
+    usefulFor: 15 * MINUTE,
+  },
+  note_posted: {
+    title: 'There is a new session note',
+    body: 'Open the app to read it.',
+    usefulFor: 7 * DAY,
+  },
+};

@@ -1,0 +1,98 @@
+import * as z from 'zod';
+import { booking } from './bookings';
+import { byId, id, instant, page, pageQuery } from './fields';
+import { anyoneSignedIn, type Routes } from './route';
+
+export const notificationKinds = [
+  'session_booked',
+  'session_moved',
+  'session_cancelled',
+  'reminder_24h',
+  'reminder_15m',
+  'note_posted',
+] as const;
+export type NotificationKind = (typeof notificationKinds)[number];
+
+/** All that a push carries. A newer server may send a kind that this app does not know. */
+export const pushData = z.object({ id, kind: z.string(), bookingId: id.optional() });
+export type PushData = z.infer<typeof pushData>;
+
+export const notification = pushData.extend({
+  kind: z.enum(notificationKinds),
+  at: instant,
+  read: z.boolean(),
+  /** With the start that it had at the time. Left out once the caller may not see the session. */
+  session: booking
+    .pick({ startAt: true, therapyType: true, childName: true, therapistName: true })
+    .optional(),
+});
+export type Notification = z.infer<typeof notification>;
+
+export const channels = ['push', 'email'] as const;
+export type Channel = (typeof channels)[number];
+
+const byChannel = z.object({
+  push: z.boolean('Give true or false.'),
+  email: z.boolean('Give true or false.'),
+});
+
+export const preferences = byChannel.extend({
+  /** The channels that the school has set up. */
+  offered: byChannel,
+  emailConfirmed: z.boolean(),
+});
+export type Preferences = z.infer<typeof preferences>;
+
+export const deviceToken = z.object({
+  token: z.string().regex(/^[\w:.-]{1,1000}$/, 'That is not a push token.'),
+  platform: z.enum(['ios', 'android'], 'Choose ios or android.'),
+});
+export type DeviceToken = z.infer<typeof deviceToken>;
+
+export const notificationRoutes = {
+  notifications: {
+    method: 'GET',
+    path: '/notifications',
+    summary: "The caller's notifications that are due, latest first",
+    access: anyoneSignedIn,
+    query: pageQuery,
+    reply: page(notification),
+  },
+  unread: {
+    method: 'GET',
+    path: '/notifications/unread',
+    summary: 'How many are unread, counted up to 100',
+    access: anyoneSignedIn,
+    reply: z.object({ count: z.int() }),
+  },
+  markRead: {
+    method: 'POST',
+    path: '/notifications/:id/read',
+    summary: 'Mark a notification as read, and with `andEarlier` all those before it',
+    access: anyoneSignedIn,
+    params: byId,
+    body: z.object({ andEarlier: z.boolean().default(false) }),
+  },
+  preferences: {
+    method: 'GET',
+    path: '/me/notification-preferences',
+    summary: 'The channels that the caller wants, and those that the school offers',
+    access: anyoneSignedIn,
+    reply: preferences,
+  },
+  savePreferences: {
+    method: 'PATCH',
+    path: '/me/notification-preferences',
+    summary: 'Turn push or email on or off',
+    access: anyoneSignedIn,
+    body: byChannel.partial(),
+    reply: preferences,
+  },
+  registerDevice: {
+    method: 'PUT',
+    path: '/me/device-token',
+    summary: 'Send pushes to this device until its sign-in ends',
+    access: anyoneSignedIn,
+    body: deviceToken,
+  },
+} as const satisfies Routes;
