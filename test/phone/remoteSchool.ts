@@ -3,14 +3,18 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import type { Builders } from '../support/builders';
 import type { Client } from '../support/client';
+import type { Mailbox } from '../support/mailbox';
+import type { SchoolOptions } from '../support/school';
 
 interface RemoteSchool extends Builders, Client {
   now(): Promise<number>;
   /** The server's clock starts at Monday 1 March 2027, 08:00 UTC, and stands still. */
   setTime(time: number | string): Promise<void>;
   advance(milliseconds: number): Promise<void>;
-  /** Empties the school, and returns its origin. */
-  reset(): Promise<string>;
+  runJobs(): Promise<void>;
+  mailbox: Mailbox;
+  /** Empties the school and serves it with `options`. Returns its origin, which never changes. */
+  reset(options?: Pick<SchoolOptions, 'mail' | 'settings'>): Promise<string>;
 }
 
 const waiting = new Map<number, { resolve(result: unknown): void; reject(error: Error): void }>();
@@ -52,10 +56,11 @@ function ask(name: string, args: unknown[]) {
   });
 }
 
+const remote = (path: string) =>
+  new Proxy(() => {}, {
+    get: (_, name: string) => remote(path ? `${path}.${name}` : name),
+    apply: (_, __, args) => ask(path, args),
+  });
+
 /** The real server, with the builders of `test/support`. Every call returns a promise. */
-export const school = new Proxy({} as RemoteSchool, {
-  get:
-    (_, name: string) =>
-    (...args: unknown[]) =>
-      ask(name, args),
-});
+export const school: RemoteSchool = remote('');

@@ -1,34 +1,33 @@
 // Serves the school for one Jest file. Jest's phone environment cannot load the database itself.
 import { sql } from 'drizzle-orm';
-import { createBuilders } from '../support/builders';
-import { createClient } from '../support/client';
-import { MONDAY_MORNING, startSchool } from '../support/school';
+import { openDatabase } from '../../server/platform/database/openDatabase';
+import { schoolOn, type SchoolOptions } from '../support/school';
 
-const school = await startSchool();
-const { app, db, clock } = school;
+const { db } = await openDatabase({});
+let school = schoolOn(db);
 const origin = await school.listen();
 
 const commands = {
-  ...school,
-  now: clock.now,
-  setTime: clock.set,
-  advance: clock.advance,
+  now: () => school.clock.now(),
+  setTime: (time) => school.clock.set(time),
+  advance: (milliseconds) => school.clock.advance(milliseconds),
   /** Emptying the tables is far quicker than starting another database. */
-  async reset() {
+  async reset(options?: SchoolOptions) {
+    school.app.server.closeAllConnections();
+    await school.close();
     await db.execute(sql`do $$ begin execute (
       select 'truncate ' || string_agg(quote_ident(tablename), ', ') || ' restart identity'
       from pg_tables where schemaname = 'public'
     ); end $$`);
-    clock.set(MONDAY_MORNING);
-    const client = createClient(app, db, clock.now);
-    Object.assign(commands, client, createBuilders(client, db, clock.now));
-    return origin;
+    school = schoolOn(db, options);
+    return school.app.listen({ host: '127.0.0.1', port: Number(new URL(origin).port) });
   },
 };
 
 process.on('message', async ({ id, name, args }) => {
   try {
-    process.send!({ id, result: await commands[name](...args) });
+    const command = name.split('.').reduce((owner, key) => owner[key], { ...school, ...commands });
+    process.send!({ id, result: await command(...args) });
   } catch (error) {
     process.send!({ id, error: String(error) });
   }

@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { createSetupLink } from '../../server/features/accounts/links';
-import type { Clock } from '../../server/platform/clock';
+import { users } from '../../server/features/accounts/schema';
+import { iso, type Clock } from '../../server/platform/clock';
 import type { Db } from '../../server/platform/database/openDatabase';
 import { accountRoutes, type Signed } from '../../src/types/accounts';
 import { availabilityRoutes, type AvailabilityBlock } from '../../src/types/availability';
@@ -68,6 +70,13 @@ export function createBuilders({ call }: Client, db: Db, clock: Clock) {
 
   const parent = (identity: Identity = {}) => register('parent', 'Dana Parent', identity);
 
+  /** The same person with a confirmed address, whether or not mail is set up. */
+  async function confirmed<Person extends Signed>(person: Person): Promise<Person> {
+    const emailConfirmedAt = iso(clock());
+    await db.update(users).set({ emailConfirmedAt }).where(eq(users.id, person.user.id));
+    return { ...person, user: { ...person.user, emailConfirmedAt } };
+  }
+
   function child(of: Signed, details: Partial<ChildInput> = {}): Promise<Child> {
     const dateOfBirth = `${new Date(clock()).getUTCFullYear() - 6}-01-01`;
     const goals = [{ title: 'Say the r sound' }, { title: 'Take turns' }];
@@ -122,5 +131,5 @@ export function createBuilders({ call }: Client, db: Db, clock: Clock) {
     return call(by, noteRoutes.saveNote, { params: { id: session.id }, body });
   }
 
-  return { admin, parent, child, family, applicant, therapist, review, booking, note };
+  return { admin, parent, confirmed, child, family, applicant, therapist, review, booking, note };
 }

@@ -3,6 +3,7 @@ import { buildApp, type AppOptions } from '../../server/app';
 import { openDatabase, type Db } from '../../server/platform/database/openDatabase';
 import { createBuilders, type Builders } from './builders';
 import { createClient, type Client } from './client';
+import { createMailbox, type Mailbox } from './mailbox';
 
 export { PASSWORD, type Family } from './builders';
 
@@ -19,6 +20,7 @@ export interface School extends Client, Builders {
   app: FastifyInstance;
   db: Db;
   clock: TestClock;
+  mailbox: Mailbox;
   /** Serves on a free loopback port, and returns the origin. */
   listen(): Promise<string>;
   /** Does the background work that is due by the clock. Nothing else runs it. */
@@ -26,36 +28,44 @@ export interface School extends Client, Builders {
   close(): Promise<void>;
 }
 
-interface SchoolOptions {
+export interface SchoolOptions {
   now?: number | string;
   settings?: AppOptions['settings'];
   providers?: AppOptions['providers'];
+  /** Sets up mail, which then arrives in `mailbox`. */
+  mail?: boolean;
 }
 
-/** The real server on an in-memory database, with a clock that stands still until it is moved. */
-export async function startSchool({ now, ...options }: SchoolOptions = {}): Promise<School> {
+/** A server on `db`, which it leaves open when it closes. */
+export function schoolOn(db: Db, { now, mail, ...options }: SchoolOptions = {}): School {
   let time = new Date(now ?? MONDAY_MORNING).getTime();
   const clock: TestClock = {
     now: () => time,
     set: (to) => void (time = new Date(to).getTime()),
     advance: (milliseconds) => void (time += milliseconds),
   };
-  const database = await openDatabase({});
-  const { db } = database;
-  const app = buildApp({ db, clock: clock.now, manualJobs: true, ...options });
+  const runJobs = async (): Promise<void> => (await app.ready()).runJobs();
+  const { mailbox, mailer } = createMailbox(runJobs);
+  const providers = { ...(mail && { mailer }), ...options.providers };
+  const app = buildApp({ db, clock: clock.now, manualJobs: true, ...options, providers });
   const client = createClient(app, db, clock.now);
 
   return {
     app,
     db,
     clock,
+    mailbox,
     ...client,
     ...createBuilders(client, db, clock.now),
-    runJobs: async () => (await app.ready()).runJobs(),
+    runJobs,
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
-    async close() {
-      await app.close();
-      await database.close();
-    },
+    close: () => app.close(),
   };
+}
+
+/** The real server on an in-memory database, with a clock that stands still until it is moved. */
+export async function startSchool(options?: SchoolOptions): Promise<School> {
+  const database = await openDatabase({});
+  const school = schoolOn(database.db, options);
+  return { ...school, close: () => school.close().then(() => database.close()) };
 }

@@ -1,0 +1,9 @@
+import { schoolRoutes } from '../../../src/types/school';
+import type { Feature } from '../../platform/Feature';
+
+export const schoolFeature: Feature = ({ providers, serve }) => {
+  serve(schoolRoutes.school, async () => ({
+    email: Boolean(providers.mailer),
+    push: 'pusher' in providers && Boolean(providers.pusher),
+  }));
+};
