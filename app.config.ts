@@ -1,5 +1,21 @@
 import type { ExpoConfig } from 'expo/config';
+import { existsSync } from 'node:fs';
 import manifest from './package.json' with { type: 'json' };
+
+const appId = process.env.APP_ID ?? 'org.onlinekidstherapy.app';
+
+const ifPresent = (path: string): string | undefined => (existsSync(path) ? path : undefined);
+const androidFirebase = ifPresent(process.env.GOOGLE_SERVICES_JSON ?? './google-services.json');
+const iosFirebase = ifPresent(process.env.GOOGLE_SERVICES_PLIST ?? './GoogleService-Info.plist');
+
+// Firebase's plugins stop a build that lacks its file. Without them the app runs with no push.
+const firebasePlugins =
+  androidFirebase || iosFirebase
+    ? ['@react-native-firebase/app', '@react-native-firebase/messaging']
+    : [];
+
+const androidPermissions = (...names: string[]): string[] =>
+  names.map((name) => `android.permission.${name}`);
 
 const config: ExpoConfig = {
   name: 'Online Kids Therapy',
@@ -8,9 +24,42 @@ const config: ExpoConfig = {
   version: manifest.version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: 'org.onlinekidstherapy.app', supportsTablet: true },
-  android: { package: 'org.onlinekidstherapy.app', allowBackup: false },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    googleServicesFile: iosFirebase,
+    entitlements: iosFirebase ? { 'aps-environment': 'production' } : {},
+    infoPlist: {
+      NSCameraUsageDescription: 'The camera lets you and the therapist see each other.',
+      NSMicrophoneUsageDescription: 'The microphone lets you and the therapist hear each other.',
+    },
+  },
+  android: {
+    package: appId,
+    googleServicesFile: androidFirebase,
+    // A backup would copy children's records to Google.
+    allowBackup: false,
+    permissions: androidPermissions(
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
+      'BLUETOOTH',
+      'CAMERA',
+      'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
+      'RECORD_AUDIO',
+    ),
+    blockedPermissions: [
+      ...androidPermissions('SYSTEM_ALERT_WINDOW'),
+      'com.google.android.gms.permission.AD_ID',
+    ],
+  },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    // Firebase's pods need dynamic frameworks, whether or not push is set up.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    ['react-native-permissions', { iosPermissions: ['Camera', 'Microphone', 'Notifications'] }],
+    ...firebasePlugins,
+  ],
 };
 
 export default config;
