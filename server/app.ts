@@ -8,6 +8,7 @@ import { callsFeature } from './features/calls/routes';
 import { childrenFeature } from './features/children/routes';
 import { healthFeature } from './features/health/routes';
 import { notesFeature } from './features/notes/routes';
+import { schoolFeature } from './features/school/routes';
 import { therapistsFeature } from './features/therapists/routes';
 import { guardRoutes } from './platform/access';
 import type { Clock } from './platform/clock';
@@ -23,6 +24,7 @@ import { createProviders, type Providers } from './providers/createProviders';
 
 const features: Feature[] = [
   healthFeature,
+  schoolFeature,
   accountsFeature,
   therapistsFeature,
   availabilityFeature,
