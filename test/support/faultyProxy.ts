@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, request, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { connect, type AddressInfo } from 'node:net';
+import { pipeline, type Duplex } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import type { Route } from '../../src/types/route';
 
@@ -58,6 +59,16 @@ export async function startFaultyProxy(target: string) {
   const server = createServer({ keepAliveTimeout: 0 }, (incoming, outgoing) => {
     relay(incoming, outgoing).catch(() => outgoing.destroy());
   });
+  const sockets = new Set<Duplex>();
+  const cutSockets = () => sockets.forEach((socket) => socket.destroy());
+  server.on('upgrade', (incoming, socket) => {
+    if (rules.some(({ fault, route }) => fault && !route)) return socket.destroy();
+    const onward = connect(Number(new URL(target).port), '127.0.0.1');
+    const headers = Object.entries(incoming.headers).map(([name, value]) => `${name}: ${value}`);
+    onward.write([`GET ${incoming.url} HTTP/1.1`, ...headers, '', ''].join('\r\n'));
+    sockets.add(socket);
+    pipeline(socket, onward, socket, () => sockets.delete(socket));
+  });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {
@@ -75,6 +86,9 @@ export async function startFaultyProxy(target: string) {
       return { answered: answer.given, release: release.give };
     },
 
+    /** Breaks the open WebSockets. New ones fail while every request does. */
+    cutSockets,
+
     mend() {
       rules = [];
     },
@@ -83,6 +97,7 @@ export async function startFaultyProxy(target: string) {
     count: (route: Endpoint) => seen.filter((incoming) => matches(route, incoming)).length,
 
     async close() {
+      cutSockets();
       server.close().closeAllConnections();
       await once(server, 'close');
     },
