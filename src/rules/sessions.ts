@@ -1,4 +1,4 @@
-import type { Booking } from '../types/bookings';
+import type { Booking, BookingStatus } from '../types/bookings';
 import type { Verdict } from '../types/errors';
 import type { Role } from '../types/route';
 import { DAY, HOUR, MINUTE } from './time';
@@ -6,6 +6,7 @@ import { allowed, refused } from './verdict';
 
 export const JOIN_OPENS_BEFORE = 10 * MINUTE;
 export const JOIN_CLOSES_AFTER = 15 * MINUTE;
+export const NO_SHOW_AFTER = 15 * MINUTE;
 export const CHANGE_NOTICE = 24 * HOUR;
 export const THERAPIST_ACCESS_AFTER = 90 * DAY;
 
@@ -22,6 +23,22 @@ export function joinWindow(session: Session): { opensAt: number; closesAt: numbe
 
 export function isOver(session: Session, now: number): boolean {
   return now > joinWindow(session).closesAt;
+}
+
+/** A first join changes the stored status, so one that is still `booked` means that nobody came. */
+export function statusAt({ status, startAt }: Session, now: number): BookingStatus {
+  return status === 'booked' && now >= Date.parse(startAt) + NO_SHOW_AFTER ? 'no_show' : status;
+}
+
+/** Whether the session needs nothing more from anyone. */
+export function isSettled({ status }: Session): boolean {
+  return status === 'completed' || status === 'cancelled';
+}
+
+/** From the session's end, for as long as its note can be written. */
+export function isNoteDue(session: Session, now: number): boolean {
+  const sinceEnd = now - Date.parse(session.endAt);
+  return !isSettled(session) && sinceEnd >= 0 && sinceEnd < THERAPIST_ACCESS_AFTER;
 }
 
 export function canJoin(session: Session, now: number): Verdict {
@@ -43,6 +60,14 @@ export function canCancel(session: Session, role: Role, now: number): Verdict {
     return refused(
       'Sessions can be cancelled up to 24 hours before they start. If you cannot come, please tell the school.',
     );
+  }
+  return allowed;
+}
+
+export function canReschedule(session: Session, now: number): Verdict {
+  if (session.status === 'cancelled') return refused(CANCELLED);
+  if (session.status !== 'booked' || isShortNotice(session.startAt, now)) {
+    return refused('Sessions can be moved up to 24 hours before they start.');
   }
   return allowed;
 }

@@ -1,5 +1,6 @@
 import moment, { type MomentZone } from 'moment-timezone';
 import type { AvailabilityBlock, Slot } from '../types/availability';
+import type { DayRange } from '../types/timeOff';
 import { DAY, HOUR, MINUTE } from './time';
 
 export const BOOKING_NOTICE = 12 * HOUR;
@@ -17,6 +18,8 @@ export interface Schedule {
   sessionMinutes: number;
   /** Times that are taken, in any order. */
   busy?: readonly TimeRange[];
+  /** Days in the blocks' zone that offer nothing, in any order. */
+  timeOff?: readonly DayRange[];
   now: number;
 }
 
@@ -26,6 +29,22 @@ const zoneNames = new Set(moment.tz.names());
 export function isKnownZone(name: string): boolean {
   return zoneNames.has(name);
 }
+
+export const overlap = (a: TimeRange, b: TimeRange): boolean => a.start < b.end && b.start < a.end;
+
+export const timeOfSession = ({ startAt, endAt }: Slot): TimeRange => ({
+  start: Date.parse(startAt),
+  end: Date.parse(endAt),
+});
+
+/** From the start of the first day to the end of the last, as the zone's clock has them. */
+export function timeOfDays({ firstDay, lastDay }: DayRange, timezone: string): TimeRange {
+  const instantOf = wallClock(zoneNamed(timezone), Date.parse(firstDay) - DAY);
+  return { start: instantOf(Date.parse(firstDay)), end: instantOf(Date.parse(lastDay) + DAY) };
+}
+
+export const dateIn = (timezone: string, instant: number): string =>
+  moment.tz(instant, timezone).format('YYYY-MM-DD');
 
 /** The open times, in order. */
 export function openSlots(schedule: Schedule): Slot[] {
@@ -41,12 +60,17 @@ export function isOfferedStart(schedule: Schedule, start: number): boolean {
   return openStarts(schedule).includes(start);
 }
 
+function zoneNamed(name: string): MomentZone {
+  const zone = moment.tz.zone(name);
+  if (!zone) throw new RangeError(`Unknown time zone: ${name}`);
+  return zone;
+}
+
 const THURSDAY = 4; // The weekday of 1 January 1970.
 
-function openStarts({ blocks, sessionMinutes, busy = [], now }: Schedule): number[] {
+function openStarts({ blocks, sessionMinutes, busy = [], timeOff = [], now }: Schedule): number[] {
   if (!blocks[0]) return [];
-  const zone = moment.tz.zone(blocks[0].timezone);
-  if (!zone) throw new RangeError(`Unknown time zone: ${blocks[0].timezone}`);
+  const { timezone } = blocks[0];
 
   const length = sessionMinutes * MINUTE;
   const earliest = now + BOOKING_NOTICE;
@@ -54,9 +78,10 @@ function openStarts({ blocks, sessionMinutes, busy = [], now }: Schedule): numbe
   // No zone is a whole day from UTC, so a day's margin covers every local date in the window.
   const firstDay = Math.floor(earliest / DAY) - 1;
   const lastDay = Math.floor(horizon / DAY) + 1;
-  const instantOf = wallClock(zone, (firstDay - 1) * DAY);
+  const instantOf = wallClock(zoneNamed(timezone), (firstDay - 1) * DAY);
   const hours = [...blocks].sort((a, b) => a.startMinute - b.startMinute);
-  const taken = [...busy].sort((a, b) => a.start - b.start);
+  const daysOff = timeOff.map((days) => timeOfDays(days, timezone));
+  const taken = [...busy, ...daysOff].sort((a, b) => a.start - b.start);
 
   const starts: number[] = [];
   let nextTaken = 0;

@@ -6,6 +6,7 @@ export const {
   useBookingQuery,
   useBookMutation,
   useCancelBookingMutation,
+  useRescheduleMutation,
   useClientsQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -13,6 +14,7 @@ export const {
     booking: read(build, bookingRoutes.booking, ['Bookings']),
     book: write(build, bookingRoutes.book, ['Bookings', 'Slots']),
     cancelBooking: write(build, bookingRoutes.cancelBooking, ['Bookings', 'Slots', 'Children']),
+    reschedule: write(build, bookingRoutes.reschedule, ['Bookings', 'Slots']),
     clients: read(build, bookingRoutes.clients, ['Bookings']),
   }),
 });

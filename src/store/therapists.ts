@@ -21,7 +21,11 @@ export const {
     allTherapists: readPages(build, therapistRoutes.allTherapists, ['Therapists']),
     reviewTherapist: write(build, therapistRoutes.reviewTherapist, ['Therapists']),
     myAvailability: read(build, availabilityRoutes.myAvailability, ['Hours']),
-    saveAvailability: write(build, availabilityRoutes.saveAvailability, ['Hours', 'Therapists']),
+    saveAvailability: write(build, availabilityRoutes.saveAvailability, [
+      'Hours',
+      'Therapists',
+      'TimeOff',
+    ]),
     slots: read(build, availabilityRoutes.slots, ['Slots']),
   }),
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { byId, instant, listOf, page, text } from './fields';
+import { byId, id, instant, listOf, page, text } from './fields';
 import type { Routes } from './route';
 
 const minuteOfDay = z
@@ -63,6 +63,8 @@ export const availabilityRoutes = {
     summary: "A therapist's open times in the next 14 days, whole and in order",
     access: ['parent', 'therapist'],
     params: byId,
+    /** `moving`: a session of the caller's, whose own time then counts as open. */
+    query: z.object({ moving: id.optional() }),
     reply: page(slot),
   },
 } as const satisfies Routes;

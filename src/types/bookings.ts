@@ -25,15 +25,26 @@ export const booking = z.object({
   parentName: z.string(),
   therapistName: z.string(),
   therapistTimezone: z.string().nullable(),
+  parentJoined: z.boolean(),
+  therapistJoined: z.boolean(),
 });
 export type Booking = z.infer<typeof booking>;
+
+const bookingRequest = z.object({
+  id,
+  childId: id,
+  therapistId: id,
+  therapyType,
+  startAt: instant,
+});
+export type BookingRequest = z.infer<typeof bookingRequest>;
 
 export const bookingFilters = z.object({
   /**
    * `current`: starting later than 24 hours ago, soonest first. `past`: started, latest first.
-   * Left out: all, soonest first.
+   * `note_due`: ended and waiting for a note, oldest first. Left out: all, soonest first.
    */
-  view: z.enum(['current', 'past']).optional(),
+  view: z.enum(['current', 'past', 'note_due']).optional(),
   childId: id.optional(),
 });
 export type BookingFilters = z.infer<typeof bookingFilters>;
@@ -53,7 +64,7 @@ export const bookingRoutes = {
     path: '/bookings',
     summary: 'Book a session; sending the same id again returns the same booking',
     access: ['parent'],
-    body: z.object({ id, childId: id, therapistId: id, therapyType, startAt: instant }),
+    body: bookingRequest,
     reply: booking,
     status: 201,
   },
@@ -79,6 +90,15 @@ export const bookingRoutes = {
     summary: 'Cancel a session',
     access: ['parent', 'therapist'],
     params: byId,
+    reply: booking,
+  },
+  reschedule: {
+    method: 'POST',
+    path: '/bookings/:id/reschedule',
+    summary: 'Move a session to another open time of the same therapist',
+    access: ['parent', 'therapist'],
+    params: byId,
+    body: z.object({ startAt: instant }),
     reply: booking,
   },
   clients: {

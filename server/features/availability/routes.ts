@@ -4,6 +4,7 @@ import { availabilityRoutes, type AvailabilityBlock } from '../../../src/types/a
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import type { Feature } from '../../platform/Feature';
 import { invalidField } from '../../platform/Refusal';
+import { bookingFor } from '../bookings/records';
 import { therapistProfiles } from '../therapists/schema';
 import { prepareSchedule } from './schedule';
 import { availabilityBlocks } from './schema';
@@ -45,7 +46,8 @@ export const availabilityFeature: Feature = ({ db, clock, serve }) => {
     });
   });
 
-  serve(availabilityRoutes.slots, async ({ params }) => ({
-    items: openSlots(await readSchedule(params.id, clock())),
-  }));
+  serve(availabilityRoutes.slots, async ({ caller, params, query }) => {
+    const moving = query.moving ? await bookingFor(db, caller, query.moving) : undefined;
+    return { items: openSlots(await readSchedule(params.id, clock(), moving?.id)) };
+  });
 };

@@ -1,11 +1,11 @@
-import { and, eq, gt, inArray, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { canCancel } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
 import type { Caller } from '../../platform/access';
-import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
 import { enforce } from '../../platform/Refusal';
-import { lockBooking } from './records';
+import { sessionsCancelled } from '../notifications/sessionEvents';
+import { isComing, lockBooking } from './records';
 import { bookings } from './schema';
 
 export async function cancel(tx: Tx, caller: Caller, id: string, now: number): Promise<Booking> {
@@ -16,6 +16,7 @@ export async function cancel(tx: Tx, caller: Caller, id: string, now: number): P
   enforce(canCancel(booking, caller.role, now));
   const change = { status: 'cancelled', cancelledBy: caller.id } as const;
   await tx.update(bookings).set(change).where(eq(bookings.id, id));
+  await sessionsCancelled(tx, [booking], caller.id, now);
   return { ...booking, ...change };
 }
 
@@ -29,17 +30,13 @@ export async function cancelComing(
   const coming = tx
     .select({ id: bookings.id })
     .from(bookings)
-    .where(
-      and(
-        which,
-        gt(bookings.endAt, iso(now)),
-        notInArray(bookings.status, ['completed', 'cancelled']),
-      ),
-    )
+    .where(and(which, isComing(now)))
     .orderBy(bookings.id)
     .for('no key update');
-  await tx
+  const cancelled = await tx
     .update(bookings)
     .set({ status: 'cancelled', cancelledBy })
-    .where(inArray(bookings.id, coming));
+    .where(inArray(bookings.id, coming))
+    .returning();
+  await sessionsCancelled(tx, cancelled, cancelledBy, now);
 }

@@ -4,17 +4,16 @@ import { visibleBooking, visibleChild, type Caller } from '../../platform/access
 import { iso } from '../../platform/clock';
 import type { Db } from '../../platform/database/openDatabase';
 import { children } from '../children/schema';
-import { selectBookings } from './records';
+import { asOf, lacksNote, selectBookings } from './records';
 import { bookings } from './schema';
 
 export async function listClients(db: Db, caller: Caller, now: number): Promise<Client[]> {
   const hasBegun = or(lte(bookings.startAt, iso(now)), ne(bookings.status, 'booked'));
-  const lacksNote = ne(bookings.status, 'completed');
   const picks = await db
     .selectDistinctOn([children.id], {
       bookingId: bookings.id,
       notesDue:
-        sql`count(*) filter (where ${lacksNote}) over (partition by ${children.id})`.mapWith(
+        sql`count(*) filter (where ${lacksNote(now)}) over (partition by ${children.id})`.mapWith(
           Number,
         ),
     })
@@ -30,7 +29,7 @@ export async function listClients(db: Db, caller: Caller, now: number): Promise<
     )
     .orderBy(
       children.id,
-      sql`case when ${lacksNote} then ${bookings.startAt} end nulls last`,
+      sql`case when ${lacksNote(now)} then ${bookings.startAt} end nulls last`,
       desc(bookings.startAt),
     );
 
@@ -41,6 +40,11 @@ export async function listClients(db: Db, caller: Caller, now: number): Promise<
   return sessions.flatMap((session) => {
     const { childId, childName } = session;
     if (childId === null || childName === null) return [];
-    return { childId, childName, session, notesDue: notesDue.get(session.id) ?? 0 };
+    return {
+      childId,
+      childName,
+      session: asOf(session, now),
+      notesDue: notesDue.get(session.id) ?? 0,
+    };
   });
 }

@@ -1,10 +1,23 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  lte,
+  notInArray,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { statusAt, THERAPIST_ACCESS_AFTER } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
 import { visibleBooking, type Caller } from '../../platform/access';
+import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { found } from '../../platform/Refusal';
 import { users } from '../accounts/schema';
+import { attendances } from '../calls/schema';
 import { children } from '../children/schema';
 import { therapistProfiles } from '../therapists/schema';
 import { bookings } from './schema';
@@ -12,13 +25,37 @@ import { bookings } from './schema';
 const parents = alias(users, 'parents');
 const therapists = alias(users, 'therapists');
 
+const hasJoined = (userId: Column) => sql<boolean>`exists (
+  select from ${attendances}
+  where ${attendances.bookingId} = ${bookings.id} and ${attendances.userId} = ${userId}
+)`;
+
 const bookingColumns = {
   ...getTableColumns(bookings),
   childName: children.name,
   parentName: parents.displayName,
   therapistName: therapists.displayName,
   therapistTimezone: therapistProfiles.timezone,
+  parentJoined: hasJoined(bookings.parentId),
+  therapistJoined: hasJoined(bookings.therapistId),
 };
+
+const isUnsettled = notInArray(bookings.status, ['completed', 'cancelled']);
+
+/** Sessions that have not ended, and are neither completed nor cancelled. */
+export const isComing = (now: number): SQL =>
+  sql`(${isUnsettled} and ${gt(bookings.endAt, iso(now))})`;
+
+/** Sessions without a note that are recent enough to be given one. */
+export const lacksNote = (now: number): SQL => isComing(now - THERAPIST_ACCESS_AFTER);
+
+export const hasEnded = (now: number): SQL => lte(bookings.endAt, iso(now));
+
+/** `no_show` is never stored: every reply works it out from the clock, so it is never late. */
+export const asOf = (booking: Booking, now: number): Booking => ({
+  ...booking,
+  status: statusAt(booking, now),
+});
 
 /** Bookings as the API gives them, with everyone's names. */
 export const selectBookings = (db: Db | Tx) =>

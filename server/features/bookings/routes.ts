@@ -4,22 +4,30 @@ import { book } from './book';
 import { cancel } from './cancel';
 import { listClients } from './clients';
 import { prepareList } from './list';
-import { bookingFor } from './records';
+import { asOf, bookingFor } from './records';
+import { reschedule } from './reschedule';
 
 export const bookingsFeature: Feature = ({ db, clock, serve }) => {
   const list = prepareList(db);
 
-  serve(bookingRoutes.book, ({ caller, body }) =>
-    db.transaction((tx) => book(tx, caller, body, clock())),
+  serve(bookingRoutes.book, async ({ caller, body }) =>
+    asOf(await db.transaction((tx) => book(tx, caller, body, clock())), clock()),
   );
 
   serve(bookingRoutes.bookings, ({ caller, query }) => list(caller, query, clock()));
 
-  serve(bookingRoutes.booking, ({ caller, params }) => bookingFor(db, caller, params.id));
+  serve(bookingRoutes.booking, async ({ caller, params }) =>
+    asOf(await bookingFor(db, caller, params.id), clock()),
+  );
 
   serve(bookingRoutes.cancelBooking, ({ caller, params }) =>
     db.transaction((tx) => cancel(tx, caller, params.id, clock())),
   );
+
+  serve(bookingRoutes.reschedule, async ({ caller, params, body }) => {
+    const move = { id: params.id, startAt: body.startAt };
+    return asOf(await db.transaction((tx) => reschedule(tx, caller, move, clock())), clock());
+  });
 
   serve(bookingRoutes.clients, async ({ caller }) => ({
     items: await listClients(db, caller, clock()),

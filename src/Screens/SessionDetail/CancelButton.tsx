@@ -2,7 +2,7 @@ import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { Notice } from '../../components/Notice';
 import { whenLabel } from '../../components/wording/times';
-import { canCancel, isOver } from '../../rules/sessions';
+import { canCancel, isOver, isSettled } from '../../rules/sessions';
 import { useCancelBookingMutation } from '../../store/bookings';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
@@ -13,8 +13,7 @@ export function CancelButton({ booking, now }: { booking: Booking; now: number }
   const [cancel, { error, isLoading }] = useCancelBookingMutation();
 
   const verdict = canCancel(booking, role, now);
-  const settled = booking.status === 'cancelled' || booking.status === 'completed';
-  if (settled || (!verdict.allowed && isOver(booking, now))) return null;
+  if (isSettled(booking) || (!verdict.allowed && isOver(booking, now))) return null;
 
   async function askAndCancel(): Promise<void> {
     const sure = await confirm({

@@ -13,6 +13,7 @@ import { SessionSummary } from '../shared/SessionSummary';
 import { useFresh } from '../shared/useFresh';
 import { CancelButton } from './CancelButton';
 import { ClientProfile } from './ClientProfile';
+import { RescheduleButton } from './RescheduleButton';
 
 export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
   const now = useNow();
@@ -26,6 +27,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
           <Stack>
             <JoinButton booking={booking} now={now} />
             {isTherapist && <NoteButton booking={booking} now={now} />}
+            <RescheduleButton booking={booking} now={now} />
             <CancelButton booking={booking} now={now} />
           </Stack>
           {booking.status === 'completed' && <Note bookingId={booking.id} now={now} />}

@@ -22,6 +22,7 @@ import type { Slot } from '../../types/availability';
 import type { Child } from '../../types/children';
 import type { Page as PageOf } from '../../types/fields';
 import type { TherapistProfile, TherapyType } from '../../types/therapists';
+import { useChosenSlot } from '../shared/useChosenSlot';
 import { useNavigator } from '../shared/useNavigator';
 import { useBook } from './useBook';
 
@@ -35,23 +36,19 @@ interface Props {
 export function BookingForm({ therapist, family, slots, wantedTherapy }: Props) {
   const navigator = useNavigator();
   const now = useNow();
-  const { book, busy, error, clearError } = useBook();
+  const { book, sending } = useBook();
   const [childId, setChildId] = useState<string>();
   const [chosenTherapy, setChosenTherapy] = useState(wantedTherapy);
-  const [chosenStart, setChosenStart] = useState<string>();
+  const [startAt, choose] = useChosenSlot(slots.currentData?.items, sending);
 
   const { therapyTypes, displayName, userId } = therapist;
   const child = family.find(({ id }) => id === childId) ?? family[0];
   const therapyType = therapyTypes.find((type) => type === chosenTherapy) ?? therapyTypes[0];
-  // After a lost reply the time may be gone because this family holds it, so it stays chosen.
-  const unanswered = busy || error?.code === 'offline' || error?.code === 'unavailable';
-  const stillOpen = slots.currentData?.items.some((slot) => slot.startAt === chosenStart);
-  const startAt = stillOpen || unanswered ? chosenStart : undefined;
   const zonesDiffer = otherZoneLabel(now, therapist.timezone);
 
   const action = child ? (
     <>
-      <Notice kind="error" message={error?.message} />
+      <Notice kind="error" message={sending.error?.message} />
       {startAt && isShortNotice(startAt, now) && (
         <Notice kind="warning" message="This is under 24 hours away, so it cannot be cancelled." />
       )}
@@ -63,7 +60,7 @@ export function BookingForm({ therapist, family, slots, wantedTherapy }: Props) 
       )}
       <Button
         label={startAt ? `Confirm ${whenLabel(startAt, now)}` : 'Confirm'}
-        busy={busy}
+        busy={sending.isLoading}
         disabledReason={startAt && therapyType ? undefined : 'Choose a time first'}
         onPress={() =>
           startAt &&
@@ -109,17 +106,7 @@ export function BookingForm({ therapist, family, slots, wantedTherapy }: Props) 
         hint={`${therapist.sessionMinutes} minutes, by video.${zonesDiffer ? ` Shown in ${zoneLabel(deviceZone())}.` : ''}`}
       >
         <Loaded query={slots}>
-          {({ items }) => (
-            <SlotPicker
-              slots={items}
-              now={now}
-              value={startAt}
-              onChange={(start) => {
-                clearError();
-                setChosenStart(start);
-              }}
-            />
-          )}
+          {({ items }) => <SlotPicker slots={items} now={now} value={startAt} onChange={choose} />}
         </Loaded>
       </Section>
       <Card>

@@ -8,7 +8,7 @@ import { BookingForm } from './BookingForm';
 export function TherapistDetailScreen({ route }: ScreenProps<'TherapistDetail'>) {
   const params = { id: route.params.id };
   const therapist = useTherapistQuery({ params });
-  const slots = useFresh(useSlotsQuery({ params }));
+  const slots = useFresh(useSlotsQuery({ params, query: {} }));
   const children = useChildrenQuery();
 
   return (

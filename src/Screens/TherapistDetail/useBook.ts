@@ -9,7 +9,7 @@ export type Choice = Omit<RouteInput<typeof bookingRoutes.book>['body'], 'id'>;
 
 export function useBook() {
   const navigator = useNavigator();
-  const [send, { error, isLoading, reset }] = useBookMutation();
+  const [send, sending] = useBookMutation();
   // One id for each choice, so that confirming again after a lost reply books only once.
   const ids = useRef(new Map<string, string>());
 
@@ -24,5 +24,5 @@ export function useBook() {
     });
   }
 
-  return { book, busy: isLoading, error, clearError: reset };
+  return { book, sending };
 }

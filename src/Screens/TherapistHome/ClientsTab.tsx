@@ -11,6 +11,7 @@ import { whenLabel } from '../../components/wording/times';
 import { useClientsQuery } from '../../store/bookings';
 import { useNow } from '../../store/hooks';
 import { NoteButton } from '../shared/NoteButton';
+import { NoteDueTag } from '../shared/NoteDueTag';
 import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
 
@@ -31,6 +32,7 @@ export function ClientsTab() {
           >
             <Text variant="heading">{childName}</Text>
             <Text tone="muted">{whenLabel(session.startAt, now)}</Text>
+            <NoteDueTag session={session} now={now} />
             {notesDue > 1 && (
               <Tag label={`${counted(notesDue, 'note')} to write`} tint="marigold" />
             )}

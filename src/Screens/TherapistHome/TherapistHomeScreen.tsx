@@ -1,13 +1,13 @@
 import { Loaded } from '../../components/Loaded';
 import { useMyProfileQuery } from '../../store/therapists';
 import { HomeTabs } from '../shared/HomeTabs';
-import { WeeklyHoursEditor } from '../shared/hours/WeeklyHoursEditor';
 import { useFresh } from '../shared/useFresh';
 import { Application } from './Application';
 import { ClientsTab } from './ClientsTab';
+import { ScheduleTab } from './ScheduleTab';
 import { TodayTab } from './TodayTab';
 
-const tabs = { Today: TodayTab, Schedule: WeeklyHoursEditor, Clients: ClientsTab };
+const tabs = { Today: TodayTab, Schedule: ScheduleTab, Clients: ClientsTab };
 
 export function TherapistHomeScreen() {
   return (

@@ -13,26 +13,35 @@ import { SessionCard } from '../shared/SessionCard';
 import { useFresh } from '../shared/useFresh';
 import { isBookable, SetupSteps } from './SetupSteps';
 
-type Entry = { heading: string } | { booking: Booking; isToday: boolean };
+type Session = { booking: Booking; isToday: boolean };
+type Entry = { heading: string } | Session;
 
-function entriesOf(bookings: Booking[], now: number): Entry[] {
+/** Few enough to leave the coming sessions in reach. Writing one brings up the next. */
+const NOTES_SHOWN = 3;
+
+function entriesOf(bookings: Booking[], notesDue: Booking[], now: number): Entry[] {
   const date = localDate(now);
-  const today: Entry[] = [];
-  const coming: Entry[] = [];
-  const cancelled: Entry[] = [];
+  const today: Session[] = [];
+  const coming: Session[] = [];
+  const cancelled: Session[] = [];
   for (const booking of bookings) {
     const day = localDate(booking.startAt);
     if (day < date && isOver(booking, now)) continue;
     const group = booking.status === 'cancelled' ? cancelled : day <= date ? today : coming;
     group.push({ booking, isToday: group === today });
   }
-  if (!today.length && !coming.length && !cancelled.length) return [];
+  const listed = new Set(today.map(({ booking }) => booking.id));
+  const olderNotes = notesDue
+    .filter(({ id }) => !listed.has(id))
+    .map((booking) => ({ booking, isToday: false }));
+  if (!today.length && !coming.length && !cancelled.length && !olderNotes.length) return [];
 
   const under = (heading: string, entries: Entry[]) =>
     entries.length ? [{ heading }, ...entries] : [];
   return [
     { heading: today.length ? "Today's sessions" : 'No sessions today' },
     ...today,
+    ...under('Earlier notes to write', olderNotes),
     ...under('Newly cancelled', cancelled),
     ...under('Coming up', coming),
   ];
@@ -41,11 +50,14 @@ function entriesOf(bookings: Booking[], now: number): Entry[] {
 export function TodayTab() {
   const now = useNow();
   const profile = useMyProfileQuery().data;
+  const notesDue = useFresh(
+    useBookingsInfiniteQuery({ query: { view: 'note_due', limit: NOTES_SHOWN } }),
+  ).data;
 
   return (
     <List
       query={useFresh(useBookingsInfiniteQuery({ query: { view: 'current' } }))}
-      items={(data) => entriesOf(allItems(data), now)}
+      items={(data) => entriesOf(allItems(data), notesDue ? allItems(notesDue) : [], now)}
       keyOf={(entry) => ('heading' in entry ? entry.heading : entry.booking.id)}
       header={profile && !isBookable(profile) && <SetupSteps profile={profile} />}
       renderItem={(entry) =>

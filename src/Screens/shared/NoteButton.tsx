@@ -1,6 +1,6 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { Button } from '../../components/Button';
-import { canWriteNote, isOver } from '../../rules/sessions';
+import { canWriteNote, isNoteDue } from '../../rules/sessions';
 import type { Booking } from '../../types/bookings';
 import { useNavigator } from './useNavigator';
 
@@ -13,7 +13,7 @@ export function NoteButton({ booking, now }: { booking: Booking; now: number }) 
     <Button
       label={written ? 'Edit note' : 'Write note'}
       icon={PenLine}
-      kind={!written && isOver(booking, now) ? 'primary' : 'secondary'}
+      kind={isNoteDue(booking, now) ? 'primary' : 'secondary'}
       onPress={() => navigator.navigate('WriteNote', { id: booking.id })}
     />
   );

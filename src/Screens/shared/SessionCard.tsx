@@ -1,6 +1,7 @@
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { SessionStatus } from '../../components/SessionStatus';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { therapyLooks, therapyName } from '../../components/wording/therapies';
@@ -9,6 +10,7 @@ import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
 import { JoinButton } from './JoinButton';
 import { NoteButton } from './NoteButton';
+import { NoteDueTag } from './NoteDueTag';
 import { useNavigator } from './useNavigator';
 
 interface Props {
@@ -37,7 +39,10 @@ export function SessionCard({ booking, now, brief }: Props) {
         <Text variant="small" tone="muted">
           {therapy}
         </Text>
-        <SessionStatus session={booking} now={now} />
+        <Row wrap gap="xs">
+          <SessionStatus session={booking} now={now} />
+          <NoteDueTag session={booking} now={now} />
+        </Row>
       </LinkRow>
       {!brief && <JoinButton booking={booking} now={now} />}
       {isTherapist && booking.status !== 'completed' && <NoteButton booking={booking} now={now} />}

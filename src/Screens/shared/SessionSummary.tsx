@@ -4,6 +4,7 @@ import { SessionStatus } from '../../components/SessionStatus';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
+import { attendanceLabel } from '../../components/wording/attendance';
 import { therapyLooks, therapyName } from '../../components/wording/therapies';
 import {
   localDate,
@@ -12,6 +13,7 @@ import {
   timeLabel,
 } from '../../components/wording/times';
 import type { Booking } from '../../types/bookings';
+import { NoteDueTag } from './NoteDueTag';
 
 function cancelledBy(booking: Booking): string | undefined {
   if (booking.status !== 'cancelled') return undefined;
@@ -29,7 +31,10 @@ export function SessionSummary({ booking, now }: { booking: Booking; now: number
           <Text>
             {timeLabel(booking.startAt)} to {timeLabel(booking.endAt)}
           </Text>
-          <SessionStatus session={booking} now={now} />
+          <Row wrap gap="xs">
+            <SessionStatus session={booking} now={now} />
+            <NoteDueTag session={booking} now={now} />
+          </Row>
         </Stack>
       </Row>
       <Fact label="Child" value={booking.childName ?? 'Deleted profile'} />
@@ -38,6 +43,7 @@ export function SessionSummary({ booking, now }: { booking: Booking; now: number
         label="For the therapist"
         value={otherZoneLabel(booking.startAt, booking.therapistTimezone)}
       />
+      <Fact label="Video call" value={attendanceLabel(booking, now)} />
       <Fact label="Cancelled by" value={cancelledBy(booking)} />
     </Card>
   );

@@ -30,5 +30,16 @@ export const rows: Row[] = [
       return { params: { id } };
     },
   },
+  {
+    route: routes.reschedule,
+    ...thePair,
+    async input({ school, parent, therapist }) {
+      const { items } = await school.call(parent, availabilityRoutes.slots, {
+        params: { id: therapist.user.id },
+      });
+      const { id } = await school.booking(parent, therapist, { startAt: items.at(-1)?.startAt });
+      return { params: { id }, body: { startAt: items.at(-2)?.startAt } };
+    },
+  },
   { route: routes.clients, allowed: ['therapist', 'otherTherapist'] },
 ];

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -20,11 +21,15 @@ import { hoursForm, toHoursValues } from './hoursForm';
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
-export function WeeklyHoursEditor() {
-  return <Loaded query={useMyAvailabilityQuery()}>{({ items }) => <Form saved={items} />}</Loaded>;
+export function WeeklyHoursEditor({ header }: { header?: ReactNode }) {
+  return (
+    <Loaded query={useMyAvailabilityQuery()}>
+      {({ items }) => <Form saved={items} header={header} />}
+    </Loaded>
+  );
 }
 
-function Form({ saved }: { saved: AvailabilityBlock[] }) {
+function Form({ saved, header }: { saved: AvailabilityBlock[]; header: ReactNode }) {
   const [save, { isSuccess }] = useSaveAvailabilityMutation();
   const form = useForm({ resolver: zodResolver(hoursForm), defaultValues: toHoursValues(saved) });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'blocks' });
@@ -60,6 +65,7 @@ function Form({ saved }: { saved: AvailabilityBlock[] }) {
         </>
       }
     >
+      {header}
       <Section
         title="Weekly hours"
         hint={`In ${zoneLabel(timezone)}. Families can book these up to 14 days ahead. Changes never move a booked session.`}

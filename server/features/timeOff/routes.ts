@@ -1,0 +1,27 @@
+import { and, eq } from 'drizzle-orm';
+import { timeOffRoutes } from '../../../src/types/timeOff';
+import type { Feature } from '../../platform/Feature';
+import { found } from '../../platform/Refusal';
+import { addTimeOff, cancelForTimeOff } from './changes';
+import { timeOffOf } from './records';
+import { timeOff } from './schema';
+
+export const timeOffFeature: Feature = ({ db, clock, serve }) => {
+  serve(timeOffRoutes.myTimeOff, ({ caller }) => timeOffOf(db, caller.id, clock()));
+
+  serve(timeOffRoutes.addTimeOff, ({ caller, body }) =>
+    db.transaction((tx) => addTimeOff(tx, caller.id, body, clock())),
+  );
+
+  serve(timeOffRoutes.cancelForTimeOff, ({ caller, params }) =>
+    db.transaction((tx) => cancelForTimeOff(tx, caller.id, params.id, clock())),
+  );
+
+  serve(timeOffRoutes.removeTimeOff, async ({ caller, params }) => {
+    const removed = await db
+      .delete(timeOff)
+      .where(and(eq(timeOff.id, params.id), eq(timeOff.therapistId, caller.id)))
+      .returning({ id: timeOff.id });
+    found(removed, 'time off');
+  });
+};

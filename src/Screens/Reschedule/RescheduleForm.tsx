@@ -1,0 +1,79 @@
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
+import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Section } from '../../components/Section';
+import { SlotPicker } from '../../components/SlotPicker';
+import { deviceZone, otherZoneLabel, whenLabel, zoneLabel } from '../../components/wording/times';
+import { canReschedule, isShortNotice } from '../../rules/sessions';
+import { useRescheduleMutation } from '../../store/bookings';
+import { useNow, useUser } from '../../store/hooks';
+import { useSlotsQuery } from '../../store/therapists';
+import type { Booking } from '../../types/bookings';
+import { useChosenSlot } from '../shared/useChosenSlot';
+import { useFresh } from '../shared/useFresh';
+import { useNavigator } from '../shared/useNavigator';
+
+export function RescheduleForm({ booking }: { booking: Booking }) {
+  const { id, therapistId } = booking;
+  const navigator = useNavigator();
+  const now = useNow();
+  const isTherapist = useUser()?.role === 'therapist';
+  const slots = useFresh(useSlotsQuery({ params: { id: therapistId }, query: { moving: id } }));
+  const [send, sending] = useRescheduleMutation();
+  const otherTimes = slots.currentData?.items.filter((slot) => slot.startAt !== booking.startAt);
+  const [startAt, choose] = useChosenSlot(otherTimes, sending);
+
+  const verdict = canReschedule(booking, now);
+  // A move whose reply was lost may itself be what closed the door, and can still be confirmed.
+  const refusal = verdict.allowed || startAt === booking.startAt ? undefined : verdict.reason;
+  const zonesDiffer = otherZoneLabel(now, booking.therapistTimezone);
+
+  async function move(): Promise<void> {
+    if (!startAt || (await send({ params: { id }, body: { startAt } })).error) return;
+    navigator.popTo('SessionDetail', { id });
+  }
+
+  return (
+    <Page
+      footer={
+        <>
+          <Notice kind="error" message={refusal ? undefined : sending.error?.message} />
+          {startAt && isShortNotice(startAt, now) && (
+            <Notice
+              kind="warning"
+              message={`This is under 24 hours away, so it cannot be moved again${isTherapist ? '' : ' or cancelled'}.`}
+            />
+          )}
+          <Button
+            label={startAt ? `Move to ${whenLabel(startAt, now)}` : 'Move session'}
+            busy={sending.isLoading}
+            disabledReason={refusal ?? (startAt ? undefined : 'Choose a new time first')}
+            onPress={move}
+          />
+        </>
+      }
+    >
+      <Card>
+        <Fact
+          label={`${booking.childName ?? 'Deleted profile'}, now booked for`}
+          value={whenLabel(booking.startAt, now)}
+        />
+      </Card>
+      {!refusal && (
+        <Section
+          title="Choose a new time"
+          hint={`We will tell ${isTherapist ? booking.parentName : booking.therapistName}.${zonesDiffer ? ` Shown in ${zoneLabel(deviceZone())}.` : ''}`}
+        >
+          <Loaded query={slots}>
+            {() => (
+              <SlotPicker slots={otherTimes ?? []} now={now} value={startAt} onChange={choose} />
+            )}
+          </Loaded>
+        </Section>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,55 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { LinkRow } from '../../components/LinkRow';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { counted } from '../../components/wording/counted';
+import { daysLabel } from '../../components/wording/daysOff';
+import { whenLabel } from '../../components/wording/times';
+import { useRemoveTimeOffMutation } from '../../store/timeOff';
+import type { TimeOff } from '../../types/timeOff';
+import { useNavigator } from '../shared/useNavigator';
+
+interface Props {
+  period: TimeOff;
+  now: number;
+  onCancelSessions: () => void;
+}
+
+export function TimeOffCard({ period, now, onCancelSessions }: Props) {
+  const navigator = useNavigator();
+  const [remove, { error }] = useRemoveTimeOffMutation();
+  const days = daysLabel(period, now);
+  const sessions = counted(period.bookings.length, 'session');
+
+  return (
+    <Card>
+      <Row>
+        <Text variant="strong" style={{ flex: 1 }}>
+          {days}
+        </Text>
+        <IconButton
+          icon={Trash}
+          label={`Remove time off, ${days}`}
+          onPress={() => remove({ params: { id: period.id } })}
+        />
+      </Row>
+      <Notice kind="error" message={error?.message} />
+      {period.bookings.length > 0 && (
+        <>
+          <Notice kind="warning" message={`${sessions} still booked. Open one to move it.`} />
+          {period.bookings.map(({ id, childName, startAt }) => (
+            <LinkRow key={id} onPress={() => navigator.navigate('SessionDetail', { id })}>
+              <Text variant="strong">{whenLabel(startAt, now)}</Text>
+              <Text>{childName}</Text>
+            </LinkRow>
+          ))}
+          <Button kind="danger" label={`Cancel ${sessions}`} onPress={onCancelSessions} />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { useConfirm } from '../../components/ConfirmProvider';
+import { counted } from '../../components/wording/counted';
+import { whenLabel } from '../../components/wording/times';
+import { useNow } from '../../store/hooks';
+import { useCancelForTimeOffMutation } from '../../store/timeOff';
+import type { TimeOff } from '../../types/timeOff';
+
+/** Lists the sessions inside some time off, and cancels them if the therapist agrees. */
+export function useCancelSessions() {
+  const confirm = useConfirm();
+  const now = useNow();
+  const [cancel, { error }] = useCancelForTimeOffMutation();
+
+  async function offer({ id, bookings }: TimeOff): Promise<void> {
+    const sessions = counted(bookings.length, 'session');
+    const lines = bookings.map((each) => `${each.childName}: ${whenLabel(each.startAt, now)}`);
+    const sure = await confirm({
+      title: `Cancel ${sessions} in this time off?`,
+      message: `${lines.join('\n')}\n\nEach family is told. This cannot be undone.`,
+      yes: `Yes, cancel ${sessions}`,
+      no: 'Keep for now',
+    });
+    if (sure) await cancel({ params: { id } });
+  }
+
+  return { offer, error };
+}
