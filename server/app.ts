@@ -10,6 +10,7 @@ import { healthFeature } from './features/health/routes';
 import { notesFeature } from './features/notes/routes';
 import { schoolFeature } from './features/school/routes';
 import { therapistsFeature } from './features/therapists/routes';
+import { timeOffFeature } from './features/timeOff/routes';
 import { guardRoutes } from './platform/access';
 import type { Clock } from './platform/clock';
 import type { Db } from './platform/database/openDatabase';
@@ -28,6 +29,7 @@ const features: Feature[] = [
   accountsFeature,
   therapistsFeature,
   availabilityFeature,
+  timeOffFeature,
   childrenFeature,
   bookingsFeature,
   notesFeature,

@@ -16,6 +16,7 @@ export type ScreenParams = {
   TherapistDetail: { id: string; therapyType?: TherapyType };
   BookingConfirmed: { id: string };
   SessionDetail: { id: string };
+  Reschedule: { id: string };
   PastSessions: undefined;
   Call: { id: string };
   CallTicket: undefined;
@@ -23,6 +24,7 @@ export type ScreenParams = {
   WriteNote: { id: string };
   TherapistProfile: undefined;
   WeeklyHours: undefined;
+  TimeOff: undefined;
 };
 
 export type ScreenName = keyof ScreenParams;

@@ -9,12 +9,14 @@ import { ClientRecordScreen } from '../ClientRecord/ClientRecordScreen';
 import { CreateAccountScreen } from '../CreateAccount/CreateAccountScreen';
 import { FindTherapistScreen } from '../FindTherapist/FindTherapistScreen';
 import { PastSessionsScreen } from '../PastSessions/PastSessionsScreen';
+import { RescheduleScreen } from '../Reschedule/RescheduleScreen';
 import { ResetPasswordScreen } from '../ResetPassword/ResetPasswordScreen';
 import { SessionDetailScreen } from '../SessionDetail/SessionDetailScreen';
 import { SettingsScreen } from '../Settings/SettingsScreen';
 import { SetupScreen } from '../Setup/SetupScreen';
 import { TherapistDetailScreen } from '../TherapistDetail/TherapistDetailScreen';
 import { TherapistProfileScreen } from '../TherapistProfile/TherapistProfileScreen';
+import { TimeOffScreen } from '../TimeOff/TimeOffScreen';
 import { WeeklyHoursScreen } from '../WeeklyHours/WeeklyHoursScreen';
 import { WelcomeScreen } from '../Welcome/WelcomeScreen';
 import { WriteNoteScreen } from '../WriteNote/WriteNoteScreen';
@@ -66,11 +68,13 @@ export const screens: { [Name in ScreenName]: Screen<Name> } = {
 
   PastSessions: screen(PastSessionsScreen, 'past-sessions', 'Past sessions', participants),
   SessionDetail: screen(SessionDetailScreen, 'sessions/:id', 'Session', participants),
+  Reschedule: screen(RescheduleScreen, 'sessions/:id/reschedule', 'Reschedule', participants),
   Call: screen(CallScreen, 'sessions/:id/call', 'Call', participants, bare),
   CallTicket: screen(CallTicketScreen, 'call', 'Call', anyone, bare),
 
   TherapistProfile: screen(TherapistProfileScreen, 'profile', 'Your profile', therapist),
   WeeklyHours: screen(WeeklyHoursScreen, 'hours', 'Schedule', therapist),
+  TimeOff: screen(TimeOffScreen, 'time-off', 'Time off', therapist),
   ClientRecord: screen(ClientRecordScreen, 'clients/:id', 'Client', therapist),
   WriteNote: screen(WriteNoteScreen, 'sessions/:id/note', 'Session note', therapist),
 };
