@@ -1,0 +1,82 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { Card } from '../../components/Card';
+import { LinkRow } from '../../components/LinkRow';
+import { Row, Stack } from '../../components/Stack';
+import { Tag, type TagLook } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
+import { therapyName } from '../../components/wording/therapies';
+import { whenLabel } from '../../components/wording/times';
+import { useUser } from '../../store/hooks';
+import type { Notification, NotificationKind } from '../../types/notifications';
+import { useOpenNotification } from '../shared/notifications/useOpenNotification';
+
+const looks: Record<NotificationKind, Required<TagLook>> = {
+  session_booked: { label: 'Session booked', icon: CalendarCheck, tint: 'leaf' },
+  session_moved: { label: 'Session moved to a new time', icon: CalendarClock, tint: 'marigold' },
+  session_cancelled: { label: 'Session cancelled', icon: CalendarX, tint: 'coral' },
+  reminder_24h: { label: 'Session reminder', icon: Bell, tint: 'sky' },
+  reminder_15m: { label: '15-minute reminder', icon: AlarmClock, tint: 'sky' },
+  note_posted: { label: 'Session note ready', icon: NotebookPen, tint: 'lilac' },
+};
+
+/** For a kind that a newer server sends. */
+const otherLook = { label: 'News from the school', icon: Bell, tint: 'sand' } as const;
+
+interface Props {
+  notification: Notification;
+  isNew: boolean;
+  now: number;
+}
+
+export function NotificationCard({ notification, isNew, now }: Props) {
+  const open = useOpenNotification();
+  const isParent = useUser()?.role === 'parent';
+  const { kind, session, at } = notification;
+  const { label, icon, tint } = looks[kind] ?? otherLook;
+  const picture = <Tile icon={icon} tint={tint} size={44} />;
+
+  const words = (
+    <>
+      <Row wrap gap="sm" style={{ rowGap: 0 }}>
+        <Text variant="strong">{label}</Text>
+        {isNew && <Tag label="New" tint="plum" />}
+      </Row>
+      {session && (
+        <>
+          <Text>{whenLabel(session.startAt, now)}</Text>
+          <Text variant="small">
+            {therapyName(session.therapyType)}
+            {session.childName && ` for ${session.childName}`}
+            {isParent && ` with ${session.therapistName}`}
+          </Text>
+        </>
+      )}
+      <Text variant="small" tone="muted">
+        Sent: {whenLabel(at, now)}
+      </Text>
+    </>
+  );
+
+  return (
+    <Card>
+      {session ? (
+        <LinkRow picture={picture} onPress={() => open(notification)}>
+          {words}
+        </LinkRow>
+      ) : (
+        <Row>
+          {picture}
+          <Stack grow gap="xs">
+            {words}
+          </Stack>
+        </Row>
+      )}
+    </Card>
+  );
+}

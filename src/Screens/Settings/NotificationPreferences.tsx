@@ -1,0 +1,54 @@
+import { Card } from '../../components/Card';
+import { Choices } from '../../components/form/Choices';
+import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { pushService } from '../../services/push';
+import { usePreferencesQuery, useSavePreferencesMutation } from '../../store/notifications';
+import { channels, type Preferences } from '../../types/notifications';
+import { PushOffer } from '../shared/notifications/PushOffer';
+
+const labels = { push: 'Phone alerts', email: 'Email' };
+const IN_APP = 'Reminders, new notes and changes to sessions always show under the bell on Home.';
+
+export function NotificationPreferences() {
+  return (
+    <Loaded query={usePreferencesQuery()}>{(saved) => <ChannelChoices saved={saved} />}</Loaded>
+  );
+}
+
+function ChannelChoices({ saved }: { saved: Preferences }) {
+  const [save, { error, isError, originalArgs }] = useSavePreferencesMutation();
+  // A choice shows at once, and goes back if it could not be saved.
+  const shown = { ...saved, ...(!isError && originalArgs?.body) };
+  const works = { push: saved.offered.push && pushService(), email: saved.offered.email };
+  const usable = channels.filter((channel) => works[channel]);
+
+  return (
+    <>
+      <Card>
+        <Section
+          title="Notifications"
+          hint={usable.length > 0 ? `${IN_APP} Also send them by:` : IN_APP}
+        >
+          {usable.length > 0 && (
+            <Choices
+              multiple
+              label="Also send notifications by"
+              options={usable.map((value) => ({ value, label: labels[value] }))}
+              selected={usable.filter((channel) => shown[channel])}
+              onPress={(channel) =>
+                save({ body: { push: shown.push, email: shown.email, [channel]: !shown[channel] } })
+              }
+            />
+          )}
+          {works.email && shown.email && !saved.emailConfirmed && (
+            <Notice message="Emails start once you have confirmed your address." />
+          )}
+          <Notice kind="error" message={error?.message} />
+        </Section>
+      </Card>
+      <PushOffer />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { makeStyles, useColors } from '../../components/theme';
+import { useUnreadQuery } from '../../store/notifications';
+import { useFresh } from '../shared/useFresh';
+import { useNavigator } from '../shared/useNavigator';
+
+const MOST_SHOWN = 9;
+
+export function InboxButton() {
+  const navigator = useNavigator();
+  const styles = useStyles();
+  const { onAccent } = useColors();
+  const count = useFresh(useUnreadQuery()).data?.count ?? 0;
+  const shown = count > MOST_SHOWN ? `${MOST_SHOWN}+` : count;
+
+  return (
+    <View>
+      <IconButton
+        icon={Bell}
+        label={count > 0 ? `Notifications, ${shown} unread` : 'Notifications'}
+        onPress={() => navigator.navigate('Inbox')}
+      />
+      {count > 0 && (
+        <View aria-hidden style={styles.mark}>
+          <Text variant="strong" color={onAccent} maxFontSizeMultiplier={1.3} style={styles.count}>
+            {shown}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  mark: {
+    position: 'absolute',
+    top: 3,
+    right: 3,
+    minWidth: 22,
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    borderRadius: 12,
+    borderWidth: 2,
+    borderColor: colors.ground,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+  count: { fontSize: 13, lineHeight: 18 },
+}));

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { MINUTE } from '../../rules/time';
+import { pushService } from '../../services/push';
+import { useAppDispatch, useUser } from '../../store/hooks';
+import { pushArrived, useMarkReadMutation } from '../../store/notifications';
+import { onForeground } from '../shared/notifications/onForeground';
+import { useOpenNotification } from '../shared/notifications/useOpenNotification';
+import { usePushAddress } from '../shared/notifications/usePushAddress';
+
+/** While someone is signed in: keeps this phone's address on the server, and answers pushes. */
+export function usePushes(): void {
+  const push = pushService();
+  const user = useUser();
+  const dispatch = useAppDispatch();
+  const register = usePushAddress();
+  const open = useOpenNotification();
+  const [markRead] = useMarkReadMutation();
+
+  // The address belongs to a sign-in, and each new one brings a new `user`.
+  useEffect(() => {
+    if (!push || !register || !user) return;
+    void register();
+    const stops = [push.onTokenChange(register), onForeground(register)];
+    return () => stops.forEach((stop) => stop());
+  }, [push, register, user]);
+
+  useEffect(() => push?.onArrival(() => dispatch(pushArrived())), [push, dispatch]);
+
+  useEffect(
+    () =>
+      push?.onTap((data) => {
+        dispatch(pushArrived());
+        open(data);
+        void markRead({ params: { id: data.id }, body: {} });
+      }),
+    [push, dispatch, open, markRead],
+  );
+}
+
+/** A sign-out with no network cannot tell the server, so the phone ends its own address. */
+export function useNoPushes(isSignedOut: boolean): void {
+  useEffect(() => {
+    const push = pushService();
+    if (!push || !isSignedOut) return;
+    const end = () => push.deleteToken().catch(() => undefined);
+    void end();
+    const timer = setInterval(end, MINUTE);
+    const stop = onForeground(end);
+    return () => {
+      clearInterval(timer);
+      stop();
+    };
+  }, [isSignedOut]);
+}

@@ -1,0 +1,4 @@
+import type { PushService } from '../types/push';
+
+/** Browsers get no push. */
+export const pushService = (): PushService | undefined => undefined;
