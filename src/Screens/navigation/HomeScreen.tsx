@@ -6,12 +6,15 @@ import { AdminHomeScreen } from '../AdminHome/AdminHomeScreen';
 import { ParentHomeScreen } from '../ParentHome/ParentHomeScreen';
 import { useNavigator } from '../shared/useNavigator';
 import { TherapistHomeScreen } from '../TherapistHome/TherapistHomeScreen';
+import { InboxButton } from './InboxButton';
+import { usePushes } from './usePushes';
 
 const homes = { parent: ParentHomeScreen, therapist: TherapistHomeScreen, admin: AdminHomeScreen };
 
 export function HomeScreen() {
   const navigator = useNavigator();
   const user = useUser();
+  usePushes();
   if (!user) return null;
   const Home = homes[user.role];
 
@@ -20,11 +23,14 @@ export function HomeScreen() {
       <Header
         title={`Hello, ${user.displayName}`}
         actions={
-          <IconButton
-            icon={Settings}
-            label="Settings"
-            onPress={() => navigator.navigate('Settings')}
-          />
+          <>
+            <InboxButton />
+            <IconButton
+              icon={Settings}
+              label="Settings"
+              onPress={() => navigator.navigate('Settings')}
+            />
+          </>
         }
       />
       <Home />

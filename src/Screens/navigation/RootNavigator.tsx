@@ -7,6 +7,7 @@ import { useReducedMotion } from '../../components/useReducedMotion';
 import { useAppSelector } from '../../store/hooks';
 import { destinationOf, linking, mayOpen, stateFor, type Destination } from './linking';
 import { screens, type Viewer } from './screens';
+import { useNoPushes } from './usePushes';
 
 const Stack = createStackNavigator();
 
@@ -15,6 +16,7 @@ export function RootNavigator() {
   const viewer: Viewer = user?.role ?? 'guest';
   const colors = useColors();
   const reducedMotion = useReducedMotion();
+  useNoPushes(restored && !user);
 
   // A link that needs a sign-in is kept until there is one.
   const awaited = useRef<Destination>(undefined);
