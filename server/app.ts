@@ -8,6 +8,7 @@ import { callsFeature } from './features/calls/routes';
 import { childrenFeature } from './features/children/routes';
 import { healthFeature } from './features/health/routes';
 import { notesFeature } from './features/notes/routes';
+import { notificationsFeature } from './features/notifications/routes';
 import { schoolFeature } from './features/school/routes';
 import { therapistsFeature } from './features/therapists/routes';
 import { timeOffFeature } from './features/timeOff/routes';
@@ -34,6 +35,7 @@ const features: Feature[] = [
   bookingsFeature,
   notesFeature,
   callsFeature,
+  notificationsFeature,
 ];
 
 const BODY_LIMIT = 256 * 1024;

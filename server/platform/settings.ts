@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import * as z from 'zod';
 import { mailSettings } from '../providers/mail/settings';
+import { pushSettings } from '../providers/push/settings';
 import { videoSettings } from '../providers/video/settings';
 import { OperatorError } from './OperatorError';
 
@@ -56,7 +57,7 @@ const serverSettings = z
     trustProxy: given.TRUST_PROXY,
   }));
 
-const environment = serverSettings.and(videoSettings).and(mailSettings);
+const environment = serverSettings.and(videoSettings).and(mailSettings).and(pushSettings);
 
 export type Settings = z.output<typeof environment>;
 

@@ -10,6 +10,7 @@ export type ScreenParams = {
   ResetPassword: { token?: string } | undefined;
   Home: { screen: HomeTab } | undefined;
   Settings: undefined;
+  Inbox: undefined;
   AddChild: undefined;
   EditChild: { id: string };
   FindTherapist: undefined;

@@ -6,6 +6,7 @@ import { Page } from '../../components/Page';
 import { useBookingQuery } from '../../store/bookings';
 import { useNow } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
+import { PushOffer } from '../shared/notifications/PushOffer';
 import { SessionSummary } from '../shared/SessionSummary';
 import { useNavigator } from '../shared/useNavigator';
 
@@ -26,6 +27,7 @@ export function BookingConfirmedScreen({ route }: ScreenProps<'BookingConfirmed'
             />
           )}
           <SessionSummary booking={booking} now={now} />
+          <PushOffer />
         </Page>
       )}
     </Loaded>

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useAppDispatch, useUser } from '../../store/hooks';
 import { signOut } from '../../store/signIn';
 import { useNavigator } from '../shared/useNavigator';
+import { NotificationPreferences } from './NotificationPreferences';
 
 export function SettingsScreen() {
   const navigator = useNavigator();
@@ -32,6 +33,7 @@ export function SettingsScreen() {
           </LinkRow>
         )}
       </Card>
+      <NotificationPreferences />
       <Button kind="secondary" icon={LogOut} label="Sign out" onPress={() => dispatch(signOut())} />
     </Page>
   );

@@ -8,6 +8,7 @@ import { AddChildScreen, EditChildScreen } from '../ChildProfile/ChildProfileScr
 import { ClientRecordScreen } from '../ClientRecord/ClientRecordScreen';
 import { CreateAccountScreen } from '../CreateAccount/CreateAccountScreen';
 import { FindTherapistScreen } from '../FindTherapist/FindTherapistScreen';
+import { InboxScreen } from '../Inbox/InboxScreen';
 import { PastSessionsScreen } from '../PastSessions/PastSessionsScreen';
 import { RescheduleScreen } from '../Reschedule/RescheduleScreen';
 import { ResetPasswordScreen } from '../ResetPassword/ResetPasswordScreen';
@@ -59,6 +60,7 @@ export const screens: { [Name in ScreenName]: Screen<Name> } = {
   Setup: screen(SetupScreen, 'setup', 'Set up your admin account', anyone),
   ResetPassword: screen(ResetPasswordScreen, 'reset', 'Choose a new password', anyone),
   Settings: screen(SettingsScreen, 'settings', 'Settings', users),
+  Inbox: screen(InboxScreen, 'notifications', 'Notifications', users),
 
   AddChild: screen(AddChildScreen, 'add-child', 'Add a child', parent),
   EditChild: screen(EditChildScreen, 'children/:id', 'Child profile', parent),
