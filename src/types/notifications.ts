@@ -36,11 +36,7 @@ const byChannel = z.object({
   email: z.boolean('Give true or false.'),
 });
 
-export const preferences = byChannel.extend({
-  /** The channels that the school has set up. */
-  offered: byChannel,
-  emailConfirmed: z.boolean(),
-});
+export const preferences = byChannel.extend({ emailConfirmed: z.boolean() });
 export type Preferences = z.infer<typeof preferences>;
 
 export const deviceToken = z.object({
@@ -76,7 +72,7 @@ export const notificationRoutes = {
   preferences: {
     method: 'GET',
     path: '/me/notification-preferences',
-    summary: 'The channels that the caller wants, and those that the school offers',
+    summary: 'The channels that the caller wants',
     access: anyoneSignedIn,
     reply: preferences,
   },

@@ -9,7 +9,7 @@ import { notificationPreferences } from './schema';
 export const wants = (channel: Channel): SQL<boolean> =>
   sql<boolean>`coalesce(${notificationPreferences[channel]}, true)`;
 
-export async function preferencesOf(db: Db, userId: string): Promise<Omit<Preferences, 'offered'>> {
+export async function preferencesOf(db: Db, userId: string): Promise<Preferences> {
   const rows = await db
     .select({
       push: wants('push'),

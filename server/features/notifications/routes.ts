@@ -14,8 +14,6 @@ const SEND_EVERY = 5 * SECOND;
 export const notificationsFeature: Feature = (context) => {
   const { db, clock, settings, providers, serve, every, api } = context;
   const { pusher, mailer } = providers;
-  const offered = { push: Boolean(pusher), email: Boolean(mailer) };
-  const preferences = async (userId: string) => ({ ...(await preferencesOf(db, userId)), offered });
 
   serve(routes.notifications, ({ caller, query }) => listInbox(db, caller, query, clock()));
 
@@ -25,11 +23,11 @@ export const notificationsFeature: Feature = (context) => {
     markRead(db, caller, params.id, body.andEarlier, clock()),
   );
 
-  serve(routes.preferences, ({ caller }) => preferences(caller.id));
+  serve(routes.preferences, ({ caller }) => preferencesOf(db, caller.id));
 
   serve(routes.savePreferences, async ({ caller, body }) => {
     await savePreferences(db, caller.id, body);
-    return preferences(caller.id);
+    return preferencesOf(db, caller.id);
   });
 
   serve(routes.registerDevice, ({ caller, body }) =>

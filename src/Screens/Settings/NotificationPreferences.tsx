@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { pushService } from '../../services/push';
 import { usePreferencesQuery, useSavePreferencesMutation } from '../../store/notifications';
+import { useSchoolQuery } from '../../store/school';
 import { channels, type Preferences } from '../../types/notifications';
 import { PushOffer } from '../shared/notifications/PushOffer';
 
@@ -19,9 +20,10 @@ export function NotificationPreferences() {
 
 function ChannelChoices({ saved }: { saved: Preferences }) {
   const [save, { error, isError, originalArgs }] = useSavePreferencesMutation();
+  const school = useSchoolQuery().data;
   // A choice shows at once, and goes back if it could not be saved.
   const shown = { ...saved, ...(!isError && originalArgs?.body) };
-  const works = { push: saved.offered.push && pushService(), email: saved.offered.email };
+  const works = { push: school?.push && pushService(), email: school?.email };
   const usable = channels.filter((channel) => works[channel]);
 
   return (

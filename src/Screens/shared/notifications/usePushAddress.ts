@@ -1,7 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import { permissions } from '../../../services/permissions';
 import { pushService } from '../../../services/push';
-import { usePreferencesQuery, useRegisterDeviceMutation } from '../../../store/notifications';
+import { useRegisterDeviceMutation } from '../../../store/notifications';
+import { useSchoolQuery } from '../../../store/school';
 import { onForeground } from './onForeground';
 
 /**
@@ -10,11 +11,11 @@ import { onForeground } from './onForeground';
  */
 export function usePushAddress(): (() => Promise<void>) | undefined {
   const push = pushService();
-  const { data, isError, refetch } = usePreferencesQuery(undefined, { skip: !push });
+  const { data, isError, refetch } = useSchoolQuery(undefined, { skip: !push });
   // The app may have started with no network.
   useEffect(() => (isError ? onForeground(refetch) : undefined), [isError, refetch]);
   const [registerDevice] = useRegisterDeviceMutation();
-  const isOffered = data?.offered.push;
+  const isOffered = data?.push;
 
   return useMemo(() => {
     if (!push || !isOffered) return undefined;
