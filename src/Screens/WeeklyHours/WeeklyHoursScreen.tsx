@@ -1,2 +1,6 @@
-// An applicant has no Schedule tab yet, so the editor is a screen of its own for them.
-export { WeeklyHoursEditor as WeeklyHoursScreen } from '../shared/hours/WeeklyHoursEditor';
+import { WeeklyHoursEditor } from '../shared/hours/WeeklyHoursEditor';
+
+/** An applicant has no Schedule tab yet, so the editor is a screen of its own for them. */
+export function WeeklyHoursScreen() {
+  return <WeeklyHoursEditor />;
+}
