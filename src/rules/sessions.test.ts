@@ -1,7 +1,16 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { bookingStatuses } from '../types/bookings';
-import { canCancel, canJoin, canWriteNote, isOver, isShortNotice } from './sessions';
+import {
+  canCancel,
+  canJoin,
+  canWriteNote,
+  canReschedule,
+  isNoteDue,
+  isOver,
+  isShortNotice,
+  statusAt,
+} from './sessions';
 import { DAY, HOUR, MINUTE } from './time';
 
 // Whole minutes, give or take a millisecond, so that runs land on each side of every boundary.
@@ -11,7 +20,7 @@ const moments = fc
     minutes: fc.constantFrom(30, 45, 60),
     status: fc.constantFrom(...bookingStatuses),
     minutesIn: fc.oneof(
-      fc.constantFrom(-1440, -10, 0, 45, 60, 75),
+      fc.constantFrom(-1440, -10, 0, 15, 45, 60, 75),
       fc.integer({ min: -3000, max: 200 }),
     ),
     nudge: fc.integer({ min: -1, max: 1 }),
@@ -64,5 +73,38 @@ test('every refusal is a sentence', () => {
     ]) {
       if (!verdict.allowed) expect(verdict.reason).toMatch(/^[A-Z].+\.$/);
     }
+  });
+});
+
+test('only a booked session can be moved, and only until 24 hours before', () => {
+  always(({ session, elapsed, now }) => {
+    expect(canReschedule(session, now).allowed).toBe(
+      session.status === 'booked' && elapsed <= -DAY,
+    );
+  });
+});
+
+test('only a session that nobody joined becomes no_show, 15 minutes after its start', () => {
+  always(({ session, elapsed, now }) => {
+    const missed = session.status === 'booked' && elapsed >= 15 * MINUTE;
+    expect(statusAt(session, now)).toBe(missed ? 'no_show' : session.status);
+  });
+});
+
+test('becoming no_show changes nothing that anyone may do', () => {
+  always(({ session, now }) => {
+    const shown = { ...session, status: statusAt(session, now) };
+    for (const rule of [canJoin, canWriteNote, canReschedule, isNoteDue]) {
+      expect(rule(shown, now)).toEqual(rule(session, now));
+    }
+    expect(canCancel(shown, 'therapist', now)).toEqual(canCancel(session, 'therapist', now));
+  });
+});
+
+test('a note is due from the end of a session that has none, and can then be written', () => {
+  always(({ session, elapsed, length, now }) => {
+    const due = elapsed >= length && !['completed', 'cancelled'].includes(session.status);
+    expect(isNoteDue(session, now)).toBe(due);
+    if (due) expect(canWriteNote(session, now).allowed).toBe(true);
   });
 });
