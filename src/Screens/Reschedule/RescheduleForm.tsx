@@ -58,7 +58,7 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
     >
       <Card>
         <Fact
-          label={`${booking.childName ?? 'Deleted profile'}, now booked for`}
+          label={`Current time for ${booking.childName ?? 'a deleted profile'}`}
           value={whenLabel(booking.startAt, now)}
         />
       </Card>

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/LinkRow';
 import { List } from '../../components/List';
+import { Row } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { counted } from '../../components/wording/counted';
@@ -32,10 +33,12 @@ export function ClientsTab() {
           >
             <Text variant="heading">{childName}</Text>
             <Text tone="muted">{whenLabel(session.startAt, now)}</Text>
-            <NoteDueTag session={session} now={now} />
-            {notesDue > 1 && (
-              <Tag label={`${counted(notesDue, 'note')} to write`} tint="marigold" />
-            )}
+            <Row wrap gap="xs">
+              <NoteDueTag session={session} now={now} />
+              {notesDue > 1 && (
+                <Tag label={`${counted(notesDue, 'note')} to write`} tint="marigold" />
+              )}
+            </Row>
           </LinkRow>
           <NoteButton booking={session} now={now} />
         </Card>

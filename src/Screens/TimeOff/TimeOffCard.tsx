@@ -40,7 +40,7 @@ export function TimeOffCard({ period, now, onCancelSessions }: Props) {
       <Notice kind="error" message={error?.message} />
       {period.bookings.length > 0 && (
         <>
-          <Notice kind="warning" message={`${sessions} still booked. Open one to move it.`} />
+          <Notice kind="warning" message={`${sessions} still booked on these days.`} />
           {period.bookings.map(({ id, childName, startAt }) => (
             <LinkRow key={id} onPress={() => navigator.navigate('SessionDetail', { id })}>
               <Text variant="strong">{whenLabel(startAt, now)}</Text>
