@@ -1,11 +1,13 @@
-import { useEffect } from 'react';
-import { MINUTE } from '../../rules/time';
+import { useEffect, useReducer } from 'react';
+import { SECOND } from '../../rules/time';
 import { pushService } from '../../services/push';
 import { useAppDispatch, useUser } from '../../store/hooks';
 import { pushArrived, useMarkReadMutation } from '../../store/notifications';
 import { onForeground } from '../shared/notifications/onForeground';
 import { useOpenNotification } from '../shared/notifications/useOpenNotification';
 import { usePushAddress } from '../shared/notifications/usePushAddress';
+
+const RETRY_AFTER = 10 * SECOND;
 
 /** While someone is signed in: keeps this phone's address on the server, and answers pushes. */
 export function usePushes(): void {
@@ -39,16 +41,13 @@ export function usePushes(): void {
 
 /** A sign-out with no network cannot tell the server, so the phone ends its own address. */
 export function useNoPushes(isSignedOut: boolean): void {
+  const [failures, failed] = useReducer((count: number) => count + 1, 0);
+
   useEffect(() => {
     const push = pushService();
     if (!push || !isSignedOut) return;
-    const end = () => push.deleteToken().catch(() => undefined);
-    void end();
-    const timer = setInterval(end, MINUTE);
-    const stop = onForeground(end);
-    return () => {
-      clearInterval(timer);
-      stop();
-    };
-  }, [isSignedOut]);
+    const end = () => push.deleteToken().catch(() => failed());
+    const timer = setTimeout(end, failures > 0 ? RETRY_AFTER : 0);
+    return () => clearTimeout(timer);
+  }, [isSignedOut, failures]);
 }
