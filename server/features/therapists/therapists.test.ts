@@ -93,7 +93,7 @@ test('rejecting an approved therapist cancels coming sessions and ends access at
 
   await school.review(therapist, 'rejected', 'Registration has lapsed.');
   const { items } = await school.call(family, bookingRoutes.bookings);
-  expect(items.map((item) => item.status)).toEqual(['booked', 'cancelled']);
+  expect(items.map((item) => item.status)).toEqual(['no_show', 'cancelled']);
   expect(
     (await school.send(token, childRoutes.child, { params: { id: family.child.id } })).status,
   ).toBe(403);
