@@ -21,6 +21,17 @@ export const currentPassword = z
   .min(1, 'Enter your password.')
   .max(128, 'Use 128 characters or fewer.');
 
+export const CODE_LENGTH = 6;
+export const CODE_MINUTES = 10;
+const CODE_HINT = 'Enter the six digits from the email.';
+
+/** A string, since a code may begin with zeros. A pasted one may hold spaces or a dash. */
+export const code = z
+  .string(CODE_HINT)
+  .max(40, CODE_HINT)
+  .overwrite((typed) => typed.replace(/[\s\p{Pd}]/gu, ''))
+  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_HINT);
+
 export const displayName = text(80, 'Enter your name.');
 export const token = text(400, 'The token is missing.');
 
@@ -29,6 +40,7 @@ export const user = z.object({
   role: z.enum(roles),
   email: z.string(),
   displayName: z.string(),
+  emailConfirmedAt: instant.nullable(),
   createdAt: instant,
 });
 export type User = z.infer<typeof user>;
@@ -95,6 +107,53 @@ export const accountRoutes = {
     path: '/me',
     summary: 'The signed-in user',
     access: anyoneSignedIn,
+    reply: user,
+  },
+  changePassword: {
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Set a new password, and end every other sign-in',
+    access: anyoneSignedIn,
+    // The current password may be left out just after signing in with a code.
+    body: z.object({ currentPassword: currentPassword.optional(), password: newPassword }),
+  },
+  requestCode: {
+    method: 'POST',
+    path: '/auth/code',
+    summary: 'Mail a sign-in code, if the address is a confirmed one',
+    access: 'public',
+    body: z.object({ email }),
+    status: 202,
+  },
+  verifyCode: {
+    method: 'POST',
+    path: '/auth/code/verify',
+    summary: 'Sign in with a mailed code',
+    access: 'public',
+    body: z.object({ email, code }),
+    reply: signed,
+  },
+  requestConfirmation: {
+    method: 'POST',
+    path: '/me/confirm-email/code',
+    summary: 'Mail another code that confirms the address',
+    access: anyoneSignedIn,
+    status: 202,
+  },
+  confirmEmail: {
+    method: 'POST',
+    path: '/me/confirm-email',
+    summary: 'Confirm the address with its code',
+    access: anyoneSignedIn,
+    body: z.object({ code }),
+    reply: user,
+  },
+  correctEmail: {
+    method: 'PUT',
+    path: '/me/email',
+    summary: 'Correct an address that is not confirmed',
+    access: anyoneSignedIn,
+    body: z.object({ email, password: currentPassword }),
     reply: user,
   },
 } as const satisfies Routes;

@@ -1,5 +1,5 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { HOUR, MINUTE } from '../../../src/rules/time';
+import { DAY, HOUR, MINUTE } from '../../../src/rules/time';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { Refusal } from '../../platform/Refusal';
@@ -13,12 +13,25 @@ export const limits = {
   signUpByAddress: { max: 400, window: HOUR },
   refreshBySignIn: { max: 30, window: 15 * MINUTE },
   linkByAddress: { max: 30, window: 15 * MINUTE },
+  passwordByAccount: { max: 10, window: 15 * MINUTE },
+  codeByEmail: { max: 5, window: 15 * MINUTE },
+  codeByEmailDaily: { max: 20, window: DAY },
+  codeByAddress: { max: 400, window: HOUR },
+  // A code is one in a million, so guesses are counted over far longer than passwords are.
+  guessByEmail: { max: 20, window: 7 * DAY },
+  guessByAddress: { max: 300, window: HOUR },
   joinByAccount: { max: 120, window: 15 * MINUTE },
 };
 
 type Limit = keyof typeof limits;
 
 const keyOf = (limit: Limit, subject: string): string => digest(`${limit} ${subject}`);
+
+function inWords(wait: number): string {
+  if (wait <= MINUTE) return 'a minute';
+  if (wait <= 2 * HOUR) return `${Math.ceil(wait / MINUTE)} minutes`;
+  return wait <= 2 * DAY ? `${Math.ceil(wait / HOUR)} hours` : `${Math.ceil(wait / DAY)} days`;
+}
 
 /** Counts an attempt before it is judged, so that guesses sent together cannot outrun the count. */
 export async function countAttempt(
@@ -42,8 +55,7 @@ export async function countAttempt(
     })
     .returning();
   if (tally && tally.count > max) {
-    const minutes = Math.ceil((Date.parse(tally.expiresAt) - now) / MINUTE);
-    const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
+    const wait = inWords(Date.parse(tally.expiresAt) - now);
     throw new Refusal('rate_limited', `Too many tries. Please try again in ${wait}.`);
   }
 }

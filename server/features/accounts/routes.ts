@@ -1,24 +1,29 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { HOUR } from '../../../src/rules/time';
-import { accountRoutes } from '../../../src/types/accounts';
+import { accountRoutes, type Signed, type User } from '../../../src/types/accounts';
+import type { Tx } from '../../platform/database/openDatabase';
 import type { Feature } from '../../platform/Feature';
-import { found } from '../../platform/Refusal';
-import { clearAttempts, countAttempt, forgiveAttempt } from './attempts';
+import { countAttempt, forgiveAttempt } from './attempts';
+import { changePassword, replacePassword } from './changePassword';
+import { offerConfirmation } from './codeRequests';
+import { correctEmail } from './correctEmail';
 import { spendLink } from './links';
 import { logIn } from './logIn';
 import { hashPassword } from './passwords';
 import { removeExpired } from './removeExpired';
-import { signIns, users } from './schema';
+import { users } from './schema';
+import { serveCodes } from './serveCodes';
 import { endSignIn, refreshSignIn, startSignIn } from './signIns';
-import { createUser, userColumns } from './users';
+import { createUser, findUser } from './users';
 
-export const accountsFeature: Feature = ({ db, clock, serve }) => {
-  // Rows that expire are made by these routes, so the same routes clear them away.
-  let nextTidy = 0;
-  async function tidyHourly(): Promise<void> {
-    if (clock() < nextTidy) return;
-    nextTidy = clock() + HOUR;
-    await removeExpired(db, clock());
+export const accountsFeature: Feature = (context) => {
+  const { db, clock, providers, serve, every } = context;
+  every(HOUR, 'the removal of expired sign-ins', () => removeExpired(db, clock()));
+  serveCodes(context);
+
+  async function welcome(tx: Tx, user: User): Promise<Signed> {
+    if (providers.mailer) await offerConfirmation(tx, user.email, clock());
+    return startSignIn(tx, user, clock());
   }
 
   serve(accountRoutes.setup, async ({ body: { token, password, ...details }, request }) => {
@@ -28,7 +33,7 @@ export const accountsFeature: Feature = ({ db, clock, serve }) => {
       await spendLink(tx, 'setup', token, clock());
       const admin = await createUser(tx, { ...details, role: 'admin', passwordHash }, clock());
       await forgiveAttempt(tx, 'linkByAddress', request.ip);
-      return startSignIn(tx, admin, clock());
+      return welcome(tx, admin);
     });
   });
 
@@ -37,19 +42,15 @@ export const accountsFeature: Feature = ({ db, clock, serve }) => {
     const passwordHash = await hashPassword(password);
     return db.transaction(async (tx) => {
       const user = await createUser(tx, { ...details, passwordHash }, clock());
-      return startSignIn(tx, user, clock());
+      return welcome(tx, user);
     });
   });
 
-  serve(accountRoutes.login, async ({ body, request }) => {
-    await tidyHourly();
-    return logIn(db, { ...body, address: request.ip }, clock());
-  });
+  serve(accountRoutes.login, ({ body, request }) =>
+    logIn(db, { ...body, address: request.ip }, clock()),
+  );
 
-  serve(accountRoutes.refresh, async ({ body }) => {
-    await tidyHourly();
-    return refreshSignIn(db, body.refreshToken, clock());
-  });
+  serve(accountRoutes.refresh, ({ body }) => refreshSignIn(db, body.refreshToken, clock()));
 
   serve(accountRoutes.logout, ({ body }) => endSignIn(db, body.refreshToken));
 
@@ -58,20 +59,19 @@ export const accountsFeature: Feature = ({ db, clock, serve }) => {
     const passwordHash = await hashPassword(body.password);
     return db.transaction(async (tx) => {
       const { userId } = await spendLink(tx, 'password', body.token, clock());
-      const changed = await tx
-        .update(users)
-        .set({ passwordHash })
-        .where(sql`${users.id} = ${userId}`)
-        .returning(userColumns);
-      const user = found(changed, 'account');
-      await tx.delete(signIns).where(eq(signIns.userId, user.id));
+      const user = await replacePassword(tx, sql`${users.id} = ${userId}`, passwordHash);
       await forgiveAttempt(tx, 'linkByAddress', request.ip);
-      await clearAttempts(tx, 'signInByAccount', user.email);
       return startSignIn(tx, user, clock());
     });
   });
 
-  serve(accountRoutes.me, async ({ caller }) =>
-    found(await db.select(userColumns).from(users).where(eq(users.id, caller.id)), 'account'),
+  serve(accountRoutes.changePassword, ({ caller, body }) =>
+    changePassword(db, caller, body, clock()),
   );
+
+  serve(accountRoutes.correctEmail, ({ caller, body }) =>
+    correctEmail(db, caller, { ...body, canMail: Boolean(providers.mailer) }, clock()),
+  );
+
+  serve(accountRoutes.me, ({ caller }) => findUser(db, caller.id));
 };

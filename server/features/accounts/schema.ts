@@ -22,6 +22,8 @@ export const signIns = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     expiresAt: instant().notNull(),
+    /** Until then it may set a password without the current one, having begun with a code. */
+    mayResetUntil: instant(),
   },
   (table) => [index().on(table.userId)],
 );
@@ -52,3 +54,32 @@ export const attempts = pgTable('attempts', {
   count: integer().notNull(),
   expiresAt: instant().notNull(),
 });
+
+/** What an address was sent a code for. */
+export type CodePurpose = 'sign_in' | 'confirm';
+
+/** A code that is still to be mailed. It is made only on sending, so it is never stored as it is. */
+export const codeRequests = pgTable('code_requests', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull(),
+  purpose: text().$type<CodePurpose>().notNull(),
+  dueAt: instant().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+export const emailCodes = pgTable(
+  'email_codes',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** Where it was sent. It counts only while this is the user's address. */
+    email: text().notNull(),
+    purpose: text().$type<CodePurpose>().notNull(),
+    codeHash: text().notNull(),
+    wrongTries: integer().notNull().default(0),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.email)],
+);

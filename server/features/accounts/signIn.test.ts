@@ -115,7 +115,7 @@ describe('tokens', () => {
   test('expired rows are removed', async () => {
     await school.parent();
     school.clock.advance(1000 * DAY + HOUR);
-    await refresh({ refreshToken: 'unknown' });
+    await school.runJobs();
     for (const table of [signIns, tokenPairs, attempts])
       expect(await school.db.$count(table)).toBe(0);
   });

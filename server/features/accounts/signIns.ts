@@ -12,6 +12,7 @@ import { userColumns } from './users';
 
 const ACCESS_LIFE = 15 * MINUTE;
 const REFRESH_LIFE = 60 * DAY;
+const RESET_WINDOW = 10 * MINUTE;
 const RETRY_WINDOW = 60 * SECOND;
 
 async function issueTokens(tx: Tx, signInId: string, user: User, now: number): Promise<Signed> {
@@ -27,9 +28,19 @@ async function issueTokens(tx: Tx, signInId: string, user: User, now: number): P
   return { accessToken, refreshToken, user };
 }
 
-export async function startSignIn(tx: Tx, user: User, now: number): Promise<Signed> {
+export async function startSignIn(
+  tx: Tx,
+  user: User,
+  now: number,
+  { byCode = false } = {},
+): Promise<Signed> {
   const id = randomUUID();
-  await tx.insert(signIns).values({ id, userId: user.id, expiresAt: iso(now + REFRESH_LIFE) });
+  await tx.insert(signIns).values({
+    id,
+    userId: user.id,
+    expiresAt: iso(now + REFRESH_LIFE),
+    mayResetUntil: byCode ? iso(now + RESET_WINDOW) : null,
+  });
   return issueTokens(tx, id, user, now);
 }
 

@@ -1,7 +1,8 @@
+import { eq } from 'drizzle-orm';
 import type { User } from '../../../src/types/accounts';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database/openDatabase';
-import { Refusal } from '../../platform/Refusal';
+import type { Db, Tx } from '../../platform/database/openDatabase';
+import { found, Refusal } from '../../platform/Refusal';
 import { therapistProfiles } from '../therapists/schema';
 import { users } from './schema';
 
@@ -10,8 +11,12 @@ export const userColumns = {
   role: users.role,
   email: users.email,
   displayName: users.displayName,
+  emailConfirmedAt: users.emailConfirmedAt,
   createdAt: users.createdAt,
 };
+
+export const findUser = async (db: Db, id: string): Promise<User> =>
+  found(await db.select(userColumns).from(users).where(eq(users.id, id)), 'account');
 
 type NewUser = Pick<typeof users.$inferInsert, 'role' | 'email' | 'displayName' | 'passwordHash'>;
 

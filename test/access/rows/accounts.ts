@@ -40,4 +40,36 @@ export const rows: Row[] = [
     },
   },
   { route: routes.me, allowed: signedIn },
+  {
+    route: routes.changePassword,
+    allowed: signedIn,
+    status: 422,
+    input: () => ({ body: { password } }),
+  },
+  {
+    route: routes.correctEmail,
+    allowed: signedIn,
+    status: 422,
+    input: () => ({ body: { ...newAccount(), password: 'not the password' } }),
+  },
+  // This school has no mail, so no code is ever right.
+  {
+    route: routes.requestCode,
+    allowed: everyone,
+    status: 503,
+    input: () => ({ body: newAccount() }),
+  },
+  { route: routes.requestConfirmation, allowed: signedIn, status: 503 },
+  {
+    route: routes.verifyCode,
+    allowed: everyone,
+    status: 401,
+    input: () => ({ body: { ...newAccount(), code: '004217' } }),
+  },
+  {
+    route: routes.confirmEmail,
+    allowed: signedIn,
+    status: 422,
+    input: () => ({ body: { code: '004217' } }),
+  },
 ];

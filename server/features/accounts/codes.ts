@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import type { User } from '../../../src/types/accounts';
+import { iso } from '../../platform/clock';
+import type { Db, Tx } from '../../platform/database/openDatabase';
+import { digest } from '../../platform/secrets';
+import { clearAttempts, countAttempt, forgiveAttempt } from './attempts';
+import { CODE_LIFE, limitSubject, type CodeTarget } from './codeRequests';
+import { newCode } from './newCode';
+import { emailCodes, users } from './schema';
+import { userColumns } from './users';
+
+const MAX_WRONG_TRIES = 5;
+
+const hashOf = (id: string, code: string): string => digest(`${id} ${code}`);
+
+export async function issueCode(
+  db: Db,
+  owner: CodeTarget & { userId: string },
+  now: number,
+): Promise<{ id: string; code: string }> {
+  const id = randomUUID();
+  const code = newCode();
+  await db
+    .insert(emailCodes)
+    .values({ ...owner, id, codeHash: hashOf(id, code), expiresAt: iso(now + CODE_LIFE) });
+  return { id, code };
+}
+
+interface Guess extends CodeTarget {
+  code: string;
+  /** The network address that it came from. */
+  address: string;
+}
+
+/**
+ * Uses up a right code and runs `reward` for its owner in the same transaction. A wrong one gives
+ * undefined, and counts against every code that is live for the address.
+ */
+export async function spendCode<Reward>(
+  db: Db,
+  guess: Guess,
+  now: number,
+  reward: (tx: Tx, owner: User) => Promise<Reward>,
+): Promise<Reward | undefined> {
+  await countAttempt(db, 'guessByAddress', guess.address, now);
+  await countAttempt(db, 'guessByEmail', limitSubject(guess), now);
+
+  return db.transaction(async (tx) => {
+    // The user's row makes guesses, and changes of address or password, take turns.
+    const [owner] = await tx
+      .select(userColumns)
+      .from(users)
+      .where(eq(users.email, guess.email))
+      .for('no key update');
+    const live = await tx
+      .select()
+      .from(emailCodes)
+      .where(
+        and(
+          eq(emailCodes.email, guess.email),
+          eq(emailCodes.purpose, guess.purpose),
+          gt(emailCodes.expiresAt, iso(now)),
+          lt(emailCodes.wrongTries, MAX_WRONG_TRIES),
+        ),
+      );
+    const right = live.find(
+      ({ id, userId, codeHash }) => userId === owner?.id && codeHash === hashOf(id, guess.code),
+    );
+
+    if (!owner || !right) {
+      const ids = live.map(({ id }) => id);
+      await tx
+        .update(emailCodes)
+        .set({ wrongTries: sql`${emailCodes.wrongTries} + 1` })
+        .where(inArray(emailCodes.id, ids));
+      return undefined;
+    }
+    await tx.delete(emailCodes).where(eq(emailCodes.id, right.id));
+    await forgiveAttempt(tx, 'guessByAddress', guess.address);
+    await clearAttempts(tx, 'guessByEmail', limitSubject(guess));
+    return reward(tx, owner);
+  });
+}
