@@ -6,6 +6,8 @@ interface AuthState {
   user: User | null;
   /** The server ended the sign-in, rather than the user. */
   expired: boolean;
+  /** Carried from Welcome to the code screens. It is no param, since params become the URL. */
+  typedEmail?: string;
 }
 
 const initialState: AuthState = { restored: false, user: null, expired: false };
@@ -19,6 +21,12 @@ export const authSlice = createSlice({
       user: payload,
       expired: false,
     }),
+    userSeen(state, { payload }: PayloadAction<User>) {
+      if (state.user?.id === payload.id) Object.assign(state.user, payload);
+    },
+    emailTyped(state, { payload }: PayloadAction<string>) {
+      state.typedEmail = payload;
+    },
     signedOut: (_, { payload }: PayloadAction<{ expired: boolean }>) => ({
       restored: true,
       user: null,
@@ -27,4 +35,4 @@ export const authSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut } = authSlice.actions;
+export const { signedIn, userSeen, emailTyped, signedOut } = authSlice.actions;

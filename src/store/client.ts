@@ -1,4 +1,4 @@
-import { accountRoutes, type Signed } from '../types/accounts';
+import { accountRoutes, type Signed, type User } from '../types/accounts';
 import type { Credentials } from '../types/credentials';
 import type { ApiFailure } from '../types/errors';
 import type { ApiRequest, ApiResult, Transport } from './transport';
@@ -11,6 +11,10 @@ interface SignIn {
 
 export interface Client {
   send(request: ApiRequest): Promise<ApiResult>;
+  /** Sends with tokens that have not been begun, or kept. */
+  sendWith(signed: Signed, request: ApiRequest): Promise<ApiResult>;
+  /** Stores newer details of the signed-in user. */
+  remember(user: User): Promise<void>;
   restore(): Promise<Signed | null>;
   begin(signed: Signed): Promise<void>;
   end(): Promise<void>;
@@ -73,6 +77,13 @@ export function createClient(
       const signIn = current;
       const result = signIn && (await sendAs(signIn, request));
       return result && signIn === current ? result : { error: SIGNED_OUT };
+    },
+    sendWith: ({ accessToken }, request) => transport(request, accessToken),
+    async remember(user) {
+      if (current?.signed.user.id !== user.id) return;
+      if (JSON.stringify(current.signed.user) === JSON.stringify(user)) return;
+      current.signed = { ...current.signed, user };
+      await credentials.save(current.signed);
     },
     async restore() {
       const signed = await credentials.load().catch(() => null);

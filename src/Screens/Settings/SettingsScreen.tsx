@@ -9,12 +9,14 @@ import { Text } from '../../components/Text';
 import { useAppDispatch, useUser } from '../../store/hooks';
 import { signOut } from '../../store/signIn';
 import { useNavigator } from '../shared/useNavigator';
+import { useNeedsConfirming } from '../shared/useNeedsConfirming';
 import { NotificationPreferences } from './NotificationPreferences';
 
 export function SettingsScreen() {
   const navigator = useNavigator();
   const dispatch = useAppDispatch();
   const user = useUser();
+  const needsConfirming = useNeedsConfirming();
   if (!user) return null;
 
   return (
@@ -27,11 +29,19 @@ export function SettingsScreen() {
             <Text tone="muted">{user.email}</Text>
           </Stack>
         </Row>
+        {needsConfirming && (
+          <LinkRow onPress={() => navigator.navigate('ConfirmEmail')}>
+            <Text variant="strong">Confirm your email address</Text>
+          </LinkRow>
+        )}
         {user.role === 'therapist' && (
           <LinkRow onPress={() => navigator.navigate('TherapistProfile')}>
             <Text variant="strong">Your profile</Text>
           </LinkRow>
         )}
+        <LinkRow onPress={() => navigator.navigate('ChangePassword')}>
+          <Text variant="strong">Change password</Text>
+        </LinkRow>
       </Card>
       <NotificationPreferences />
       <Button kind="secondary" icon={LogOut} label="Sign out" onPress={() => dispatch(signOut())} />

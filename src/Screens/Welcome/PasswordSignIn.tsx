@@ -8,10 +8,18 @@ import { useSubmit } from '../../components/form/useSubmit';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useLoginMutation } from '../../store/accounts';
+import { emailTyped } from '../../store/authSlice';
+import { useAppDispatch } from '../../store/hooks';
+import { useSchoolQuery } from '../../store/school';
 import { accountRoutes } from '../../types/accounts';
 import { useBeginSignIn } from '../shared/useBeginSignIn';
+import { useFresh } from '../shared/useFresh';
+import { useNavigator } from '../shared/useNavigator';
 
 export function PasswordSignIn() {
+  const navigator = useNavigator();
+  const dispatch = useAppDispatch();
+  const hasMail = useFresh(useSchoolQuery()).data?.email;
   const [login] = useLoginMutation();
   const begin = useBeginSignIn();
   const [forgotten, setForgotten] = useState(false);
@@ -21,14 +29,32 @@ export function PasswordSignIn() {
   });
   const submission = useSubmit(form, (body) => begin(login({ body })));
 
+  function open(screen: 'CodeSignIn' | 'ForgotPassword'): void {
+    dispatch(emailTyped(form.getValues('email')));
+    navigator.navigate(screen);
+  }
+
   return (
     <Stack gap="lg">
       <EmailField control={form.control} name="email" onSubmit={() => form.setFocus('password')} />
       <PasswordField control={form.control} name="password" onSubmit={submission.submit} />
       <Stack gap="xs">
         <SubmitButton label="Sign in" submission={submission} />
-        <Button kind="quiet" label="Forgot password" onPress={() => setForgotten(true)} />
-        {forgotten && <Notice message="Ask the school for a link to set a new password." />}
+        {hasMail && (
+          <Button
+            kind="quiet"
+            label="Sign in with an email code"
+            onPress={() => open('CodeSignIn')}
+          />
+        )}
+        <Button
+          kind="quiet"
+          label="Forgot password"
+          onPress={() => (hasMail ? open('ForgotPassword') : setForgotten(true))}
+        />
+        {forgotten && !hasMail && (
+          <Notice message="Ask the school for a link to set a new password." />
+        )}
       </Stack>
     </Stack>
   );
