@@ -6,6 +6,10 @@ export type HomeTab = 'Upcoming' | 'Children' | 'Progress' | 'Today' | 'Schedule
 export type ScreenParams = {
   Welcome: undefined;
   CreateAccount: undefined;
+  CodeSignIn: undefined;
+  ForgotPassword: undefined;
+  ConfirmEmail: undefined;
+  ChangePassword: undefined;
   Setup: { token?: string } | undefined;
   ResetPassword: { token?: string } | undefined;
   Home: { screen: HomeTab } | undefined;

@@ -4,8 +4,12 @@ import type { Role } from '../../types/route';
 import { BookingConfirmedScreen } from '../BookingConfirmed/BookingConfirmedScreen';
 import { CallScreen } from '../Call/CallScreen';
 import { CallTicketScreen } from '../Call/CallTicketScreen';
+import { ChangePasswordScreen } from '../ChangePassword/ChangePasswordScreen';
 import { AddChildScreen, EditChildScreen } from '../ChildProfile/ChildProfileScreens';
 import { ClientRecordScreen } from '../ClientRecord/ClientRecordScreen';
+import { CodeSignInScreen } from '../CodeSignIn/CodeSignInScreen';
+import { ForgotPasswordScreen } from '../CodeSignIn/ForgotPasswordScreen';
+import { ConfirmEmailScreen } from '../ConfirmEmail/ConfirmEmailScreen';
 import { CreateAccountScreen } from '../CreateAccount/CreateAccountScreen';
 import { FindTherapistScreen } from '../FindTherapist/FindTherapistScreen';
 import { InboxScreen } from '../Inbox/InboxScreen';
@@ -57,6 +61,10 @@ export const screens: { [Name in ScreenName]: Screen<Name> } = {
   Welcome: screen(WelcomeScreen, 'welcome', 'Welcome', guest, bare),
   Home: screen(HomeScreen, '', 'Home', users, bare),
   CreateAccount: screen(CreateAccountScreen, 'create-account', 'Create account', guest),
+  CodeSignIn: screen(CodeSignInScreen, 'code', 'Sign in with a code', guest),
+  ForgotPassword: screen(ForgotPasswordScreen, 'forgot-password', 'Forgot password', guest),
+  ConfirmEmail: screen(ConfirmEmailScreen, 'confirm-email', 'Confirm your email', users),
+  ChangePassword: screen(ChangePasswordScreen, 'change-password', 'Change password', users),
   Setup: screen(SetupScreen, 'setup', 'Set up your admin account', anyone),
   ResetPassword: screen(ResetPasswordScreen, 'reset', 'Choose a new password', anyone),
   Settings: screen(SettingsScreen, 'settings', 'Settings', users),
