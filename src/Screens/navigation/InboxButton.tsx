@@ -37,8 +37,8 @@ export function InboxButton() {
 const useStyles = makeStyles((colors) => ({
   mark: {
     position: 'absolute',
-    top: 3,
-    right: 3,
+    top: 1,
+    left: 24,
     minWidth: 22,
     alignItems: 'center',
     paddingHorizontal: 4,
