@@ -13,8 +13,8 @@ export const {
     notifications: readPages(build, routes.notifications, ['Notifications']),
     unread: read(build, routes.unread, ['Notifications']),
     markRead: write(build, routes.markRead, ['Notifications']),
-    preferences: read(build, routes.preferences, ['Account']),
-    savePreferences: write(build, routes.savePreferences, ['Account']),
+    preferences: read(build, routes.preferences, ['Notifications']),
+    savePreferences: write(build, routes.savePreferences, ['Notifications']),
     registerDevice: write(build, routes.registerDevice, []),
   }),
 });

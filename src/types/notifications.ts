@@ -31,12 +31,10 @@ export type Notification = z.infer<typeof notification>;
 export const channels = ['push', 'email'] as const;
 export type Channel = (typeof channels)[number];
 
-const byChannel = z.object({
+export const preferences = z.object({
   push: z.boolean('Give true or false.'),
   email: z.boolean('Give true or false.'),
 });
-
-export const preferences = byChannel.extend({ emailConfirmed: z.boolean() });
 export type Preferences = z.infer<typeof preferences>;
 
 export const deviceToken = z.object({
@@ -81,7 +79,7 @@ export const notificationRoutes = {
     path: '/me/notification-preferences',
     summary: 'Turn push or email on or off',
     access: anyoneSignedIn,
-    body: byChannel.partial(),
+    body: preferences.partial(),
     reply: preferences,
   },
   registerDevice: {

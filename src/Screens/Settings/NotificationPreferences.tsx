@@ -8,6 +8,7 @@ import { usePreferencesQuery, useSavePreferencesMutation } from '../../store/not
 import { useSchoolQuery } from '../../store/school';
 import { channels, type Preferences } from '../../types/notifications';
 import { PushOffer } from '../shared/notifications/PushOffer';
+import { useNeedsConfirming } from '../shared/useNeedsConfirming';
 
 const labels = { push: 'Phone alerts', email: 'Email' };
 const IN_APP = 'Reminders, new notes and changes to sessions always show under the bell on Home.';
@@ -21,6 +22,7 @@ export function NotificationPreferences() {
 function ChannelChoices({ saved }: { saved: Preferences }) {
   const [save, { error, isError, originalArgs }] = useSavePreferencesMutation();
   const school = useSchoolQuery().data;
+  const needsConfirming = useNeedsConfirming();
   // A choice shows at once, and goes back if it could not be saved.
   const shown = { ...saved, ...(!isError && originalArgs?.body) };
   const works = { push: school?.push && pushService(), email: school?.email };
@@ -44,7 +46,7 @@ function ChannelChoices({ saved }: { saved: Preferences }) {
               }
             />
           )}
-          {works.email && shown.email && !saved.emailConfirmed && (
+          {shown.email && needsConfirming && (
             <Notice message="Emails start once you have confirmed your address." />
           )}
           <Notice kind="error" message={error?.message} />

@@ -4,6 +4,7 @@ import { IconButton } from '../../components/IconButton';
 import { useUser } from '../../store/hooks';
 import { AdminHomeScreen } from '../AdminHome/AdminHomeScreen';
 import { ParentHomeScreen } from '../ParentHome/ParentHomeScreen';
+import { ConfirmEmailBanner } from '../shared/ConfirmEmailBanner';
 import { useNavigator } from '../shared/useNavigator';
 import { TherapistHomeScreen } from '../TherapistHome/TherapistHomeScreen';
 import { InboxButton } from './InboxButton';
@@ -33,6 +34,7 @@ export function HomeScreen() {
           </>
         }
       />
+      <ConfirmEmailBanner />
       <Home />
     </>
   );
