@@ -81,6 +81,11 @@ test('7. Note completes a session', async () => {
 
   await openApp(family);
   await see('Completed');
+  await press(/^Notifications, \d unread/);
+  await press(/Session note ready/);
+  await see('Rolled the r twice.');
+  await press('Back');
+  await press('Back');
   await openTab('Progress');
   await screen.findByRole('img', { name: 'Say the r sound. 2 Mar: 7 of 10' });
   await screen.findByRole('img', { name: 'Take turns. 2 Mar: 0 of 10' });
