@@ -1,9 +1,11 @@
+import Fastify from 'fastify';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
 import { startSchool } from '../../test/support/school';
+import { ZEGO_SETTINGS } from '../../test/support/calls';
 import { serveWebApp } from './webApp';
 
 const SCRIPT = '/_expo/static/js/web/index-0123.js';
@@ -68,3 +70,21 @@ test.each(['/..%2fbeside.txt', '/assets/..%2f..%2fbeside.txt', '/a%00.js', '/%zz
     expect([400, 404]).toContain((await app.inject(url)).statusCode);
   },
 );
+
+test("the page may open our own socket, and ZEGOCLOUD's only when it is set up", async () => {
+  const connections = async (server) => {
+    const { headers } = await server.inject({ url: '/', headers: { host: 'school.test:8080' } });
+    return /connect-src ([^;]*)/.exec(headers['content-security-policy'])[1];
+  };
+  expect(await connections(app)).toBe("'self' ws://school.test:8080");
+
+  const withZego = Fastify();
+  await serveWebApp(withZego, join(folder, 'web'), {
+    publicUrl: 'https://school.test',
+    zego: ZEGO_SETTINGS,
+  });
+  expect(await connections(withZego)).toMatch(
+    /^'self' wss:\/\/school.test wss:\/\/zego.invalid .*zegocloud/,
+  );
+  expect(await connections(withZego)).not.toContain('coolfcloud');
+});

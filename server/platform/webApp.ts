@@ -1,20 +1,46 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from './Refusal';
+import type { Settings } from './settings';
 
-const contentSecurityPolicy = [
-  "default-src 'self'",
-  // React Native for Web writes its styles into the page.
-  "style-src 'self' 'unsafe-inline'",
-  "img-src 'self' data: blob:",
-  "media-src 'self' blob:",
-  "base-uri 'none'",
-  "form-action 'self'",
-  "frame-ancestors 'none'",
-].join('; ');
+type PageSettings = Partial<Pick<Settings, 'publicUrl' | 'zego'>>;
+
+/** Where ZEGOCLOUD's browser library signals. Its log collector, coolfcloud.com, is left out. */
+const ZEGO_DOMAINS = [
+  'zego.im',
+  'zegocloud.com',
+  'coolzcloud.com',
+  'coolbcloud.com',
+  'coolgcloud.com',
+  'cooldcloud.com',
+];
+
+const PLAIN_ORIGIN = /^https?:\/\/[\w.-]+(:\d+)?$/;
+
+function contentSecurityPolicy(origin: string, { zego }: PageSettings): string {
+  // Some versions of Safari do not count a page's own WebSocket as 'self'.
+  const sockets = PLAIN_ORIGIN.test(origin) ? [origin.replace(/^http/, 'ws')] : [];
+  const zegoHosts = zego
+    ? [
+        new URL(zego.serverUrl).origin,
+        ...ZEGO_DOMAINS.flatMap((name) => [`wss://*.${name}:*`, `https://*.${name}`]),
+      ]
+    : [];
+  return [
+    "default-src 'self'",
+    ["connect-src 'self'", ...sockets, ...zegoHosts].join(' '),
+    ...(zego ? ["worker-src 'self' blob:"] : []),
+    // React Native for Web writes its styles into the page.
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' data: blob:",
+    "media-src 'self' blob:",
+    "base-uri 'none'",
+    "form-action 'self'",
+    "frame-ancestors 'none'",
+  ].join('; ');
+}
 
 const pageHeaders = {
-  'content-security-policy': contentSecurityPolicy,
   // Set-up and password links carry a token in the URL.
   'referrer-policy': 'no-referrer',
   'x-frame-options': 'DENY',
@@ -28,7 +54,11 @@ const FILE_PATH = /\.\w+$/;
 const HASHED_PATH = /^(_expo\/static|assets)\//;
 
 /** Serves the browser build in `root`. Every screen's URL gets the page, so that reload works. */
-export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+export async function serveWebApp(
+  app: FastifyInstance,
+  root: string,
+  settings: PageSettings = {},
+): Promise<void> {
   await app.register(fastifyStatic, {
     root,
     serve: false,
@@ -42,7 +72,9 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   app.get<{ Params: { '*': string } }>('/*', (request, reply) => {
     const path = request.params['*'];
     if (API_PATH.test(path)) return reply.callNotFound();
+    const origin = settings.publicUrl ?? `${request.protocol}://${request.host}`;
     reply.headers(pageHeaders);
+    reply.header('content-security-policy', contentSecurityPolicy(origin, settings));
     if (HASHED_PATH.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
     return reply.sendFile(FILE_PATH.test(path) ? path : 'index.html');
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { callState, initialCallState } from './callState';
+import { callState, initialCallState, isMending } from './callState';
 
 const after = (events) =>
   events.reduce(callState, initialCallState({ microphone: false, camera: true }));
@@ -8,15 +8,15 @@ const steps = (...types) => types.map((type) => ({ type }));
 const muted = { type: 'peerSending', sending: { microphone: false, camera: true } };
 
 const peerEvent = fc.constantFrom(
-  ...steps('waiting', 'connecting', 'connected', 'interrupted', 'unreachable'),
+  ...steps('alone', 'peerLeft', 'connecting', 'connected', 'interrupted', 'unreachable'),
   muted,
 );
 const seeded = { seed: 1 };
 
 test('a peer who leaves and returns is not shown as muted from their last visit', () => {
-  const first = [...steps('waiting', 'connecting', 'connected'), muted];
+  const first = [...steps('alone', 'connecting', 'connected'), muted];
   expect(after(first).peer).toEqual(muted.sending);
-  expect(after([...first, ...steps('waiting')])).toMatchObject({ peer: null, hasMetPeer: true });
+  expect(after([...first, ...steps('peerLeft')])).toMatchObject({ peer: null, hasMetPeer: true });
   expect(after([...first, ...steps('connecting', 'connected')])).toMatchObject({
     phase: 'connected',
     peer: null,
@@ -24,7 +24,7 @@ test('a peer who leaves and returns is not shown as muted from their last visit'
 });
 
 test('late news of a peer who has left changes nothing', () => {
-  const alone = after(steps('connecting', 'connected', 'waiting'));
+  const alone = after(steps('connecting', 'connected', 'peerLeft'));
   for (const late of [...steps('connected', 'interrupted', 'unreachable'), muted]) {
     expect(callState(alone, late)).toBe(alone);
   }
@@ -38,6 +38,18 @@ test('nothing that the peer does turns a device on', () => {
     }),
     seeded,
   );
+});
+
+test.each(['alone', 'interrupted'])('after %s the call is mending until it connects', (drop) => {
+  const dropped = steps('connecting', 'connected', drop, 'connecting', 'unreachable', 'alone');
+  expect(after(dropped).phase).toBe('reconnecting');
+  expect(isMending(after([...dropped, ...steps('connecting', 'connected')]))).toBe(false);
+  expect(after([...dropped, ...steps('peerLeft')]).phase).toBe('waiting');
+});
+
+test('a call without our server stays on screen, but not for ever', () => {
+  const state = after([...steps('connecting', 'connected'), { type: 'server', reachable: false }]);
+  expect([state.phase, isMending(state)]).toEqual(['connected', true]);
 });
 
 test('the first ending is final', () => {

@@ -1,4 +1,7 @@
 import type { CallEnding, CallEvent, CallState, Sending } from '../types/calls';
+import { MINUTE } from './time';
+
+export const RECONNECT_LIMIT = 5 * MINUTE;
 
 export const initialCallState = (sending: Sending): CallState => ({
   phase: 'starting',
@@ -7,6 +10,8 @@ export const initialCallState = (sending: Sending): CallState => ({
   camera: sending.camera ? 'on' : 'off',
   peer: null,
   hasMetPeer: false,
+  serverReachable: true,
+  canFlip: false,
   playbackBlocked: false,
 });
 
@@ -16,15 +21,24 @@ export function callState(state: CallState, event: CallEvent): CallState {
   switch (event.type) {
     case 'ended':
       return { ...state, ending: event.ending };
-    case 'waiting':
+    case 'unheard':
+      return { ...state, phase: 'unheard' };
+    case 'peerLeft':
+      return withoutPeer(state, 'waiting');
+    case 'alone':
+      return withoutPeer(state, wasTalking(state) ? 'reconnecting' : 'waiting');
     case 'connecting':
-      return { ...state, phase: event.type, peer: null, playbackBlocked: false };
+      return withoutPeer(state, wasTalking(state) ? 'reconnecting' : 'connecting');
+    case 'server':
+      return { ...state, serverReachable: event.reachable };
+    case 'cameras':
+      return { ...state, canFlip: event.canFlip };
     case 'connected':
       return hasPeer(state) ? { ...state, phase: 'connected', hasMetPeer: true } : state;
     case 'interrupted':
-      return state.phase === 'connected' ? { ...state, phase: 'interrupted' } : state;
+      return state.phase === 'connected' ? { ...state, phase: 'reconnecting' } : state;
     case 'unreachable':
-      return hasPeer(state) ? { ...state, phase: 'unreachable' } : state;
+      return state.phase === 'connecting' ? { ...state, phase: 'unreachable' } : state;
     case 'peerSending':
       return hasPeer(state) ? { ...state, peer: event.sending } : state;
     case 'device':
@@ -34,7 +48,25 @@ export function callState(state: CallState, event: CallEvent): CallState {
   }
 }
 
-const hasPeer = ({ phase }: CallState): boolean => phase !== 'starting' && phase !== 'waiting';
+const hasPeer = ({ phase }: CallState): boolean =>
+  !['starting', 'unheard', 'waiting'].includes(phase);
+
+const wasTalking = ({ phase }: CallState): boolean =>
+  phase === 'connected' || phase === 'reconnecting';
+
+const withoutPeer = (state: CallState, phase: CallState['phase']): CallState => ({
+  ...state,
+  phase,
+  peer: null,
+  playbackBlocked: false,
+});
+
+/**
+ * Whether the call is living on `RECONNECT_LIMIT`. That holds without our server even while sound
+ * and pictures flow, since only the server can say that the call must stop.
+ */
+export const isMending = (state: CallState): boolean =>
+  state.phase === 'reconnecting' || !state.serverReachable;
 
 export const canJoinAgain = (ending: CallEnding): boolean =>
-  ending === 'left' || ending === 'lost' || ending === 'replaced';
+  ['left', 'lost', 'replaced', 'providerFailed'].includes(ending);

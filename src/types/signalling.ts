@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { token } from './accounts';
 import type { CallEnding } from './calls';
 
-/** The direct provider's WebSocket, below `/api`. */
+/** The WebSocket that a device holds for as long as it is in a call, below `/api`. */
 export const SIGNALLING_PATH = '/calls/socket';
 
 /** The server speaks at least this often, so that a device can tell quiet from cut off. */
@@ -17,6 +17,9 @@ export const closeCodes = {
 } as const satisfies Partial<Record<CallEnding, number>>;
 export type ServerEnding = keyof typeof closeCodes;
 
+/** The close code with which a device hangs up. Any other means that it may be back. */
+export const HANG_UP_CODE = 1000;
+
 const signal = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['offer', 'answer']), sdp: z.string().max(60_000) }),
   z.object({
@@ -27,9 +30,11 @@ const signal = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('sending'), microphone: z.boolean(), camera: z.boolean() }),
 ]);
 export type Signal = z.infer<typeof signal>;
+export type MediaSignal = Exclude<Signal, { kind: 'sending' }>;
 
 export const deviceMessage = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('hello'), token }),
+  z.object({ type: z.literal('hello'), token, resuming: z.boolean().optional() }),
+  z.object({ type: z.literal('renew') }),
   z.object({ type: z.literal('signal'), pairing: z.int(), signal }),
 ]);
 export type DeviceMessage = z.infer<typeof deviceMessage>;
@@ -40,6 +45,8 @@ export type DeviceMessage = z.infer<typeof deviceMessage>;
  */
 export type ServerMessage =
   | { type: 'alone' }
+  | { type: 'peerLeft' }
+  | { type: 'roomToken'; roomToken: string }
   | { type: 'paired'; pairing: number; offers: boolean }
   | { type: 'signal'; signal: Signal }
   | { type: 'heartbeat' };

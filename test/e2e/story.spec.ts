@@ -131,8 +131,10 @@ test('one session, from an empty school to the progress chart', async ({ service
 
   await test.step("the therapist saves a note, and the parent's chart shows it", async () => {
     service.setTime('2027-03-03T16:45:00-05:00');
-    await button(parent, 'Hang up').click();
-    await button(therapist, 'Hang up').click();
+    for (const page of [parent, therapist]) {
+      await button(page, 'Hang up').click();
+      await button(page, 'Leave the call').click();
+    }
 
     await fill(therapist, { 'Session summary': 'Ari asked for the red block.' });
     for (const [goal, name] of Object.entries({ 'Ask for help': '7', 'Take turns': '4' })) {

@@ -3,14 +3,10 @@ import type { ServerEnding } from '../../../src/types/signalling';
 import type { Clock } from '../../platform/clock';
 import type { Db } from '../../platform/database/openDatabase';
 import type { Admission } from './attendSocket';
-import { selectParticipant, type Claim } from './participants';
+import { selectParticipant, visitOf, type Claim, type Participant } from './participants';
 import { findToken } from './passes';
 
-async function judge(
-  db: Db,
-  claim: Claim,
-  now: number,
-): Promise<{ userId: string } | ServerEnding> {
+async function judge(db: Db, claim: Claim, now: number): Promise<Participant | ServerEnding> {
   const [session] = await selectParticipant(db, claim, now);
   if (!session) return 'refused';
   if (canJoin(session, now).allowed) return session;
@@ -29,7 +25,7 @@ export async function admit(
   if (typeof verdict === 'string') return verdict;
   return {
     bookingId: claim.bookingId,
-    userId: verdict.userId,
+    visit: visitOf(verdict, token),
     async recheck() {
       const latest = await judge(db, claim, clock());
       return typeof latest === 'string' ? latest : null;

@@ -3,10 +3,13 @@ import { SECOND } from '../../../src/rules/time';
 import {
   closeCodes,
   deviceMessage,
+  HANG_UP_CODE,
   HEARTBEAT_MS,
   type DeviceMessage,
   type ServerEnding,
 } from '../../../src/types/signalling';
+import { digest } from '../../platform/secrets';
+import type { Visit } from '../../providers/video/grants';
 import type { Rooms, Seat } from './Rooms';
 
 export const MAX_MESSAGE_BYTES = 64 * 1024;
@@ -20,7 +23,7 @@ const INTERNAL_ERROR = 1011;
 
 export interface Admission {
   bookingId: string;
-  userId: string;
+  visit: Visit;
   /** Why this person must leave now, if they must. */
   recheck(): Promise<ServerEnding | null>;
 }
@@ -28,6 +31,8 @@ export interface Admission {
 interface Door {
   rooms: Rooms;
   admit(token: string): Promise<Admission | ServerEnding>;
+  /** Absent where the provider has no tokens of its own. */
+  newRoomToken?(visit: Visit): string;
   onError(error: unknown): void;
 }
 
@@ -40,8 +45,12 @@ function parse(text: string): DeviceMessage | undefined {
 }
 
 /** Looks after one device's socket, from its hello until it closes. */
-export function attendSocket(socket: WebSocket, { rooms, admit, onError }: Door): void {
+export function attendSocket(
+  socket: WebSocket,
+  { rooms, admit, newRoomToken, onError }: Door,
+): void {
   let seat: Seat | undefined;
+  let renew: (() => Promise<void>) | undefined;
   let greeted = false;
   let answeredPing = true;
   let messages = 0;
@@ -50,15 +59,15 @@ export function attendSocket(socket: WebSocket, { rooms, admit, onError }: Door)
   const intervals = [setInterval(beat, HEARTBEAT_MS)];
   const isOpen = () => socket.readyState === socket.OPEN;
 
-  function release(): void {
+  function release(forGood: boolean): void {
     clearTimeout(helloTimeout);
     intervals.forEach(clearInterval);
-    if (seat) rooms.leave(seat);
+    if (seat) rooms.leave(seat, forGood);
   }
 
   // The seat is given up at once: a device may never answer the closing handshake.
   function close(code: number, reason: string): void {
-    release();
+    release(Object.values<number>(closeCodes).includes(code));
     socket.close(code, reason);
   }
 
@@ -85,7 +94,7 @@ export function attendSocket(socket: WebSocket, { rooms, admit, onError }: Door)
     send({ type: 'heartbeat' });
   }
 
-  async function greet(token: string): Promise<void> {
+  async function greet(token: string, resuming = false): Promise<void> {
     greeted = true;
     clearTimeout(helloTimeout);
     const admission = await admit(token);
@@ -94,11 +103,18 @@ export function attendSocket(socket: WebSocket, { rooms, admit, onError }: Door)
 
     const recheck = () => admission.recheck().then((ending) => ending && end(ending), fail);
     intervals.push(setInterval(recheck, RECHECK_MS));
-    seat = { bookingId: admission.bookingId, userId: admission.userId, send, end };
+    const { bookingId, visit } = admission;
+    if (newRoomToken) {
+      renew = async () => {
+        await recheck();
+        if (isOpen()) send({ type: 'roomToken', roomToken: newRoomToken(visit) });
+      };
+    }
+    seat = { bookingId, userId: visit.userId, joinId: digest(token), resuming, send, end };
     rooms.enter(seat);
   }
 
-  socket.on('close', release);
+  socket.on('close', (code) => release(code === HANG_UP_CODE));
   socket.on('pong', () => (answeredPing = true));
   socket.on('message', (data) => {
     if (!isOpen()) return;
@@ -106,7 +122,8 @@ export function attendSocket(socket: WebSocket, { rooms, admit, onError }: Door)
     if (messages > MAX_MESSAGES_PER_HEARTBEAT) return close(POLICY_VIOLATION, 'Too many messages.');
 
     const message = parse(data.toString());
-    if (message?.type === 'hello' && !greeted) greet(message.token).catch(fail);
+    if (message?.type === 'hello' && !greeted) greet(message.token, message.resuming).catch(fail);
+    else if (message?.type === 'renew' && renew) renew().catch(fail);
     else if (message?.type === 'signal' && seat) rooms.relay(seat, message.pairing, message.signal);
     else close(POLICY_VIOLATION, 'That message is not expected here.');
   });

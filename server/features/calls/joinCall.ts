@@ -1,12 +1,13 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { canJoin, joinWindow } from '../../../src/rules/sessions';
 import { HOUR, SECOND } from '../../../src/rules/time';
-import type { CallAccess } from '../../../src/types/calls';
+import type { CallPlace } from '../../../src/types/calls';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
 import { enforce, found } from '../../platform/Refusal';
+import type { Visit } from '../../providers/video/grants';
 import { bookings } from '../bookings/schema';
-import { selectParticipant, type Claim } from './participants';
+import { selectParticipant, visitOf, type Claim } from './participants';
 import { issuePass } from './passes';
 import { attendances } from './schema';
 
@@ -32,7 +33,7 @@ export async function joinCall(
   tx: Tx,
   claim: Claim,
   now: number,
-): Promise<Omit<CallAccess, 'provider' | 'iceServers'>> {
+): Promise<{ place: CallPlace; visit: Visit }> {
   const { bookingId } = claim;
   const session = await lockJoinable(tx, claim, now);
   await tx
@@ -46,12 +47,14 @@ export async function joinCall(
 
   const expiresAt = iso(joinWindow(session).closesAt + TOKEN_GRACE);
   const isParent = session.userId === session.parentId;
-  return {
+  const token = await issuePass(tx, { ...claim, kind: 'token', expiresAt });
+  const place: CallPlace = {
     bookingId,
     roomId: session.roomId,
-    token: await issuePass(tx, { ...claim, kind: 'token', expiresAt }),
+    token,
     role: isParent ? 'parent' : 'therapist',
     peerName: isParent ? session.therapistName : session.parentName,
     childName: session.childName,
   };
+  return { place, visit: visitOf(session, token) };
 }

@@ -115,6 +115,15 @@ test('a ticket ends after 60 seconds, or with its sign-in', async () => {
   expect((await redeem(ticket)).status).toBe(422);
 });
 
+test('a token joins its own call again, while the session and the sign-in stand', async () => {
+  const { token } = await school.call(family, callRoutes.join, session);
+  const rejoin = (secret) => school.send(null, callRoutes.joinAgain, { body: { token: secret } });
+  expect((await rejoin(token)).body).toMatchObject({ bookingId: booking.id, role: 'parent' });
+  expect((await rejoin(await ticketFor(family))).status).toBe(422);
+  await school.call(therapist, bookingRoutes.cancelBooking, session);
+  expect((await rejoin(token)).body.message).toBe('This session was cancelled.');
+});
+
 test('tokens and tickets open nothing else, and are not stored as given', async () => {
   const ticket = await ticketFor(family);
   const { token } = await school.call(family, callRoutes.join, session);

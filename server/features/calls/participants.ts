@@ -1,7 +1,9 @@
 import { and, eq, gt, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { joinWindow } from '../../../src/rules/sessions';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Visit } from '../../providers/video/grants';
 import { signIns, users } from '../accounts/schema';
 import { bookings } from '../bookings/schema';
 import { children } from '../children/schema';
@@ -46,3 +48,12 @@ export function selectParticipant(db: Db | Tx, { bookingId, signInId }: Claim, n
       ),
     );
 }
+
+export type Participant = Awaited<ReturnType<typeof selectParticipant>>[number];
+
+export const visitOf = (session: Participant, token: string): Visit => ({
+  userId: session.userId,
+  roomId: session.roomId,
+  token,
+  closesAt: joinWindow(session).closesAt,
+});

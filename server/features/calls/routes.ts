@@ -6,20 +6,22 @@ import type { Tx } from '../../platform/database/openDatabase';
 import type { Feature } from '../../platform/Feature';
 import { Refusal } from '../../platform/Refusal';
 import { reportFault } from '../../platform/reportFault';
+import { grant, roomToken } from '../../providers/video/grants';
 import { countAttempt } from '../accounts/attempts';
 import { admit } from './admit';
 import { attendSocket, MAX_MESSAGE_BYTES } from './attendSocket';
 import { issueTicket, joinCall } from './joinCall';
+import { MemoryRooms } from './MemoryRooms';
 import type { Claim } from './participants';
-import { removeExpiredPasses, spendTicket } from './passes';
-import { Rooms } from './Rooms';
+import { findToken, removeExpiredPasses, spendTicket } from './passes';
 
 export const callsFeature: Feature = async ({ db, clock, settings, serve, api }) => {
-  const { iceServers = [] } = settings;
-  const rooms = new Rooms();
+  const { zego } = settings;
+  const rooms = new MemoryRooms();
 
   async function join(tx: Tx, claim: Claim): Promise<CallAccess> {
-    return { provider: 'direct', iceServers, ...(await joinCall(tx, claim, clock())) };
+    const { place, visit } = await joinCall(tx, claim, clock());
+    return { ...place, ...grant(settings, visit) };
   }
 
   async function claimPlace(caller: Caller, bookingId: string): Promise<Claim> {
@@ -27,6 +29,10 @@ export const callsFeature: Feature = async ({ db, clock, settings, serve, api })
     await removeExpiredPasses(db, clock());
     return { bookingId, signInId: caller.signInId };
   }
+
+  serve(callRoutes.callProvider, async () => ({
+    provider: zego ? ('zego' as const) : ('direct' as const),
+  }));
 
   serve(callRoutes.join, async ({ caller, params }) => {
     const claim = await claimPlace(caller, params.id);
@@ -49,6 +55,18 @@ export const callsFeature: Feature = async ({ db, clock, settings, serve, api })
     }),
   );
 
+  serve(callRoutes.joinAgain, async ({ body }) => {
+    const claim = await findToken(db, body.token, clock());
+    if (!claim) {
+      throw new Refusal(
+        'not_allowed',
+        'This page can no longer join. Go back to the app and open the call again.',
+      );
+    }
+    await countAttempt(db, 'joinByAccount', claim.signInId, clock());
+    return db.transaction((tx) => join(tx, claim));
+  });
+
   await api.register(websocket, {
     options: { maxPayload: MAX_MESSAGE_BYTES },
     // Waiting for a device that has dropped off the network would hold up a shutdown.
@@ -59,6 +77,7 @@ export const callsFeature: Feature = async ({ db, clock, settings, serve, api })
     attendSocket(socket, {
       rooms,
       admit: (token) => admit(db, clock, token),
+      newRoomToken: zego && ((visit) => roomToken(zego, visit, clock())),
       onError: (error) => reportFault('a call', error),
     }),
   );

@@ -5,7 +5,12 @@ import { DAY, MINUTE } from '../../../src/rules/time';
 import { accountRoutes } from '../../../src/types/accounts';
 import { bookingRoutes } from '../../../src/types/bookings';
 import { callRoutes } from '../../../src/types/calls';
-import { closeCodes, HEARTBEAT_MS, SIGNALLING_PATH } from '../../../src/types/signalling';
+import {
+  closeCodes,
+  HANG_UP_CODE,
+  HEARTBEAT_MS,
+  SIGNALLING_PATH,
+} from '../../../src/types/signalling';
 import { startSchool } from '../../../test/support/school';
 import {
   HELLO_TIMEOUT_MS,
@@ -108,6 +113,27 @@ test('a second device replaces the first, and gets no signal meant for it', asyn
   expect((await tablet.next()).signal.sdp).toBe('fresh');
 });
 
+test('hanging up is told apart from dropping out', async () => {
+  const { parent, host } = await meet();
+  host.socket.close(HANG_UP_CODE);
+  expect(await parent.next()).toEqual({ type: 'peerLeft' });
+});
+
+test('a device that comes back by itself takes its own seat, but not a newer device’s', async () => {
+  const { token } = await school.call(family, callRoutes.join, session);
+  const resume = async () => {
+    const device = await connect();
+    device.send({ type: 'hello', token, resuming: true });
+    return device;
+  };
+  await (await hello(token)).next();
+  expect(await (await resume()).next()).toEqual({ type: 'alone' });
+  const tablet = await enter(family);
+  expect(await (await resume()).closed).toBe(closeCodes.replaced);
+  await enter(therapist);
+  expect((await tablet.next()).type).toBe('paired');
+});
+
 test('only a call token gets in, and only until the window closes', async () => {
   const { token } = await school.call(family, callRoutes.join, session);
   const { ticket } = await school.call(family, callRoutes.callTicket, session);
@@ -143,7 +169,7 @@ test('signing out ends that person’s call, while saving the note ends nobody�
   await school.call(null, accountRoutes.logout, { body });
   vi.advanceTimersByTime(RECHECK_MS);
   expect(await parent.closed).toBe(closeCodes.refused);
-  expect(await host.next()).toEqual({ type: 'alone' });
+  expect(await host.next()).toEqual({ type: 'peerLeft' });
   expect((await enter(family)).greeting.type).toBe('paired');
 });
 
@@ -173,6 +199,7 @@ test('a device that stops answering loses its seat', async () => {
 test.each([
   ['text that is not JSON', ['{']],
   ['an unknown message', ['{"type":"record"}']],
+  ['a renewal with no provider to renew for', ['{"type":"renew"}']],
   ['a second hello', ['{"type":"hello","token":"again"}']],
   ['too large a message', ['x'.repeat(MAX_MESSAGE_BYTES + 1)], 1009],
   ['too many messages', Array(MAX_MESSAGES_PER_HEARTBEAT).fill(JSON.stringify(signal(0, 'x')))],

@@ -27,6 +27,81 @@ const iceServers = z.string().transform((json, context) => {
   }
 });
 
-export const videoSettings = z
-  .object({ ICE_SERVERS: iceServers.default([]) })
-  .transform((given) => ({ iceServers: given.ICE_SERVERS }));
+const APP_ID_HINT = "must be the project's AppID, a whole number.";
+
+const variables = z.object({
+  ICE_SERVERS: iceServers.default([]),
+  TURN_URLS: z
+    .string()
+    .transform((list) => list.split(',').map((url) => url.trim()))
+    .refine(
+      (urls) => urls.length <= 10 && urls.every((url) => iceUrl.safeParse(url).success),
+      'must list at most 10 addresses, such as turn:turn.example.org,turns:turn.example.org.',
+    )
+    .optional(),
+  TURN_SECRET: z.string().min(16, 'must have at least 16 characters.').optional(),
+  ZEGO_APP_ID: z
+    .string()
+    .regex(/^[1-9]\d*$/, APP_ID_HINT)
+    .transform(Number)
+    .refine((id) => id < 2 ** 32, APP_ID_HINT)
+    .optional(),
+  ZEGO_SERVER_SECRET: z
+    .string()
+    .regex(/^[!-~]{32}$/, "must be the project's ServerSecret, which has 32 characters.")
+    .optional(),
+  ZEGO_SERVER_URL: z
+    .url({
+      protocol: /^wss$/,
+      hostname: z.regexes.domain,
+      error: "must be the project's server address, starting with wss://.",
+    })
+    .optional(),
+});
+
+const sets = [
+  ['TURN_URLS', 'TURN_SECRET'],
+  ['ZEGO_APP_ID', 'ZEGO_SERVER_SECRET', 'ZEGO_SERVER_URL'],
+] as const;
+
+export interface TurnSettings {
+  urls: string[];
+  secret: string;
+}
+
+export interface ZegoSettings {
+  appId: number;
+  serverSecret: string;
+  serverUrl: string;
+}
+
+export interface VideoSettings {
+  iceServers: IceServer[];
+  turn?: TurnSettings;
+  zego?: ZegoSettings;
+}
+
+export const videoSettings = variables
+  .superRefine((given, context) => {
+    for (const names of sets) {
+      const present = names.find((name) => given[name]);
+      if (!present) continue;
+      for (const missing of names.filter((name) => !given[name])) {
+        const message = `must be set, because ${present} is.`;
+        context.addIssue({ code: 'custom', path: [missing], message });
+      }
+    }
+  })
+  .transform((given): VideoSettings => {
+    const { TURN_URLS: urls, TURN_SECRET: secret } = given;
+    const {
+      ZEGO_APP_ID: appId,
+      ZEGO_SERVER_SECRET: serverSecret,
+      ZEGO_SERVER_URL: serverUrl,
+    } = given;
+    return {
+      iceServers: given.ICE_SERVERS,
+      ...(urls && secret && { turn: { urls, secret } }),
+      ...(appId && serverSecret && serverUrl && { zego: { appId, serverSecret, serverUrl } }),
+    };
+  });

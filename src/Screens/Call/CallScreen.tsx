@@ -2,12 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Button } from '../../components/Button';
 import { video } from '../../services/video/video';
-import { useJoinMutation } from '../../store/calls';
+import { useCallProviderQuery, useJoinMutation } from '../../store/calls';
 import { useUser } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { useNavigator } from '../shared/useNavigator';
+import { CallMessage } from './CallMessage';
 import { CallVisit } from './CallVisit';
 import { HandOff } from './HandOff';
+import { CANNOT_JOIN, JOINING } from './wording';
 
 export function CallScreen({ route }: ScreenProps<'Call'>) {
   const { id } = route.params;
@@ -15,6 +17,8 @@ export function CallScreen({ route }: ScreenProps<'Call'>) {
   const isTherapist = useUser()?.role === 'therapist';
   const [requestJoin] = useJoinMutation();
   const join = useCallback(() => requestJoin({ params: { id } }).unwrap(), [requestJoin, id]);
+  const { openInBrowser } = video;
+  const school = useCallProviderQuery(undefined, { skip: !openInBrowser });
 
   // A screen that is covered or sliding away stays mounted, and must not stay on the air.
   if (!useIsFocused()) return null;
@@ -23,18 +27,24 @@ export function CallScreen({ route }: ScreenProps<'Call'>) {
   const writeNote = () => navigator.replace('WriteNote', { id });
   const back = <Button kind="quiet" label="Back" onPress={goBack} />;
 
-  return video.mode === 'handOff' ? (
-    <HandOff key={id} bookingId={id} browser={video}>
-      {isTherapist && <Button kind="secondary" label="Write note" onPress={writeNote} />}
+  if (!openInBrowser || school.data?.provider === 'zego') {
+    return (
+      <CallVisit key={id} join={join} onHangUp={isTherapist ? writeNote : goBack} exit={back} />
+    );
+  }
+  if (school.data) {
+    return (
+      <HandOff key={id} bookingId={id} openInBrowser={openInBrowser}>
+        {isTherapist && <Button kind="secondary" label="Write note" onPress={writeNote} />}
+        {back}
+      </HandOff>
+    );
+  }
+  if (!school.error) return <CallMessage {...JOINING}>{back}</CallMessage>;
+  return (
+    <CallMessage title={CANNOT_JOIN} detail={school.error.message ?? ''}>
+      <Button label="Try again" busy={school.isFetching} onPress={school.refetch} />
       {back}
-    </HandOff>
-  ) : (
-    <CallVisit
-      key={id}
-      provider={video}
-      join={join}
-      onHangUp={isTherapist ? writeNote : goBack}
-      exit={back}
-    />
+    </CallMessage>
   );
 }

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { callMemory } from '../../services/video/callMemory';
 import { video } from '../../services/video/video';
-import { useJoinWithTicketMutation } from '../../store/calls';
-import type { CallAccess } from '../../types/calls';
+import { useJoinAgainMutation, useJoinWithTicketMutation } from '../../store/calls';
 import { CallMessage } from './CallMessage';
 import { CallVisit } from './CallVisit';
 
@@ -10,19 +10,30 @@ import { CallVisit } from './CallVisit';
 export function CallTicketScreen() {
   const [ticket, setTicket] = useState<string | null>();
   const [redeem] = useJoinWithTicketMutation();
+  const [rejoin] = useJoinAgainMutation();
+  const [tokenBeforeReload] = useState(callMemory.token);
   const isFocused = useIsFocused();
 
-  useEffect(() => (video.mode === 'inApp' ? video.watchTickets(setTicket) : setTicket(null)), []);
+  useEffect(() => (video.watchTickets ? video.watchTickets(setTicket) : setTicket(null)), []);
 
-  // A ticket works once, so joining again reuses what it was traded for.
+  // A ticket works once, so every later join shows the token that it was traded for.
   const join = useMemo(() => {
-    let access: CallAccess | undefined;
-    return async () => (access ??= await redeem({ body: { ticket: ticket ?? '' } }).unwrap());
-  }, [redeem, ticket]);
+    let token = ticket ? undefined : tokenBeforeReload;
+    return async () => {
+      const request = token
+        ? rejoin({ body: { token } })
+        : redeem({ body: { ticket: ticket ?? '' } });
+      const access = await request.unwrap();
+      token = access.token;
+      callMemory.keepToken(token);
+      return access;
+    };
+  }, [redeem, rejoin, ticket, tokenBeforeReload]);
 
   if (ticket === undefined || !isFocused) return null;
-  if (ticket && video.mode === 'inApp')
-    return <CallVisit key={ticket} provider={video} join={join} />;
+  if (ticket || tokenBeforeReload) {
+    return <CallVisit key={ticket} join={join} onHangUp={() => callMemory.keepToken(undefined)} />;
+  }
   return (
     <CallMessage
       title="Open the call from the app"

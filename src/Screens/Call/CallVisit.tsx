@@ -1,15 +1,14 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { canJoinAgain } from '../../rules/callState';
-import type { VideoProvider } from '../../services/video/VideoService';
+import { callMemory } from '../../services/video/callMemory';
 import type { CallAccess, CallEnding, Sending } from '../../types/calls';
 import type { ApiFailure } from '../../types/errors';
 import { CallMessage } from './CallMessage';
 import { LiveCall } from './LiveCall';
-import { CANNOT_JOIN, endings } from './wording';
+import { CANNOT_JOIN, endings, JOINING } from './wording';
 
 interface Props {
-  provider: VideoProvider;
   /** Must keep its identity: a new function joins anew. */
   join(): Promise<CallAccess>;
   onHangUp?(): void;
@@ -17,16 +16,18 @@ interface Props {
   exit?: ReactNode;
 }
 
+const BOTH_ON: Sending = { microphone: true, camera: true };
+
 type Step =
   | { name: 'joining' }
   | { name: 'live'; access: CallAccess }
   | { name: 'refused'; failure: ApiFailure }
   | { name: 'ended'; ending: CallEnding };
 
-/** Joins a call, holds it, and explains its end. Mute and camera-off last through a new try. */
-export function CallVisit({ provider, join, onHangUp, exit }: Props) {
+/** Joins a call, holds it, and explains its end. Mute and camera-off last through a new try or a reload. */
+export function CallVisit({ join, onHangUp, exit }: Props) {
   const [step, setStep] = useState<Step>({ name: 'joining' });
-  const [sending, setSending] = useState<Sending>({ microphone: true, camera: true });
+  const [sending, setSending] = useState<Sending>();
   const isJoining = step.name === 'joining';
   const joinAgain = () => setStep({ name: 'joining' });
 
@@ -40,21 +41,18 @@ export function CallVisit({ provider, join, onHangUp, exit }: Props) {
     return () => void (isCurrent = false);
   }, [isJoining, join]);
 
-  const onEnd = useCallback(
-    (ending: CallEnding) => {
-      setStep({ name: 'ended', ending });
-      if (ending === 'left') onHangUp?.();
-    },
-    [onHangUp],
-  );
+  const onEnd = useCallback((ending: CallEnding) => setStep({ name: 'ended', ending }), []);
+
+  // Told only once the call is off the screen, since until then leaving it would ask again.
+  const hasLeft = step.name === 'ended' && step.ending === 'left';
+  const afterLeaving = useEffectEvent(() => onHangUp?.());
+  useEffect(() => {
+    if (hasLeft) afterLeaving();
+  }, [hasLeft]);
 
   switch (step.name) {
     case 'joining':
-      return (
-        <CallMessage title="Joining…" detail="This takes a moment.">
-          {exit}
-        </CallMessage>
-      );
+      return <CallMessage {...JOINING}>{exit}</CallMessage>;
     case 'refused':
       return (
         <CallMessage title={CANNOT_JOIN} detail={step.failure.message}>
@@ -69,16 +67,22 @@ export function CallVisit({ provider, join, onHangUp, exit }: Props) {
           {exit}
         </CallMessage>
       );
-    case 'live':
+    case 'live': {
+      const { bookingId } = step.access;
+      const wanted = sending ?? callMemory.sending(bookingId) ?? BOTH_ON;
       return (
         <LiveCall
-          provider={provider}
           access={step.access}
-          sendingAtStart={sending}
-          onSetDevice={(device, on) => setSending((before) => ({ ...before, [device]: on }))}
+          sendingAtStart={wanted}
+          onSetDevice={(device, on) => {
+            const next = { ...wanted, [device]: on };
+            setSending(next);
+            callMemory.keepSending(bookingId, next);
+          }}
           onRetry={joinAgain}
           onEnd={onEnd}
         />
       );
+    }
   }
 }

@@ -1,19 +1,18 @@
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import type { BrowserHandOff } from '../../services/video/VideoService';
 import { useCallTicketMutation } from '../../store/calls';
 import { CallMessage } from './CallMessage';
 import { CANNOT_JOIN } from './wording';
 
 interface Props {
   bookingId: string;
-  browser: BrowserHandOff;
+  openInBrowser(ticket: string): Promise<void>;
   /** The ways out. */
   children: ReactNode;
 }
 
 /** Opens the call in the phone's browser, and waits here for the user's return. */
-export function HandOff({ bookingId, browser, children }: Props) {
+export function HandOff({ bookingId, openInBrowser, children }: Props) {
   const [getTicket, { isLoading }] = useCallTicketMutation();
   const [problem, setProblem] = useState<string>();
   const isShown = useRef(true);
@@ -23,10 +22,10 @@ export function HandOff({ bookingId, browser, children }: Props) {
     const { data, error } = await getTicket({ params: { id: bookingId } });
     if (!isShown.current) return;
     if (!data) return setProblem(error?.message);
-    await browser
-      .openInBrowser(data.ticket)
-      .catch(() => setProblem('No browser could be opened. Install or enable one, and try again.'));
-  }, [bookingId, browser, getTicket]);
+    await openInBrowser(data.ticket).catch(() =>
+      setProblem('No browser could be opened. Install or enable one, and try again.'),
+    );
+  }, [bookingId, openInBrowser, getTicket]);
 
   useEffect(() => {
     isShown.current = true;

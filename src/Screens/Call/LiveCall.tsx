@@ -6,15 +6,15 @@ import { Notice } from '../../components/Notice';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { column, makeStyles, space } from '../../components/theme';
-import type { VideoProvider } from '../../services/video/VideoService';
+import { permissions } from '../../services/permissions';
 import type { CallAccess, CallEnding, Device, Sending } from '../../types/calls';
 import { CallControls } from './CallControls';
 import { CallTiles } from './CallTiles';
 import { useCall } from './useCall';
+import { useHangUp } from './useHangUp';
 import { deviceProblems } from './wording';
 
 interface Props {
-  provider: VideoProvider;
   access: CallAccess;
   sendingAtStart: Sending;
   onSetDevice(device: Device, on: boolean): void;
@@ -22,15 +22,17 @@ interface Props {
   onEnd(ending: CallEnding): void;
 }
 
-export function LiveCall({ provider, access, sendingAtStart, onSetDevice, onRetry, onEnd }: Props) {
+export function LiveCall({ access, sendingAtStart, onSetDevice, onRetry, onEnd }: Props) {
   const styles = useStyles();
-  const { state, call } = useCall(provider, access, sendingAtStart);
+  const { state, call } = useCall(access, sendingAtStart);
+  const hangUp = useHangUp(() => onEnd('left'));
 
   useEffect(() => {
     if (state.ending) onEnd(state.ending);
   }, [state.ending, onEnd]);
 
   if (!call) return null;
+  const isDenied = state.camera === 'denied' || state.microphone === 'denied';
   const problem = deviceProblems(state);
   return (
     <SafeAreaView style={styles.screen}>
@@ -49,10 +51,20 @@ export function LiveCall({ provider, access, sendingAtStart, onSetDevice, onRetr
           state={state}
           peerName={access.peerName}
           Picture={call.Picture}
-          action={state.phase === 'unreachable' && <Button label="Try again" onPress={onRetry} />}
+          action={
+            <>
+              {state.phase === 'unreachable' && <Button label="Try again" onPress={onRetry} />}
+              {state.phase === 'unheard' && (
+                <Button label="Join anyway" onPress={call.joinUnheard} />
+              )}
+            </>
+          }
         />
         <Stack gap="sm" style={column}>
           <Notice kind="error" message={problem} />
+          {isDenied && permissions.openSettings && (
+            <Button kind="secondary" label="Open settings" onPress={permissions.openSettings} />
+          )}
           {state.playbackBlocked && (
             <Button label="Turn on sound" icon={Volume2} onPress={call.resumePlayback} />
           )}
@@ -63,7 +75,8 @@ export function LiveCall({ provider, access, sendingAtStart, onSetDevice, onRetr
               call.setDevice(device, on);
               onSetDevice(device, on);
             }}
-            onHangUp={() => onEnd('left')}
+            onFlip={state.canFlip ? call.flipCamera : undefined}
+            onHangUp={hangUp}
           />
         </Stack>
       </Stack>

@@ -1,7 +1,8 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useReducer, useState } from 'react';
-import { callState, initialCallState } from '../../rules/callState';
-import type { Call, VideoProvider } from '../../services/video/VideoService';
+import { callState, initialCallState, isMending, RECONNECT_LIMIT } from '../../rules/callState';
+import { video } from '../../services/video/video';
+import type { Call } from '../../services/video/VideoService';
 import type { CallAccess, CallState, Sending } from '../../types/calls';
 
 /** Keeps the screen on until the returned function is called. A refusal only lets it dim. */
@@ -14,7 +15,6 @@ function keepAwake(tag: string): () => void {
 
 /** Holds one call for as long as the component is mounted. */
 export function useCall(
-  provider: VideoProvider,
   access: CallAccess,
   sendingAtStart: Sending,
 ): { state: CallState; call: Call | null } {
@@ -23,14 +23,21 @@ export function useCall(
   const [sending] = useState(sendingAtStart);
 
   useEffect(() => {
-    const started = provider.start(access, sending, report);
+    const started = video.start(access, sending, report);
     const letSleep = keepAwake(access.roomId);
     setCall(started);
     return () => {
       started.close();
       letSleep();
     };
-  }, [provider, access, sending]);
+  }, [access, sending]);
+
+  const mending = isMending(state);
+  useEffect(() => {
+    if (!mending) return;
+    const limit = setTimeout(() => report({ type: 'ended', ending: 'lost' }), RECONNECT_LIMIT);
+    return () => clearTimeout(limit);
+  }, [mending]);
 
   return { state, call };
 }

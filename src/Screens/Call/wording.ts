@@ -1,3 +1,4 @@
+import { permissions } from '../../services/permissions';
 import type { CallEnding, CallState, DeviceProblem } from '../../types/calls';
 
 export interface Message {
@@ -6,6 +7,8 @@ export interface Message {
 }
 
 export const CANNOT_JOIN = 'Could not join the call';
+
+export const JOINING = { title: 'Joining…', detail: 'This takes a moment.' };
 
 export const endings: Record<CallEnding, Required<Message>> = {
   left: { title: 'You left the call', detail: 'You can close this page and go back to the app.' },
@@ -21,7 +24,12 @@ export const endings: Record<CallEnding, Required<Message>> = {
   },
   lost: {
     title: 'The connection was lost',
-    detail: 'Check your internet connection, then join again.',
+    detail: 'The call could not reconnect. Check your internet connection, then join again.',
+  },
+  providerFailed: {
+    title: 'The video service did not connect',
+    detail:
+      'Check your internet connection, then join again. Tell the school if it keeps happening.',
   },
   insecure: {
     title: 'Calls need a secure address',
@@ -34,13 +42,24 @@ export const endings: Record<CallEnding, Required<Message>> = {
   },
 };
 
+const RECONNECTING: Message = {
+  title: 'Reconnecting…',
+  detail: 'A connection dropped. Please stay here: we keep trying for 5 minutes.',
+};
+
 /** What stands in place of the other person's picture, or null while it shows. */
 export function peerStatus(state: CallState, name: string): Message | null {
+  if (!state.serverReachable && state.phase !== 'connected') return RECONNECTING;
   switch (state.phase) {
     case 'starting':
       return {
         title: 'Getting ready…',
-        detail: 'If your browser asks, allow the camera and microphone.',
+        detail: 'If you are asked, allow the camera and microphone.',
+      };
+    case 'unheard':
+      return {
+        title: `${name} will not hear you`,
+        detail: 'You can still join, and see and hear them.',
       };
     case 'waiting':
       return {
@@ -51,8 +70,8 @@ export function peerStatus(state: CallState, name: string): Message | null {
       };
     case 'connecting':
       return { title: `Connecting to ${name}…` };
-    case 'interrupted':
-      return { title: 'Reconnecting…', detail: 'The connection is weak. Please stay here.' };
+    case 'reconnecting':
+      return RECONNECTING;
     case 'unreachable':
       return {
         title: `Cannot connect to ${name}`,
@@ -66,7 +85,9 @@ export function peerStatus(state: CallState, name: string): Message | null {
 
 const causes: Record<DeviceProblem, (devices: string) => string> = {
   denied: (devices) =>
-    `Your browser is blocking the ${devices}. Allow access in this site's settings, beside the address bar, then use the buttons below.`,
+    permissions.openSettings
+      ? `This app is not allowed to use the ${devices}. Allow it in Settings, then use the buttons below.`
+      : `Your browser is blocking the ${devices}. Allow access in this site's settings, beside the address bar, then use the buttons below.`,
   missing: (devices) => `We found no ${devices}.`,
   unavailable: (devices) =>
     `We could not start the ${devices}. Close other apps that make calls, then use the buttons below.`,

@@ -1,9 +1,11 @@
 import type { Device, DeviceProblem, DeviceState, Sending } from '../../types/calls';
 
-const constraints: Record<Device, MediaStreamConstraints> = {
+type Facing = 'user' | 'environment';
+
+const constraints = (facingMode: Facing): Record<Device, MediaStreamConstraints> => ({
   microphone: { audio: { echoCancellation: true, noiseSuppression: true } },
-  camera: { video: { facingMode: 'user', width: { ideal: 1280 }, height: { ideal: 720 } } },
-};
+  camera: { video: { facingMode, width: { ideal: 1280 }, height: { ideal: 720 } } },
+});
 
 const problems: Record<string, DeviceProblem> = {
   NotAllowedError: 'denied',
@@ -19,17 +21,13 @@ export class LocalMedia {
   private readonly wanted: Sending;
   private readonly opening = new Set<Device>();
   private closed = false;
+  private facing: Facing = 'user';
 
   constructor(
     wanted: Sending,
     private readonly onChange: (device: Device, state: DeviceState) => void,
   ) {
     this.wanted = { ...wanted };
-  }
-
-  get sending(): Sending {
-    const { microphone, camera } = this.tracks;
-    return { microphone: microphone?.enabled ?? false, camera: camera?.enabled ?? false };
   }
 
   /** Asks for both devices in one prompt. If that fails, each is tried alone to keep what works. */
@@ -48,6 +46,15 @@ export class LocalMedia {
     if (problem && !this.closed) this.onChange(device, problem);
   }
 
+  /** A phone cannot hold both cameras, so one is released before the other opens. */
+  async flip(): Promise<void> {
+    if (!this.tracks.camera) return;
+    this.facing = this.facing === 'user' ? 'environment' : 'user';
+    this.tracks.camera.stop();
+    this.tracks.camera = null;
+    await this.set('camera', true);
+  }
+
   close(): void {
     this.closed = true;
     for (const device of devices) this.tracks[device]?.stop();
@@ -57,7 +64,7 @@ export class LocalMedia {
     asked.forEach((device) => this.opening.add(device));
     try {
       const stream = await navigator.mediaDevices.getUserMedia(
-        Object.assign({}, ...asked.map((device) => constraints[device])),
+        Object.assign({}, ...asked.map((device) => constraints(this.facing)[device])),
       );
       stream.getTracks().forEach((track) => this.adopt(track));
       return null;

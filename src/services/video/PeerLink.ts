@@ -1,25 +1,20 @@
 import type { Device } from '../../types/calls';
-import type { Signal } from '../../types/signalling';
+import type { MediaSignal } from '../../types/signalling';
+import { CONNECT_TIMEOUT_MS } from './Carrier';
 import { devices, type LocalMedia } from './LocalMedia';
 import type { ReportCallEvent } from './VideoService';
 
-/** With no route at all, a browser can stay in "connecting" for ever. */
-const CONNECT_TIMEOUT_MS = 20_000;
+const ICE_RESTART_MS = 5_000;
 
 const kinds: Record<Device, string> = { microphone: 'audio', camera: 'video' };
-
-const events = {
-  connected: 'connected',
-  disconnected: 'interrupted',
-  failed: 'unreachable',
-} as const;
 
 interface PeerLinkOptions {
   iceServers: RTCIceServer[];
   offers: boolean;
   media: LocalMedia;
-  send(signal: Signal): void;
+  send(signal: MediaSignal): void;
   onTrack(track: MediaStreamTrack): void;
+  onGiveUp(): void;
   report: ReportCallEvent;
 }
 
@@ -30,10 +25,14 @@ interface PeerLinkOptions {
 export class PeerLink {
   private readonly connection: RTCPeerConnection;
   private readonly timeout = setTimeout(() => this.giveUp(), CONNECT_TIMEOUT_MS);
+  private restarts?: ReturnType<typeof setInterval>;
+  private hasConnected = false;
+  /** Tracks of one stream are played in step, which keeps lips and speech together. */
+  private readonly stream = new MediaStream();
   private steps = Promise.resolve();
 
   constructor(private readonly options: PeerLinkOptions) {
-    const { iceServers, offers, send, onTrack, report } = options;
+    const { iceServers, offers, send, onTrack } = options;
     const connection = new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
     this.connection = connection;
     connection.ontrack = ({ track }) => onTrack(track);
@@ -41,22 +40,15 @@ export class PeerLink {
       if (!candidate?.candidate) return;
       send({ kind: 'candidate', candidate: candidate.candidate, sdpMid: candidate.sdpMid });
     };
-    connection.onconnectionstatechange = () => {
-      const state = connection.connectionState;
-      if (state === 'connected') clearTimeout(this.timeout);
-      if (state in events) report({ type: events[state as keyof typeof events] });
-    };
+    connection.onconnectionstatechange = () => this.follow(connection.connectionState);
     if (offers) {
       devices.forEach((device) => connection.addTransceiver(kinds[device]));
       this.enqueue(() => this.describe('offer'));
     }
   }
 
-  receive(signal: Signal): void {
-    if (signal.kind === 'sending') {
-      const { microphone, camera } = signal;
-      this.options.report({ type: 'peerSending', sending: { microphone, camera } });
-    } else if (signal.kind === 'candidate') {
+  receive(signal: MediaSignal): void {
+    if (signal.kind === 'candidate') {
       // One address that this browser cannot use must not spoil the others.
       this.enqueue(() => this.connection.addIceCandidate(signal).catch(() => undefined));
     } else {
@@ -73,6 +65,7 @@ export class PeerLink {
 
   close(): void {
     clearTimeout(this.timeout);
+    clearInterval(this.restarts);
     this.connection.close();
   }
 
@@ -80,12 +73,36 @@ export class PeerLink {
     return this.connection.signalingState === 'closed';
   }
 
+  private follow(state: RTCPeerConnectionState): void {
+    if (state === 'connected') {
+      this.hasConnected = true;
+      clearTimeout(this.timeout);
+      clearInterval(this.restarts);
+      this.restarts = undefined;
+      this.options.report({ type: 'connected' });
+    } else if (state === 'failed' && !this.hasConnected) {
+      this.giveUp();
+    } else if (state === 'failed' || state === 'disconnected') {
+      this.options.report({ type: 'interrupted' });
+      if (this.options.offers)
+        this.restarts ??= setInterval(() => this.restartIce(), ICE_RESTART_MS);
+    }
+  }
+
+  /** Looks for a new route, as after a change of network. */
+  private restartIce(): void {
+    this.enqueue(async () => {
+      // An offer is still on its way. If it was lost, so was a socket, and a new pairing follows.
+      if (this.connection.signalingState !== 'stable') return;
+      this.connection.restartIce();
+      await this.describe('offer');
+    });
+  }
+
   private async describe(kind: 'offer' | 'answer'): Promise<void> {
-    // Tracks of one stream are played in step, which keeps lips and speech together.
-    const stream = new MediaStream();
     for (const transceiver of this.connection.getTransceivers()) {
       transceiver.direction = 'sendrecv';
-      transceiver.sender.setStreams(stream);
+      transceiver.sender.setStreams(this.stream);
     }
     await this.publish();
     await this.connection.setLocalDescription();
@@ -93,12 +110,11 @@ export class PeerLink {
   }
 
   private async publish(): Promise<void> {
-    const { media, send } = this.options;
+    const { media } = this.options;
     for (const { sender, receiver } of this.connection.getTransceivers()) {
       const device = receiver.track.kind === kinds.camera ? 'camera' : 'microphone';
       await sender.replaceTrack(media.tracks[device]);
     }
-    send({ kind: 'sending', ...media.sending });
   }
 
   private enqueue(step: () => Promise<void>): void {
@@ -111,6 +127,6 @@ export class PeerLink {
     if (this.closed) return;
     // The screen will say that there is no call, so nothing may flow behind it.
     this.close();
-    this.options.report({ type: 'unreachable' });
+    this.options.onGiveUp();
   }
 }

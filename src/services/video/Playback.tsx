@@ -2,14 +2,13 @@ import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import type { PictureProps } from './VideoService';
 
 /** Never cropped: gestures at the edge matter in therapy, and people must see all that they send. */
-function createVideo(transform = 'none'): HTMLVideoElement {
+function createVideo(): HTMLVideoElement {
   const video = Object.assign(document.createElement('video'), { muted: true, playsInline: true });
   Object.assign(video.style, {
     display: 'block',
     width: '100%',
     height: '100%',
     objectFit: 'contain',
-    transform,
   });
   return video;
 }
@@ -20,7 +19,7 @@ function createVideo(transform = 'none'): HTMLVideoElement {
  */
 export class Playback {
   private readonly elements = {
-    self: createVideo('scaleX(-1)'),
+    self: createVideo(),
     peer: createVideo(),
     sound: document.createElement('audio'),
   };
@@ -34,7 +33,18 @@ export class Playback {
   show(target: keyof Playback['elements'], track: MediaStreamTrack | null): void {
     const element = this.elements[target];
     element.srcObject = track && new MediaStream([track]);
+    const isMirror = target === 'self' && track?.getSettings().facingMode !== 'environment';
+    element.style.transform = isMirror ? 'scaleX(-1)' : 'none';
     this.play(element);
+  }
+
+  showPeer(track: MediaStreamTrack): void {
+    this.show(track.kind === 'audio' ? 'sound' : 'peer', track);
+  }
+
+  clearPeer(): void {
+    this.show('peer', null);
+    this.show('sound', null);
   }
 
   resume(): void {

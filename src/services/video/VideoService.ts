@@ -13,7 +13,10 @@ export interface Call {
   /** Fills its parent with one side's video. */
   Picture: ComponentType<PictureProps>;
   /** Turning on a device that had a problem asks for it again. */
-  setDevice(device: Device, on: boolean): void;
+  setDevice(device: Device, on: boolean): Promise<void>;
+  flipCamera(): void;
+  /** Goes on into the call after `unheard`. */
+  joinUnheard(): void;
   /** Call this from a tap, after playback was blocked. */
   resumePlayback(): void;
   close(): void;
@@ -21,16 +24,19 @@ export interface Call {
 
 export type ReportCallEvent = (event: CallEvent) => void;
 
-export interface VideoProvider {
-  mode: 'inApp';
+export interface VideoService {
   start(access: CallAccess, sending: Sending, report: ReportCallEvent): Call;
-  /** Gives the ticket that this page was opened with, then any later one. Returns a way to stop. */
-  watchTickets(listener: (ticket: string | null) => void): () => void;
+  /** Only on phones, which hand the direct provider's calls to their browser. */
+  openInBrowser?(ticket: string): Promise<void>;
+  /** Only in browsers. Gives the page's ticket, then any later one. Returns a way to stop. */
+  watchTickets?(listener: (ticket: string | null) => void): () => void;
 }
 
-export interface BrowserHandOff {
-  mode: 'handOff';
-  openInBrowser(ticket: string): Promise<void>;
+/** What a call needs in order to outlast a reload of its page. */
+export interface CallMemory {
+  sending(bookingId: string): Sending | undefined;
+  keepSending(bookingId: string, sending: Sending): void;
+  /** The call token of a page that was opened with a ticket. */
+  token(): string | undefined;
+  keepToken(token: string | undefined): void;
 }
-
-export type VideoService = VideoProvider | BrowserHandOff;

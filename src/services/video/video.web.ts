@@ -1,5 +1,9 @@
-import { startDirectCall } from './startDirectCall';
+import { browserDevices } from './browserDevices';
+import { directCarrier } from './directCarrier';
+import { holdCall } from './holdCall';
 import { TICKET_PATH, type VideoService } from './VideoService';
+import { browserZego } from './zego/browserZego';
+import { zegoCarrier } from './zego/zegoCarrier';
 
 function takeTicket(address: string): string | null {
   const { pathname, hash } = new URL(address);
@@ -12,8 +16,13 @@ function takeTicket(address: string): string | null {
 let firstTicket = takeTicket(window.location.href);
 
 export const video: VideoService = {
-  mode: 'inApp',
-  start: startDirectCall,
+  start: (access, sending, report) =>
+    holdCall(access.token, sending, report, (line) => {
+      const devices = browserDevices(sending, line);
+      return access.provider === 'zego'
+        ? zegoCarrier(access, line, (listener) => browserZego(access, devices, listener))
+        : directCarrier(access, line, devices);
+    }),
   watchTickets(listener) {
     listener(firstTicket);
     firstTicket = null;

@@ -12,6 +12,15 @@ export const rows: Row[] = [
       body: await school.call(parent, routes.callTicket, { params: { id: session.id } }),
     }),
   },
+  { route: routes.callProvider, allowed: everyone },
+  {
+    route: routes.joinAgain,
+    allowed: everyone,
+    input: async ({ school, parent, session }) => {
+      const { token } = await school.call(parent, routes.join, { params: { id: session.id } });
+      return { body: { token } };
+    },
+  },
   // It answers only an upgrade. Whom the socket admits is tested with the calls feature.
   {
     route: { method: 'GET', path: SIGNALLING_PATH, summary: 'Signalling', access: 'public' },

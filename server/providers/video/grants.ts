@@ -1,0 +1,54 @@
+import { createHmac } from 'node:crypto';
+import { MINUTE, SECOND } from '../../../src/rules/time';
+import type { ProviderAccess } from '../../../src/types/calls';
+import type { TurnSettings, VideoSettings, ZegoSettings } from './settings';
+import { token04 } from './token04';
+
+const ROOM_TOKEN_LIFE = 10 * MINUTE;
+
+/** One device's admission to a call. */
+export interface Visit {
+  userId: string;
+  roomId: string;
+  /** The secret that this join was given. */
+  token: string;
+  closesAt: number;
+}
+
+const opaqueId = (secret: string, ...parts: string[]): string =>
+  createHmac('sha256', secret).update(parts.join(':')).digest('hex').slice(0, 32);
+
+const zegoIds = ({ serverSecret }: ZegoSettings, visit: Visit) => ({
+  // The same on each of a person's devices, so that one evicts another, and new in every room.
+  userId: opaqueId(serverSecret, 'user', visit.roomId, visit.userId),
+  // Whoever knows a stream's id can play it, from any room of the account.
+  streamId: opaqueId(serverSecret, 'stream', visit.token),
+});
+
+export function roomToken(zego: ZegoSettings, visit: Visit, now: number): string {
+  // A token that ended with the window would be renewed without pause in its last seconds.
+  const expiresAt = Math.min(now + ROOM_TOKEN_LIFE, visit.closesAt + MINUTE);
+  return token04(zego, { ...zegoIds(zego, visit), roomId: visit.roomId, issuedAt: now, expiresAt });
+}
+
+/** Credentials for coturn's `use-auth-secret`, which end with the call's window. */
+function turnServer({ urls, secret }: TurnSettings, { roomId, userId, closesAt }: Visit) {
+  const username = `${Math.ceil(closesAt / SECOND)}:${opaqueId(secret, roomId, userId)}`;
+  const credential = createHmac('sha1', secret).update(username).digest('base64');
+  return { urls, username, credential };
+}
+
+/** What the school's provider needs from a device that our server has admitted. */
+export function grant(
+  { zego, turn, iceServers = [] }: Partial<VideoSettings>,
+  visit: Visit,
+): ProviderAccess {
+  if (zego)
+    return {
+      provider: 'zego',
+      appId: zego.appId,
+      serverUrl: zego.serverUrl,
+      ...zegoIds(zego, visit),
+    };
+  return { provider: 'direct', iceServers: iceServers.concat(turn ? turnServer(turn, visit) : []) };
+}

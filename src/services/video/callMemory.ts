@@ -1,0 +1,9 @@
+import type { CallMemory } from './VideoService';
+
+/** A phone app is never reloaded, so it has nothing to keep. */
+export const callMemory: CallMemory = {
+  sending: () => undefined,
+  keepSending: () => undefined,
+  token: () => undefined,
+  keepToken: () => undefined,
+};
