@@ -4,6 +4,7 @@ import { MINUTE } from '../../src/rules/time';
 import type { Signed } from '../../src/types/accounts';
 import { bookingRoutes, type Booking } from '../../src/types/bookings';
 import { callRoutes } from '../../src/types/calls';
+import { schoolOn } from '../support/school';
 import {
   test as base,
   expect,
@@ -12,6 +13,7 @@ import {
   liveDevices,
   received,
 } from './support/fixtures';
+import { controlPacketLoss, iceUsername } from './support/media';
 
 interface Session {
   family: Signed;
@@ -40,14 +42,33 @@ const test = base.extend<{ session: Session; parent: Page; host: Page }>({
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const sees = (page: Page, text: string | RegExp) => expect(page.getByText(text)).toBeVisible();
 const bothFlow = (...pages: Page[]) => Promise.all(pages.map(expectMediaFlows));
+async function hangUp(page: Page) {
+  await press(page, 'Hang up');
+  await press(page, 'Leave the call');
+}
 const expectDevices = (page: Page, kinds: string[]) =>
   expect.poll(() => liveDevices(page)).toEqual(kinds);
 
-test('two people see and hear each other, mute, and hang up', async ({ parent, host, session }) => {
+test('two people see and hear each other, mute, flip the camera and hang up', async ({
+  parent,
+  host,
+  session,
+}) => {
   const axe = new AxeBuilder({ page: host }).withTags(['wcag2a', 'wcag2aa', 'wcag22aa']);
   expect((await axe.analyze()).violations).toEqual([]);
+  await parent.addInitScript(() => {
+    const list = navigator.mediaDevices.enumerateDevices.bind(navigator.mediaDevices);
+    navigator.mediaDevices.enumerateDevices = async () => [...(await list()), ...(await list())];
+  });
   await parent.goto(session.url);
   await bothFlow(parent, host);
+  await expect(host.getByText('Flip camera')).toHaveCount(0);
+  await press(parent, 'Flip camera');
+  await expect
+    .poll(() => parent.evaluate(() => window.watched.facing))
+    .toEqual(['user', 'environment']);
+  await expectDevices(parent, ['audio', 'video']);
+  await expectMediaFlows(host);
   for (const name of ['Your video', "Maya Therapist's video"]) {
     const picture = parent.getByRole('img', { name }).locator('video');
     await expect(picture).toHaveJSProperty('paused', false);
@@ -64,39 +85,75 @@ test('two people see and hear each other, mute, and hang up', async ({ parent, h
   await expect(host.getByText(/is muted|camera is off/)).toHaveCount(0);
   await expectMediaFlows(host);
 
-  await press(parent, 'Hang up');
+  await hangUp(parent);
   await expect(parent).not.toHaveURL(/call$/);
   await expectDevices(parent, []);
   await sees(host, /They have left the call/);
-  await press(host, 'Hang up');
+  await hangUp(host);
   await expect(host).toHaveURL(/note$/);
   await expectDevices(host, []);
 });
 
-test('a peer who reloads connects again, and mute and camera-off hold', async ({
+test('a call outlasts losing every packet, a reload and a server restart, still muted', async ({
+  school,
+  baseURL,
   parent,
   host,
   session,
 }) => {
+  const losePackets = await controlPacketLoss(parent);
   await parent.goto(session.url);
   await bothFlow(parent, host);
-  await press(host, 'Mute');
-  await press(host, 'Stop camera');
+  await press(parent, 'Mute');
+  await press(parent, 'Stop camera');
+
+  async function expectRecovered() {
+    await sees(host, 'Dana Parent is muted');
+    await sees(host, 'Their camera is off.');
+    await expectMediaFlows(parent);
+    await expect(parent.getByText('Reconnecting…')).toHaveCount(0);
+    await expectDevices(parent, []);
+  }
+
+  const route = await iceUsername(parent);
+  await losePackets(100);
+  await Promise.all([sees(parent, 'Reconnecting…'), sees(host, 'Reconnecting…')]);
+  await expect.poll(() => iceUsername(parent), { message: 'ICE restarts' }).not.toBe(route);
+  await losePackets(0);
+  await expectRecovered();
+
   await parent.reload();
-  await sees(parent, 'Maya Therapist is muted');
-  await expectMediaFlows(host);
-  expect((await received(parent)).frames).toBe(0);
-  await expectDevices(host, []);
+  // A page that captures nothing may need a tap before it plays sound.
+  await expect(async () => {
+    if (await parent.getByText('Turn on sound').isVisible()) await press(parent, 'Turn on sound');
+    expect((await received(parent)).audioEnergy).toBeGreaterThan(0);
+  }).toPass();
+  await expectRecovered();
+  expect(await parent.evaluate(() => window.watched.tracks.length)).toBe(0);
+
+  school.app.server.closeAllConnections();
+  await school.app.close();
+  await expectMediaFlows(parent);
+  const restarted = schoolOn(school.db, { now: school.clock.now() });
+  try {
+    await restarted.app.listen({ host: '127.0.0.1', port: Number(new URL(baseURL!).port) });
+    await expect.poll(() => parent.evaluate(() => window.watched.connections.length)).toBe(2);
+    await expectRecovered();
+    expect(await received(host)).toEqual({ frames: 0, audioEnergy: 0 });
+  } finally {
+    restarted.app.server.closeAllConnections();
+    await restarted.close();
+  }
 });
 
-test('with the camera denied, a parent is heard and sees the therapist', async ({
+test('6. Camera denied: the parent is heard, sees the therapist and is told how to allow it', async ({
   openDevice,
   host,
   session,
 }) => {
   const parent = await openDevice(session.family, { permissions: ['microphone'] });
   await parent.goto(session.url);
-  await sees(parent, /blocking the camera\./);
+  await sees(parent, /blocking the camera\. Allow access in this site's settings/);
   await sees(host, 'Their camera is off.');
   await Promise.all([expectMediaFlows(parent), expectAudioFlows(host)]);
 
@@ -113,6 +170,7 @@ test('with both devices denied, a parent still sees and hears', async ({
   const parent = await openDevice(session.family, { permissions: [] });
   await parent.goto(session.url);
   await sees(parent, /blocking the camera and microphone/);
+  await press(parent, 'Join anyway');
   await sees(host, 'Dana Parent is muted');
   await expectMediaFlows(parent);
 });
@@ -126,7 +184,7 @@ test('hanging up during the permission prompt publishes nothing', async ({ paren
   const sockets: unknown[] = [];
   parent.on('websocket', (socket) => sockets.push(socket));
   await parent.goto(session.url);
-  await press(parent, 'Hang up');
+  await hangUp(parent);
   await expect(parent).not.toHaveURL(/call$/);
   await parent.evaluate(() => window.dispatchEvent(new Event('allow')));
 
@@ -136,11 +194,16 @@ test('hanging up during the permission prompt publishes nothing', async ({ paren
   expect(sockets).toEqual([]);
 });
 
-test("Join is one tap, and the browser's Back leaves the call", async ({ parent, host }) => {
+test("Join is one tap, and the browser's Back asks before it leaves", async ({ parent, host }) => {
   await parent.goto('/');
   await parent.getByRole('button', { name: /^Join/ }).click();
   await bothFlow(parent, host);
   await parent.goBack();
+  await press(parent, 'Stay');
+  await expect(parent).toHaveURL(/call$/);
+  await expectMediaFlows(host);
+  await parent.goBack();
+  await press(parent, 'Leave the call');
   await expectDevices(parent, []);
   await sees(host, /They have left the call/);
 });
@@ -165,16 +228,21 @@ test("a phone's ticket joins without a sign-in, and replaces the other device", 
   await expect(phone).toHaveURL('/call');
 
   await press(phone, 'Mute');
-  await press(phone, 'Hang up');
+  await hangUp(phone);
   await sees(host, /They have left the call/);
   await press(phone, 'Join again');
   await sees(host, 'Dana Parent is muted');
   await expectDevices(phone, ['video']);
 
   await phone.reload();
+  await expectMediaFlows(phone);
+  await expectDevices(phone, ['video']);
+  await hangUp(phone);
+  await sees(phone, 'You left the call');
+  await phone.reload();
   await sees(phone, 'Open the call from the app');
   await phone.goto(`/call#${await newTicket()}`);
-  await bothFlow(phone, host);
+  await expectMediaFlows(phone);
   await expect(phone).toHaveURL('/call');
 });
 
@@ -187,25 +255,6 @@ test('a call says why it has closed or cannot start', async ({ school, parent, h
   await parent.goto(session.url);
   await sees(parent, 'This session was cancelled.');
   expect(await parent.evaluate(() => window.watched.tracks.length)).toBe(0);
-});
-
-test('a lost connection to the server offers to join again', async ({ parent, host, session }) => {
-  let cutOff = async () => {};
-  await parent.routeWebSocket(/socket$/, (socket) => {
-    socket.connectToServer();
-    cutOff = () => socket.close();
-  });
-  await parent.goto(session.url);
-  await expectMediaFlows(parent);
-  await press(parent, 'Stop camera');
-  await cutOff();
-  await sees(parent, 'The connection was lost');
-  await expectDevices(parent, []);
-
-  await press(parent, 'Join again');
-  await Promise.all([expectMediaFlows(parent), expectAudioFlows(host)]);
-  await expectDevices(parent, ['audio']);
-  expect((await received(host)).frames).toBe(0);
 });
 
 test('a call with no route between the two says so', async ({ parent, host, session }) => {

@@ -2,14 +2,14 @@ import { expect, type BrowserContext, type Page } from '@playwright/test';
 
 declare global {
   interface Window {
-    watched: { connections: RTCPeerConnection[]; tracks: MediaStreamTrack[] };
+    watched: { connections: RTCPeerConnection[]; tracks: MediaStreamTrack[]; facing: unknown[] };
   }
 }
 
 /** Records each page's connections and captured tracks, so the app needs no hooks for tests. */
 export async function watchMedia(context: BrowserContext) {
   await context.addInitScript(() => {
-    window.watched = { connections: [], tracks: [] };
+    window.watched = { connections: [], tracks: [], facing: [] };
     window.RTCPeerConnection = new Proxy(RTCPeerConnection, {
       construct(Real, [configuration]) {
         const connection = new Real(configuration);
@@ -21,6 +21,8 @@ export async function watchMedia(context: BrowserContext) {
     if (!devices) return;
     const capture = devices.getUserMedia.bind(devices);
     devices.getUserMedia = async (constraints) => {
+      const { facingMode } = Object(constraints?.video);
+      if (facingMode) window.watched.facing.push(facingMode);
       const stream = await capture(constraints);
       window.watched.tracks.push(...stream.getTracks());
       return stream;
@@ -66,3 +68,25 @@ export function liveDevices(page: Page) {
       .sort(),
   );
 }
+
+/** Call it before the connection is made. Going offline would not stop a call's packets. */
+export async function controlPacketLoss(page: Page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable');
+  const lose = (packetLoss: number) =>
+    devTools.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 1,
+      downloadThroughput: -1,
+      uploadThroughput: -1,
+      packetLoss,
+    });
+  await lose(0);
+  return lose;
+}
+
+/** It changes when ICE restarts. */
+export const iceUsername = (page: Page) =>
+  page.evaluate(
+    () => /ice-ufrag:(.*)/.exec(window.watched.connections.at(-1)!.localDescription!.sdp)![1],
+  );
