@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { Builders } from '../support/builders';
 import type { Client } from '../support/client';
 import type { Mailbox } from '../support/mailbox';
+import type { Phones } from '../support/phones';
 import type { SchoolOptions } from '../support/school';
 
 interface RemoteSchool extends Builders, Client {
@@ -13,8 +14,9 @@ interface RemoteSchool extends Builders, Client {
   advance(milliseconds: number): Promise<void>;
   runJobs(): Promise<void>;
   mailbox: Mailbox;
+  phones: Phones;
   /** Empties the school and serves it with `options`. Returns its origin, which never changes. */
-  reset(options?: Pick<SchoolOptions, 'mail' | 'settings'>): Promise<string>;
+  reset(options?: Pick<SchoolOptions, 'mail' | 'push' | 'settings'>): Promise<string>;
 }
 
 const waiting = new Map<number, { resolve(result: unknown): void; reject(error: Error): void }>();

@@ -4,6 +4,7 @@ import { openDatabase, type Db } from '../../server/platform/database/openDataba
 import { createBuilders, type Builders } from './builders';
 import { createClient, type Client } from './client';
 import { createMailbox, type Mailbox } from './mailbox';
+import { createPhones, type Phones } from './phones';
 
 export { PASSWORD, type Family } from './builders';
 
@@ -21,6 +22,7 @@ export interface School extends Client, Builders {
   db: Db;
   clock: TestClock;
   mailbox: Mailbox;
+  phones: Phones;
   /** Serves on a free loopback port, and returns the origin. */
   listen(): Promise<string>;
   /** Does the background work that is due by the clock. Nothing else runs it. */
@@ -34,10 +36,12 @@ export interface SchoolOptions {
   providers?: AppOptions['providers'];
   /** Sets up mail, which then arrives in `mailbox`. */
   mail?: boolean;
+  /** Sets up push, which then arrives in `phones`. */
+  push?: boolean;
 }
 
 /** A server on `db`, which it leaves open when it closes. */
-export function schoolOn(db: Db, { now, mail, ...options }: SchoolOptions = {}): School {
+export function schoolOn(db: Db, { now, mail, push, ...options }: SchoolOptions = {}): School {
   let time = new Date(now ?? MONDAY_MORNING).getTime();
   const clock: TestClock = {
     now: () => time,
@@ -46,7 +50,8 @@ export function schoolOn(db: Db, { now, mail, ...options }: SchoolOptions = {}):
   };
   const runJobs = async (): Promise<void> => (await app.ready()).runJobs();
   const { mailbox, mailer } = createMailbox(runJobs);
-  const providers = { ...(mail && { mailer }), ...options.providers };
+  const { phones, pusher } = createPhones(runJobs);
+  const providers = { ...(mail && { mailer }), ...(push && { pusher }), ...options.providers };
   const app = buildApp({ db, clock: clock.now, manualJobs: true, ...options, providers });
   const client = createClient(app, db, clock.now);
 
@@ -55,6 +60,7 @@ export function schoolOn(db: Db, { now, mail, ...options }: SchoolOptions = {}):
     db,
     clock,
     mailbox,
+    phones,
     ...client,
     ...createBuilders(client, db, clock.now),
     runJobs,

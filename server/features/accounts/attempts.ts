@@ -20,6 +20,7 @@ export const limits = {
   // A code is one in a million, so guesses are counted over far longer than passwords are.
   guessByEmail: { max: 20, window: 7 * DAY },
   guessByAddress: { max: 300, window: HOUR },
+  moveByAccount: { max: 60, window: HOUR },
   joinByAccount: { max: 120, window: 15 * MINUTE },
 };
 

@@ -4,6 +4,6 @@ import type { Feature } from '../../platform/Feature';
 export const schoolFeature: Feature = ({ providers, serve }) => {
   serve(schoolRoutes.school, async () => ({
     email: Boolean(providers.mailer),
-    push: 'pusher' in providers && Boolean(providers.pusher),
+    push: Boolean(providers.pusher),
   }));
 };
