@@ -15,7 +15,7 @@ export async function runServer(settings: Settings, webRoot: string): Promise<vo
   const clock = Date.now;
   const { db, close: closeDatabase } = await openDatabase({ dataDir: settings.dataDir });
   const app = buildApp({ db, clock, settings });
-  await serveWebApp(app, webRoot);
+  await serveWebApp(app, webRoot, settings);
   const localUrl = await listen(app, settings).catch(async (error) => {
     await closeDatabase();
     throw error;
