@@ -11,7 +11,6 @@ import { signOut } from '../../store/signIn';
 import { useNavigator } from '../shared/useNavigator';
 import { useNeedsConfirming } from '../shared/useNeedsConfirming';
 import { NotificationPreferences } from './NotificationPreferences';
-import { NotificationPreferences } from './NotificationPreferences';
 
 export function SettingsScreen() {
   const navigator = useNavigator();
@@ -44,7 +43,6 @@ export function SettingsScreen() {
           <Text variant="strong">Change password</Text>
         </LinkRow>
       </Card>
-      <NotificationPreferences />
       <NotificationPreferences />
       <Button kind="secondary" icon={LogOut} label="Sign out" onPress={() => dispatch(signOut())} />
     </Page>

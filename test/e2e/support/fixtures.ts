@@ -15,6 +15,8 @@ export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 
 interface Fixtures {
+  /** With `test.use({ mail: true })`, mail arrives in `school.mailbox`. */
+  mail: boolean;
   /** The real server, serving the browser build. Relative addresses lead to it. */
   school: School;
   /**
@@ -25,10 +27,10 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
-  // eslint-disable-next-line no-empty-pattern
-  school: async ({}, provide) => {
-    const school = await startSchool();
+  mail: [false, { option: true }],
+
+  school: async ({ mail }, provide) => {
+    const school = await startSchool({ mail });
     await serveWebApp(school.app, WEB_BUILD);
     await provide(school);
     // Browsers hold spare connections open, which a graceful close would wait for.
