@@ -1,5 +1,6 @@
 import { bookingRoutes } from '../../../src/types/bookings';
 import type { Feature } from '../../platform/Feature';
+import { countAttempt } from '../accounts/attempts';
 import { book } from './book';
 import { cancel } from './cancel';
 import { listClients } from './clients';
@@ -25,6 +26,7 @@ export const bookingsFeature: Feature = ({ db, clock, serve }) => {
   );
 
   serve(bookingRoutes.reschedule, async ({ caller, params, body }) => {
+    await countAttempt(db, 'moveByAccount', caller.id, clock());
     const move = { id: params.id, startAt: body.startAt };
     return asOf(await db.transaction((tx) => reschedule(tx, caller, move, clock())), clock());
   });

@@ -97,6 +97,13 @@ describe('rescheduling', () => {
     expect(await starts(family, therapist)).toContain(session.startAt);
   });
 
+  test('an account can ask for 60 moves in an hour', async () => {
+    const { family, session } = await booked();
+    for (let n = 0; n < 60; n++)
+      expect((await move(family, session, at('11:00'))).status).toBe(200);
+    expect((await move(family, session, at('12:00'))).status).toBe(429);
+  });
+
   test('neither side can move it under 24 hours before, or once it is cancelled', async () => {
     const { family, therapist, session } = await booked();
     school.clock.set(Date.parse(session.startAt) - DAY + 1);
