@@ -58,6 +58,7 @@ export function CodeForm({ intro, help, submitLabel, onCode, onResend, onChangeA
         name="code"
         label="Six-digit code"
         hint={`Type or paste it. It works for ${CODE_MINUTES} minutes.`}
+        onEdit={() => form.clearErrors()}
         onFull={submission.submit}
       />
       <Stack gap="sm">

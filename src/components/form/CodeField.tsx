@@ -16,9 +16,10 @@ function digitsAfter(before: string, typed: string): string {
 }
 
 export function CodeField<Values extends FieldValues>({
+  onEdit,
   onFull,
   ...bound
-}: Bound<Values> & { onFull: () => void }) {
+}: Bound<Values> & { onEdit: () => void; onFull: () => void }) {
   const { field, fieldState } = useController(bound);
   const control = useControlStyles();
   const styles = useStyles();
@@ -27,6 +28,7 @@ export function CodeField<Values extends FieldValues>({
     const code = digitsAfter(field.value, typed);
     if (code === field.value) return;
     field.onChange(code);
+    onEdit();
     if (code.length === CODE_LENGTH) onFull();
   }
 
