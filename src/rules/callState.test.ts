@@ -52,6 +52,12 @@ test('a call without our server stays on screen, but not for ever', () => {
   expect([state.phase, isMending(state)]).toEqual(['connected', true]);
 });
 
+test('the offer to turn on sound outlasts a reconnection, but not the peer', () => {
+  const blocked = [...steps('connecting', 'connected'), { type: 'playback', blocked: true }];
+  expect(after([...blocked, ...steps('connecting', 'connected')]).playbackBlocked).toBe(true);
+  expect(after([...blocked, ...steps('peerLeft')]).playbackBlocked).toBe(false);
+});
+
 test('the first ending is final', () => {
   fc.assert(
     fc.property(fc.array(peerEvent), fc.array(peerEvent), (before, later) => {

@@ -58,7 +58,8 @@ const withoutPeer = (state: CallState, phase: CallState['phase']): CallState => 
   ...state,
   phase,
   peer: null,
-  playbackBlocked: false,
+  // A new pairing can carry on with the same stream, whose sound is then still held back.
+  playbackBlocked: state.playbackBlocked && phase === 'reconnecting',
 });
 
 /**
