@@ -10,13 +10,16 @@ export interface StoreExtra {
 
 const tagTypes = [
   'Account',
+  'Admins',
   'Bookings',
   'Children',
+  'Deletions',
   'Hours',
   'Notes',
   'Notifications',
   'Slots',
   'Therapists',
+  'Tickets',
   'TimeOff',
 ] as const;
 type Tag = (typeof tagTypes)[number];

@@ -8,6 +8,7 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   displayName: text().notNull(),
   passwordHash: text().notNull(),
+  deletionRequestedAt: instant(),
   /** Until then the address may be a typing mistake, and gets no mail but its confirmation. */
   emailConfirmedAt: instant(),
   createdAt: instant().notNull(),
