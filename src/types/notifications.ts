@@ -10,11 +10,22 @@ export const notificationKinds = [
   'reminder_24h',
   'reminder_15m',
   'note_posted',
+  'ticket_answered',
+  'profile_reviewed',
+  'password_link_made',
+  'address_freed',
+  'ticket_waiting',
+  'deletion_requested',
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
 /** All that a push carries. A newer server may send a kind that this app does not know. */
-export const pushData = z.object({ id, kind: z.string(), bookingId: id.optional() });
+export const pushData = z.object({
+  id,
+  kind: z.string(),
+  bookingId: id.optional(),
+  ticketId: id.optional(),
+});
 export type PushData = z.infer<typeof pushData>;
 
 export const notification = pushData.extend({

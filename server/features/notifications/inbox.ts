@@ -38,7 +38,8 @@ export async function listInbox(
   const sessions = await selectBookings(db).where(
     and(inArray(bookings.id, bookingIds), visibleBooking(caller)),
   );
-  const entry = ({ id, kind, at, readAt, bookingId, sessionAt }: (typeof rows)[number]) => {
+  const entry = (row: (typeof rows)[number]) => {
+    const { id, kind, at, readAt, bookingId, ticketId, sessionAt } = row;
     const session = sessions.find((one) => one.id === bookingId);
     return {
       id,
@@ -46,6 +47,7 @@ export async function listInbox(
       at,
       read: readAt !== null,
       bookingId: bookingId ?? undefined,
+      ticketId: ticketId ?? undefined,
       session: session && {
         startAt: sessionAt ?? session.startAt,
         therapyType: session.therapyType,

@@ -40,4 +40,34 @@ export const kinds: Record<NotificationKind, Kind> = {
     body: 'Open the app to read it.',
     usefulFor: 7 * DAY,
   },
+  ticket_answered: {
+    title: 'The school has replied',
+    body: 'Open the app to read the reply.',
+    usefulFor: 7 * DAY,
+  },
+  profile_reviewed: {
+    title: 'The school has reviewed your profile',
+    body: 'Open the app to see its decision.',
+    usefulFor: 7 * DAY,
+  },
+  password_link_made: {
+    title: 'The school made a password link for your account',
+    body: 'If you did not ask for one, tell the school at once.',
+    usefulFor: 7 * DAY,
+  },
+  address_freed: {
+    title: 'The school changed the email address of your account',
+    body: 'Open the app to give your own address.',
+    usefulFor: 7 * DAY,
+  },
+  ticket_waiting: {
+    title: 'A support ticket needs a reply',
+    body: 'Open the app to read it.',
+    usefulFor: 3 * DAY,
+  },
+  deletion_requested: {
+    title: 'Someone asked for their data to be deleted',
+    body: 'Open the app to complete the request within 30 days.',
+    usefulFor: 7 * DAY,
+  },
 };

@@ -11,6 +11,7 @@ export interface Notice {
   at: number;
   bookingId?: string;
   sessionAt?: string;
+  ticketId?: string;
 }
 
 // A statement holds at most 65,535 parameters.

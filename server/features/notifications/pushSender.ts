@@ -24,7 +24,12 @@ const devicesOf = (db: Db, userIds: string[], now: number) =>
 export function pushSender(db: Db, pusher: Pusher | undefined): Sender {
   async function sendOne(via: Pusher, row: Due, devices: Device[], now: number) {
     const { title, body } = kinds[row.kind];
-    const data = { id: row.id, kind: row.kind, bookingId: row.bookingId ?? undefined };
+    const data = {
+      id: row.id,
+      kind: row.kind,
+      bookingId: row.bookingId ?? undefined,
+      ticketId: row.ticketId ?? undefined,
+    };
     const push = { title, body, data, expiresAt: Date.parse(row.expiresAt) };
     const reached: string[] = [];
     let failure: Failure | undefined;

@@ -26,6 +26,7 @@ export const notifications = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     kind: text().$type<NotificationKind>().notNull(),
     bookingId: uuid().references(() => bookings.id, { onDelete: 'cascade' }),
+    ticketId: uuid(),
     /** The session's start when this was written, which a later move does not change. */
     sessionAt: instant(),
     at: instant().notNull(),

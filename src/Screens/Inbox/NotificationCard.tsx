@@ -3,7 +3,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MailX from 'lucide-react-native/icons/mail-x';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { Row, Stack } from '../../components/Stack';
@@ -16,17 +21,36 @@ import { useUser } from '../../store/hooks';
 import type { Notification, NotificationKind } from '../../types/notifications';
 import { useOpenNotification } from '../shared/notifications/useOpenNotification';
 
-const looks: Record<NotificationKind, Required<TagLook>> = {
+type Look = Required<TagLook> & { detail?: string };
+
+const looks: Record<NotificationKind, Look> = {
   session_booked: { label: 'Session booked', icon: CalendarCheck, tint: 'leaf' },
   session_moved: { label: 'Session moved to a new time', icon: CalendarClock, tint: 'marigold' },
   session_cancelled: { label: 'Session cancelled', icon: CalendarX, tint: 'coral' },
   reminder_24h: { label: 'Session reminder', icon: Bell, tint: 'sky' },
   reminder_15m: { label: '15-minute reminder', icon: AlarmClock, tint: 'sky' },
   note_posted: { label: 'Session note ready', icon: NotebookPen, tint: 'lilac' },
+  ticket_answered: { label: 'The school has replied', icon: MessagesSquare, tint: 'leaf' },
+  profile_reviewed: { label: 'Your profile was reviewed', icon: ClipboardCheck, tint: 'sky' },
+  password_link_made: {
+    label: 'The school made a password link for you',
+    detail: 'If you did not ask for one, tell the school at once.',
+    icon: KeyRound,
+    tint: 'marigold',
+  },
+  address_freed: {
+    label: 'Your email address was removed',
+    detail:
+      'Someone else says that it is theirs. Nothing else has changed. Please give your own address.',
+    icon: MailX,
+    tint: 'marigold',
+  },
+  ticket_waiting: { label: 'A ticket needs a reply', icon: MessagesSquare, tint: 'marigold' },
+  deletion_requested: { label: 'Data deletion requested', icon: UserRoundX, tint: 'coral' },
 };
 
 /** For a kind that a newer server sends. */
-const otherLook = { label: 'News from the school', icon: Bell, tint: 'sand' } as const;
+const otherLook: Look = { label: 'News from the school', icon: Bell, tint: 'sand' };
 
 interface Props {
   notification: Notification;
@@ -38,7 +62,7 @@ export function NotificationCard({ notification, isNew, now }: Props) {
   const open = useOpenNotification();
   const isParent = useUser()?.role === 'parent';
   const { kind, session, at } = notification;
-  const { label, icon, tint } = looks[kind] ?? otherLook;
+  const { label, detail, icon, tint } = looks[kind] ?? otherLook;
   const picture = <Tile icon={icon} tint={tint} size={44} />;
 
   const words = (
@@ -47,6 +71,7 @@ export function NotificationCard({ notification, isNew, now }: Props) {
         <Text variant="strong">{label}</Text>
         {isNew && <Tag label="New" tint="plum" />}
       </Row>
+      {detail && <Text variant="small">{detail}</Text>}
       {session && (
         <>
           <Text>{whenLabel(session.startAt, now)}</Text>

@@ -1,0 +1,14 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { EmptyState } from './EmptyState';
+
+/** The empty state of a list while it is searched. */
+export function NoMatches() {
+  return (
+    <EmptyState
+      icon={SearchX}
+      tint="sand"
+      title="Nothing matches"
+      message="Check the spelling, or search for fewer words."
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import { optionalText, pageQuery } from './fields';
+
+export const SEARCH_LENGTH = 100;
+
+/** The query of a paged list that can be searched. */
+export const searchQuery = pageQuery.extend({ search: optionalText(SEARCH_LENGTH).optional() });
