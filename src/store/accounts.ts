@@ -10,7 +10,7 @@ interface Lifecycle {
 }
 
 /** For the routes that reply with the user: keeps the store's and the device's copies up to date. */
-const keepsUser = {
+export const keepsUser = {
   async onQueryStarted(_: unknown, { dispatch, extra, queryFulfilled }: Lifecycle): Promise<void> {
     const reply = await queryFulfilled.catch(() => null);
     if (!reply) return;
@@ -30,6 +30,7 @@ export const {
   useChangePasswordMutation,
   useReplaceForgottenPasswordMutation,
   useMeQuery,
+  useChangeNameMutation,
   useConfirmEmailMutation,
   useCorrectEmailMutation,
 } = api
@@ -51,10 +52,21 @@ export const {
           }),
       }),
       me: read(build, accountRoutes.me, ['Account']),
+      changeName: write(build, accountRoutes.changeName, [
+        'Account',
+        'Bookings',
+        'Notes',
+        'Therapists',
+      ]),
       confirmEmail: write(build, accountRoutes.confirmEmail, ['Account']),
       correctEmail: write(build, accountRoutes.correctEmail, ['Account']),
     }),
   })
   .enhanceEndpoints({
-    endpoints: { me: keepsUser, confirmEmail: keepsUser, correctEmail: keepsUser },
+    endpoints: {
+      me: keepsUser,
+      changeName: keepsUser,
+      confirmEmail: keepsUser,
+      correctEmail: keepsUser,
+    },
   });

@@ -41,6 +41,7 @@ export const user = z.object({
   email: z.string(),
   displayName: z.string(),
   emailConfirmedAt: instant.nullable(),
+  deletionRequestedAt: instant.nullable(),
   createdAt: instant,
 });
 export type User = z.infer<typeof user>;
@@ -84,7 +85,8 @@ export const accountRoutes = {
     path: '/auth/refresh',
     summary: 'Trade a refresh token for new tokens',
     access: 'public',
-    body: z.object({ refreshToken: token }),
+    // With `userId`, a refusal tells a deleted account from a sign-in that merely ended.
+    body: z.object({ refreshToken: token, userId: id.optional() }),
     reply: signed,
   },
   logout: {
@@ -107,6 +109,14 @@ export const accountRoutes = {
     path: '/me',
     summary: 'The signed-in user',
     access: anyoneSignedIn,
+    reply: user,
+  },
+  changeName: {
+    method: 'PATCH',
+    path: '/me',
+    summary: "Change the user's name",
+    access: anyoneSignedIn,
+    body: z.object({ displayName }),
     reply: user,
   },
   changePassword: {

@@ -13,7 +13,8 @@ export const booking = z.object({
   /** Null, like `childName`, once the child's profile is deleted. */
   childId: id.nullable(),
   parentId: id,
-  therapistId: id,
+  /** Null once the therapist's account is deleted. The name is then "Former therapist". */
+  therapistId: id.nullable(),
   therapyType,
   startAt: instant,
   endAt: instant,

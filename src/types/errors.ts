@@ -5,6 +5,7 @@ export const errorStatus = {
   bad_request: 400,
   unauthenticated: 401,
   wrong_credentials: 401,
+  account_deleted: 401,
   forbidden: 403,
   not_found: 404,
   email_taken: 409,

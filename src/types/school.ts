@@ -1,12 +1,22 @@
 import * as z from 'zod';
 import type { Routes } from './route';
 
+export const processorKinds = ['zegocloud', 'firebase', 'mail', 'storage', 'turn'] as const;
+
+/** An outside service that handles data for the school. */
+export const processor = z.object({
+  kind: z.enum(processorKinds),
+  /** For the servers that the school chose itself. A host name and nothing more. */
+  host: z.string().optional(),
+});
+export type Processor = z.infer<typeof processor>;
+
 export const schoolRoutes = {
   school: {
     method: 'GET',
     path: '/school',
     summary: 'Which optional services this school has set up',
     access: 'public',
-    reply: z.object({ email: z.boolean(), push: z.boolean() }),
+    reply: z.object({ email: z.boolean(), push: z.boolean(), processors: z.array(processor) }),
   },
 } as const satisfies Routes;

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { DAY, HOUR, MINUTE } from '../../../src/rules/time';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
@@ -14,6 +14,7 @@ export const limits = {
   refreshBySignIn: { max: 30, window: 15 * MINUTE },
   linkByAddress: { max: 30, window: 15 * MINUTE },
   passwordByAccount: { max: 10, window: 15 * MINUTE },
+  deletionByAccount: { max: 10, window: DAY },
   codeByEmail: { max: 5, window: 15 * MINUTE },
   codeByEmailDaily: { max: 20, window: DAY },
   codeByAddress: { max: 400, window: HOUR },
@@ -71,4 +72,12 @@ export async function forgiveAttempt(tx: Tx, limit: Limit, subject: string): Pro
 
 export async function clearAttempts(tx: Tx, limit: Limit, subject: string): Promise<void> {
   await tx.delete(attempts).where(eq(attempts.keyHash, keyOf(limit, subject)));
+}
+
+/** Removes the subjects' counts under every limit. */
+export async function forgetSubjects(tx: Tx, subjects: string[]): Promise<void> {
+  for (const limit of Object.keys(limits) as Limit[]) {
+    const keys = subjects.map((subject) => keyOf(limit, subject));
+    await tx.delete(attempts).where(inArray(attempts.keyHash, keys));
+  }
 }

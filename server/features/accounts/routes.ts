@@ -14,7 +14,7 @@ import { removeExpired } from './removeExpired';
 import { users } from './schema';
 import { serveCodes } from './serveCodes';
 import { endSignIn, refreshSignIn, startSignIn } from './signIns';
-import { createUser, findUser } from './users';
+import { changeName, createUser, findUser } from './users';
 
 export const accountsFeature: Feature = (context) => {
   const { db, clock, providers, serve, every } = context;
@@ -50,7 +50,7 @@ export const accountsFeature: Feature = (context) => {
     logIn(db, { ...body, address: request.ip }, clock()),
   );
 
-  serve(accountRoutes.refresh, ({ body }) => refreshSignIn(db, body.refreshToken, clock()));
+  serve(accountRoutes.refresh, ({ body }) => refreshSignIn(db, body, clock()));
 
   serve(accountRoutes.logout, ({ body }) => endSignIn(db, body.refreshToken));
 
@@ -74,4 +74,8 @@ export const accountsFeature: Feature = (context) => {
   );
 
   serve(accountRoutes.me, ({ caller }) => findUser(db, caller.id));
+
+  serve(accountRoutes.changeName, ({ caller, body }) =>
+    changeName(db, caller.id, body.displayName),
+  );
 };

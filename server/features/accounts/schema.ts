@@ -57,7 +57,8 @@ export const attempts = pgTable('attempts', {
 });
 
 /** What an address was sent a code for. */
-export type CodePurpose = 'sign_in' | 'confirm';
+export const codePurposes = ['sign_in', 'confirm'] as const;
+export type CodePurpose = (typeof codePurposes)[number];
 
 /** A code that is still to be mailed. It is made only on sending, so it is never stored as it is. */
 export const codeRequests = pgTable('code_requests', {

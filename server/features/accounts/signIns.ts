@@ -44,8 +44,18 @@ export async function startSignIn(
   return issueTokens(tx, id, user, now);
 }
 
+async function refusalFor(tx: Tx, userId: string | undefined): Promise<Refusal> {
+  return userId && (await tx.$count(users, eq(users.id, userId))) === 0
+    ? new Refusal('account_deleted', 'This account has been deleted.')
+    : new Refusal('unauthenticated', 'Please sign in again.');
+}
+
 /** A used token lasts one more minute from its first use, in case the reply was lost. */
-export function refreshSignIn(db: Db, refreshToken: string, now: number): Promise<Signed> {
+export function refreshSignIn(
+  db: Db,
+  { refreshToken, userId }: { refreshToken: string; userId?: string },
+  now: number,
+): Promise<Signed> {
   const thisPair = eq(tokenPairs.refreshHash, digest(refreshToken));
   return db.transaction(async (tx) => {
     const [signIn] = await tx
@@ -55,7 +65,7 @@ export function refreshSignIn(db: Db, refreshToken: string, now: number): Promis
       .innerJoin(users, eq(users.id, signIns.userId))
       .where(and(thisPair, gt(tokenPairs.refreshExpiresAt, iso(now))))
       .for('no key update', { of: signIns });
-    if (!signIn) throw new Refusal('unauthenticated', 'Please sign in again.');
+    if (!signIn) throw await refusalFor(tx, userId);
     await countAttempt(tx, 'refreshBySignIn', signIn.id, now);
 
     await tx

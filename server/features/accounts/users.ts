@@ -12,11 +12,17 @@ export const userColumns = {
   email: users.email,
   displayName: users.displayName,
   emailConfirmedAt: users.emailConfirmedAt,
+  deletionRequestedAt: users.deletionRequestedAt,
   createdAt: users.createdAt,
 };
 
-export const findUser = async (db: Db, id: string): Promise<User> =>
+export const findUser = async (db: Db | Tx, id: string): Promise<User> =>
   found(await db.select(userColumns).from(users).where(eq(users.id, id)), 'account');
+
+export async function changeName(db: Db, id: string, displayName: string): Promise<User> {
+  const change = db.update(users).set({ displayName }).where(eq(users.id, id));
+  return found(await change.returning(userColumns), 'account');
+}
 
 type NewUser = Pick<typeof users.$inferInsert, 'role' | 'email' | 'displayName' | 'passwordHash'>;
 

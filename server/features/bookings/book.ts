@@ -1,9 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Booking, BookingRequest } from '../../../src/types/bookings';
+import { BOOKING_PAUSED } from '../../../src/types/deletion';
 import type { Caller } from '../../platform/access';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
-import { Refusal } from '../../platform/Refusal';
+import { notFound, Refusal } from '../../platform/Refusal';
+import { users } from '../accounts/schema';
 import { lockChild } from '../children/records';
 import { sessionBooked } from '../notifications/sessionEvents';
 import { lockTherapist } from '../therapists/profiles';
@@ -27,15 +29,29 @@ async function isResent(tx: Tx, caller: Caller, request: BookingRequest): Promis
   return true;
 }
 
+/** Who of these has asked for deletion. A request that comes now waits, then cancels the booking. */
+async function lockLeavers(tx: Tx, ids: string[]): Promise<string[]> {
+  const people = await tx
+    .select({ id: users.id, requestedAt: users.deletionRequestedAt })
+    .from(users)
+    .where(inArray(users.id, ids))
+    .orderBy(users.id)
+    .for('share');
+  return people.filter(({ requestedAt }) => requestedAt).map(({ id }) => id);
+}
+
 export async function book(
   tx: Tx,
   caller: Caller,
   request: BookingRequest,
   now: number,
 ): Promise<Booking> {
-  // The lock comes first, so that a resend waits for the original and then finds it.
+  const leavers = await lockLeavers(tx, [caller.id, request.therapistId]);
+  // This lock comes before the check, so that a resend waits for the original and then finds it.
   const therapist = await lockTherapist(tx, request.therapistId);
   if (await isResent(tx, caller, request)) return bookingFor(tx, caller, request.id);
+  if (leavers.includes(caller.id)) throw new Refusal('not_allowed', BOOKING_PAUSED);
+  if (leavers.includes(request.therapistId)) throw notFound('therapist');
 
   await lockChild(tx, caller, request.childId, now);
   const time = await openTime(tx, caller, therapist, request, now);

@@ -30,11 +30,14 @@ const hasJoined = (userId: Column) => sql<boolean>`exists (
   where ${attendances.bookingId} = ${bookings.id} and ${attendances.userId} = ${userId}
 )`;
 
+/** The name from a left join on a booking's therapist, whose account may have been deleted. */
+export const therapistNameOr = (name: Column) => sql<string>`coalesce(${name}, 'Former therapist')`;
+
 const bookingColumns = {
   ...getTableColumns(bookings),
   childName: children.name,
   parentName: parents.displayName,
-  therapistName: therapists.displayName,
+  therapistName: therapistNameOr(therapists.displayName),
   therapistTimezone: therapistProfiles.timezone,
   parentJoined: hasJoined(bookings.parentId),
   therapistJoined: hasJoined(bookings.therapistId),
@@ -48,6 +51,9 @@ export const isComing = (now: number): SQL =>
 
 /** Sessions without a note that are recent enough to be given one. */
 export const lacksNote = (now: number): SQL => isComing(now - THERAPIST_ACCESS_AFTER);
+
+export const isSessionOf = (userId: string): SQL =>
+  sql`(${eq(bookings.parentId, userId)} or ${eq(bookings.therapistId, userId)})`;
 
 export const hasEnded = (now: number): SQL => lte(bookings.endAt, iso(now));
 
@@ -63,7 +69,7 @@ export const selectBookings = (db: Db | Tx) =>
     .select(bookingColumns)
     .from(bookings)
     .innerJoin(parents, eq(parents.id, bookings.parentId))
-    .innerJoin(therapists, eq(therapists.id, bookings.therapistId))
+    .leftJoin(therapists, eq(therapists.id, bookings.therapistId))
     .leftJoin(therapistProfiles, eq(therapistProfiles.userId, bookings.therapistId))
     .leftJoin(children, eq(children.id, bookings.childId));
 

@@ -18,6 +18,7 @@ export async function reschedule(
   now: number,
 ): Promise<Booking> {
   const { therapistId } = await bookingFor(tx, caller, id);
+  if (!therapistId) throw notFound('therapist');
   // Every move holds this lock, so a resend waits for the original and then reads its result.
   const therapist = await lockTherapist(tx, therapistId);
   const booking = await bookingFor(tx, caller, id);

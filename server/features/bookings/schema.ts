@@ -14,9 +14,8 @@ export const bookings = pgTable(
     parentId: uuid()
       .notNull()
       .references(() => users.id),
-    therapistId: uuid()
-      .notNull()
-      .references(() => users.id),
+    /** Null once the therapist's account is deleted: the session stays in the child's record. */
+    therapistId: uuid().references(() => users.id, { onDelete: 'set null' }),
     therapyType: text().$type<TherapyType>().notNull(),
     startAt: instant().notNull(),
     endAt: instant().notNull(),

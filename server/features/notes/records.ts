@@ -5,6 +5,7 @@ import type { Db, Tx } from '../../platform/database/openDatabase';
 import { readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
 import { found } from '../../platform/Refusal';
 import { users } from '../accounts/schema';
+import { therapistNameOr } from '../bookings/records';
 import { bookings } from '../bookings/schema';
 import { childFor } from '../children/records';
 import { goals } from '../children/schema';
@@ -25,12 +26,12 @@ const selectNotes = (db: Db | Tx) =>
       ...getTableColumns(sessionNotes),
       sessionAt: bookings.startAt,
       therapyType: bookings.therapyType,
-      therapistName: users.displayName,
+      therapistName: therapistNameOr(users.displayName),
       scores,
     })
     .from(sessionNotes)
     .innerJoin(bookings, eq(bookings.id, sessionNotes.bookingId))
-    .innerJoin(users, eq(users.id, bookings.therapistId));
+    .leftJoin(users, eq(users.id, bookings.therapistId));
 
 export async function noteFor(
   db: Db | Tx,

@@ -1,9 +1,11 @@
 import { schoolRoutes } from '../../../src/types/school';
 import type { Feature } from '../../platform/Feature';
+import { processorsOf } from './processorsOf';
 
-export const schoolFeature: Feature = ({ providers, serve }) => {
+export const schoolFeature: Feature = ({ providers, settings, serve }) => {
   serve(schoolRoutes.school, async () => ({
     email: Boolean(providers.mailer),
     push: Boolean(providers.pusher),
+    processors: processorsOf(settings),
   }));
 };

@@ -8,6 +8,7 @@ import { Page } from '../../components/Page';
 import { useRegisterMutation } from '../../store/accounts';
 import { accountRoutes } from '../../types/accounts';
 import { NewAccountFields } from '../shared/NewAccountFields';
+import { PrivacyLink } from '../shared/PrivacyLink';
 import { useBeginSignIn } from '../shared/useBeginSignIn';
 
 const ROLES = [
@@ -31,6 +32,7 @@ export function CreateAccountScreen() {
         <Notice message="The school reviews each therapist before families can book." />
       )}
       <NewAccountFields control={form.control} onSubmit={submission.submit} />
+      <PrivacyLink />
     </Page>
   );
 }

@@ -40,6 +40,7 @@ export const rows: Row[] = [
     },
   },
   { route: routes.me, allowed: signedIn },
+  { route: routes.changeName, allowed: signedIn, input: () => ({ body: { displayName: 'Lee' } }) },
   {
     route: routes.changePassword,
     allowed: signedIn,

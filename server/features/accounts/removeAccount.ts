@@ -1,0 +1,25 @@
+import { eq } from 'drizzle-orm';
+import type { User } from '../../../src/types/accounts';
+import type { Tx } from '../../platform/database/openDatabase';
+import { forgetSubjects } from './attempts';
+import { limitSubject } from './codeRequests';
+import { codePurposes, codeRequests, signIns, users } from './schema';
+
+/** Foreign keys take most of what names the user. This also takes what has only an address or a hash. */
+export async function removeAccount(
+  tx: Tx,
+  { id, email }: Pick<User, 'id' | 'email'>,
+): Promise<void> {
+  const ended = await tx
+    .delete(signIns)
+    .where(eq(signIns.userId, id))
+    .returning({ id: signIns.id });
+  await tx.delete(users).where(eq(users.id, id));
+  await tx.delete(codeRequests).where(eq(codeRequests.email, email));
+  await forgetSubjects(tx, [
+    id,
+    email,
+    ...codePurposes.map((purpose) => limitSubject({ email, purpose })),
+    ...ended.map((signIn) => signIn.id),
+  ]);
+}

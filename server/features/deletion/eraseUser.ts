@@ -1,0 +1,40 @@
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Tx } from '../../platform/database/openDatabase';
+import { found } from '../../platform/Refusal';
+import { removeAccount } from '../accounts/removeAccount';
+import { users } from '../accounts/schema';
+import { isSessionOf } from '../bookings/records';
+import { bookings } from '../bookings/schema';
+import { children } from '../children/schema';
+import { lockTherapist } from '../therapists/profiles';
+
+/**
+ * Removes the rows of a user who has asked for it. A therapist's sessions and notes belong to the
+ * children's records, so they stay, without the therapist.
+ */
+export async function eraseUser(tx: Tx, userId: string): Promise<void> {
+  // A withdrawal either comes before this lock or finds no account.
+  const asked = await tx
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), isNotNull(users.deletionRequestedAt)))
+    .for('no key update');
+  const user = found(asked, 'deletion request');
+
+  // The usual order of locks, which the cascades below would not keep.
+  if (user.role === 'therapist') await lockTherapist(tx, userId);
+  await tx
+    .select({ id: children.id })
+    .from(children)
+    .where(eq(children.parentId, userId))
+    .for('no key update');
+  await tx
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(isSessionOf(userId))
+    .orderBy(bookings.id)
+    .for('no key update');
+
+  await tx.delete(bookings).where(eq(bookings.parentId, userId));
+  await removeAccount(tx, user);
+}

@@ -1,0 +1,51 @@
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import type { User } from '../../../src/types/accounts';
+import type { Page } from '../../../src/types/fields';
+import { iso } from '../../platform/clock';
+import type { Db, Tx } from '../../platform/database/openDatabase';
+import { DEFAULT_LIMIT, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
+import { found } from '../../platform/Refusal';
+import { countAttempt } from '../accounts/attempts';
+import { users } from '../accounts/schema';
+import { findUser, userColumns } from '../accounts/users';
+import { cancelComing } from '../bookings/cancel';
+import { isSessionOf } from '../bookings/records';
+
+/** Asking again changes nothing, so the 30 days run from the first request. */
+export async function requestDeletion(tx: Tx, userId: string, now: number): Promise<User> {
+  // Waits for any booking that is under way, so that it is cancelled with the rest.
+  const [user] = await tx
+    .update(users)
+    .set({ deletionRequestedAt: iso(now) })
+    .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)))
+    .returning(userColumns);
+  if (!user) return findUser(tx, userId);
+
+  await countAttempt(tx, 'deletionByAccount', userId, now);
+  await cancelComing(tx, isSessionOf(userId), userId, now);
+  return user;
+}
+
+export async function withdrawDeletion(tx: Tx, userId: string): Promise<User> {
+  const change = tx.update(users).set({ deletionRequestedAt: null }).where(eq(users.id, userId));
+  return found(await change.returning(userColumns), 'account');
+}
+
+export async function listRequests(
+  db: Db,
+  { search, cursor, limit = DEFAULT_LIMIT }: PageQuery & { search?: string },
+): Promise<Page<User>> {
+  const after = readCursor(cursor, timeKey);
+  const rows = await db
+    .select(userColumns)
+    .from(users)
+    .where(
+      and(
+        isNotNull(users.deletionRequestedAt),
+        after && sql`(${users.deletionRequestedAt}, ${users.id}) > (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(users.deletionRequestedAt, users.id)
+    .limit(limit + 1);
+  return toPage(rows, limit, (user) => [user.deletionRequestedAt, user.id]);
+}

@@ -1,0 +1,20 @@
+import type { Processor } from '../../../src/types/school';
+import type { Settings } from '../../platform/settings';
+
+/** Drops the scheme, port and options of an address such as `turns:host:5349?transport=tcp`. */
+const iceHost = (url: string): string[] =>
+  [URL.parse(url.replace(/^\w+:/, 'https://'))?.hostname].filter((host) => host !== undefined);
+
+/** The outside services that these settings send data to. Anyone may read the result. */
+export function processorsOf(settings: Partial<Settings>): Processor[] {
+  const { zego, firebase, mail, iceServers = [], turn } = settings;
+  // ZEGOCLOUD carries every call once it is set up, so no relay is used beside it.
+  const iceUrls = zego ? [] : [...iceServers.flatMap(({ urls }) => urls), ...(turn?.urls ?? [])];
+
+  const processors: Processor[] = [];
+  if (zego) processors.push({ kind: 'zegocloud' });
+  for (const host of new Set(iceUrls.flatMap(iceHost))) processors.push({ kind: 'turn', host });
+  if (firebase) processors.push({ kind: 'firebase' });
+  if (mail && 'smtp' in mail) processors.push({ kind: 'mail', host: mail.smtp.host });
+  return processors;
+}
