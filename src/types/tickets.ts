@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { booking } from './bookings';
-import { byId, id, instant, optionalText, page, pageQuery, text } from './fields';
+import { byId, id, instant, page, pageQuery, text } from './fields';
 import { anyoneSignedIn, roles, type Routes } from './route';
+import { searchQuery } from './search';
 
 export const MAX_SUBJECT = 120;
 export const MAX_MESSAGE = 5000;
@@ -121,7 +122,7 @@ export const ticketRoutes = {
     summary:
       'Every ticket: the open ones first, oldest first; then answered and closed, newest first',
     access: ['admin'],
-    query: pageQuery.extend({ search: optionalText(100).optional() }),
+    query: searchQuery,
     reply: page(ticketSummary),
   },
 } as const satisfies Routes;

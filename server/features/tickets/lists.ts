@@ -1,0 +1,58 @@
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
+import type { Page } from '../../../src/types/fields';
+import { ticketStatuses, type TicketSummary } from '../../../src/types/tickets';
+import type { Db } from '../../platform/database/openDatabase';
+import { DEFAULT_LIMIT, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
+import { matchesSearch } from '../../platform/search';
+import { users } from '../accounts/schema';
+import { selectTickets } from './records';
+import { tickets } from './schema';
+
+const queueKey = z.tuple([z.enum(ticketStatuses), timeKey]);
+
+const keyOf = ({ statusAt, id }: TicketSummary) => [statusAt, id];
+
+/** The tickets that follow `key`, by when they took their status. */
+function inOrder(
+  db: Db,
+  where: SQL | undefined,
+  first: 'oldest' | 'newest',
+  key: z.output<typeof timeKey> | undefined,
+) {
+  const [direction, follows] = first === 'oldest' ? [asc, sql`>`] : [desc, sql`<`];
+  const afterKey =
+    key && sql`(${tickets.statusAt}, ${tickets.id}) ${follows} (${key[0]}, ${key[1]})`;
+  return selectTickets(db)
+    .where(and(where, afterKey))
+    .orderBy(direction(tickets.statusAt), direction(tickets.id));
+}
+
+export async function ticketsOf(
+  db: Db,
+  userId: string,
+  { cursor, limit = DEFAULT_LIMIT }: PageQuery,
+): Promise<Page<TicketSummary>> {
+  const key = readCursor(cursor, timeKey);
+  const rows = await inOrder(db, eq(tickets.userId, userId), 'newest', key).limit(limit + 1);
+  return toPage(rows, limit, keyOf);
+}
+
+/** Whoever has waited longest comes first. What is dealt with follows, the latest first. */
+export async function ticketQueue(
+  db: Db,
+  { cursor, search, limit = DEFAULT_LIMIT }: PageQuery & { search?: string },
+): Promise<Page<TicketSummary>> {
+  const [from = 'open', key] = readCursor(cursor, queueKey) ?? [];
+  const matches = matchesSearch(search, [tickets.subject, users.displayName, users.email]);
+  const rows: TicketSummary[] = [];
+
+  for (const status of ticketStatuses.slice(ticketStatuses.indexOf(from))) {
+    if (rows.length > limit) break;
+    const where = and(eq(tickets.status, status), matches);
+    const first = status === 'open' ? 'oldest' : 'newest';
+    const query = inOrder(db, where, first, status === from ? key : undefined);
+    rows.push(...(await query.limit(limit + 1 - rows.length)));
+  }
+  return toPage(rows, limit, (ticket) => [ticket.status, keyOf(ticket)]);
+}

@@ -1,0 +1,72 @@
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import type { SupportTicket, TicketMessage, TicketSession } from '../../../src/types/tickets';
+import { visibleBooking, type Caller } from '../../platform/access';
+import type { Db, Tx } from '../../platform/database/openDatabase';
+import { found } from '../../platform/Refusal';
+import { users } from '../accounts/schema';
+import { asOf, selectBookings } from '../bookings/records';
+import { bookings } from '../bookings/schema';
+import { ticketMessages, tickets } from './schema';
+
+export type TicketRow = typeof tickets.$inferSelect;
+
+export const selectTickets = (db: Db | Tx) =>
+  db
+    .select({
+      ...getTableColumns(tickets),
+      userName: users.displayName,
+      userRole: users.role,
+      userEmail: users.email,
+    })
+    .from(tickets)
+    .innerJoin(users, eq(users.id, tickets.userId));
+
+/** Staff see every ticket, and anyone else only their own. */
+const visibleTicket = (caller: Caller, id: string): SQL | undefined =>
+  and(eq(tickets.id, id), caller.role === 'admin' ? undefined : eq(tickets.userId, caller.id));
+
+/** Holds the ticket until the transaction ends, so that its messages and status change together. */
+export async function lockTicket(tx: Tx, caller: Caller, id: string): Promise<TicketRow> {
+  const rows = await tx
+    .select()
+    .from(tickets)
+    .where(visibleTicket(caller, id))
+    .for('no key update');
+  return found(rows, 'ticket');
+}
+
+export const messagesOf = (db: Db | Tx, ticketId: string): Promise<TicketMessage[]> =>
+  db
+    .select({ ...getTableColumns(ticketMessages), authorName: users.displayName })
+    .from(ticketMessages)
+    .leftJoin(users, eq(users.id, ticketMessages.authorId))
+    .where(eq(ticketMessages.ticketId, ticketId))
+    .orderBy(ticketMessages.position);
+
+/** A therapist who has lost access to a session does not keep it through a ticket. */
+async function sessionOf(
+  db: Db | Tx,
+  caller: Caller,
+  { bookingId }: TicketRow,
+  now: number,
+): Promise<TicketSession | null> {
+  if (!bookingId) return null;
+  const [booking] = await selectBookings(db).where(
+    and(eq(bookings.id, bookingId), caller.role === 'admin' ? undefined : visibleBooking(caller)),
+  );
+  return booking ? asOf(booking, now) : null;
+}
+
+export async function ticketFor(
+  db: Db | Tx,
+  caller: Caller,
+  id: string,
+  now: number,
+): Promise<SupportTicket> {
+  const ticket = found(await selectTickets(db).where(visibleTicket(caller, id)), 'ticket');
+  return {
+    ...ticket,
+    session: await sessionOf(db, caller, ticket, now),
+    messages: await messagesOf(db, id),
+  };
+}
