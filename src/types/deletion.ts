@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { user } from './accounts';
-import { id, optionalText, page, pageQuery } from './fields';
+import { id, page } from './fields';
 import type { Routes } from './route';
+import { searchQuery } from './search';
 
 export const DELETION_DAYS = 30;
 
@@ -30,7 +31,7 @@ export const deletionRoutes = {
     path: '/admin/deletions',
     summary: 'Users who have asked for deletion, oldest request first',
     access: ['admin'],
-    query: pageQuery.extend({ search: optionalText(100).optional() }),
+    query: searchQuery,
     reply: page(user),
   },
   completeDeletion: {

@@ -15,6 +15,8 @@ export const limits = {
   linkByAddress: { max: 30, window: 15 * MINUTE },
   passwordByAccount: { max: 10, window: 15 * MINUTE },
   deletionByAccount: { max: 10, window: DAY },
+  ticketByAccount: { max: 20, window: DAY },
+  ticketMessageByAccount: { max: 120, window: HOUR },
   codeByEmail: { max: 5, window: 15 * MINUTE },
   codeByEmailDaily: { max: 20, window: DAY },
   codeByAddress: { max: 400, window: HOUR },

@@ -5,11 +5,13 @@ import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { DEFAULT_LIMIT, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
 import { found } from '../../platform/Refusal';
+import { matchesSearch } from '../../platform/search';
 import { countAttempt } from '../accounts/attempts';
 import { users } from '../accounts/schema';
 import { findUser, userColumns } from '../accounts/users';
 import { cancelComing } from '../bookings/cancel';
 import { isSessionOf } from '../bookings/records';
+import { deletionRequested } from '../notifications/schoolEvents';
 
 /** Asking again changes nothing, so the 30 days run from the first request. */
 export async function requestDeletion(tx: Tx, userId: string, now: number): Promise<User> {
@@ -23,6 +25,7 @@ export async function requestDeletion(tx: Tx, userId: string, now: number): Prom
 
   await countAttempt(tx, 'deletionByAccount', userId, now);
   await cancelComing(tx, isSessionOf(userId), userId, now);
+  await deletionRequested(tx, now);
   return user;
 }
 
@@ -42,6 +45,7 @@ export async function listRequests(
     .where(
       and(
         isNotNull(users.deletionRequestedAt),
+        matchesSearch(search, [users.displayName, users.email]),
         after && sql`(${users.deletionRequestedAt}, ${users.id}) > (${after[0]}, ${after[1]})`,
       ),
     )

@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/form/SearchField';
 import { allItems, List } from '../../components/List';
+import { NoMatches } from '../../components/NoMatches';
 import { Notice } from '../../components/Notice';
-import { SearchField } from '../../components/SearchField';
 import { useCompleteDeletionMutation, useDeletionsInfiniteQuery } from '../../store/deletion';
 import { useNow } from '../../store/hooks';
 import type { User } from '../../types/accounts';
@@ -69,12 +69,7 @@ export function DeletionsScreen() {
       )}
       empty={
         search ? (
-          <EmptyState
-            icon={SearchX}
-            tint="sand"
-            title="No request matches"
-            message="Check the spelling, or clear the search."
-          />
+          <NoMatches />
         ) : (
           <EmptyState
             icon={CircleCheck}

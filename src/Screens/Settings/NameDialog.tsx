@@ -1,0 +1,36 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { useSubmit } from '../../components/form/useSubmit';
+import { Stack } from '../../components/Stack';
+import { useChangeNameMutation } from '../../store/accounts';
+import { accountRoutes } from '../../types/accounts';
+
+export function NameDialog({ name, onClose }: { name: string; onClose: () => void }) {
+  const [change] = useChangeNameMutation();
+  const form = useForm({
+    resolver: zodResolver(accountRoutes.changeName.body),
+    defaultValues: { displayName: name },
+  });
+  const submission = useSubmit(form, (body) => change({ body }).unwrap().then(onClose));
+
+  return (
+    <Dialog title="Change your name" onClose={onClose}>
+      <TextField
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={submission.submit}
+      />
+      <Stack gap="sm">
+        <SubmitButton label="Save name" submission={submission} />
+        <Button kind="quiet" label="Cancel" onPress={onClose} />
+      </Stack>
+    </Dialog>
+  );
+}
