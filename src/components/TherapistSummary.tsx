@@ -1,15 +1,24 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { showsBadge } from '../rules/badge';
 import type { TherapistProfile } from '../types/therapists';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 import { Tag } from './Tag';
 import { Text } from './Text';
 import { space } from './theme';
 import { therapyLooks } from './wording/therapies';
 
-/** A therapist's name, languages and therapies, to stand beside their picture. */
+/** A therapist's name, badge, languages and therapies, to stand beside their picture. */
 export function TherapistSummary({ therapist }: { therapist: TherapistProfile }) {
   return (
     <>
-      <Text variant="heading">{therapist.displayName}</Text>
+      <Row wrap gap="sm" style={{ rowGap: 0 }}>
+        <Text variant="heading">{therapist.displayName}</Text>
+        {showsBadge(therapist) && (
+          <Stack>
+            <Tag label="Verified" tint="plum" icon={BadgeCheck} />
+          </Stack>
+        )}
+      </Row>
       {therapist.languages.length > 0 && (
         <Text variant="small" tone="muted">
           Speaks {therapist.languages.join(', ')}

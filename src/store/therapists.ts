@@ -8,6 +8,7 @@ export const {
   useFindTherapistsInfiniteQuery,
   useTherapistQuery,
   useAllTherapistsInfiniteQuery,
+  useTherapistForReviewQuery,
   useReviewTherapistMutation,
   useMyAvailabilityQuery,
   useSaveAvailabilityMutation,
@@ -19,7 +20,8 @@ export const {
     findTherapists: readPages(build, therapistRoutes.findTherapists, ['Therapists']),
     therapist: read(build, therapistRoutes.therapist, ['Therapists']),
     allTherapists: readPages(build, therapistRoutes.allTherapists, ['Therapists']),
-    reviewTherapist: write(build, therapistRoutes.reviewTherapist, ['Therapists']),
+    therapistForReview: read(build, therapistRoutes.therapistForReview, ['Therapists']),
+    reviewTherapist: write(build, therapistRoutes.reviewTherapist, ['Therapists', 'Bookings']),
     myAvailability: read(build, availabilityRoutes.myAvailability, ['Hours']),
     saveAvailability: write(build, availabilityRoutes.saveAvailability, [
       'Hours',

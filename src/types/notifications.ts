@@ -11,7 +11,6 @@ export const notificationKinds = [
   'reminder_15m',
   'note_posted',
   'ticket_answered',
-  'profile_reviewed',
   'password_link_made',
   'address_freed',
   'ticket_waiting',

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { byId, id, listOf, optionalText, page, pageQuery, text } from './fields';
 import type { Routes } from './route';
+import { searchQuery } from './search';
 
 export const therapyTypes = [
   'speech',
@@ -46,6 +47,8 @@ export const therapistProfile = z.object({
   languages: z.array(z.string()),
   sessionMinutes: z.literal(sessionLengths),
   status: z.enum(therapistStatuses),
+  /** Staff have checked the qualifications. It counts only while the status is `approved`. */
+  verified: z.boolean(),
   /** The zone of the weekly hours, once there are some. */
   timezone: z.string().nullable(),
 });
@@ -66,6 +69,22 @@ export type TherapistFilters = z.infer<typeof therapistFilters>;
 
 export const REASON_HINT = 'Give a reason. The therapist will read it.';
 export const statusReason = text(500, REASON_HINT);
+
+const review = z
+  .object({
+    status: z
+      .enum(['approved', 'rejected', 'suspended'], 'Choose approved, rejected or suspended.')
+      .optional(),
+    verified: z.boolean('Give true or false.').optional(),
+    reason: statusReason.optional(),
+    /** The qualifications that the admin saw. If they have changed since, nothing is saved. */
+    seenQualifications: profileInput.shape.qualifications.optional(),
+  })
+  .refine(({ status, verified }) => status !== undefined || verified !== undefined, {
+    path: ['status'],
+    error: 'Give a status, or say whether the therapist is verified.',
+  });
+export type Review = z.infer<typeof review>;
 
 export const therapistRoutes = {
   myProfile: {
@@ -104,19 +123,24 @@ export const therapistRoutes = {
     path: '/admin/therapists',
     summary: 'Every therapist, pending first',
     access: ['admin'],
-    query: pageQuery,
+    query: searchQuery,
     reply: page(privateProfile),
+  },
+  therapistForReview: {
+    method: 'GET',
+    path: '/admin/therapists/:id',
+    summary: "A therapist's whole profile, whatever its status",
+    access: ['admin'],
+    params: byId,
+    reply: privateProfile,
   },
   reviewTherapist: {
     method: 'PATCH',
     path: '/admin/therapists/:id',
-    summary: 'Approve a therapist, or reject one with a reason',
+    summary: 'Approve, reject or suspend a therapist, or give or remove the verified badge',
     access: ['admin'],
     params: byId,
-    body: z.object({
-      status: z.enum(['approved', 'rejected'], 'Choose approved or rejected.'),
-      reason: statusReason.optional(),
-    }),
+    body: review,
     reply: privateProfile,
   },
 } as const satisfies Routes;

@@ -9,7 +9,13 @@ import { availabilityRoutes, type AvailabilityBlock } from '../../src/types/avai
 import { bookingRoutes, type Booking } from '../../src/types/bookings';
 import { childRoutes, type Child, type ChildInput } from '../../src/types/children';
 import { noteRoutes, type NoteInput } from '../../src/types/notes';
-import { therapistRoutes, type ProfileInput, type TherapyType } from '../../src/types/therapists';
+import { staffRoutes } from '../../src/types/staff';
+import {
+  therapistRoutes,
+  type ProfileInput,
+  type Review,
+  type TherapyType,
+} from '../../src/types/therapists';
 import type { Client } from './client';
 
 /** The password of everyone whom the builders make. */
@@ -60,12 +66,19 @@ export function createBuilders({ call }: Client, db: Db, clock: Clock) {
     return call(null, accountRoutes.register, { body });
   }
 
-  /** The school's one admin, who is set up on first use. */
+  /** The school's first admin, who is set up on first use. */
   function admin(): Promise<Signed> {
     return (firstAdmin ??= createSetupLink(db, clock()).then((link) => {
       const account = { email: 'admin@example.com', displayName: 'Sam Admin', password: PASSWORD };
       return call(null, accountRoutes.setup, { body: { ...account, token: tokenIn(link) } });
     }));
+  }
+
+  async function invitedAdmin(identity: Identity = {}): Promise<Signed> {
+    const { email = `admin${++people}@example.com`, displayName = 'Jo Admin' } = identity;
+    const { path } = await call(await admin(), staffRoutes.inviteAdmin);
+    const body = { email, displayName, password: PASSWORD, token: tokenIn(path) };
+    return call(null, accountRoutes.setup, { body });
   }
 
   const parent = (identity: Identity = {}) => register('parent', 'Dana Parent', identity);
@@ -100,7 +113,7 @@ export function createBuilders({ call }: Client, db: Db, clock: Clock) {
     return signed;
   }
 
-  async function review(who: Signed, status: 'approved' | 'rejected', reason?: string) {
+  async function review(who: Signed, status: Review['status'], reason?: string) {
     const input = { params: { id: who.user.id }, body: { status, reason } };
     return call(await admin(), therapistRoutes.reviewTherapist, input);
   }
@@ -131,5 +144,17 @@ export function createBuilders({ call }: Client, db: Db, clock: Clock) {
     return call(by, noteRoutes.saveNote, { params: { id: session.id }, body });
   }
 
-  return { admin, parent, confirmed, child, family, applicant, therapist, review, booking, note };
+  return {
+    admin,
+    invitedAdmin,
+    parent,
+    confirmed,
+    child,
+    family,
+    applicant,
+    therapist,
+    review,
+    booking,
+    note,
+  };
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { DAY } from '../../../src/rules/time';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
@@ -6,7 +6,7 @@ import { Refusal } from '../../platform/Refusal';
 import { digest, newSecret } from '../../platform/secrets';
 import { oneTimeLinks, users } from './schema';
 
-const LINK_LIFE = DAY;
+export const LINK_LIFE = DAY;
 
 type Link = typeof oneTimeLinks.$inferSelect;
 
@@ -17,7 +17,7 @@ const hasAdmin = async (db: Db | Tx): Promise<boolean> =>
   (await db.$count(users, eq(users.role, 'admin'))) > 0;
 
 async function createToken(
-  db: Db,
+  db: Db | Tx,
   link: Pick<Link, 'purpose' | 'userId'>,
   now: number,
 ): Promise<string> {
@@ -33,6 +33,15 @@ export async function createSetupLink(db: Db, now: number): Promise<string | nul
   return `/setup?token=${await createToken(db, { purpose: 'setup', userId: null }, now)}`;
 }
 
+/** The path of a link that creates another admin. It is the inviter's, and goes with their account. */
+export async function createInvitation(tx: Tx, inviterId: string, now: number): Promise<string> {
+  return `/setup?token=${await createToken(tx, { purpose: 'setup', userId: inviterId }, now)}`;
+}
+
+export async function passwordLinkFor(db: Db | Tx, userId: string, now: number): Promise<string> {
+  return `/reset?token=${await createToken(db, { purpose: 'password', userId }, now)}`;
+}
+
 /** The path of a link that sets a new password, or null when no account has that address. */
 export async function createPasswordLink(
   db: Db,
@@ -43,19 +52,28 @@ export async function createPasswordLink(
     .select({ id: users.id })
     .from(users)
     .where(eq(users.email, email.trim().toLowerCase()));
-  if (!user) return null;
-  return `/reset?token=${await createToken(db, { purpose: 'password', userId: user.id }, now)}`;
+  return user ? passwordLinkFor(db, user.id, now) : null;
 }
 
-/** Uses up a link, and with it every other link for the same purpose and user. */
+/** Links are rare, so whatever touches them takes turns: two cannot both make a first admin. */
+export async function lockLinks(tx: Tx): Promise<void> {
+  await tx.execute(sql`lock table ${oneTimeLinks} in exclusive mode`);
+}
+
+/** An invitation stands alone. Any other link goes with all those for the same purpose and user. */
+function spentWith({ purpose, userId, tokenHash }: Link): SQL {
+  if (!userId) return isNull(oneTimeLinks.userId);
+  if (purpose === 'setup') return eq(oneTimeLinks.tokenHash, tokenHash);
+  return eq(oneTimeLinks.userId, userId);
+}
+
 export async function spendLink(
   tx: Tx,
   purpose: Link['purpose'],
   token: string,
   now: number,
 ): Promise<Link> {
-  // Links are rare, so they simply take turns: two of them cannot both make a first admin.
-  await tx.execute(sql`lock table ${oneTimeLinks} in exclusive mode`);
+  await lockLinks(tx);
   const samePurpose = eq(oneTimeLinks.purpose, purpose);
   const [link] = await tx
     .select()
@@ -67,9 +85,7 @@ export async function spendLink(
         gt(oneTimeLinks.expiresAt, iso(now)),
       ),
     );
-  if (!link || (purpose === 'setup' && (await hasAdmin(tx)))) throw spentLink();
-  await tx
-    .delete(oneTimeLinks)
-    .where(and(samePurpose, link.userId ? eq(oneTimeLinks.userId, link.userId) : undefined));
+  if (!link || (!link.userId && (await hasAdmin(tx)))) throw spentLink();
+  await tx.delete(oneTimeLinks).where(and(samePurpose, spentWith(link)));
   return link;
 }

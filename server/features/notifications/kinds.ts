@@ -45,11 +45,6 @@ export const kinds: Record<NotificationKind, Kind> = {
     body: 'Open the app to read the reply.',
     usefulFor: 7 * DAY,
   },
-  profile_reviewed: {
-    title: 'The school has reviewed your profile',
-    body: 'Open the app to see its decision.',
-    usefulFor: 7 * DAY,
-  },
   password_link_made: {
     title: 'The school made a password link for your account',
     body: 'If you did not ask for one, tell the school at once.',

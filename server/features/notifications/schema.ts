@@ -13,6 +13,7 @@ import type { DeviceToken, NotificationKind } from '../../../src/types/notificat
 import { instant } from '../../platform/columns';
 import { signIns, users } from '../accounts/schema';
 import { bookings } from '../bookings/schema';
+import { tickets } from '../tickets/schema';
 
 /** Each row is an entry of the inbox from `at` on, and also the work of sending it. */
 export const notifications = pgTable(
@@ -26,7 +27,7 @@ export const notifications = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     kind: text().$type<NotificationKind>().notNull(),
     bookingId: uuid().references(() => bookings.id, { onDelete: 'cascade' }),
-    ticketId: uuid(),
+    ticketId: uuid().references(() => tickets.id, { onDelete: 'cascade' }),
     /** The session's start when this was written, which a later move does not change. */
     sessionAt: instant(),
     at: instant().notNull(),
@@ -45,6 +46,7 @@ export const notifications = pgTable(
     index().on(table.userId, table.at, table.position),
     index('notifications_unread').on(table.userId, table.at).where(isNull(table.readAt)),
     index().on(table.bookingId),
+    index().on(table.ticketId).where(isNotNull(table.ticketId)),
     index().on(table.pushDueAt).where(isNotNull(table.pushDueAt)),
     index().on(table.emailDueAt).where(isNotNull(table.emailDueAt)),
     uniqueIndex('notifications_one_reminder')

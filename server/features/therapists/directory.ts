@@ -2,6 +2,7 @@ import { and, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { displayName } from '../../../src/types/accounts';
 import { id, type Page } from '../../../src/types/fields';
+import type { SearchQuery } from '../../../src/types/search';
 import type {
   PrivateProfile,
   TherapistFilters,
@@ -15,14 +16,15 @@ import {
   toPage,
   type PageQuery,
 } from '../../platform/paging';
+import { matchesSearch } from '../../platform/search';
 import { users } from '../accounts/schema';
 import { isApproved, selectPrivateProfiles, selectPublicProfiles } from './profiles';
 import { therapistProfiles } from './schema';
 
 const { placeholder } = sql;
 
-const byName = sql`lower(${users.displayName}), ${users.id}`;
-const nameKey = z.tuple([displayName, id]);
+export const byName = sql`lower(${users.displayName}), ${users.id}`;
+export const nameKey = z.tuple([displayName, id]);
 
 const isReviewed = sql`${therapistProfiles.status} <> 'pending'`;
 const reviewKey = z.tuple([z.boolean(), displayName, id]);
@@ -58,11 +60,16 @@ export function prepareSearch(db: Db): Search {
 
 export async function listForReview(
   db: Db,
-  { cursor, limit = DEFAULT_LIMIT }: PageQuery,
+  { search, cursor, limit = DEFAULT_LIMIT }: SearchQuery,
 ): Promise<Page<PrivateProfile>> {
   const [reviewed, name, userId] = readCursor(cursor, reviewKey) ?? [false, '', LOWEST_ID];
   const rows = await selectPrivateProfiles(db)
-    .where(sql`(${isReviewed}, ${byName}) > (${reviewed}, lower(${name}), ${userId})`)
+    .where(
+      and(
+        sql`(${isReviewed}, ${byName}) > (${reviewed}, lower(${name}), ${userId})`,
+        matchesSearch(search, [users.displayName, users.email]),
+      ),
+    )
     .orderBy(isReviewed, byName)
     .limit(limit + 1);
   return toPage(rows, limit, (row) => [row.status !== 'pending', row.displayName, row.userId]);

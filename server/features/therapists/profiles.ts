@@ -15,6 +15,7 @@ const publicColumns = {
   languages: therapistProfiles.languages,
   sessionMinutes: therapistProfiles.sessionMinutes,
   status: therapistProfiles.status,
+  verified: therapistProfiles.verified,
   timezone: therapistProfiles.timezone,
 };
 

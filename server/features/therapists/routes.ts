@@ -1,11 +1,11 @@
 import { and, eq } from 'drizzle-orm';
-import { REASON_HINT, therapistRoutes } from '../../../src/types/therapists';
+import { sameQualifications } from '../../../src/rules/badge';
+import { therapistRoutes } from '../../../src/types/therapists';
 import type { Feature } from '../../platform/Feature';
-import { found, invalidField } from '../../platform/Refusal';
-import { cancelComing } from '../bookings/cancel';
-import { bookings } from '../bookings/schema';
+import { found } from '../../platform/Refusal';
 import { listForReview, prepareSearch } from './directory';
 import { isApproved, lockTherapist, privateProfileOf, selectPublicProfiles } from './profiles';
+import { reviewTherapist } from './reviewTherapist';
 import { therapistProfiles } from './schema';
 
 const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
@@ -17,7 +17,7 @@ export const therapistsFeature: Feature = ({ db, clock, serve }) => {
 
   serve(therapistRoutes.saveProfile, ({ caller, body }) =>
     db.transaction(async (tx) => {
-      const { status } = await lockTherapist(tx, caller.id);
+      const saved = await lockTherapist(tx, caller.id);
       await tx
         .update(therapistProfiles)
         .set({
@@ -26,7 +26,8 @@ export const therapistsFeature: Feature = ({ db, clock, serve }) => {
           supportAreas: distinct(body.supportAreas),
           languages: distinct(body.languages),
           qualifications: distinct(body.qualifications),
-          ...(status === 'rejected' && { status: 'pending', statusReason: null }),
+          verified: saved.verified && sameQualifications(saved.qualifications, body.qualifications),
+          ...(saved.status === 'rejected' && { status: 'pending', statusReason: null }),
         })
         .where(eq(therapistProfiles.userId, caller.id));
       return privateProfileOf(tx, caller.id);
@@ -42,18 +43,9 @@ export const therapistsFeature: Feature = ({ db, clock, serve }) => {
 
   serve(therapistRoutes.allTherapists, ({ query }) => listForReview(db, query));
 
-  serve(therapistRoutes.reviewTherapist, ({ caller, params, body: { status, reason } }) =>
-    db.transaction(async (tx) => {
-      await lockTherapist(tx, params.id);
-      if (status === 'rejected') {
-        if (!reason) throw invalidField('reason', REASON_HINT);
-        await cancelComing(tx, eq(bookings.therapistId, params.id), caller.id, clock());
-      }
-      await tx
-        .update(therapistProfiles)
-        .set({ status, statusReason: status === 'rejected' ? reason : null })
-        .where(eq(therapistProfiles.userId, params.id));
-      return privateProfileOf(tx, params.id);
-    }),
+  serve(therapistRoutes.therapistForReview, ({ params }) => privateProfileOf(db, params.id));
+
+  serve(therapistRoutes.reviewTherapist, ({ caller, params, body }) =>
+    db.transaction((tx) => reviewTherapist(tx, caller, params.id, body, clock())),
   );
 };

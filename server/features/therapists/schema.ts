@@ -1,4 +1,4 @@
-import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type {
   ProfileInput,
   SupportArea,
@@ -17,6 +17,7 @@ export const therapistProfiles = pgTable('therapist_profiles', {
   supportAreas: text().array().$type<SupportArea[]>().notNull().default([]),
   languages: text().array().notNull().default([]),
   sessionMinutes: integer().$type<ProfileInput['sessionMinutes']>().notNull().default(45),
+  verified: boolean().notNull().default(false),
   status: text().$type<TherapistStatus>().notNull().default('pending'),
   statusReason: text(),
   /** The zone that all of the weekly hours share; null while there are none. */

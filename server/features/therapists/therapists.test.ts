@@ -32,6 +32,7 @@ test('a therapist is hidden and cannot be booked until approved', async () => {
     displayName: 'Maya Therapist',
     status: 'approved',
     timezone: 'UTC',
+    verified: false,
   });
 });
 

@@ -3,7 +3,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailX from 'lucide-react-native/icons/mail-x';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -31,7 +30,6 @@ const looks: Record<NotificationKind, Look> = {
   reminder_15m: { label: '15-minute reminder', icon: AlarmClock, tint: 'sky' },
   note_posted: { label: 'Session note ready', icon: NotebookPen, tint: 'lilac' },
   ticket_answered: { label: 'The school has replied', icon: MessagesSquare, tint: 'leaf' },
-  profile_reviewed: { label: 'Your profile was reviewed', icon: ClipboardCheck, tint: 'sky' },
   password_link_made: {
     label: 'The school made a password link for you',
     detail: 'If you did not ask for one, tell the school at once.',

@@ -22,7 +22,10 @@ export function SetupScreen({ route }: ScreenProps<'Setup'>) {
 
   return (
     <Page footer={<SubmitButton label="Create admin account" submission={submission} />}>
-      <Text>This account runs the service for your school. It approves therapists.</Text>
+      <Text>
+        This account runs the service for your school. It approves therapists, answers support
+        tickets and completes deletion requests. It cannot read children's notes, goals or files.
+      </Text>
       <NewAccountFields control={form.control} onSubmit={submission.submit} />
     </Page>
   );

@@ -8,6 +8,7 @@ export const rows: Row[] = [
   { route: routes.findTherapists, allowed: anyParent },
   { route: routes.therapist, allowed: anyParent, input: theTherapist },
   { route: routes.allTherapists, allowed: ['admin'] },
+  { route: routes.therapistForReview, allowed: ['admin'], input: theTherapist },
   {
     route: routes.reviewTherapist,
     allowed: ['admin'],

@@ -1,0 +1,79 @@
+import { randomBytes } from 'node:crypto';
+import { and, eq, sql } from 'drizzle-orm';
+import type { User } from '../../../src/types/accounts';
+import type { Page } from '../../../src/types/fields';
+import type { AccountsQuery } from '../../../src/types/staff';
+import type { Db, Tx } from '../../platform/database/openDatabase';
+import { DEFAULT_LIMIT, readCursor, toPage } from '../../platform/paging';
+import { found, Refusal } from '../../platform/Refusal';
+import { matchesSearch } from '../../platform/search';
+import { passwordLinkFor } from '../accounts/links';
+import { emailCodes, oneTimeLinks, users } from '../accounts/schema';
+import { userColumns } from '../accounts/users';
+import { notify } from '../notifications/notify';
+import { byName, nameKey } from '../therapists/directory';
+
+export async function listAccounts(
+  db: Db,
+  { search, role, cursor, limit = DEFAULT_LIMIT }: AccountsQuery,
+): Promise<Page<User>> {
+  const after = readCursor(cursor, nameKey);
+  const rows = await db
+    .select(userColumns)
+    .from(users)
+    .where(
+      and(
+        role && eq(users.role, role),
+        matchesSearch(search, [users.displayName, users.email]),
+        after && sql`(${byName}) > (lower(${after[0]}), ${after[1]})`,
+      ),
+    )
+    .orderBy(byName)
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => [row.displayName, row.id]);
+}
+
+async function lockAccount(tx: Tx, id: string): Promise<User> {
+  const rows = await tx
+    .select(userColumns)
+    .from(users)
+    .where(eq(users.id, id))
+    .for('no key update');
+  return found(rows, 'account');
+}
+
+async function endPasswordLinks(tx: Tx, userId: string): Promise<void> {
+  await tx
+    .delete(oneTimeLinks)
+    .where(and(eq(oneTimeLinks.userId, userId), eq(oneTimeLinks.purpose, 'password')));
+}
+
+/** Only the newest works, so a link that went astray is ended by making another. */
+export async function makePasswordLink(tx: Tx, userId: string, now: number): Promise<string> {
+  await lockAccount(tx, userId);
+  await endPasswordLinks(tx, userId);
+  await notify(tx, [{ userId, kind: 'password_link_made', at: now }]);
+  return passwordLinkFor(tx, userId, now);
+}
+
+/** The account keeps its data, password and sign-ins, under an address that can get no mail. */
+export async function freeAddress(
+  tx: Tx,
+  userId: string,
+  address: string,
+  now: number,
+): Promise<User> {
+  const user = await lockAccount(tx, userId);
+  if (user.email !== address)
+    throw new Refusal('conflict', 'This account has another address now.');
+  if (user.emailConfirmedAt) {
+    throw new Refusal('not_allowed', 'This address is confirmed, so it belongs to this account.');
+  }
+  const email = `${randomBytes(5).toString('hex')}@no-address.invalid`;
+  await tx.update(users).set({ email }).where(eq(users.id, userId));
+  // Either may have reached the address's real owner.
+  await tx.delete(emailCodes).where(eq(emailCodes.userId, userId));
+  await endPasswordLinks(tx, userId);
+  await notify(tx, [{ userId, kind: 'address_freed', at: now }]);
+  return { ...user, email };
+}

@@ -1,0 +1,18 @@
+import { count, eq, min } from 'drizzle-orm';
+import type { Overview } from '../../../src/types/staff';
+import type { Db } from '../../platform/database/openDatabase';
+import { users } from '../accounts/schema';
+import { therapistProfiles } from '../therapists/schema';
+import { tickets } from '../tickets/schema';
+
+export async function overviewOf(db: Db): Promise<Overview> {
+  const [requests] = await db
+    .select({ count: count(users.deletionRequestedAt), first: min(users.deletionRequestedAt) })
+    .from(users);
+  return {
+    pendingTherapists: await db.$count(therapistProfiles, eq(therapistProfiles.status, 'pending')),
+    openTickets: await db.$count(tickets, eq(tickets.status, 'open')),
+    deletions: requests?.count ?? 0,
+    firstDeletionRequestedAt: requests?.first ?? null,
+  };
+}

@@ -1,0 +1,56 @@
+import { staffRoutes, type OneTimeLink } from '../../../src/types/staff';
+import type { Caller } from '../../platform/access';
+import { iso } from '../../platform/clock';
+import type { Tx } from '../../platform/database/openDatabase';
+import type { Feature } from '../../platform/Feature';
+import { createInvitation, LINK_LIFE } from '../accounts/links';
+import { findUser } from '../accounts/users';
+import { freeAddress, listAccounts, makePasswordLink } from './accounts';
+import { removeAdmin, takeTurn } from './admins';
+import { overviewOf } from './overviewOf';
+import { cancelForFamily, listComing } from './sessions';
+
+export const staffFeature: Feature = ({ db, clock, settings, serve }) => {
+  const inTurn = <Result>(admin: Caller, work: (tx: Tx) => Promise<Result>): Promise<Result> =>
+    db.transaction(async (tx) => {
+      await takeTurn(tx, admin);
+      return work(tx);
+    });
+
+  async function link(
+    admin: Caller,
+    make: (tx: Tx, now: number) => Promise<string>,
+  ): Promise<OneTimeLink> {
+    const now = clock();
+    const path = await inTurn(admin, (tx) => make(tx, now));
+    return { origin: settings.publicUrl ?? null, path, expiresAt: iso(now + LINK_LIFE) };
+  }
+
+  serve(staffRoutes.overview, () => overviewOf(db));
+
+  serve(staffRoutes.comingSessions, ({ query }) => listComing(db, query, clock()));
+
+  serve(staffRoutes.cancelForFamily, ({ caller, params }) =>
+    db.transaction((tx) => cancelForFamily(tx, caller, params.id, clock())),
+  );
+
+  serve(staffRoutes.accounts, ({ query }) => listAccounts(db, query));
+
+  serve(staffRoutes.account, ({ params }) => findUser(db, params.id));
+
+  serve(staffRoutes.makePasswordLink, ({ caller, params }) =>
+    link(caller, (tx, now) => makePasswordLink(tx, params.id, now)),
+  );
+
+  serve(staffRoutes.freeAddress, ({ caller, params, body }) =>
+    inTurn(caller, (tx) => freeAddress(tx, params.id, body.email, clock())),
+  );
+
+  serve(staffRoutes.inviteAdmin, ({ caller }) =>
+    link(caller, (tx, now) => createInvitation(tx, caller.id, now)),
+  );
+
+  serve(staffRoutes.removeAdmin, ({ caller, params }) =>
+    inTurn(caller, (tx) => removeAdmin(tx, params.id)),
+  );
+};

@@ -1,0 +1,116 @@
+import * as z from 'zod';
+import { email, user } from './accounts';
+import { booking } from './bookings';
+import { byId, instant, page } from './fields';
+import { roles, type Routes } from './route';
+import { searchQuery } from './search';
+
+export const overview = z.object({
+  pendingTherapists: z.int(),
+  openTickets: z.int(),
+  deletions: z.int(),
+  /** When the deletion that has waited longest was asked for. */
+  firstDeletionRequestedAt: instant.nullable(),
+});
+export type Overview = z.infer<typeof overview>;
+
+/** Times and names only: even the type of therapy is a health detail. */
+export const staffSession = booking.pick({
+  id: true,
+  startAt: true,
+  endAt: true,
+  status: true,
+  childName: true,
+  parentName: true,
+  therapistName: true,
+});
+export type StaffSession = z.infer<typeof staffSession>;
+
+export const oneTimeLink = z.object({
+  /** The server's public address, if it has been told one. */
+  origin: z.string().nullable(),
+  path: z.string(),
+  expiresAt: instant,
+});
+export type OneTimeLink = z.infer<typeof oneTimeLink>;
+
+const accountsQuery = searchQuery.extend({
+  role: z.enum(roles, 'Choose parent, therapist or admin.').optional(),
+});
+export type AccountsQuery = z.output<typeof accountsQuery>;
+
+export const staffRoutes = {
+  overview: {
+    method: 'GET',
+    path: '/admin/overview',
+    summary: 'How much is waiting for staff',
+    access: ['admin'],
+    reply: overview,
+  },
+  comingSessions: {
+    method: 'GET',
+    path: '/admin/bookings',
+    summary: 'Times and names of the sessions to come, soonest first',
+    access: ['admin'],
+    query: searchQuery,
+    reply: page(staffSession),
+  },
+  cancelForFamily: {
+    method: 'POST',
+    path: '/admin/bookings/:id/cancel',
+    summary: 'Cancel a session that has not ended, at any notice, and tell both sides',
+    access: ['admin'],
+    params: byId,
+    reply: staffSession,
+  },
+  accounts: {
+    method: 'GET',
+    path: '/admin/accounts',
+    summary: 'Accounts, by name',
+    access: ['admin'],
+    query: accountsQuery,
+    reply: page(user),
+  },
+  account: {
+    method: 'GET',
+    path: '/admin/accounts/:id',
+    summary: 'One account',
+    access: ['admin'],
+    params: byId,
+    reply: user,
+  },
+  makePasswordLink: {
+    method: 'POST',
+    path: '/admin/accounts/:id/password-link',
+    summary: 'Make a one-time link that sets a new password, and tell the user',
+    access: ['admin'],
+    params: byId,
+    reply: oneTimeLink,
+    status: 201,
+  },
+  freeAddress: {
+    method: 'POST',
+    path: '/admin/accounts/:id/free-address',
+    summary: 'Take an unconfirmed address off an account, which keeps its data, and tell the user',
+    access: ['admin'],
+    params: byId,
+    // Named, so that an address which the user has corrected meanwhile is left alone.
+    body: z.object({ email }),
+    reply: user,
+  },
+  inviteAdmin: {
+    method: 'POST',
+    path: '/admin/invitations',
+    summary: 'Make a one-time link that creates another admin',
+    access: ['admin'],
+    reply: oneTimeLink,
+    status: 201,
+  },
+  removeAdmin: {
+    method: 'DELETE',
+    path: '/admin/admins/:id',
+    summary: "Delete an admin's account, unless it is the last",
+    access: ['admin'],
+    params: byId,
+  },
+} as const satisfies Routes;
