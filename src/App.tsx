@@ -8,16 +8,20 @@ import { DeviceProviders } from './components/DeviceProviders';
 import { fontFiles } from './components/fontFiles';
 import { RootNavigator } from './Screens/navigation/RootNavigator';
 import { credentials } from './services/credentials';
+import { createDeviceStorage } from './services/deviceStorage';
 import { serverUrl } from './services/serverUrl';
 import { createStore } from './store/createStore';
-import { restoreSignIn } from './store/signIn';
+import { restoreSignIn, stopStoring } from './store/signIn';
 
 export function App() {
-  const [store] = useState(() => createStore({ serverUrl: serverUrl(), credentials }));
+  const [store] = useState(() =>
+    createStore({ serverUrl: serverUrl(), credentials, storage: createDeviceStorage() }),
+  );
   const [fontsLoaded, fontError] = useFonts(fontFiles);
 
   useEffect(() => {
     void store.dispatch(restoreSignIn());
+    return () => void store.dispatch(stopStoring());
   }, [store]);
 
   return (

@@ -1,11 +1,16 @@
 import type { Signed } from '../types/accounts';
 import type { Credentials } from '../types/credentials';
+import { browserArea, isKept, setKept, SIGN_IN_KEY, watchOtherTabs } from './browserStorage';
 
-const KEY = 'sign-in';
-
-// A sign-in ends with its tab, which is the safe default on a shared computer.
 export const credentials: Credentials = {
-  load: async () => JSON.parse(sessionStorage.getItem(KEY) ?? 'null') as Signed | null,
-  save: async (signed) => sessionStorage.setItem(KEY, JSON.stringify(signed)),
-  clear: async () => sessionStorage.removeItem(KEY),
+  load: async () => JSON.parse(browserArea().getItem(SIGN_IN_KEY) ?? 'null') as Signed | null,
+  save: async (signed) => browserArea().setItem(SIGN_IN_KEY, JSON.stringify(signed)),
+  clear: async () => browserArea().removeItem(SIGN_IN_KEY),
+  tabs: {
+    isKept,
+    setKept,
+    watch: (onChange) => watchOtherTabs(SIGN_IN_KEY, onChange),
+    // Browsers give locks only to pages on HTTPS or localhost.
+    inTurn: async (work) => (isSecureContext ? navigator.locks.request(SIGN_IN_KEY, work) : work()),
+  },
 };

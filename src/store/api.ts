@@ -8,7 +8,7 @@ export interface StoreExtra {
   client: Client;
 }
 
-const tagTypes = [
+export const tagTypes = [
   'Account',
   'Bookings',
   'Children',
@@ -19,7 +19,7 @@ const tagTypes = [
   'Therapists',
   'TimeOff',
 ] as const;
-type Tag = (typeof tagTypes)[number];
+export type Tag = (typeof tagTypes)[number];
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = (request, { extra }) =>
   (extra as StoreExtra).client.send(request);

@@ -1,13 +1,8 @@
 import { childRoutes } from '../types/children';
 import { api, read, write } from './api';
+import { withSaved } from './offline/withSaved';
 
-export const {
-  useChildrenQuery,
-  useChildQuery,
-  useAddChildMutation,
-  useEditChildMutation,
-  useDeleteChildMutation,
-} = api.injectEndpoints({
+export const childrenApi = api.injectEndpoints({
   endpoints: (build) => ({
     children: read(build, childRoutes.children, ['Children']),
     child: read(build, childRoutes.child, ['Children']),
@@ -16,3 +11,14 @@ export const {
     deleteChild: write(build, childRoutes.deleteChild, ['Children', 'Bookings']),
   }),
 });
+
+export const { useAddChildMutation, useEditChildMutation, useDeleteChildMutation } = childrenApi;
+
+export const useChildrenQuery = withSaved(
+  childrenApi.useChildrenQuery,
+  ({ children }) => children && { items: children },
+);
+
+export const useChildQuery = withSaved(childrenApi.useChildQuery, ({ children }, { params }) =>
+  children?.find(({ id }) => id === params.id),
+);

@@ -9,6 +9,9 @@ interface SignIn {
   refreshing?: Promise<ApiFailure | undefined>;
 }
 
+/** How a sign-in ended: refused by the server, or by the user's own choice in any tab. */
+export type Ending = 'expired' | 'signedOut';
+
 export interface Client {
   send(request: ApiRequest): Promise<ApiResult>;
   /** Sends with tokens that have not been begun, or kept. */
@@ -26,9 +29,31 @@ const SIGNED_OUT: ApiFailure = { code: 'unauthenticated', message: 'Please sign 
 export function createClient(
   transport: Transport,
   credentials: Credentials,
-  onExpired: () => void,
+  onEnded: (ending: Ending) => void,
 ): Client {
   let current: SignIn | null = null;
+
+  /** Takes the tokens that another tab has stored, and tells whether they were new. */
+  async function followOtherTabs(): Promise<boolean> {
+    const stored = await credentials.load();
+    if (!current || stored?.refreshToken === current.signed.refreshToken) return false;
+    if (stored?.user.id === current.signed.user.id) {
+      current.signed = stored;
+    } else {
+      current = null;
+      // A tab that signs out wipes the drafts itself.
+      onEnded('expired');
+    }
+    return true;
+  }
+
+  const { tabs } = credentials;
+  tabs?.watch(followOtherTabs);
+
+  const refreshInTurn = (signIn: SignIn): Promise<ApiFailure | undefined> =>
+    tabs?.isKept()
+      ? tabs.inTurn(async () => ((await followOtherTabs()) ? undefined : refresh(signIn)))
+      : refresh(signIn);
 
   async function refresh(signIn: SignIn): Promise<ApiFailure | undefined> {
     const request = {
@@ -46,7 +71,7 @@ export function createClient(
     } else if (result.error.code === 'unauthenticated') {
       current = null;
       await credentials.clear();
-      onExpired();
+      onEnded('expired');
     }
     return result.error;
   }
@@ -57,7 +82,7 @@ export function createClient(
     if (result.error?.code !== 'unauthenticated' || signIn !== current) return result;
 
     if (signIn.signed.accessToken === accessToken) {
-      signIn.refreshing ??= refresh(signIn).finally(() => delete signIn.refreshing);
+      signIn.refreshing ??= refreshInTurn(signIn).finally(() => delete signIn.refreshing);
       const error = await signIn.refreshing;
       if (error) return { error };
     }

@@ -1,27 +1,31 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
 import type { Credentials } from '../types/credentials';
+import type { DeviceStorage } from '../types/device';
 import { api, type StoreExtra } from './api';
-import { authSlice, signedOut } from './authSlice';
 import { createClient } from './client';
-import { clockOffsetSeen, clockSlice } from './clockSlice';
+import { clockOffsetSeen } from './clockSlice';
+import { connectionSeen } from './offline/connectionSlice';
+import { createKeeper, type Keeper } from './offline/keeper';
+import { reducer } from './reducer';
+import { forgetUser } from './signIn';
 import { createTransport } from './transport';
 
 interface Device {
   serverUrl: string;
   credentials: Credentials;
+  storage: DeviceStorage;
 }
 
-const reducer = combineSlices(api, authSlice, clockSlice);
-
-export function createStore({ serverUrl, credentials }: Device) {
+export function createStore({ serverUrl, credentials, storage }: Device) {
   const transport = createTransport(serverUrl, (serverTime) => {
-    store.dispatch(clockOffsetSeen(serverTime - Date.now()));
+    store.dispatch(connectionSeen(serverTime !== null));
+    if (serverTime) store.dispatch(clockOffsetSeen(serverTime - Date.now()));
   });
-  const client = createClient(transport, credentials, () => {
-    store.dispatch(signedOut({ expired: true }));
-    store.dispatch(api.util.resetApiState());
+  const client = createClient(transport, credentials, (ending) => {
+    void store.dispatch(forgetUser(ending));
   });
-  const extraArgument: StoreExtra = { client };
+  const keeper: Keeper = createKeeper(storage, () => store);
+  const extraArgument: StoreExtra & { keeper: Keeper } = { client, keeper };
 
   const store = configureStore({
     reducer,
@@ -36,5 +40,4 @@ export function createStore({ serverUrl, credentials }: Device) {
   return store;
 }
 
-export type AppState = ReturnType<typeof reducer>;
 export type AppDispatch = ReturnType<typeof createStore>['dispatch'];

@@ -2,12 +2,15 @@ import { useEffect, useReducer } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { MINUTE } from '../rules/time';
 import type { User } from '../types/accounts';
-import type { AppDispatch, AppState } from './createStore';
+import type { AppDispatch } from './createStore';
+import type { AppState } from './reducer';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<AppState>();
 
 export const useUser = (): User | null => useAppSelector((state) => state.auth.user);
+
+export const useOnline = (): boolean => useAppSelector((state) => state.connection.online);
 
 /** The server's time. Every rule turns on a whole minute, so that is when this redraws. */
 export function useNow(): number {

@@ -1,10 +1,28 @@
 import { noteRoutes } from '../types/notes';
-import { api, read, readPages, write } from './api';
+import { api, read, readPages } from './api';
+import { latestNotes, savedNotes } from './offline/Saved';
+import { asPages, withSaved } from './offline/withSaved';
 
-export const { useNoteQuery, useSaveNoteMutation, useProgressInfiniteQuery } = api.injectEndpoints({
+/** About two terms of weekly sessions. Scrolling on loads more, and the charts grow with them. */
+export const NOTES_PER_PAGE = 25;
+
+// Notes are sent as drafts: see `sendDraft`.
+export const notesApi = api.injectEndpoints({
   endpoints: (build) => ({
     note: read(build, noteRoutes.note, ['Notes']),
-    saveNote: write(build, noteRoutes.saveNote, ['Notes', 'Bookings', 'Children']),
     progress: readPages(build, noteRoutes.progress, ['Notes']),
   }),
 });
+
+export const useNoteQuery = withSaved(notesApi.useNoteQuery, (saved, { params }) =>
+  savedNotes(saved).find((note) => note.bookingId === params.id),
+);
+
+// While the server may still answer, only its first page is shown, so that the charts do not jump.
+export const useProgressInfiniteQuery = withSaved(
+  notesApi.useProgressInfiniteQuery,
+  (saved, { params }, failed) => {
+    const progress = saved.progress[params.id];
+    return asPages(progress && (failed ? progress : latestNotes(progress, NOTES_PER_PAGE)));
+  },
+);

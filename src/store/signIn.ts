@@ -1,30 +1,46 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { Signed } from '../types/accounts';
-import { api, type StoreExtra } from './api';
+import { api } from './api';
 import { signedIn, signedOut } from './authSlice';
-import type { AppState } from './createStore';
-
-type Thunk = ThunkAction<Promise<void>, AppState, StoreExtra, UnknownAction>;
+import type { Ending } from './client';
+import type { Thunk } from './Thunk';
 
 export const restoreSignIn =
   (): Thunk =>
-  async (dispatch, _, { client }) => {
+  async (dispatch, _, { client, keeper }) => {
     const signed = await client.restore();
+    if (signed) await keeper.open(signed.user.id);
     dispatch(signed ? signedIn(signed.user) : signedOut({ expired: false }));
   };
 
+/** Android can drop the app's screen and start it again in the same process, with a new store. */
+export const stopStoring =
+  (): Thunk =>
+  (_, __, { keeper }) =>
+    keeper.close();
+
 export const beginSignIn =
   (signed: Signed): Thunk =>
-  async (dispatch, _, { client }) => {
+  async (dispatch, _, { client, keeper }) => {
     await client.begin(signed);
     dispatch(api.util.resetApiState());
+    await keeper.open(signed.user.id);
     dispatch(signedIn(signed.user));
+  };
+
+/** Wipes the user from this device. Drafts outlive only a sign-in that expired. */
+export const forgetUser =
+  (ending: Ending): Thunk =>
+  async (dispatch, _, { keeper }) => {
+    const expired = ending === 'expired';
+    const wiping = expired ? keeper.close('saved') : keeper.close('saved', 'drafts');
+    dispatch(signedOut({ expired }));
+    dispatch(api.util.resetApiState());
+    await wiping;
   };
 
 export const signOut =
   (): Thunk =>
   async (dispatch, _, { client }) => {
     await client.end();
-    dispatch(signedOut({ expired: false }));
-    dispatch(api.util.resetApiState());
+    await dispatch(forgetUser('signedOut'));
   };

@@ -1,18 +1,9 @@
 import { availabilityRoutes } from '../types/availability';
 import { therapistRoutes } from '../types/therapists';
 import { api, read, readPages, write } from './api';
+import { withSaved } from './offline/withSaved';
 
-export const {
-  useMyProfileQuery,
-  useSaveProfileMutation,
-  useFindTherapistsInfiniteQuery,
-  useTherapistQuery,
-  useAllTherapistsInfiniteQuery,
-  useReviewTherapistMutation,
-  useMyAvailabilityQuery,
-  useSaveAvailabilityMutation,
-  useSlotsQuery,
-} = api.injectEndpoints({
+export const therapistsApi = api.injectEndpoints({
   endpoints: (build) => ({
     myProfile: read(build, therapistRoutes.myProfile, ['Therapists']),
     saveProfile: write(build, therapistRoutes.saveProfile, ['Therapists']),
@@ -29,3 +20,19 @@ export const {
     slots: read(build, availabilityRoutes.slots, ['Slots']),
   }),
 });
+
+export const {
+  useSaveProfileMutation,
+  useFindTherapistsInfiniteQuery,
+  useTherapistQuery,
+  useAllTherapistsInfiniteQuery,
+  useReviewTherapistMutation,
+  useMyAvailabilityQuery,
+  useSaveAvailabilityMutation,
+  useSlotsQuery,
+} = therapistsApi;
+
+export const useMyProfileQuery = withSaved(
+  therapistsApi.useMyProfileQuery,
+  (saved) => saved.profile,
+);

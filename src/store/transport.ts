@@ -30,7 +30,11 @@ function pathOf({ route, params }: ApiRequest): string {
   return route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(values[name] ?? ''));
 }
 
-export function createTransport(serverUrl: string, onServerTime: (now: number) => void): Transport {
+/** `onContact` hears the server's time after each request, or null if the server was not reached. */
+export function createTransport(
+  serverUrl: string,
+  onContact: (serverTime: number | null) => void,
+): Transport {
   const http = axios.create({
     baseURL: `${serverUrl}/api`,
     timeout: 20 * SECOND,
@@ -50,12 +54,12 @@ export function createTransport(serverUrl: string, onServerTime: (now: number) =
         },
       })
       .catch(() => null);
-    if (!response) return { error: OFFLINE };
 
     // A reply without our header came from a proxy or a Wi-Fi sign-in page.
-    const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
+    const serverTime = Number(response?.headers[SERVER_TIME_HEADER]) || null;
+    onContact(serverTime);
+    if (!response) return { error: OFFLINE };
     if (!serverTime) return { error: UNAVAILABLE };
-    onServerTime(serverTime);
     return response.status < 400 ? { data: response.data } : { error: response.data as ApiFailure };
   };
 }

@@ -4,8 +4,9 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { allItems, List } from '../../components/List';
 import { canJoin, isOver } from '../../rules/sessions';
-import { useBookingsInfiniteQuery } from '../../store/bookings';
+import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../store/bookings';
 import { useNow, useUser } from '../../store/hooks';
+import { useOfflineReason } from '../shared/offline/useOfflineReason';
 import { PastSessionsLink } from '../shared/PastSessionsLink';
 import { SessionCard } from '../shared/SessionCard';
 import { useFresh } from '../shared/useFresh';
@@ -14,8 +15,9 @@ import { useNavigator } from '../shared/useNavigator';
 export function UpcomingTab() {
   const navigator = useNavigator();
   const now = useNow();
+  const offline = useOfflineReason('book');
   const user = useUser();
-  const bookings = useFresh(useBookingsInfiniteQuery({ query: { view: 'current' } }));
+  const bookings = useFresh(useBookingsInfiniteQuery(CURRENT_SESSIONS));
 
   // A session that someone else cancelled stays in view, or the family would wait for it.
   const upcoming = allItems(bookings.currentData ?? { pages: [] }).filter(
@@ -42,6 +44,7 @@ export function UpcomingTab() {
           kind={joinable ? 'secondary' : 'primary'}
           icon={Search}
           label="Find a therapist"
+          disabledReason={offline}
           onPress={() => navigator.navigate('FindTherapist')}
         />
       }

@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import { EmptyState } from '../../components/EmptyState';
 import { allItems, List } from '../../components/List';
-import { useBookingsInfiniteQuery } from '../../store/bookings';
+import { PAST_SESSIONS, useBookingsInfiniteQuery } from '../../store/bookings';
 import { useNow } from '../../store/hooks';
 import { SessionCard } from '../shared/SessionCard';
 import { useFresh } from '../shared/useFresh';
@@ -10,7 +10,7 @@ export function PastSessionsScreen() {
   const now = useNow();
   return (
     <List
-      query={useFresh(useBookingsInfiniteQuery({ query: { view: 'past', limit: 30 } }))}
+      query={useFresh(useBookingsInfiniteQuery(PAST_SESSIONS))}
       items={(data) => allItems(data)}
       keyOf={(booking) => booking.id}
       renderItem={(booking) => <SessionCard brief booking={booking} now={now} />}

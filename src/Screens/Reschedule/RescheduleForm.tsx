@@ -12,6 +12,7 @@ import { useRescheduleMutation } from '../../store/bookings';
 import { useNow, useUser } from '../../store/hooks';
 import { useSlotsQuery } from '../../store/therapists';
 import type { Booking } from '../../types/bookings';
+import { useOfflineReason } from '../shared/offline/useOfflineReason';
 import { useChosenSlot } from '../shared/useChosenSlot';
 import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
@@ -20,6 +21,7 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
   const { id, therapistId } = booking;
   const navigator = useNavigator();
   const now = useNow();
+  const offline = useOfflineReason('move it');
   const isTherapist = useUser()?.role === 'therapist';
   const slots = useFresh(useSlotsQuery({ params: { id: therapistId }, query: { moving: id } }));
   const [send, sending] = useRescheduleMutation();
@@ -50,7 +52,7 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
           <Button
             label={startAt ? `Move to ${whenLabel(startAt, now)}` : 'Move session'}
             busy={sending.isLoading}
-            disabledReason={refusal ?? (startAt ? undefined : 'Choose a new time first')}
+            disabledReason={refusal ?? offline ?? (startAt ? undefined : 'Choose a new time first')}
             onPress={move}
           />
         </>

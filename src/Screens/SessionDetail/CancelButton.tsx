@@ -6,9 +6,11 @@ import { canCancel, isOver, isSettled } from '../../rules/sessions';
 import { useCancelBookingMutation } from '../../store/bookings';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
+import { useOfflineReason } from '../shared/offline/useOfflineReason';
 
 export function CancelButton({ booking, now }: { booking: Booking; now: number }) {
   const confirm = useConfirm();
+  const offline = useOfflineReason('cancel');
   const role = useUser()?.role ?? 'parent';
   const [cancel, { error, isLoading }] = useCancelBookingMutation();
 
@@ -31,7 +33,7 @@ export function CancelButton({ booking, now }: { booking: Booking; now: number }
         kind="danger"
         label="Cancel session"
         busy={isLoading}
-        disabledReason={verdict.allowed ? undefined : verdict.reason}
+        disabledReason={verdict.allowed ? offline : verdict.reason}
         onPress={askAndCancel}
       />
       <Notice kind="error" message={error?.message} />

@@ -1,20 +1,17 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { Page } from '../../components/Page';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useAppDispatch, useUser } from '../../store/hooks';
-import { signOut } from '../../store/signIn';
+import { useUser } from '../../store/hooks';
 import { useNavigator } from '../shared/useNavigator';
 import { useNeedsConfirming } from '../shared/useNeedsConfirming';
 import { NotificationPreferences } from './NotificationPreferences';
+import { SignOutButton } from './SignOutButton';
 
 export function SettingsScreen() {
   const navigator = useNavigator();
-  const dispatch = useAppDispatch();
   const user = useUser();
   const needsConfirming = useNeedsConfirming();
   if (!user) return null;
@@ -44,7 +41,7 @@ export function SettingsScreen() {
         </LinkRow>
       </Card>
       <NotificationPreferences />
-      <Button kind="secondary" icon={LogOut} label="Sign out" onPress={() => dispatch(signOut())} />
+      <SignOutButton />
     </Page>
   );
 }

@@ -22,6 +22,7 @@ import type { Slot } from '../../types/availability';
 import type { Child } from '../../types/children';
 import type { Page as PageOf } from '../../types/fields';
 import type { TherapistProfile, TherapyType } from '../../types/therapists';
+import { useOfflineReason } from '../shared/offline/useOfflineReason';
 import { useChosenSlot } from '../shared/useChosenSlot';
 import { useNavigator } from '../shared/useNavigator';
 import { useBook } from './useBook';
@@ -36,6 +37,7 @@ interface Props {
 export function BookingForm({ therapist, family, slots, wantedTherapy }: Props) {
   const navigator = useNavigator();
   const now = useNow();
+  const offline = useOfflineReason('book');
   const { book, sending } = useBook();
   const [childId, setChildId] = useState<string>();
   const [chosenTherapy, setChosenTherapy] = useState(wantedTherapy);
@@ -61,7 +63,7 @@ export function BookingForm({ therapist, family, slots, wantedTherapy }: Props) 
       <Button
         label={startAt ? `Confirm ${whenLabel(startAt, now)}` : 'Confirm'}
         busy={sending.isLoading}
-        disabledReason={startAt && therapyType ? undefined : 'Choose a time first'}
+        disabledReason={offline ?? (startAt && therapyType ? undefined : 'Choose a time first')}
         onPress={() =>
           startAt &&
           therapyType &&

@@ -4,13 +4,15 @@ import { allItems, List } from '../../components/List';
 import { Text } from '../../components/Text';
 import { localDate } from '../../components/wording/times';
 import { isOver } from '../../rules/sessions';
-import { useBookingsInfiniteQuery } from '../../store/bookings';
+import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../store/bookings';
 import { useNow } from '../../store/hooks';
 import { useMyProfileQuery } from '../../store/therapists';
 import type { Booking } from '../../types/bookings';
+import { UnsentDrafts, useDrafts } from '../shared/offline/UnsentDrafts';
 import { PastSessionsLink } from '../shared/PastSessionsLink';
 import { SessionCard } from '../shared/SessionCard';
 import { useFresh } from '../shared/useFresh';
+import { useNavigator } from '../shared/useNavigator';
 import { isBookable, SetupSteps } from './SetupSteps';
 
 type Session = { booking: Booking; isToday: boolean };
@@ -50,16 +52,26 @@ function entriesOf(bookings: Booking[], notesDue: Booking[], now: number): Entry
 export function TodayTab() {
   const now = useNow();
   const profile = useMyProfileQuery().data;
+  const navigator = useNavigator();
+  const needsSetup = profile && !isBookable(profile);
+  const hasDrafts = useDrafts('note').length > 0;
   const notesDue = useFresh(
     useBookingsInfiniteQuery({ query: { view: 'note_due', limit: NOTES_SHOWN } }),
   ).data;
 
   return (
     <List
-      query={useFresh(useBookingsInfiniteQuery({ query: { view: 'current' } }))}
+      query={useFresh(useBookingsInfiniteQuery(CURRENT_SESSIONS))}
       items={(data) => entriesOf(allItems(data), notesDue ? allItems(notesDue) : [], now)}
       keyOf={(entry) => ('heading' in entry ? entry.heading : entry.booking.id)}
-      header={profile && !isBookable(profile) && <SetupSteps profile={profile} />}
+      header={
+        (hasDrafts || needsSetup) && (
+          <>
+            {needsSetup && <SetupSteps profile={profile} />}
+            <UnsentDrafts kind="note" onOpen={(id) => navigator.navigate('WriteNote', { id })} />
+          </>
+        )
+      }
       renderItem={(entry) =>
         'heading' in entry ? (
           <Text variant="strong" role="heading" aria-level={2} tone="muted">

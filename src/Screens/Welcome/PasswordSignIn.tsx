@@ -15,6 +15,7 @@ import { accountRoutes } from '../../types/accounts';
 import { useBeginSignIn } from '../shared/useBeginSignIn';
 import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
+import { KeepSignedIn } from './KeepSignedIn';
 
 export function PasswordSignIn() {
   const navigator = useNavigator();
@@ -39,6 +40,7 @@ export function PasswordSignIn() {
       <EmailField control={form.control} name="email" onSubmit={() => form.setFocus('password')} />
       <PasswordField control={form.control} name="password" onSubmit={submission.submit} />
       <Stack gap="xs">
+        <KeepSignedIn />
         <SubmitButton label="Sign in" submission={submission} />
         {hasMail && (
           <Button

@@ -8,11 +8,11 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { therapyLooks } from '../../components/wording/therapies';
-import { whenLabel } from '../../components/wording/times';
+import { localDate, shortDateLabel, whenLabel } from '../../components/wording/times';
 import { useNow } from '../../store/hooks';
-import { useSaveNoteMutation } from '../../store/notes';
 import type { Booking } from '../../types/bookings';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { DraftStatus } from '../shared/offline/DraftStatus';
+import { useDraft } from '../shared/offline/useDraft';
 import { useNavigator } from '../shared/useNavigator';
 import { GoalScores } from './GoalScores';
 import { noteForm, type NoteValues } from './noteForm';
@@ -20,14 +20,12 @@ import { noteForm, type NoteValues } from './noteForm';
 export function NoteEditor({ booking, initial }: { booking: Booking; initial: NoteValues }) {
   const navigator = useNavigator();
   const now = useNow();
-  const [save] = useSaveNoteMutation();
   const form = useForm({ resolver: zodResolver(noteForm), defaultValues: initial });
   const { control } = form;
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const submission = useSubmit(form, async (body) => {
-    await save({ params: { id: booking.id }, body }).unwrap();
-    leave(navigator.goBack);
-  });
+  const { id, childName, startAt } = booking;
+  const title = `Note for ${childName}, ${shortDateLabel(localDate(startAt))}`;
+  const send = useDraft(form, { id, kind: 'note', title });
+  const submission = useSubmit(form, (body) => send({ params: { id }, body }, navigator.goBack));
 
   return (
     <Page footer={<SubmitButton label="Save note" submission={submission} />}>
@@ -53,6 +51,7 @@ export function NoteEditor({ booking, initial }: { booking: Booking; initial: No
         hint="Optional. What the family can try before next time."
         multiline
       />
+      <DraftStatus id={id} onDiscard={navigator.goBack} />
     </Page>
   );
 }

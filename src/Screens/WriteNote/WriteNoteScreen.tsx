@@ -8,17 +8,22 @@ import { useChildQuery } from '../../store/children';
 import { useNow } from '../../store/hooks';
 import { useNoteQuery } from '../../store/notes';
 import type { Booking } from '../../types/bookings';
+import type { Draft } from '../../types/drafts';
 import type { ScreenProps } from '../../types/navigation';
+import { useStoredDraft } from '../shared/offline/useDraft';
 import { useLatestOnOpen } from '../shared/useLatestOnOpen';
 import { NoteEditor } from './NoteEditor';
-import { toNoteValues } from './noteForm';
+import { toNoteValues, type NoteValues } from './noteForm';
+import { StrandedDraft } from './StrandedDraft';
 
 export function WriteNoteScreen({ route }: ScreenProps<'WriteNote'>) {
   const booking = useLatestOnOpen(useBookingQuery({ params: route.params }));
-  return <Loaded query={booking}>{(data) => <NoteFor booking={data} />}</Loaded>;
+  const draft = useStoredDraft(route.params.id);
+  if (draft && booking.error) return <StrandedDraft draft={draft} reason={booking.error.message} />;
+  return <Loaded query={booking}>{(data) => <NoteFor booking={data} draft={draft} />}</Loaded>;
 }
 
-function NoteFor({ booking }: { booking: Booking }) {
+function NoteFor({ booking, draft }: { booking: Booking; draft: Draft | undefined }) {
   const verdict = canWriteNote(booking, useNow());
   const written = booking.status === 'completed';
   const child = useLatestOnOpen(
@@ -27,12 +32,15 @@ function NoteFor({ booking }: { booking: Booking }) {
   const note = useLatestOnOpen(useNoteQuery(written ? { params: { id: booking.id } } : skipToken));
 
   if (!verdict.allowed) {
+    if (draft) return <StrandedDraft draft={draft} reason={verdict.reason} />;
     return (
       <Page>
         <Notice message={verdict.reason} />
       </Page>
     );
   }
+  if (draft) return <NoteEditor booking={booking} initial={draft.values as NoteValues} />;
+
   // After 90 days the child's goals are closed to the therapist, but their own note is not.
   if (!child.currentData && child.error?.code !== 'not_found') return <Pending query={child} />;
   if (written && !note.currentData) return <Pending query={note} />;

@@ -1,5 +1,4 @@
 import Settings from 'lucide-react-native/icons/settings';
-import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { useUser } from '../../store/hooks';
 import { AdminHomeScreen } from '../AdminHome/AdminHomeScreen';
@@ -8,6 +7,7 @@ import { ConfirmEmailBanner } from '../shared/ConfirmEmailBanner';
 import { useNavigator } from '../shared/useNavigator';
 import { TherapistHomeScreen } from '../TherapistHome/TherapistHomeScreen';
 import { InboxButton } from './InboxButton';
+import { ScreenHeader } from './ScreenHeader';
 import { usePushes } from './usePushes';
 
 const homes = { parent: ParentHomeScreen, therapist: TherapistHomeScreen, admin: AdminHomeScreen };
@@ -21,7 +21,7 @@ export function HomeScreen() {
 
   return (
     <>
-      <Header
+      <ScreenHeader
         title={`Hello, ${user.displayName}`}
         actions={
           <>

@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useRef, type ComponentType } from 'react';
-import { Header } from '../../components/Header';
 import { useColors } from '../../components/theme';
 import { useReducedMotion } from '../../components/useReducedMotion';
+import { watchNetwork } from '../../services/watchNetwork';
 import { useAppSelector } from '../../store/hooks';
+import { useOfflineSync } from '../../store/offline/useOfflineSync';
 import { destinationOf, linking, mayOpen, stateFor, type Destination } from './linking';
+import { ScreenHeader } from './ScreenHeader';
 import { screens, type Viewer } from './screens';
 import { useNoPushes } from './usePushes';
 
@@ -14,6 +16,7 @@ const Stack = createStackNavigator();
 export function RootNavigator() {
   const { restored, user } = useAppSelector((state) => state.auth);
   const viewer: Viewer = user?.role ?? 'guest';
+  useOfflineSync(watchNetwork);
   const colors = useColors();
   const reducedMotion = useReducedMotion();
   useNoPushes(restored && !user);
@@ -59,7 +62,7 @@ export function RootNavigator() {
           headerMode: 'screen',
           ...(reducedMotion && { animation: 'none' }),
           header: ({ navigation, options, back }) => (
-            <Header title={options.title ?? ''} onBack={back && navigation.goBack} />
+            <ScreenHeader title={options.title ?? ''} onBack={back && navigation.goBack} />
           ),
         }}
       >

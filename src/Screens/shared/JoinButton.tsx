@@ -3,11 +3,13 @@ import { Button } from '../../components/Button';
 import { localDate, timeLabel } from '../../components/wording/times';
 import { canJoin, isOver, joinWindow } from '../../rules/sessions';
 import type { Booking } from '../../types/bookings';
+import { useOfflineReason } from './offline/useOfflineReason';
 import { useNavigator } from './useNavigator';
 
 /** Shown until the session is over or cancelled, and active inside its join window. */
 export function JoinButton({ booking, now }: { booking: Booking; now: number }) {
   const navigator = useNavigator();
+  const offline = useOfflineReason('join');
   if (booking.status === 'cancelled' || isOver(booking, now)) return null;
 
   const { opensAt } = joinWindow(booking);
@@ -18,7 +20,7 @@ export function JoinButton({ booking, now }: { booking: Booking; now: number }) 
       icon={Video}
       kind={booking.status === 'completed' ? 'secondary' : 'primary'}
       disabledReason={
-        canJoin(booking, now).allowed ? undefined : `You can join from ${timeLabel(opensAt)}${day}`
+        canJoin(booking, now).allowed ? offline : `You can join from ${timeLabel(opensAt)}${day}`
       }
       onPress={() => navigator.navigate('Call', { id: booking.id })}
     />

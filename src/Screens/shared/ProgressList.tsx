@@ -9,12 +9,9 @@ import { NoteCard } from '../../components/progress/NoteCard';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useNow } from '../../store/hooks';
-import { useProgressInfiniteQuery } from '../../store/notes';
+import { NOTES_PER_PAGE, useProgressInfiniteQuery } from '../../store/notes';
 import type { Progress } from '../../types/notes';
 import { useFresh } from './useFresh';
-
-// About two terms of weekly sessions. Scrolling on loads more, and the charts grow with them.
-const NOTES_PER_PAGE = 25;
 
 function Charts({ pages }: { pages: Progress[] }) {
   const scores = [...pages].reverse().flatMap((page) => page.scores);

@@ -4,6 +4,7 @@ import { Pressable } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { makeStyles, MIN_TARGET, pressed, radius, space, useColors } from '../theme';
+import { pressOnSpace } from './pressOnSpace';
 
 interface Props {
   label: string;
@@ -20,15 +21,6 @@ export function Chip({ label, role, checked, onPress, icon, accessibilityLabel }
   const ink = checked ? colors.onAccent : colors.ink;
   const shownIcon = checked && role === 'checkbox' ? Check : icon;
 
-  // In browsers a Pressable takes the space bar only when its role is button.
-  const pressOnSpace = {
-    onKeyDown(event: { key: string; preventDefault: () => void }) {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onPress();
-    },
-  };
-
   return (
     <Pressable
       role={role}
@@ -36,7 +28,7 @@ export function Chip({ label, role, checked, onPress, icon, accessibilityLabel }
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={(state) => [styles.chip, checked && styles.checked, state.pressed && pressed]}
-      {...pressOnSpace}
+      {...pressOnSpace(onPress)}
     >
       {shownIcon && <Icon icon={shownIcon} color={ink} size={18} />}
       <Text color={ink} centered>

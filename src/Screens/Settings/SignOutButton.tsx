@@ -1,0 +1,26 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { Button } from '../../components/Button';
+import { useConfirm } from '../../components/ConfirmProvider';
+import { counted } from '../../components/wording/counted';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { signOut } from '../../store/signIn';
+
+export function SignOutButton() {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const unsent = useAppSelector((state) => Object.keys(state.drafts.byId).length);
+
+  async function askAndSignOut(): Promise<void> {
+    const sure =
+      !unsent ||
+      (await confirm({
+        title: `You have ${counted(unsent, 'unsent draft')}`,
+        message: 'Signing out wipes this device, and drafts that are not sent will be lost.',
+        yes: 'Sign out anyway',
+        no: 'Stay signed in',
+      }));
+    if (sure) await dispatch(signOut());
+  }
+
+  return <Button kind="secondary" icon={LogOut} label="Sign out" onPress={askAndSignOut} />;
+}

@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react';
+import { Checkbox } from '../../components/form/Checkbox';
+import { credentials } from '../../services/credentials';
+
+/** Only browsers ask. A phone belongs to its user, and always stays signed in. */
+export function KeepSignedIn() {
+  const { tabs } = credentials;
+  const [kept, setKept] = useState(false);
+  useEffect(() => tabs?.setKept(kept), [tabs, kept]);
+  if (!tabs) return null;
+  return <Checkbox label="Keep me signed in on this device" checked={kept} onChange={setKept} />;
+}

@@ -1,0 +1,32 @@
+import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import type { Draft } from '../../types/drafts';
+import { DraftStatus } from '../shared/offline/DraftStatus';
+import { useNavigator } from '../shared/useNavigator';
+import type { NoteValues } from './noteForm';
+
+/** A draft whose session can no longer take a note. Its text can still be read and copied. */
+export function StrandedDraft({ draft, reason }: { draft: Draft; reason: string | undefined }) {
+  const navigator = useNavigator();
+  const { summary, homeActivities, goals } = draft.values as NoteValues;
+  const scores = goals.filter((goal) => goal.score !== null);
+
+  return (
+    <Page>
+      <Notice kind="warning" message={`This note cannot be sent. ${reason ?? ''}`} />
+      <Card>
+        <Text variant="heading">{draft.title}</Text>
+        <Fact label="Session summary" value={summary} />
+        <Fact
+          label="Scores"
+          value={scores.map((goal) => `${goal.title}: ${goal.score}`).join('\n')}
+        />
+        <Fact label="Home activities" value={homeActivities} />
+      </Card>
+      <DraftStatus id={draft.id} onDiscard={navigator.goBack} />
+    </Page>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ComponentProps } from 'react';
+import { Header } from '../../components/Header';
+import { OfflineBanner } from '../shared/offline/OfflineBanner';
+
+export function ScreenHeader(props: ComponentProps<typeof Header>) {
+  return (
+    <>
+      <Header {...props} />
+      <OfflineBanner />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { Button } from '../../../components/Button';
+import { useConfirm } from '../../../components/ConfirmProvider';
+import { Notice } from '../../../components/Notice';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { draftDropped } from '../../../store/offline/draftsSlice';
+import { useStoredDraft } from './useDraft';
+
+/** Closes a form that has a draft: where the draft is, and a way to be rid of it. */
+export function DraftStatus({ id, onDiscard }: { id: string; onDiscard: () => void }) {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const draft = useStoredDraft(id);
+  const storageFailed = useAppSelector((state) => state.drafts.storageFailed);
+  if (!draft) return null;
+
+  async function discard(): Promise<void> {
+    const sure = await confirm({
+      title: 'Discard this draft?',
+      message: 'What you typed has not been sent, and will be lost.',
+      yes: 'Discard',
+      no: 'Keep it',
+    });
+    if (!sure) return;
+    dispatch(draftDropped(id));
+    onDiscard();
+  }
+
+  return (
+    <Stack gap="xs">
+      {storageFailed ? (
+        <Notice
+          kind="error"
+          message="This device could not store the draft. Keep the app open until it is sent."
+        />
+      ) : (
+        <Text variant="small" tone="muted" centered>
+          Your draft is saved on this device.
+        </Text>
+      )}
+      <Button kind="quiet" label="Discard draft" onPress={discard} />
+    </Stack>
+  );
+}

@@ -1,0 +1,14 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** Whether our server answered last time, which matters more than whether there is a network. */
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: { online: true },
+  reducers: {
+    connectionSeen(state, { payload }: PayloadAction<boolean>) {
+      state.online = payload;
+    },
+  },
+});
+
+export const { connectionSeen } = connectionSlice.actions;

@@ -1,0 +1,85 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { AppState } from 'react-native';
+import { HOUR, MINUTE, SECOND } from '../../rules/time';
+import type { WatchNetwork } from '../../types/device';
+import { healthRoutes } from '../../types/health';
+import { api, tagTypes } from '../api';
+import { useAppDispatch, useAppSelector, useOnline } from '../hooks';
+import type { Thunk } from '../Thunk';
+import { connectionSeen } from './connectionSlice';
+import { refreshSaved } from './refreshSaved';
+import { sendWaitingDrafts } from './sendDraft';
+
+const PROBE_EVERY = 5 * SECOND;
+const RESEND_EVERY = 30 * SECOND;
+const REFRESH_EVERY = 5 * MINUTE;
+
+// Any answer from the server turns the connection back on.
+const probe: Thunk<unknown> = (_, __, { client }) => client.send({ route: healthRoutes.health });
+
+/** Rounds never overlap. One that is asked for meanwhile follows at once. */
+function createSync(): Thunk {
+  let running = false;
+  let wanted = false;
+  let allNotesAt = -Infinity;
+
+  return async (dispatch, getState) => {
+    wanted = true;
+    if (running) return;
+    running = true;
+    while (wanted && getState().connection.online) {
+      wanted = false;
+      const all = Date.now() - allNotesAt > HOUR;
+      await dispatch(sendWaitingDrafts());
+      await dispatch(refreshSaved(all ? 'allNotes' : 'newNotes'));
+      if (all && getState().connection.online) allNotesAt = Date.now();
+    }
+    running = false;
+  };
+}
+
+/** Keeps the saved copy fresh, sends waiting drafts, and notices when the server is back. */
+export function useOfflineSync(watchNetwork: WatchNetwork): void {
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const userId = useAppSelector((state) => state.auth.user?.id);
+  const changes = useAppSelector((state) => state.changes);
+  const sync = useMemo(() => userId && createSync(), [userId]);
+  const wasOffline = useRef(false);
+
+  useEffect(
+    () =>
+      watchNetwork((connected) => {
+        if (connected) void dispatch(probe);
+        else dispatch(connectionSeen(false));
+      }),
+    [dispatch, watchNetwork],
+  );
+
+  useEffect(() => {
+    if (online && wasOffline.current) dispatch(api.util.invalidateTags([...tagTypes]));
+    wasOffline.current = !online;
+    if (online) return;
+    // One lost request is often no outage, so the first look comes soon.
+    const first = setTimeout(() => dispatch(probe), SECOND);
+    const later = setInterval(() => dispatch(probe), PROBE_EVERY);
+    return () => {
+      clearTimeout(first);
+      clearInterval(later);
+    };
+  }, [dispatch, online]);
+
+  useEffect(() => {
+    if (!sync || !online) return;
+    const run = () => AppState.currentState === 'background' || dispatch(sync);
+    void dispatch(sync);
+    const refreshing = setInterval(run, REFRESH_EVERY);
+    const resending = setInterval(() => dispatch(sendWaitingDrafts()), RESEND_EVERY);
+    const listener = AppState.addEventListener('change', run);
+    return () => {
+      clearInterval(refreshing);
+      clearInterval(resending);
+      listener?.remove();
+    };
+  }, [dispatch, sync, online, changes]);
+}

@@ -1,0 +1,13 @@
+type Stop = () => void;
+
+/** Text that the app keeps on this device. */
+export interface DeviceStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  /** In browsers, tells of changes that another tab makes. */
+  watch?(key: string, onChange: () => void): Stop;
+}
+
+/** Tells when the device gains or loses a network. Only a request shows that the server is there. */
+export type WatchNetwork = (onChange: (connected: boolean) => void) => Stop;
