@@ -1,0 +1,85 @@
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Page } from '../../../src/types/fields';
+import type { FileItem } from '../../../src/types/files';
+import { visibleBooking, type Caller } from '../../platform/access';
+import { visibleFile } from '../../platform/access/fileVisibility';
+import type { Db, Tx } from '../../platform/database/openDatabase';
+import { DEFAULT_LIMIT, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
+import { found } from '../../platform/Refusal';
+import { bookings } from '../bookings/schema';
+import { childFor } from '../children/records';
+import { therapistProfiles } from '../therapists/schema';
+import { fileShares, files } from './schema';
+
+export type FileRow = typeof files.$inferSelect;
+
+export const selectFile = (db: Db | Tx, caller: Caller, id: string, now: number) =>
+  db
+    .select()
+    .from(files)
+    .where(and(eq(files.id, id), visibleFile(caller, now)));
+
+async function toItems(db: Db | Tx, caller: Caller, rows: FileRow[]): Promise<FileItem[]> {
+  const ids = rows.map((file) => file.id);
+  const ownShare = caller.role === 'parent' ? undefined : eq(fileShares.therapistId, caller.id);
+  const shares = await db
+    .select()
+    .from(fileShares)
+    .where(and(inArray(fileShares.fileId, ids), ownShare))
+    .orderBy(fileShares.therapistId);
+  return rows.map((file) => ({
+    ...file,
+    url: `/api/files/${file.id}/content`,
+    thumbnailUrl: file.kind === 'photo' ? `/api/files/${file.id}/thumbnail` : null,
+    sharedWith: shares.filter(({ fileId }) => fileId === file.id).map((share) => share.therapistId),
+  }));
+}
+
+export async function fileFor(
+  db: Db | Tx,
+  caller: Caller,
+  id: string,
+  now: number,
+): Promise<FileItem> {
+  return found(await toItems(db, caller, await selectFile(db, caller, id, now)), 'file');
+}
+
+async function attachedTo(
+  db: Db,
+  caller: Caller,
+  { bookingId, childId }: { bookingId: string; childId: string },
+  now: number,
+): Promise<SQL> {
+  const rows = await db
+    .select({ id: bookings.therapistId, status: therapistProfiles.status })
+    .from(bookings)
+    .leftJoin(therapistProfiles, eq(therapistProfiles.userId, bookings.therapistId))
+    .where(and(eq(bookings.id, bookingId), eq(bookings.childId, childId), visibleBooking(caller)));
+  const { id, status } = found(rows, 'session');
+  return visibleFile({ id, audience: status === 'approved' ? 'therapist' : 'applicant' }, now);
+}
+
+export async function listFiles(
+  db: Db,
+  caller: Caller,
+  childId: string,
+  { bookingId, cursor, limit = DEFAULT_LIMIT }: PageQuery & { bookingId?: string },
+  now: number,
+): Promise<Page<FileItem>> {
+  await childFor(db, caller, childId, now);
+  const last = readCursor(cursor, timeKey);
+  const rows = await db
+    .select()
+    .from(files)
+    .where(
+      and(
+        eq(files.childId, childId),
+        visibleFile(caller, now),
+        bookingId ? await attachedTo(db, caller, { bookingId, childId }, now) : undefined,
+        last && sql`(${files.uploadedAt}, ${files.id}) < (${last[0]}, ${last[1]})`,
+      ),
+    )
+    .orderBy(desc(files.uploadedAt), desc(files.id))
+    .limit(limit + 1);
+  return toPage(await toItems(db, caller, rows), limit, (file) => [file.uploadedAt, file.id]);
+}

@@ -1,0 +1,54 @@
+import { and, eq } from 'drizzle-orm';
+import { downloadName } from '../../../src/rules/files';
+import { fileRoutes } from '../../../src/types/files';
+import { visibleFile } from '../../platform/access/fileVisibility';
+import type { Feature } from '../../platform/Feature';
+import { found, notFound } from '../../platform/Refusal';
+import { childFor } from '../children/records';
+import { thumbnailKey } from '../objects/sweepObjects';
+import { fileFor, listFiles, selectFile } from './records';
+import { files } from './schema';
+import { shareFile, therapistsOf } from './sharing';
+import { serveDownload } from './transfer/serveDownload';
+import { serveUploads } from './transfer/serveUploads';
+import { uploadFile } from './uploadFile';
+
+export const filesFeature: Feature = (context) => {
+  const { db, clock, serve, api } = context;
+
+  serveUploads(api, (serveUpload) => {
+    serveUpload(fileRoutes.uploadFile, (call) => uploadFile(context, call));
+  });
+
+  serve(fileRoutes.files, ({ caller, params, query }) =>
+    listFiles(db, caller, params.id, query, clock()),
+  );
+
+  serve(fileRoutes.childTherapists, async ({ caller, params }) => {
+    await childFor(db, caller, params.id, clock());
+    return { items: await therapistsOf(db, params.id, clock()) };
+  });
+
+  serve(fileRoutes.file, ({ caller, params }) => fileFor(db, caller, params.id, clock()));
+
+  serve(fileRoutes.shareFile, ({ caller, params, body }) =>
+    db.transaction((tx) => shareFile(tx, caller, params.id, body.sharedWith, clock())),
+  );
+
+  serve(fileRoutes.deleteFile, async ({ caller, params }) => {
+    const theFile = and(eq(files.id, params.id), visibleFile(caller, clock()));
+    found(await db.delete(files).where(theFile).returning({ id: files.id }), 'file');
+  });
+
+  serveDownload(context, fileRoutes.fileContent, async (caller, id) => {
+    const file = found(await selectFile(db, caller, id, clock()), 'file');
+    const { objectId: key, mime, sizeBytes } = file;
+    return { key, mime, sizeBytes, name: downloadName(file) };
+  });
+
+  serveDownload(context, fileRoutes.fileThumbnail, async (caller, id) => {
+    const file = found(await selectFile(db, caller, id, clock()), 'file');
+    if (file.kind !== 'photo') throw notFound('thumbnail');
+    return { key: thumbnailKey(file.objectId), mime: 'image/jpeg', name: 'thumbnail.jpg' };
+  });
+};

@@ -1,0 +1,48 @@
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { FileKind } from '../../../src/types/files';
+import { instant } from '../../platform/columns';
+import { users } from '../accounts/schema';
+import { children } from '../children/schema';
+import { storedObjects } from '../objects/schema';
+
+export const files = pgTable(
+  'files',
+  {
+    id: uuid().primaryKey(),
+    childId: uuid()
+      .notNull()
+      .references(() => children.id, { onDelete: 'cascade' }),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    objectId: uuid()
+      .notNull()
+      .references(() => storedObjects.id),
+    kind: text().$type<FileKind>().notNull(),
+    name: text().notNull(),
+    mime: text().notNull(),
+    sizeBytes: integer().notNull(),
+    uploadedAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.childId, table.uploadedAt, table.id),
+    index().on(table.ownerId),
+    index().on(table.objectId),
+  ],
+);
+
+export const fileShares = pgTable(
+  'file_shares',
+  {
+    fileId: uuid()
+      .notNull()
+      .references(() => files.id, { onDelete: 'cascade' }),
+    therapistId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    primaryKey({ name: 'file_shares_pk', columns: [table.fileId, table.therapistId] }),
+    index().on(table.therapistId),
+  ],
+);

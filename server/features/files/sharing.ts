@@ -1,0 +1,51 @@
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import type { ChildTherapist, FileItem } from '../../../src/types/files';
+import type { Caller } from '../../platform/access';
+import { inCareOf } from '../../platform/access/visibility';
+import type { Db, Tx } from '../../platform/database/openDatabase';
+import { found, invalidField } from '../../platform/Refusal';
+import { users } from '../accounts/schema';
+import { children } from '../children/schema';
+import { isApproved } from '../therapists/profiles';
+import { therapistProfiles } from '../therapists/schema';
+import { fileFor, selectFile } from './records';
+import { fileShares, files } from './schema';
+
+/** Those who may see the child now, and former ones whose shares a new booking would revive. */
+export function therapistsOf(db: Db | Tx, childId: string, now: number): Promise<ChildTherapist[]> {
+  const current = sql<boolean>`${and(isApproved, inCareOf(users.id, children.id, now))}`;
+  const sharers = db
+    .select({ id: fileShares.therapistId })
+    .from(fileShares)
+    .innerJoin(files, eq(files.id, fileShares.fileId))
+    .where(eq(files.childId, childId));
+  return db
+    .select({ userId: users.id, displayName: users.displayName, current })
+    .from(therapistProfiles)
+    .innerJoin(users, eq(users.id, therapistProfiles.userId))
+    .innerJoin(children, eq(children.id, childId))
+    .where(or(current, inArray(users.id, sharers)))
+    .orderBy(sql`lower(${users.displayName})`, users.id);
+}
+
+export async function shareFile(
+  tx: Tx,
+  caller: Caller,
+  fileId: string,
+  sharedWith: string[],
+  now: number,
+): Promise<FileItem> {
+  const { childId } = found(await selectFile(tx, caller, fileId, now).for('no key update'), 'file');
+  const current = (await therapistsOf(tx, childId, now)).filter((therapist) => therapist.current);
+  const before = await tx.delete(fileShares).where(eq(fileShares.fileId, fileId)).returning();
+  const eligible = new Set([
+    ...current.map((therapist) => therapist.userId),
+    ...before.map((share) => share.therapistId),
+  ]);
+  if (!sharedWith.every((id) => eligible.has(id))) {
+    throw invalidField('sharedWith', "A file can be shared only with this child's therapists.");
+  }
+  const shares = [...new Set(sharedWith)].map((therapistId) => ({ fileId, therapistId }));
+  if (shares.length > 0) await tx.insert(fileShares).values(shares);
+  return fileFor(tx, caller, fileId, now);
+}

@@ -1,0 +1,30 @@
+import type { Caller } from '../../../platform/access';
+import { Refusal } from '../../../platform/Refusal';
+import { countAttempt } from '../../accounts/attempts';
+import type { ObjectContext } from '../../objects/sweepObjects';
+
+export const MAX_UPLOADS_AT_ONCE = 10;
+
+// Counted in memory, so that a crash cannot leave an account's places taken.
+const running = new Map<string, number>();
+
+function adjust(userId: string, change: number): void {
+  const total = (running.get(userId) ?? 0) + change;
+  if (total === 0) running.delete(userId);
+  else running.set(userId, total);
+}
+
+/** Runs `upload` within the account's limits on rate and on uploads at once. */
+export async function admitUpload<Result>(
+  { db, clock }: ObjectContext,
+  { id }: Caller,
+  upload: () => Promise<Result>,
+): Promise<Result> {
+  await countAttempt(db, 'uploadByAccount', id, clock());
+  if (running.get(id) === MAX_UPLOADS_AT_ONCE) {
+    const limit = `Up to ${MAX_UPLOADS_AT_ONCE} files can be sent at once.`;
+    throw new Refusal('rate_limited', `${limit} Try again when the others have finished.`);
+  }
+  adjust(id, 1);
+  return upload().finally(() => adjust(id, -1));
+}

@@ -1,0 +1,68 @@
+import { detectCfbf } from '@file-type/cfbf';
+import { FileTypeParser } from 'file-type';
+import { createWriteStream } from 'node:fs';
+import type { IncomingMessage } from 'node:http';
+import { finished, Transform } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { EMPTY_FILE_HINT, formatOf, maxBytes, MEGABYTE } from '../../../../src/rules/files';
+import { MINUTE } from '../../../../src/rules/time';
+import type { FileKind } from '../../../../src/types/files';
+import { Refusal } from '../../../platform/Refusal';
+import { asDamaged } from '../media/damaged';
+
+export const STALL_LIMIT = 2 * MINUTE;
+
+export interface Accepted {
+  kinds: readonly FileKind[];
+  kindHint: string;
+  sizeHint: string;
+}
+
+export interface Received {
+  path: string;
+  kind: FileKind;
+  mime: string;
+  sizeBytes: number;
+}
+
+const cutOff = (): Refusal =>
+  new Refusal('invalid', 'The upload stopped before the end. Please try again.');
+
+async function spool(body: IncomingMessage, path: string, accepted: Accepted): Promise<number> {
+  const limit = Math.max(...accepted.kinds.map((kind) => maxBytes[kind]));
+  const tooLarge = new Refusal('too_large', accepted.sizeHint);
+  if (Number(body.headers['content-length']) > limit) throw tooLarge;
+
+  let size = 0;
+  const meter = new Transform({
+    transform(chunk: Buffer, _encoding, done) {
+      stalled.refresh();
+      size += chunk.length;
+      done(size > limit ? tooLarge : null, chunk);
+    },
+  });
+  const stalled = setTimeout(() => body.destroy(), STALL_LIMIT);
+  // The body stays out of the pipeline, which would destroy it and its socket on a refusal.
+  finished(body, (error) => error && meter.destroy(cutOff()));
+  const file = createWriteStream(path, { mode: 0o600, highWaterMark: MEGABYTE / 2 });
+  await pipeline(body.pipe(meter), file).finally(() => clearTimeout(stalled));
+  return size;
+}
+
+/** Writes the body to `path`, and judges its size by counting and its kind by its bytes. */
+export async function receiveUpload(
+  body: IncomingMessage,
+  path: string,
+  accepted: Accepted,
+): Promise<Received> {
+  const sizeBytes = await spool(body, path, accepted);
+  if (sizeBytes === 0) throw new Refusal('invalid', EMPTY_FILE_HINT);
+
+  const parser = new FileTypeParser({ customDetectors: [detectCfbf] });
+  const format = formatOf((await parser.fromFile(path).catch(asDamaged))?.mime);
+  if (!format || !accepted.kinds.includes(format.kind)) {
+    throw new Refusal('unsupported_type', accepted.kindHint);
+  }
+  if (sizeBytes > maxBytes[format.kind]) throw new Refusal('too_large', accepted.sizeHint);
+  return { path, kind: format.kind, mime: format.mime, sizeBytes };
+}

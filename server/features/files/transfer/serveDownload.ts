@@ -1,0 +1,65 @@
+import contentDisposition from 'content-disposition';
+import parseRange from 'range-parser';
+import type { byId } from '../../../../src/types/fields';
+import type { Audience, Route } from '../../../../src/types/route';
+import type { Caller } from '../../../platform/access';
+import type { FeatureContext } from '../../../platform/Feature';
+import { notFound, Refusal } from '../../../platform/Refusal';
+import type { ByteRange } from '../../../providers/storage/Storage';
+
+export interface Download {
+  key: string;
+  mime: string;
+  name: string;
+  /** With it, ranges are honoured. */
+  sizeBytes?: number;
+}
+
+const UNSATISFIABLE = -1;
+
+/** A header that is malformed, or asks for several parts, is answered with the whole file. */
+function rangeOf(header: string | undefined, size: number): ByteRange | 'outside' | undefined {
+  if (!header?.startsWith('bytes=')) return undefined;
+  const ranges = parseRange(size, header, { combine: true });
+  if (ranges === UNSATISFIABLE) return 'outside';
+  return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
+}
+
+/** `find` decides on every request whether the caller may have the bytes. */
+export function serveDownload(
+  { api, providers }: FeatureContext,
+  route: Route & { access: readonly Audience[]; params: typeof byId },
+  find: (caller: Caller, id: string) => Promise<Download>,
+): void {
+  api.get(route.path, { config: { access: route.access } }, async (request, reply) => {
+    const params = route.params.safeParse(request.params).data;
+    if (!params || !request.caller) throw notFound('page');
+    const { key, mime, name, sizeBytes } = await find(request.caller, params.id);
+
+    const range = sizeBytes ? rangeOf(request.headers.range, sizeBytes) : undefined;
+    if (range === 'outside') {
+      reply.header('content-range', `bytes */${sizeBytes}`);
+      throw new Refusal('bad_range', 'That part is outside the file.');
+    }
+    const bytes = await providers.storage.get(key, range);
+    if (!bytes) throw notFound('file');
+
+    if (sizeBytes) reply.headers({ 'accept-ranges': 'bytes', 'content-length': sizeBytes });
+    if (range) {
+      reply.code(206).headers({
+        'content-range': `bytes ${range.start}-${range.end}/${sizeBytes}`,
+        'content-length': range.end - range.start + 1,
+      });
+    }
+    // Clients disagree about Latin-1 in a header, so all but ASCII goes in the UTF-8 form alone.
+    const fallback = name.replace(/[^ -~]/g, '_');
+    return reply
+      .headers({
+        'content-type': mime,
+        'content-disposition': contentDisposition(name, { fallback }),
+        'content-security-policy': "sandbox; default-src 'none'; frame-ancestors 'none'",
+        'cross-origin-resource-policy': 'same-origin',
+      })
+      .send(bytes);
+  });
+}

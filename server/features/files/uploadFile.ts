@@ -1,0 +1,93 @@
+import { count, eq, sum } from 'drizzle-orm';
+import {
+  FILE_KINDS_HINT,
+  FILE_SIZE_HINT,
+  MAX_FAMILY_FILES,
+  MAX_FAMILY_GB,
+  MEGABYTE,
+} from '../../../src/rules/files';
+import { fileKinds, type FileItem, type fileRoutes } from '../../../src/types/files';
+import { iso } from '../../platform/clock';
+import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Call } from '../../platform/http/serve';
+import { Refusal } from '../../platform/Refusal';
+import type { Storage } from '../../providers/storage/Storage';
+import { users } from '../accounts/schema';
+import { childFor, lockChild } from '../children/records';
+import { thumbnailKey, type ObjectContext } from '../objects/sweepObjects';
+import { withNewObject } from '../objects/withNewObject';
+import { checkDocument } from './media/checkDocument';
+import { cleanPicture } from './media/pictures';
+import { removeVideoLocation } from './media/removeVideoLocation';
+import { fileFor, type FileRow } from './records';
+import { files } from './schema';
+import { admitUpload } from './transfer/admitUpload';
+import { receiveUpload, type Accepted, type Received } from './transfer/receiveUpload';
+
+type UploadCall = Call<typeof fileRoutes.uploadFile>;
+type Stored = Pick<FileRow, 'kind' | 'mime' | 'sizeBytes'>;
+
+const anyFile: Accepted = { kinds: fileKinds, kindHint: FILE_KINDS_HINT, sizeHint: FILE_SIZE_HINT };
+
+async function isResent(db: Db | Tx, { params }: UploadCall): Promise<boolean> {
+  const [saved] = await db.select().from(files).where(eq(files.id, params.fileId));
+  if (saved && saved.childId !== params.id) {
+    throw new Refusal('conflict', 'That id is already in use. Choose the file again.');
+  }
+  return saved !== undefined;
+}
+
+async function enforceRoom(db: Db | Tx, ownerId: string, addedBytes: number): Promise<void> {
+  const [used = { files: 0, bytes: 0 }] = await db
+    .select({ files: count(), bytes: sum(files.sizeBytes) })
+    .from(files)
+    .where(eq(files.ownerId, ownerId));
+  const totalBytes = Number(used.bytes) + addedBytes;
+  if (used.files >= MAX_FAMILY_FILES || totalBytes > MAX_FAMILY_GB * 1024 * MEGABYTE) {
+    const limits = `${MAX_FAMILY_FILES.toLocaleString('en')} files and ${MAX_FAMILY_GB} GB`;
+    throw new Refusal('not_allowed', `A family can keep up to ${limits}. Delete some files first.`);
+  }
+}
+
+async function store(storage: Storage, key: string, upload: Received): Promise<Stored> {
+  const { path, kind, mime, sizeBytes } = upload;
+  if (kind === 'photo') {
+    const picture = await cleanPicture(path, mime);
+    await storage.put(key, picture.bytes);
+    await storage.put(thumbnailKey(key), picture.thumbnail);
+    return { kind, mime: picture.mime, sizeBytes: picture.bytes.length };
+  }
+  if (kind === 'video') await removeVideoLocation(path);
+  else await checkDocument(path, mime);
+  await storage.putSpooled(key);
+  return { kind, mime, sizeBytes };
+}
+
+export async function uploadFile(context: ObjectContext, call: UploadCall): Promise<FileItem> {
+  const { db, clock, providers } = context;
+  const { caller, params, query, request } = call;
+  const { id: childId, fileId: id } = params;
+  await childFor(db, caller, childId, clock());
+  if (await isResent(db, call)) return fileFor(db, caller, id, clock());
+  await enforceRoom(db, caller.id, 1);
+
+  async function write(objectId: string): Promise<Stored> {
+    const path = await providers.storage.spoolPath(objectId);
+    return store(providers.storage, objectId, await receiveUpload(request.raw, path, anyFile));
+  }
+
+  async function refer(tx: Tx, objectId: string, stored: Stored): Promise<FileItem> {
+    const ownerId = caller.id;
+    // A family's uploads take turns here, so that neither the limits nor a resend can be raced.
+    await tx.select({ id: users.id }).from(users).where(eq(users.id, ownerId)).for('no key update');
+    await lockChild(tx, caller, childId, clock());
+    if (!(await isResent(tx, call))) {
+      await enforceRoom(tx, ownerId, stored.sizeBytes);
+      const details = { ...stored, name: query.name, uploadedAt: iso(clock()) };
+      await tx.insert(files).values({ id, childId, ownerId, objectId, ...details });
+    }
+    return fileFor(tx, caller, id, clock());
+  }
+
+  return admitUpload(context, caller, () => withNewObject(context, write, refer));
+}

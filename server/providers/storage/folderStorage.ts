@@ -1,0 +1,64 @@
+import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Storage } from './Storage';
+
+const SPOOLED = '.part';
+const READ_CHUNK = 256 * 1024;
+
+async function flush(path: string): Promise<void> {
+  const handle = await open(path, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+/** A file for each key, in a folder that only the server's user can open. */
+export function folderStorage(folder: string): Storage {
+  function pathOf(key: string): string {
+    if (!/^[\w-]+$/.test(key)) throw new Error('A storage key must be a plain name.');
+    return join(folder, key);
+  }
+
+  async function makeFolder(): Promise<void> {
+    if (await mkdir(folder, { recursive: true, mode: 0o700 })) await flush(dirname(folder));
+  }
+
+  return {
+    async spoolPath(key) {
+      await makeFolder();
+      return pathOf(key) + SPOOLED;
+    },
+
+    async putSpooled(key) {
+      await flush(pathOf(key) + SPOOLED);
+      await rename(pathOf(key) + SPOOLED, pathOf(key));
+      await flush(folder);
+    },
+
+    async put(key, bytes) {
+      await makeFolder();
+      await writeFile(pathOf(key), bytes, { mode: 0o600, flush: true });
+      await rm(pathOf(key) + SPOOLED, { force: true });
+      await flush(folder);
+    },
+
+    async get(key, range) {
+      const handle = await open(pathOf(key), 'r').catch((error: NodeJS.ErrnoException) => {
+        if (error.code !== 'ENOENT') throw error;
+      });
+      return handle?.createReadStream({ ...range, highWaterMark: READ_CHUNK }) ?? null;
+    },
+
+    async remove(keys) {
+      await makeFolder();
+      const paths = keys.map(pathOf).flatMap((path) => [path, path + SPOOLED]);
+      await Promise.all(paths.map((path) => rm(path, { force: true })));
+      await flush(folder);
+    },
+
+    async list() {
+      await makeFolder();
+      return (await readdir(folder)).filter((name) => !name.endsWith(SPOOLED));
+    },
+
+    close: async () => {},
+  };
+}
