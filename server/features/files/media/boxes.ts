@@ -32,7 +32,7 @@ export function readHeader(bytes: Buffer, room: number): BoxHeader | null {
 export function boxesIn(parent: Buffer): Box[] {
   const boxes: Box[] = [];
   // QuickTime may end a list with four zero bytes.
-  for (let rest = parent; rest.length >= 8; ) {
+  for (let rest = parent; rest.length >= 8;) {
     const header = readHeader(rest, rest.length);
     if (!header || boxes.length === MAX_BOXES) throw damaged();
     const bytes = rest.subarray(0, header.size);

@@ -37,7 +37,8 @@ const handlerOf = (track: Box): string =>
 /** Time codes and chapters are tracks that go, so a link to one would lead nowhere. */
 function unlinkDropped(track: Box): void {
   const links = boxesIn(track.body).find(({ type }) => type === 'tref');
-  if (links && boxesIn(links.body).some(({ type }) => ['tmcd', 'chap'].includes(type))) blank(links);
+  if (links && boxesIn(links.body).some(({ type }) => ['tmcd', 'chap'].includes(type)))
+    blank(links);
 }
 
 /** Cleans the body of a `moov` box in place, and returns the samples that must be wiped too. */

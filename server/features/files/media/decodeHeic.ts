@@ -1,7 +1,9 @@
 import { once } from 'node:events';
+import { open } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import { MINUTE } from '../../../../src/rules/time';
+import { outerBoxes } from './outerBoxes';
 
 export interface Pixels {
   width: number;
@@ -26,6 +28,10 @@ const WORKER_SOURCE = `
  * memory back, so each picture gets a worker of its own.
  */
 export async function decodeHeic(path: string, maxPixels: number): Promise<Pixels | null> {
+  // The decoder would leave the missing tiles of a cut file blank, and say nothing.
+  const file = await open(path);
+  await outerBoxes(file, ['meta', 'mdat']).finally(() => file.close());
+
   const worker = new Worker(WORKER_SOURCE, {
     eval: true,
     execArgv: [],

@@ -1,8 +1,8 @@
 import { open, type FileHandle } from 'node:fs/promises';
 import { MEGABYTE } from '../../../../src/rules/files';
-import { LONGEST_HEADER, MAX_BOXES, readHeader } from './boxes';
 import { blankExtras, cleanMovie } from './cleanMovie';
 import { asDamaged, damaged } from './damaged';
+import { outerBoxes } from './outerBoxes';
 import { readAt } from './readAt';
 import type { Span } from './trackChunks';
 
@@ -23,23 +23,13 @@ async function wipe(file: FileHandle, { position, length }: Span): Promise<void>
 
 async function clean(file: FileHandle): Promise<void> {
   const { size } = await file.stat();
-  const seen: string[] = [];
+  const boxes = await outerBoxes(file, NEEDED);
+  const countOf = (wanted: string): number => boxes.filter(({ type }) => type === wanted).length;
+  if (countOf('moov') !== 1 || countOf('mdat') === 0) throw damaged();
+
   let unwanted: Span[] = [];
-
-  for (let position = 0; position < size; ) {
-    const start = await readAt(file, position, LONGEST_HEADER);
-    const header = readHeader(start, size - position);
-    if (!header) {
-      if (NEEDED.includes(start.toString('latin1', 4, 8))) throw damaged();
-      // Some phones add notes of their own after the last box.
-      await wipe(file, { position, length: size - position });
-      break;
-    }
-    const { type, headerSize } = header;
-    if (seen.length === MAX_BOXES || (type === 'moov' && seen.includes(type))) throw damaged();
-    seen.push(type);
-
-    const content = { position: position + headerSize, length: header.size - headerSize };
+  for (const { type, position, headerSize, size: boxSize } of boxes) {
+    const content = { position: position + headerSize, length: boxSize - headerSize };
     if (INDEXES.includes(type)) {
       if (content.length > MAX_INDEX) throw damaged();
       const body = await readAt(file, content.position, content.length);
@@ -50,10 +40,11 @@ async function clean(file: FileHandle): Promise<void> {
       await file.write('free', position + 4, 'latin1');
       await wipe(file, content);
     }
-    position += header.size;
   }
 
-  if (!seen.includes('moov') || !seen.includes('mdat')) throw damaged();
+  const end = boxes.reduce((sum, box) => sum + box.size, 0);
+  await wipe(file, { position: end, length: size - end });
+
   const total = unwanted.reduce((sum, { length }) => sum + length, 0);
   if (total > size || unwanted.length > MAX_WIPES) throw damaged();
   for (const span of unwanted) await wipe(file, span);

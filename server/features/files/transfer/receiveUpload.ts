@@ -1,5 +1,5 @@
 import { detectCfbf } from '@file-type/cfbf';
-import { FileTypeParser } from 'file-type';
+import { FileTypeParser } from 'file-type/node';
 import { createWriteStream } from 'node:fs';
 import type { IncomingMessage } from 'node:http';
 import { finished, Transform } from 'node:stream';
