@@ -1,15 +1,17 @@
 import Fastify, { type FastifyInstance } from 'fastify';
-import { MINUTE } from '../src/rules/time';
 import { SERVER_TIME_HEADER } from '../src/types/route';
 import { accountsFeature } from './features/accounts/routes';
 import { availabilityFeature } from './features/availability/routes';
 import { bookingsFeature } from './features/bookings/routes';
 import { callsFeature } from './features/calls/routes';
 import { childrenFeature } from './features/children/routes';
+import { filesFeature } from './features/files/routes';
 import { healthFeature } from './features/health/routes';
 import { notesFeature } from './features/notes/routes';
 import { notificationsFeature } from './features/notifications/routes';
 import { schoolFeature } from './features/school/routes';
+import { keepStorageClean } from './features/objects/keepStorageClean';
+import { photosFeature } from './features/photos/routes';
 import { therapistsFeature } from './features/therapists/routes';
 import { timeOffFeature } from './features/timeOff/routes';
 import { guardRoutes } from './platform/access';
@@ -17,6 +19,7 @@ import type { Clock } from './platform/clock';
 import type { Db } from './platform/database/openDatabase';
 import type { Feature } from './platform/Feature';
 import { acceptJson } from './platform/http/acceptJson';
+import { limitBodyTime, UPLOAD_TIME_LIMIT } from './platform/http/limitBodyTime';
 import { sendError } from './platform/http/sendError';
 import { serveOn } from './platform/http/serve';
 import { scheduleJobs } from './platform/jobs';
@@ -35,6 +38,9 @@ const features: Feature[] = [
   bookingsFeature,
   notesFeature,
   callsFeature,
+  filesFeature,
+  photosFeature,
+  keepStorageClean,
   notificationsFeature,
 ];
 
@@ -55,13 +61,14 @@ export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): 
   const providers = { ...createProviders(settings), ...options.providers };
   const app = Fastify({
     bodyLimit: BODY_LIMIT,
-    requestTimeout: MINUTE,
+    requestTimeout: UPLOAD_TIME_LIMIT,
     trustProxy: settings.trustProxy,
     // A malformed URL is refused before any hook runs.
     frameworkErrors: (error, request, reply) =>
       sendError(error, request, reply.header(SERVER_TIME_HEADER, clock())),
   });
   const every = scheduleJobs(app, !options.manualJobs);
+  limitBodyTime(app);
   app.setErrorHandler(sendError);
   app.addHook('onSend', (_request, reply, payload, done) => {
     reply.header(SERVER_TIME_HEADER, clock());

@@ -18,6 +18,7 @@ export const child = z.object({
   dateOfBirth: calendarDate,
   conditions: z.array(z.string()),
   notes: z.string(),
+  photoUrl: z.string().nullable(),
   /** Archived goals too, in the order they were added. */
   goals: z.array(goal),
 });

@@ -12,6 +12,7 @@ export const errorStatus = {
   conflict: 409,
   too_large: 413,
   unsupported_type: 415,
+  bad_range: 416,
   invalid: 422,
   slot_not_offered: 422,
   child_busy: 422,

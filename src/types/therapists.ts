@@ -39,6 +39,7 @@ export type ProfileInput = z.infer<typeof profileInput>;
 export const therapistProfile = z.object({
   userId: id,
   displayName: z.string(),
+  photoUrl: z.string().nullable(),
   bio: z.string(),
   qualifications: z.array(z.string()),
   therapyTypes: z.array(therapyType),

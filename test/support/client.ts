@@ -52,7 +52,9 @@ export function createClient(app: FastifyInstance, db: Db, clock: Clock): Client
       headers: token ? { authorization: `Bearer ${token}` } : {},
       payload: body as object | undefined,
     });
-    return { status: reply.statusCode, body: reply.body ? reply.json() : undefined };
+    const isJson = String(reply.headers['content-type']).includes('json');
+    const read = () => (isJson ? reply.json() : reply.rawPayload);
+    return { status: reply.statusCode, body: reply.body ? read() : undefined };
   };
 
   const call: Client['call'] = async (as, route, input) => {

@@ -21,6 +21,7 @@ export const limits = {
   guessByEmail: { max: 20, window: 7 * DAY },
   guessByAddress: { max: 300, window: HOUR },
   moveByAccount: { max: 60, window: HOUR },
+  uploadByAccount: { max: 200, window: HOUR },
   joinByAccount: { max: 120, window: 15 * MINUTE },
 };
 

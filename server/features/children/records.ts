@@ -1,8 +1,9 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { Child } from '../../../src/types/children';
 import { visibleChild, type Caller } from '../../platform/access';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { found } from '../../platform/Refusal';
+import { photoUrl } from '../photos/photoUrl';
 import { children, goals } from './schema';
 
 /** The children whom the caller may see, by name; with `id`, that one alone. */
@@ -13,7 +14,10 @@ export async function childrenFor(
   id?: string,
 ): Promise<Child[]> {
   const rows = await db
-    .select()
+    .select({
+      ...getTableColumns(children),
+      photoUrl: photoUrl('children', children.id, children.photoId),
+    })
     .from(children)
     .where(and(visibleChild(caller, now), id ? eq(children.id, id) : undefined))
     .orderBy(sql`lower(${children.name})`, children.id);

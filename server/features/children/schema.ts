@@ -1,5 +1,6 @@
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
+import { storedObjects } from '../objects/schema';
 
 export const children = pgTable(
   'children',
@@ -12,6 +13,7 @@ export const children = pgTable(
     dateOfBirth: date({ mode: 'string' }).notNull(),
     conditions: text().array().notNull().default([]),
     notes: text().notNull().default(''),
+    photoId: uuid().references(() => storedObjects.id),
   },
   (table) => [index().on(table.parentId)],
 );

@@ -3,11 +3,13 @@ import type { PrivateProfile } from '../../../src/types/therapists';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { found } from '../../platform/Refusal';
 import { users } from '../accounts/schema';
+import { photoUrl } from '../photos/photoUrl';
 import { therapistProfiles } from './schema';
 
 const publicColumns = {
   userId: therapistProfiles.userId,
   displayName: users.displayName,
+  photoUrl: photoUrl('therapists', therapistProfiles.userId, therapistProfiles.photoId),
   bio: therapistProfiles.bio,
   qualifications: therapistProfiles.qualifications,
   therapyTypes: therapistProfiles.therapyTypes,

@@ -6,6 +6,7 @@ import type {
   TherapyType,
 } from '../../../src/types/therapists';
 import { users } from '../accounts/schema';
+import { storedObjects } from '../objects/schema';
 
 export const therapistProfiles = pgTable('therapist_profiles', {
   userId: uuid()
@@ -19,6 +20,7 @@ export const therapistProfiles = pgTable('therapist_profiles', {
   sessionMinutes: integer().$type<ProfileInput['sessionMinutes']>().notNull().default(45),
   status: text().$type<TherapistStatus>().notNull().default('pending'),
   statusReason: text(),
+  photoId: uuid().references(() => storedObjects.id),
   /** The zone that all of the weekly hours share; null while there are none. */
   timezone: text(),
 });

@@ -29,6 +29,7 @@ test('a therapist is hidden and cannot be booked until approved', async () => {
   expect(body).toEqual({
     ...sampleProfile,
     userId: params.id,
+    photoUrl: null,
     displayName: 'Maya Therapist',
     status: 'approved',
     timezone: 'UTC',

@@ -12,7 +12,7 @@ type Viewer = Pick<Caller, 'id' | 'audience'>;
 
 const nothing = sql`false`;
 
-function inCareOf(therapistId: string, childId: Column, now: number): SQL {
+export function inCareOf(therapistId: string | Column, childId: Column, now: number): SQL {
   const care = alias(bookings, 'care');
   const clients = new QueryBuilder({ casing: 'snake_case' })
     .select({ childId: care.childId })
