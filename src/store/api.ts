@@ -8,7 +8,7 @@ export interface StoreExtra {
   client: Client;
 }
 
-const tagTypes = [
+export const tagTypes = [
   'Account',
   'Admins',
   'Bookings',
@@ -22,7 +22,7 @@ const tagTypes = [
   'Tickets',
   'TimeOff',
 ] as const;
-type Tag = (typeof tagTypes)[number];
+export type Tag = (typeof tagTypes)[number];
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = (request, { extra }) =>
   (extra as StoreExtra).client.send(request);
