@@ -13,6 +13,7 @@ import { schoolFeature } from './features/school/routes';
 import { keepStorageClean } from './features/objects/keepStorageClean';
 import { photosFeature } from './features/photos/routes';
 import { therapistsFeature } from './features/therapists/routes';
+import { ticketsFeature } from './features/tickets/routes';
 import { timeOffFeature } from './features/timeOff/routes';
 import { guardRoutes } from './platform/access';
 import type { Clock } from './platform/clock';
@@ -41,6 +42,7 @@ const features: Feature[] = [
   filesFeature,
   photosFeature,
   keepStorageClean,
+  ticketsFeature,
   notificationsFeature,
 ];
 
