@@ -6,6 +6,7 @@ import { bookingsFeature } from './features/bookings/routes';
 import { callsFeature } from './features/calls/routes';
 import { childrenFeature } from './features/children/routes';
 import { filesFeature } from './features/files/routes';
+import { deletionFeature } from './features/deletion/routes';
 import { healthFeature } from './features/health/routes';
 import { notesFeature } from './features/notes/routes';
 import { notificationsFeature } from './features/notifications/routes';
@@ -44,6 +45,7 @@ const features: Feature[] = [
   keepStorageClean,
   ticketsFeature,
   notificationsFeature,
+  deletionFeature,
 ];
 
 const BODY_LIMIT = 256 * 1024;

@@ -14,6 +14,8 @@ export type ScreenParams = {
   ResetPassword: { token?: string } | undefined;
   Home: { screen: HomeTab } | undefined;
   Settings: undefined;
+  Privacy: undefined;
+  Deletions: undefined;
   Inbox: undefined;
   AddChild: undefined;
   EditChild: { id: string };

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
@@ -23,7 +24,9 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
   const now = useNow();
   const offline = useOfflineReason('move it');
   const isTherapist = useUser()?.role === 'therapist';
-  const slots = useFresh(useSlotsQuery({ params: { id: therapistId }, query: { moving: id } }));
+  const slots = useFresh(
+    useSlotsQuery(therapistId ? { params: { id: therapistId }, query: { moving: id } } : skipToken),
+  );
   const [send, sending] = useRescheduleMutation();
   const otherTimes = slots.currentData?.items.filter((slot) => slot.startAt !== booking.startAt);
   const [startAt, choose] = useChosenSlot(otherTimes, sending);

@@ -11,9 +11,11 @@ import { CodeSignInScreen } from '../CodeSignIn/CodeSignInScreen';
 import { ForgotPasswordScreen } from '../CodeSignIn/ForgotPasswordScreen';
 import { ConfirmEmailScreen } from '../ConfirmEmail/ConfirmEmailScreen';
 import { CreateAccountScreen } from '../CreateAccount/CreateAccountScreen';
+import { DeletionsScreen } from '../Deletions/DeletionsScreen';
 import { FindTherapistScreen } from '../FindTherapist/FindTherapistScreen';
 import { InboxScreen } from '../Inbox/InboxScreen';
 import { PastSessionsScreen } from '../PastSessions/PastSessionsScreen';
+import { PrivacyScreen } from '../Privacy/PrivacyScreen';
 import { RescheduleScreen } from '../Reschedule/RescheduleScreen';
 import { ResetPasswordScreen } from '../ResetPassword/ResetPasswordScreen';
 import { SessionDetailScreen } from '../SessionDetail/SessionDetailScreen';
@@ -68,6 +70,8 @@ export const screens: { [Name in ScreenName]: Screen<Name> } = {
   Setup: screen(SetupScreen, 'setup', 'Set up your admin account', anyone),
   ResetPassword: screen(ResetPasswordScreen, 'reset', 'Choose a new password', anyone),
   Settings: screen(SettingsScreen, 'settings', 'Settings', users),
+  Privacy: screen(PrivacyScreen, 'privacy', 'Privacy', anyone),
+  Deletions: screen(DeletionsScreen, 'admin/deletions', 'Deletion requests', ['admin']),
   Inbox: screen(InboxScreen, 'notifications', 'Notifications', users),
 
   AddChild: screen(AddChildScreen, 'add-child', 'Add a child', parent),
