@@ -1,0 +1,72 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { allItems, List } from '../../components/List';
+import { shownData } from '../../components/Loaded';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useChildQuery } from '../../store/children';
+import { useChildTherapistsQuery, useFilesInfiniteQuery } from '../../store/files';
+import { useNow, useUser } from '../../store/hooks';
+import type { ScreenProps } from '../../types/navigation';
+import { AddFilesButton } from '../shared/files/AddFilesButton';
+import { FileLink } from '../shared/files/FileLink';
+import { UploadCard, useUploads } from '../shared/files/UploadCard';
+import { useFresh } from '../shared/useFresh';
+import { OwnerControls } from './OwnerControls';
+
+const parentsEmpty = {
+  title: 'No files yet',
+  message: 'Add a report, a photo or a video from home. You choose which therapists see each one.',
+};
+
+const therapistsEmpty = {
+  title: 'Nothing is shared with you',
+  message: 'Files appear here when the family shares them with you.',
+};
+
+export function FilesScreen({ route }: ScreenProps<'Files'>) {
+  const params = { id: route.params.id };
+  const now = useNow();
+  const isParent = useUser()?.role === 'parent';
+  const child = shownData(useChildQuery({ params }));
+  const therapists = useChildTherapistsQuery(isParent ? { params } : skipToken).currentData;
+  const uploads = useUploads(params.id);
+
+  return (
+    <List
+      query={useFresh(useFilesInfiniteQuery({ params, query: {} }))}
+      items={allItems}
+      keyOf={(file) => file.id}
+      header={
+        <>
+          {child && (
+            <Row>
+              <Avatar name={child.name} photoUrl={child.photoUrl} size={44} />
+              <Text variant="heading">{child.name}</Text>
+            </Row>
+          )}
+          {uploads.map((upload) => (
+            <UploadCard key={upload.id} upload={upload} />
+          ))}
+        </>
+      }
+      renderItem={(file) => (
+        <Card>
+          <FileLink file={file} now={now} />
+          {isParent && <OwnerControls file={file} therapists={therapists?.items ?? []} />}
+        </Card>
+      )}
+      empty={
+        uploads.length ? (
+          <></>
+        ) : (
+          <EmptyState icon={FolderOpen} {...(isParent ? parentsEmpty : therapistsEmpty)} />
+        )
+      }
+      footer={isParent && child && <AddFilesButton childId={child.id} />}
+    />
+  );
+}

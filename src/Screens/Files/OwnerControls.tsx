@@ -1,0 +1,61 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { useConfirm } from '../../components/ConfirmProvider';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Row, Stack } from '../../components/Stack';
+import { Tag } from '../../components/Tag';
+import { audienceLabel } from '../../components/wording/files';
+import { useDeleteFileMutation } from '../../store/files';
+import type { ChildTherapist, FileItem } from '../../types/files';
+import { ShareDialog } from './ShareDialog';
+
+interface Props {
+  file: FileItem;
+  therapists: ChildTherapist[];
+}
+
+/** Says who can see a file, and lets its owner change that or delete it. */
+export function OwnerControls({ file, therapists }: Props) {
+  const confirm = useConfirm();
+  const [remove, removal] = useDeleteFileMutation();
+  const [sharing, setSharing] = useState(false);
+  const isShared = file.sharedWith.length > 0;
+  const action = isShared ? 'Change sharing' : 'Share';
+
+  async function deleteFile(): Promise<void> {
+    const sure = await confirm({
+      title: 'Delete this file?',
+      message: `${file.name} is removed for good, for you and for any therapist who can see it.`,
+      yes: 'Delete file',
+      no: 'Keep it',
+    });
+    if (sure) await remove({ params: { id: file.id } });
+  }
+
+  return (
+    <>
+      <Tag
+        icon={isShared ? UsersRound : Lock}
+        tint={isShared ? 'plum' : 'sand'}
+        label={audienceLabel(file, therapists)}
+      />
+      <Row gap="sm">
+        <Stack grow>
+          <Button
+            kind="secondary"
+            label={action}
+            accessibilityLabel={`${action}: ${file.name}`}
+            onPress={() => setSharing(true)}
+          />
+        </Stack>
+        <IconButton icon={Trash} label={`Delete ${file.name}`} onPress={deleteFile} />
+      </Row>
+      <Notice kind="error" message={removal.error?.message} />
+      {sharing && <ShareDialog file={file} onClose={() => setSharing(false)} />}
+    </>
+  );
+}

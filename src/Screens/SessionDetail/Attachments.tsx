@@ -1,0 +1,70 @@
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { allItems } from '../../components/List';
+import { shownData } from '../../components/Loaded';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useFilesInfiniteQuery } from '../../store/files';
+import { useUser } from '../../store/hooks';
+import type { Booking } from '../../types/bookings';
+import { AddFilesButton } from '../shared/files/AddFilesButton';
+import { FileLink } from '../shared/files/FileLink';
+import { FilesLink } from '../shared/files/FilesLink';
+import { UploadCard, useUploads } from '../shared/files/UploadCard';
+import { useFresh } from '../shared/useFresh';
+
+interface Props {
+  booking: Booking;
+  childId: string;
+  now: number;
+}
+
+/** The child's files that this session's therapist may see. */
+export function Attachments({ booking, childId, now }: Props) {
+  const isParent = useUser()?.role === 'parent';
+  const therapist = { id: booking.therapistId, name: booking.therapistName };
+  const query = useFresh(
+    useFilesInfiniteQuery({ params: { id: childId }, query: { bookingId: booking.id } }),
+  );
+  const uploads = useUploads(childId).filter(({ shareWith }) => shareWith === therapist.id);
+  const data = shownData(query);
+  const files = data ? allItems(data) : [];
+  if (query.error?.code === 'not_found') return null;
+
+  const audience = isParent ? therapist.name : 'you';
+  const nothing = data ? `No files are shared with ${audience}.` : query.error?.message;
+
+  return (
+    <Section
+      title="Attachments"
+      hint={files.length ? `Files that are shared with ${audience}.` : undefined}
+    >
+      {uploads.map((upload) => (
+        <UploadCard key={upload.id} upload={upload} />
+      ))}
+      {files.length ? (
+        <Card>
+          {files.map((file) => (
+            <FileLink key={file.id} file={file} now={now} />
+          ))}
+          {query.hasNextPage && (
+            <Button
+              kind="quiet"
+              label="Show more"
+              busy={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          )}
+        </Card>
+      ) : (
+        <Text tone="muted">{nothing ?? 'Loading files…'}</Text>
+      )}
+      {isParent && booking.status !== 'cancelled' && (
+        <>
+          <AddFilesButton childId={childId} therapist={therapist} />
+          <FilesLink childId={childId} label="Share from your files" />
+        </>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Notice } from '../../../components/Notice';
+import { percentOf, ProgressBar } from '../../../components/ProgressBar';
+import { Row, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { sizeLabel } from '../../../components/wording/files';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { removeUpload, retryUpload } from '../../../store/transfers/uploads';
+import type { Upload } from '../../../store/transfers/uploadsSlice';
+import { useOfflineReason } from '../offline/useOfflineReason';
+
+export const useUploads = (childId: string): Upload[] =>
+  useAppSelector((state) => state.uploads).filter((upload) => upload.childId === childId);
+
+export function UploadCard({ upload }: { upload: Upload }) {
+  const dispatch = useAppDispatch();
+  const offlineReason = useOfflineReason('upload');
+  const { file, status, problem } = upload;
+  const percent = percentOf(upload.sentBytes, file.sizeBytes);
+  const state = {
+    waiting: 'Waiting',
+    sending: percent < 100 ? `Sending, ${percent}%` : 'Checking',
+    failed: 'Not finished',
+    refused: 'Not added',
+  }[status];
+
+  return (
+    <Card>
+      <Row>
+        <Stack grow style={{ gap: 2 }}>
+          <Text variant="strong">{file.name}</Text>
+          <Text variant="small" tone="muted">
+            {state} · {sizeLabel(file.sizeBytes)}
+          </Text>
+        </Stack>
+        <IconButton
+          icon={X}
+          label={`${problem ? 'Dismiss' : 'Cancel'} ${file.name}`}
+          onPress={() => dispatch(removeUpload(upload))}
+        />
+      </Row>
+      {status === 'sending' && <ProgressBar label={`Sending ${file.name}`} percent={percent} />}
+      <Notice kind="error" message={problem} />
+      {status === 'failed' && (
+        <Button
+          kind="secondary"
+          icon={RotateCw}
+          label="Try again"
+          accessibilityLabel={`Try again to send ${file.name}`}
+          disabledReason={offlineReason}
+          onPress={() => dispatch(retryUpload(upload))}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import type { FilePicker, FileSource } from '../../types/deviceFiles';
+import { holdBlob } from './browserBlobs';
+
+// Some desktops do not count HEIC as an image.
+const PHOTOS = 'image/*,.heic,.heif';
+
+const accepts: Record<FileSource, string> = {
+  gallery: `${PHOTOS},video/*`,
+  photoCamera: 'image/*',
+  videoCamera: 'video/*',
+  documents: `.pdf,.doc,.docx,${PHOTOS}`,
+};
+
+export const picker: FilePicker = {
+  // Only a phone's browser opens the camera for a file input.
+  sources: window.matchMedia('(pointer: coarse)').matches
+    ? ['gallery', 'photoCamera', 'videoCamera', 'documents']
+    : ['gallery', 'documents'],
+
+  pick: (source, wanted) =>
+    new Promise((resolve) => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.hidden = true;
+      input.accept = wanted === 'onePhoto' ? PHOTOS : accepts[source];
+      if (source.endsWith('Camera')) input.setAttribute('capture', 'environment');
+      else input.multiple = wanted === 'anyFiles';
+
+      const finish = () => {
+        input.remove();
+        resolve({
+          files: Array.from(input.files ?? [], (file) => ({
+            uri: holdBlob(file),
+            name: file.name,
+            mime: file.type,
+            sizeBytes: file.size,
+          })),
+        });
+      };
+      input.addEventListener('change', finish);
+      input.addEventListener('cancel', finish);
+      // Safari sends no events to an input that is outside the page.
+      document.body.append(input);
+      input.click();
+    }),
+};
