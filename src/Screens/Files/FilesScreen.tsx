@@ -38,7 +38,7 @@ export function FilesScreen({ route }: ScreenProps<'Files'>) {
   return (
     <List
       query={useFresh(useFilesInfiniteQuery({ params, query: {} }))}
-      items={allItems}
+      items={(data) => allItems(data)}
       keyOf={(file) => file.id}
       header={
         <>

@@ -49,7 +49,9 @@ export function createTransfers(serverUrl: string, client: Client, shelf: FileSh
   const send = (signal: AbortSignal, move: (accessToken: string) => Promise<TransferReply>) =>
     client.authorised(async (accessToken) => {
       if (signal.aborted) return { error: STOPPED };
-      return move(accessToken).then(resultOf, () => ({ error: signal.aborted ? STOPPED : OFFLINE }));
+      return move(accessToken).then(resultOf, () => ({
+        error: signal.aborted ? STOPPED : OFFLINE,
+      }));
     });
 
   const download: Transfers['download'] = (path, name, { key, onProgress }) =>

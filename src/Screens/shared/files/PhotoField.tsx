@@ -18,7 +18,10 @@ export function usePhotoChoice(savedUrl: string | null | undefined) {
   // Undefined keeps the saved photo, and null removes it.
   const [photo, setPhoto] = useState<PickedFile | null>();
 
-  useEffect(() => (photo ? () => void transfers.discard(photo.uri) : undefined), [photo, transfers]);
+  useEffect(
+    () => (photo ? () => void transfers.discard(photo.uri) : undefined),
+    [photo, transfers],
+  );
 
   return {
     url: photo === undefined ? savedUrl : photo?.uri,
