@@ -1,10 +1,9 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import { showsBadge } from '../rules/badge';
 import type { TherapistProfile } from '../types/therapists';
-import { Row, Stack } from './Stack';
+import { Row } from './Stack';
 import { Tag } from './Tag';
 import { Text } from './Text';
 import { space } from './theme';
+import { VerifiedBadge } from './VerifiedBadge';
 import { therapyLooks } from './wording/therapies';
 
 /** A therapist's name, badge, languages and therapies, to stand beside their picture. */
@@ -13,11 +12,7 @@ export function TherapistSummary({ therapist }: { therapist: TherapistProfile })
     <>
       <Row wrap gap="sm" style={{ rowGap: 0 }}>
         <Text variant="heading">{therapist.displayName}</Text>
-        {showsBadge(therapist) && (
-          <Stack>
-            <Tag label="Verified" tint="plum" icon={BadgeCheck} />
-          </Stack>
-        )}
+        <VerifiedBadge therapist={therapist} />
       </Row>
       {therapist.languages.length > 0 && (
         <Text variant="small" tone="muted">

@@ -5,6 +5,9 @@ import { byId, instant, page } from './fields';
 import { roles, type Routes } from './route';
 import { searchQuery } from './search';
 
+/** Ends the address that an account is given when its own is freed. No mail can reach it. */
+export const NO_ADDRESS = '@no-address.invalid';
+
 export const overview = z.object({
   pendingTherapists: z.int(),
   openTickets: z.int(),

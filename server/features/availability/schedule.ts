@@ -5,7 +5,7 @@ import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { found } from '../../platform/Refusal';
 import { bookings } from '../bookings/schema';
-import { isApproved } from '../therapists/profiles';
+import { isBookable } from '../therapists/profiles';
 import { therapistProfiles } from '../therapists/schema';
 import { timeOff } from '../timeOff/schema';
 import { availabilityBlocks } from './schema';
@@ -52,7 +52,7 @@ export function prepareSchedule(db: Db | Tx): ReadSchedule {
   const query = db
     .select({ sessionMinutes, timezone, hours, taken, daysOff })
     .from(therapistProfiles)
-    .where(and(eq(userId, therapistId), isApproved))
+    .where(and(eq(userId, therapistId), isBookable))
     .prepare('therapist_schedule');
 
   return async (therapistId, now, moving) => {

@@ -22,9 +22,14 @@ const isReminder = inArray(
   reminders.map(({ kind }) => kind),
 );
 
-const notices = (session: Session, kind: NotificationKind, at: number, by?: string): Notice[] =>
+const notices = (
+  session: Session,
+  kind: NotificationKind,
+  at: number,
+  by?: string | null,
+): Notice[] =>
   [session.parentId, session.therapistId]
-    .filter((userId) => userId !== by)
+    .filter((userId): userId is string => userId !== null && userId !== by)
     .map((userId) => ({ userId, kind, at, bookingId: session.id, sessionAt: session.startAt }));
 
 const comingReminders = (session: Session, now: number): Notice[] =>

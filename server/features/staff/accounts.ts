@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import type { User } from '../../../src/types/accounts';
 import type { Page } from '../../../src/types/fields';
-import type { AccountsQuery } from '../../../src/types/staff';
+import { NO_ADDRESS, type AccountsQuery } from '../../../src/types/staff';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { DEFAULT_LIMIT, readCursor, toPage } from '../../platform/paging';
 import { found, Refusal } from '../../platform/Refusal';
@@ -69,7 +69,7 @@ export async function freeAddress(
   if (user.emailConfirmedAt) {
     throw new Refusal('not_allowed', 'This address is confirmed, so it belongs to this account.');
   }
-  const email = `${randomBytes(5).toString('hex')}@no-address.invalid`;
+  const email = `${randomBytes(5).toString('hex')}${NO_ADDRESS}`;
   await tx.update(users).set({ email }).where(eq(users.id, userId));
   // Either may have reached the address's real owner.
   await tx.delete(emailCodes).where(eq(emailCodes.userId, userId));

@@ -18,7 +18,7 @@ import {
 } from '../../platform/paging';
 import { matchesSearch } from '../../platform/search';
 import { users } from '../accounts/schema';
-import { isApproved, selectPrivateProfiles, selectPublicProfiles } from './profiles';
+import { isBookable, selectPrivateProfiles, selectPublicProfiles } from './profiles';
 import { therapistProfiles } from './schema';
 
 const { placeholder } = sql;
@@ -35,7 +35,7 @@ export function prepareSearch(db: Db): Search {
   const search = selectPublicProfiles(db)
     .where(
       and(
-        isApproved,
+        isBookable,
         sql`${therapistProfiles.therapyTypes} @> ${placeholder('therapyTypes')}`,
         sql`${therapistProfiles.supportAreas} @> ${placeholder('supportAreas')}`,
         sql`(${byName}) > (lower(${placeholder('afterName')}), ${placeholder('afterId')})`,

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { PrivateProfile } from '../../../src/types/therapists';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { found } from '../../platform/Refusal';
@@ -29,7 +29,11 @@ const privateColumns = {
 
 const account = eq(users.id, therapistProfiles.userId);
 
-export const isApproved = eq(therapistProfiles.status, 'approved');
+/** Approved, and not waiting for their data to be deleted. */
+export const isBookable = sql`(${eq(therapistProfiles.status, 'approved')} and not exists (
+  select from ${users} leaving
+  where leaving.id = ${therapistProfiles.userId} and leaving.deletion_requested_at is not null
+))`;
 
 export const selectPublicProfiles = (db: Db) =>
   db.select(publicColumns).from(therapistProfiles).innerJoin(users, account);

@@ -4,7 +4,7 @@ import { therapistRoutes } from '../../../src/types/therapists';
 import type { Feature } from '../../platform/Feature';
 import { found } from '../../platform/Refusal';
 import { listForReview, prepareSearch } from './directory';
-import { isApproved, lockTherapist, privateProfileOf, selectPublicProfiles } from './profiles';
+import { isBookable, lockTherapist, privateProfileOf, selectPublicProfiles } from './profiles';
 import { reviewTherapist } from './reviewTherapist';
 import { therapistProfiles } from './schema';
 
@@ -37,7 +37,7 @@ export const therapistsFeature: Feature = ({ db, clock, serve }) => {
   serve(therapistRoutes.findTherapists, ({ query }) => search(query));
 
   serve(therapistRoutes.therapist, async ({ params }) => {
-    const wanted = and(eq(therapistProfiles.userId, params.id), isApproved);
+    const wanted = and(eq(therapistProfiles.userId, params.id), isBookable);
     return found(await selectPublicProfiles(db).where(wanted), 'therapist');
   });
 

@@ -1,27 +1,47 @@
-import UsersRound from 'lucide-react-native/icons/users-round';
-import { EmptyState } from '../../components/EmptyState';
-import { allItems, List } from '../../components/List';
-import { Text } from '../../components/Text';
-import { useAllTherapistsInfiniteQuery } from '../../store/therapists';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ShieldUser from 'lucide-react-native/icons/shield-user';
+import { Card } from '../../components/Card';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { Section } from '../../components/Section';
+import { useOverviewQuery } from '../../store/staff';
 import { useFresh } from '../shared/useFresh';
-import { ReviewCard } from './ReviewCard';
+import { Destination } from './Destination';
+import { Queues } from './Queues';
 
 export function AdminHomeScreen() {
+  const overview = useFresh(useOverviewQuery());
   return (
-    <List
-      query={useFresh(useAllTherapistsInfiniteQuery({ query: { limit: 30 } }))}
-      items={(data) => allItems(data)}
-      keyOf={(therapist) => therapist.userId}
-      header={<Text variant="heading">Therapists</Text>}
-      renderItem={(therapist) => <ReviewCard therapist={therapist} />}
-      empty={
-        <EmptyState
-          icon={UsersRound}
-          tint="sky"
-          title="No therapists yet"
-          message="Ask your therapists to create an account. They wait here for your approval."
-        />
-      }
-    />
+    <Page>
+      <Section title="Waiting for you">
+        <Loaded query={overview}>{(data) => <Queues overview={data} />}</Loaded>
+      </Section>
+      <Section title="Run the service">
+        <Card>
+          <Destination
+            screen="ComingSessions"
+            icon={CalendarDays}
+            tint="leaf"
+            title="Upcoming sessions"
+            detail="Cancel one for a family"
+          />
+          <Destination
+            screen="Accounts"
+            icon={KeyRound}
+            tint="lilac"
+            title="Accounts"
+            detail="Help someone who is locked out"
+          />
+          <Destination
+            screen="Admins"
+            icon={ShieldUser}
+            tint="plum"
+            title="Admins"
+            detail="Invite or remove a colleague"
+          />
+        </Card>
+      </Section>
+    </Page>
   );
 }

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useEffect, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { allItems, List } from '../../components/List';
-import { useNow } from '../../store/hooks';
+import { useNow, useUser } from '../../store/hooks';
 import { useMarkReadMutation, useNotificationsInfiniteQuery } from '../../store/notifications';
 import type { Notification } from '../../types/notifications';
 import { PushOffer } from '../shared/notifications/PushOffer';
@@ -27,6 +27,7 @@ function useNewOnes(items: Notification[]): (item: Notification) => boolean {
 
 export function InboxScreen() {
   const now = useNow();
+  const isAdmin = useUser()?.role === 'admin';
   const canPush = Boolean(usePushAddress());
   const query = useFresh(useNotificationsInfiniteQuery({ query: { limit: 30 } }));
   const isNew = useNewOnes(query.currentData ? allItems(query.currentData) : []);
@@ -42,7 +43,11 @@ export function InboxScreen() {
         <EmptyState
           icon={Bell}
           title="Nothing yet"
-          message="Reminders, new notes and changes to your sessions will appear here."
+          message={
+            isAdmin
+              ? 'New tickets and deletion requests will appear here.'
+              : 'Reminders, new notes, changes to your sessions and replies from the school will appear here.'
+          }
         />
       }
     />

@@ -18,7 +18,7 @@ import { therapyName } from '../../components/wording/therapies';
 import { whenLabel } from '../../components/wording/times';
 import { useUser } from '../../store/hooks';
 import type { Notification, NotificationKind } from '../../types/notifications';
-import { useOpenNotification } from '../shared/notifications/useOpenNotification';
+import { screenOfKind, useOpenNotification } from '../shared/notifications/useOpenNotification';
 
 type Look = Required<TagLook> & { detail?: string };
 
@@ -59,7 +59,7 @@ interface Props {
 export function NotificationCard({ notification, isNew, now }: Props) {
   const open = useOpenNotification();
   const isParent = useUser()?.role === 'parent';
-  const { kind, session, at } = notification;
+  const { kind, session, ticketId, at } = notification;
   const { label, detail, icon, tint } = looks[kind] ?? otherLook;
   const picture = <Tile icon={icon} tint={tint} size={44} />;
 
@@ -88,7 +88,7 @@ export function NotificationCard({ notification, isNew, now }: Props) {
 
   return (
     <Card>
-      {session ? (
+      {session || ticketId || screenOfKind[kind] ? (
         <LinkRow picture={picture} onPress={() => open(notification)}>
           {words}
         </LinkRow>

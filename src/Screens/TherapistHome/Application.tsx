@@ -1,35 +1,50 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import type { PrivateProfile } from '../../types/therapists';
+import { useNavigator } from '../shared/useNavigator';
 import { SetupSteps } from './SetupSteps';
 
+const standings = {
+  pending: {
+    icon: Hourglass,
+    tint: 'marigold',
+    title: 'Waiting for approval',
+    message: 'The school reviews your profile before families can find you.',
+  },
+  rejected: {
+    icon: CircleX,
+    tint: 'coral',
+    title: 'Not approved',
+    message: 'Edit and save your profile to apply again.',
+  },
+  suspended: {
+    icon: CirclePause,
+    tint: 'coral',
+    title: 'Your account is suspended',
+    message:
+      'Your coming sessions were cancelled, and families cannot find you. Only the school can reinstate you.',
+  },
+} as const;
+
 export function Application({ profile }: { profile: PrivateProfile }) {
+  const navigator = useNavigator();
+  const { status, statusReason } = profile;
+  if (status === 'approved') return null;
+
   return (
     <Page>
-      {profile.status === 'pending' ? (
-        <EmptyState
-          icon={Hourglass}
-          tint="marigold"
-          title="Waiting for approval"
-          message="The school reviews your profile before families can find you."
-        />
-      ) : (
-        <EmptyState
-          icon={CircleX}
-          tint="coral"
-          title="Not approved"
-          message="Edit and save your profile to apply again."
-        >
-          <Notice
-            kind="warning"
-            message={profile.statusReason ? `The school says: ${profile.statusReason}` : undefined}
-          />
-        </EmptyState>
-      )}
-      <SetupSteps profile={profile} />
+      <EmptyState {...standings[status]}>
+        {statusReason && <Notice kind="warning" message={`The school says: ${statusReason}`} />}
+        {status === 'suspended' && (
+          <Button label="Contact the school" onPress={() => navigator.navigate('Support')} />
+        )}
+      </EmptyState>
+      {status !== 'suspended' && <SetupSteps profile={profile} />}
     </Page>
   );
 }

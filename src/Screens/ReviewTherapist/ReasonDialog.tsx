@@ -12,36 +12,40 @@ import { statusReason, type PrivateProfile } from '../../types/therapists';
 
 const reasonForm = z.object({ reason: statusReason });
 
+export const refusals = {
+  rejected: { verb: 'Reject', hint: 'The therapist reads this, and can apply again.' },
+  suspended: {
+    verb: 'Suspend',
+    hint: 'The therapist reads this; families do not. Only an admin can end a suspension.',
+  },
+};
+export type RefusedStatus = keyof typeof refusals;
+
 interface Props {
   therapist: PrivateProfile;
+  status: RefusedStatus;
   onClose: () => void;
 }
 
-export function RejectDialog({ therapist, onClose }: Props) {
+export function ReasonDialog({ therapist, status, onClose }: Props) {
   const [review] = useReviewTherapistMutation();
+  const { verb, hint } = refusals[status];
   const form = useForm({ resolver: zodResolver(reasonForm), defaultValues: { reason: '' } });
   const submission = useSubmit(form, async ({ reason }) => {
-    const params = { id: therapist.userId };
-    await review({ params, body: { status: 'rejected', reason } }).unwrap();
+    await review({ params: { id: therapist.userId }, body: { status, reason } }).unwrap();
     onClose();
   });
 
   return (
-    <Dialog title={`Reject ${therapist.displayName}?`} onClose={onClose}>
+    <Dialog title={`${verb} ${therapist.displayName}?`} onClose={onClose}>
       {therapist.status === 'approved' && (
         <Notice
           kind="warning"
-          message="Their coming sessions are cancelled, and they lose access to children's records at once."
+          message="They lose access to children's records and calls at once. Their coming sessions are cancelled for good, and the families are told."
         />
       )}
-      <TextField
-        control={form.control}
-        name="reason"
-        label="Reason"
-        hint="The therapist reads this, and can apply again."
-        multiline
-      />
-      <SubmitButton label="Reject therapist" submission={submission} />
+      <TextField control={form.control} name="reason" label="Reason" hint={hint} multiline />
+      <SubmitButton label={`${verb} therapist`} submission={submission} />
       <Button kind="quiet" label="Go back" onPress={onClose} />
     </Dialog>
   );

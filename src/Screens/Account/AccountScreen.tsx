@@ -1,0 +1,40 @@
+import { AccountSummary } from '../../components/AccountSummary';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { Row, Stack } from '../../components/Stack';
+import { localDate, longDateLabel } from '../../components/wording/times';
+import { useNow } from '../../store/hooks';
+import { useAccountQuery } from '../../store/staff';
+import type { ScreenProps } from '../../types/navigation';
+import { FreeAddress } from './FreeAddress';
+import { PasswordHelp } from './PasswordHelp';
+
+export function AccountScreen({ route }: ScreenProps<'Account'>) {
+  const now = useNow();
+  return (
+    <Loaded query={useAccountQuery({ params: route.params })}>
+      {(account) => (
+        <Page>
+          <Card>
+            <Row>
+              <Avatar name={account.displayName} />
+              <Stack grow style={{ gap: 2 }}>
+                <AccountSummary account={account} />
+              </Stack>
+            </Row>
+            <Fact label="Signed up" value={longDateLabel(localDate(account.createdAt), now)} />
+            <Fact
+              label="Email address"
+              value={account.emailConfirmedAt ? 'Confirmed' : 'Not confirmed'}
+            />
+          </Card>
+          <PasswordHelp account={account} />
+          {!account.emailConfirmedAt && <FreeAddress account={account} />}
+        </Page>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { AccountSummary } from '../../components/AccountSummary';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { SearchField } from '../../components/form/SearchField';
+import { LinkRow } from '../../components/LinkRow';
+import { allItems, List } from '../../components/List';
+import { NoMatches } from '../../components/NoMatches';
+import { useAccountsInfiniteQuery } from '../../store/staff';
+import { useFresh } from '../shared/useFresh';
+import { useNavigator } from '../shared/useNavigator';
+
+export function AccountsScreen() {
+  const navigator = useNavigator();
+  const [search, setSearch] = useState('');
+  return (
+    <List
+      query={useFresh(useAccountsInfiniteQuery({ query: { search, limit: 30 } }))}
+      items={(data) => allItems(data)}
+      keyOf={({ id }) => id}
+      header={<SearchField label="Search by name or email" onSearch={setSearch} />}
+      renderItem={(account) => (
+        <Card>
+          <LinkRow
+            picture={<Avatar name={account.displayName} />}
+            onPress={() => navigator.navigate('Account', { id: account.id })}
+          >
+            <AccountSummary account={account} />
+          </LinkRow>
+        </Card>
+      )}
+      empty={<NoMatches />}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { LinkRow } from '../../components/LinkRow';
+import { Row } from '../../components/Stack';
+import { Tag, type TagLook } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import type { Tint } from '../../components/theme';
+import { Tile } from '../../components/Tile';
+import { useNavigator } from '../shared/useNavigator';
+
+interface Props {
+  screen:
+    'ReviewTherapists' | 'SupportQueue' | 'Deletions' | 'ComingSessions' | 'Accounts' | 'Admins';
+  icon: LucideIcon;
+  tint: Tint;
+  title: string;
+  detail: string;
+  /** What needs doing there. It takes the place of `detail`. */
+  waiting?: TagLook[];
+}
+
+export function Destination({ screen, icon, tint, title, detail, waiting = [] }: Props) {
+  const navigator = useNavigator();
+  return (
+    <LinkRow picture={<Tile icon={icon} tint={tint} />} onPress={() => navigator.navigate(screen)}>
+      <Text variant="strong">{title}</Text>
+      {waiting.length > 0 ? (
+        <Row wrap gap="xs">
+          {waiting.map((look) => (
+            <Tag key={look.label} {...look} />
+          ))}
+        </Row>
+      ) : (
+        <Text variant="small" tone="muted">
+          {detail}
+        </Text>
+      )}
+    </LinkRow>
+  );
+}

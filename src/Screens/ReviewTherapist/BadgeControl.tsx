@@ -1,0 +1,33 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { useReviewTherapistMutation } from '../../store/therapists';
+import type { PrivateProfile } from '../../types/therapists';
+
+export function BadgeControl({ therapist }: { therapist: PrivateProfile }) {
+  const [review, { error, isLoading }] = useReviewTherapistMutation();
+  const { userId, verified, qualifications } = therapist;
+  const body = verified
+    ? { verified: false }
+    : { verified: true, seenQualifications: qualifications };
+
+  return (
+    <Card>
+      <Section
+        title="Verified badge"
+        hint="It tells families that the school has checked these qualifications. It goes if the therapist changes them."
+      >
+        <Notice kind="error" message={error?.message} />
+        <Button
+          kind={verified ? 'secondary' : 'primary'}
+          icon={verified ? undefined : BadgeCheck}
+          label={verified ? 'Remove the badge' : 'Give the badge'}
+          busy={isLoading}
+          onPress={() => review({ params: { id: userId }, body })}
+        />
+      </Section>
+    </Card>
+  );
+}

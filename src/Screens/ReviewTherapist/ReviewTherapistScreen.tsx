@@ -1,0 +1,48 @@
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { Row, Stack } from '../../components/Stack';
+import { TherapistFacts } from '../../components/TherapistFacts';
+import { TherapistStatusTag } from '../../components/TherapistStatusTag';
+import { TherapistSummary } from '../../components/TherapistSummary';
+import { zoneLabel } from '../../components/wording/times';
+import { useTherapistForReviewQuery } from '../../store/therapists';
+import type { ScreenProps } from '../../types/navigation';
+import { BadgeControl } from './BadgeControl';
+import { Decisions } from './Decisions';
+
+/** It is not refreshed while open, so a decision is always about the profile that was read. */
+export function ReviewTherapistScreen({ route }: ScreenProps<'ReviewTherapist'>) {
+  return (
+    <Loaded query={useTherapistForReviewQuery({ params: route.params })}>
+      {(therapist) => (
+        <Page footer={<Decisions therapist={therapist} />}>
+          <Card>
+            <TherapistStatusTag status={therapist.status} />
+            <Row>
+              <Avatar name={therapist.displayName} size={72} />
+              <Stack grow style={{ gap: 2 }}>
+                <TherapistSummary therapist={therapist} />
+              </Stack>
+            </Row>
+            <Fact label="Reason given" value={therapist.statusReason} />
+            <Fact label="Email" value={therapist.email} />
+            <TherapistFacts therapist={therapist} />
+            {therapist.qualifications.length === 0 && (
+              <Fact label="Qualifications" value="None listed" />
+            )}
+            <Fact
+              label="Weekly hours"
+              value={
+                therapist.timezone ? `Set, in ${zoneLabel(therapist.timezone)}` : 'Not set yet'
+              }
+            />
+          </Card>
+          {therapist.status === 'approved' && <BadgeControl therapist={therapist} />}
+        </Page>
+      )}
+    </Loaded>
+  );
+}

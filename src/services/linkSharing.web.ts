@@ -1,0 +1,7 @@
+import type { LinkSharing } from '../types/linkSharing';
+
+export const linkSharing: LinkSharing = {
+  action: 'Copy link',
+  done: 'The link is copied.',
+  pass: async (url) => navigator.clipboard.writeText(url),
+};
