@@ -1,4 +1,4 @@
-export type DraftKind = 'note';
+export type DraftKind = 'note' | 'ticket' | 'reply';
 
 /** What someone has typed and the server does not have yet. It is stored on the device. */
 export interface Draft {

@@ -1,3 +1,4 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { Notice } from '../../components/Notice';
@@ -7,8 +8,10 @@ import { useCancelBookingMutation } from '../../store/bookings';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
 import { useOfflineReason } from '../shared/offline/useOfflineReason';
+import { useNavigator } from '../shared/useNavigator';
 
 export function CancelButton({ booking, now }: { booking: Booking; now: number }) {
+  const navigator = useNavigator();
   const confirm = useConfirm();
   const offline = useOfflineReason('cancel');
   const role = useUser()?.role ?? 'parent';
@@ -36,6 +39,14 @@ export function CancelButton({ booking, now }: { booking: Booking; now: number }
         disabledReason={verdict.allowed ? offline : verdict.reason}
         onPress={askAndCancel}
       />
+      {!verdict.allowed && (
+        <Button
+          kind="secondary"
+          icon={LifeBuoy}
+          label="Ask the school to cancel"
+          onPress={() => navigator.navigate('NewTicket', { bookingId: booking.id })}
+        />
+      )}
       <Notice kind="error" message={error?.message} />
     </>
   );

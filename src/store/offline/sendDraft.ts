@@ -2,6 +2,7 @@ import type { Draft, DraftKind } from '../../types/drafts';
 import type { ApiFailure } from '../../types/errors';
 import { noteRoutes } from '../../types/notes';
 import type { Route } from '../../types/route';
+import { ticketRoutes } from '../../types/tickets';
 import { api, type Tag } from '../api';
 import type { Thunk } from '../Thunk';
 import { draftDropped, draftPut } from './draftsSlice';
@@ -9,6 +10,8 @@ import { draftDropped, draftPut } from './draftsSlice';
 /** Each route is harmless to repeat, so a draft whose reply was lost is saved once. */
 const kinds: Record<DraftKind, { route: Route; changes: Tag[] }> = {
   note: { route: noteRoutes.saveNote, changes: ['Notes', 'Bookings', 'Children'] },
+  ticket: { route: ticketRoutes.createTicket, changes: ['Tickets'] },
+  reply: { route: ticketRoutes.replyToTicket, changes: ['Tickets'] },
 };
 
 const WORTH_RETRYING: ApiFailure['code'][] = [

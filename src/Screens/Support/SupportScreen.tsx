@@ -1,0 +1,52 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { allItems, List } from '../../components/List';
+import { useNow } from '../../store/hooks';
+import { useMyTicketsInfiniteQuery } from '../../store/tickets';
+import { UnsentDrafts } from '../shared/offline/UnsentDrafts';
+import { NotForEmergencies } from '../shared/tickets/NotForEmergencies';
+import { TicketCard } from '../shared/tickets/TicketCard';
+import { UnsentReplies } from '../shared/tickets/UnsentReplies';
+import { useFresh } from '../shared/useFresh';
+import { useNavigator } from '../shared/useNavigator';
+
+export function SupportScreen() {
+  const navigator = useNavigator();
+  const now = useNow();
+  const query = useFresh(useMyTicketsInfiniteQuery({ query: { limit: 30 } }));
+
+  return (
+    <List
+      query={query}
+      items={(data) => allItems(data)}
+      keyOf={({ id }) => id}
+      renderItem={(ticket) => <TicketCard ticket={ticket} now={now} />}
+      header={
+        <>
+          <NotForEmergencies />
+          <UnsentDrafts
+            kind="ticket"
+            onOpen={(draftId) => navigator.navigate('NewTicket', { draftId })}
+          />
+          <UnsentReplies />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={LifeBuoy}
+          title="How can we help?"
+          message="Ask the school about a session, your account or the app. We will tell you when they reply."
+        />
+      }
+      footer={
+        <Button
+          icon={PenLine}
+          label="Write to the school"
+          onPress={() => navigator.navigate('NewTicket')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useReducer, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
+import { Button } from '../../components/Button';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { useSubmit } from '../../components/form/useSubmit';
+import { Notice } from '../../components/Notice';
+import { Stack } from '../../components/Stack';
+import { useAppDispatch, useOnline } from '../../store/hooks';
+import { draftPut } from '../../store/offline/draftsSlice';
+import type { Draft } from '../../types/drafts';
+import { newMessage, type NewMessage } from '../../types/tickets';
+import { DraftStatus } from '../shared/offline/DraftStatus';
+import { useDraft, useStoredDraft } from '../shared/offline/useDraft';
+import { replyDraftId } from '../shared/tickets/replyDraftId';
+import { Bubble } from './Bubble';
+
+interface Props {
+  ticketId: string;
+  /** Names the draft in lists. */
+  title: string;
+}
+
+function ReplyForm({ ticketId, title, onDiscard }: Props & { onDiscard: () => void }) {
+  const id = replyDraftId(ticketId);
+  const draft = useStoredDraft(id);
+  const [defaultValues] = useState(() => (draft?.values ?? { id: uuid(), body: '' }) as NewMessage);
+  const form = useForm({ resolver: zodResolver(newMessage), defaultValues });
+  const send = useDraft(form, { id, kind: 'reply', title });
+  const submission = useSubmit(form, (body) => send({ params: { id: ticketId }, body }, () => {}));
+
+  return (
+    <Stack>
+      <TextField control={form.control} name="body" label="Your reply" multiline />
+      <Notice kind="error" message={draft?.refusal && `Not sent. ${draft.refusal}`} />
+      <SubmitButton label="Send reply" submission={submission} />
+      <DraftStatus id={id} onDiscard={onDiscard} />
+    </Stack>
+  );
+}
+
+function OutgoingReply({ draft: { outgoing, ...unsent } }: { draft: Draft }) {
+  const dispatch = useAppDispatch();
+  const detail = useOnline() ? 'Sending…' : "Waiting to send when you're online";
+  return (
+    <Stack>
+      <Bubble ours author="You" detail={detail} body={(unsent.values as NewMessage).body} />
+      <Button kind="quiet" label="Edit reply" onPress={() => dispatch(draftPut(unsent))} />
+    </Stack>
+  );
+}
+
+/** The form gives way to its message until that is sent, and comes back empty with a new id. */
+export function Reply(props: Props) {
+  const draft = useStoredDraft(replyDraftId(props.ticketId));
+  const [discards, countDiscard] = useReducer((count: number) => count + 1, 0);
+  if (draft?.outgoing) return <OutgoingReply draft={draft} />;
+  return <ReplyForm key={discards} {...props} onDiscard={countDiscard} />;
+}

@@ -1,0 +1,13 @@
+import { UnsentDrafts } from '../offline/UnsentDrafts';
+import { useNavigator } from '../useNavigator';
+import { ticketIdOf } from './replyDraftId';
+
+export function UnsentReplies() {
+  const navigator = useNavigator();
+  return (
+    <UnsentDrafts
+      kind="reply"
+      onOpen={(draftId) => navigator.navigate('Ticket', { id: ticketIdOf(draftId) })}
+    />
+  );
+}
