@@ -9,8 +9,8 @@ interface SignIn {
   refreshing?: Promise<ApiFailure | undefined>;
 }
 
-/** How a sign-in ended: refused by the server, or by the user's own choice in any tab. */
-export type Ending = 'expired' | 'signedOut';
+/** How a sign-in ended: refused by the server, by the user's own choice, or with the account. */
+export type Ending = 'expired' | 'signedOut' | 'deleted';
 
 export interface Client {
   send(request: ApiRequest): Promise<ApiResult>;
@@ -58,7 +58,7 @@ export function createClient(
   async function refresh(signIn: SignIn): Promise<ApiFailure | undefined> {
     const request = {
       route: accountRoutes.refresh,
-      body: { refreshToken: signIn.signed.refreshToken },
+      body: { refreshToken: signIn.signed.refreshToken, userId: signIn.signed.user.id },
     };
     let result = await transport(request);
     // If only the reply was lost, the old token works for another minute and no longer.
@@ -68,10 +68,10 @@ export function createClient(
     if (!result.error) {
       signIn.signed = result.data as Signed;
       await credentials.save(signIn.signed);
-    } else if (result.error.code === 'unauthenticated') {
+    } else if (result.error.code === 'unauthenticated' || result.error.code === 'account_deleted') {
       current = null;
       await credentials.clear();
-      onEnded('expired');
+      onEnded(result.error.code === 'account_deleted' ? 'deleted' : 'expired');
     }
     return result.error;
   }

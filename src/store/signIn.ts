@@ -33,7 +33,7 @@ export const forgetUser =
   async (dispatch, _, { keeper }) => {
     const expired = ending === 'expired';
     const wiping = expired ? keeper.close('saved') : keeper.close('saved', 'drafts');
-    dispatch(signedOut({ expired }));
+    dispatch(signedOut({ expired, deleted: ending === 'deleted' }));
     dispatch(api.util.resetApiState());
     await wiping;
   };

@@ -1,7 +1,13 @@
 import { deletionRoutes } from '../../../src/types/deletion';
 import type { Feature } from '../../platform/Feature';
+import { Refusal } from '../../platform/Refusal';
+import { reportFault } from '../../platform/reportFault';
+import { sweepObjects } from '../objects/sweepObjects';
 import { eraseUser } from './eraseUser';
 import { listRequests, requestDeletion, withdrawDeletion } from './requests';
+
+const FILES_REMAIN =
+  'The account is deleted, but some files could not be removed yet. The server will keep trying.';
 
 export const deletionFeature: Feature = (context) => {
   const { db, clock, serve } = context;
@@ -18,5 +24,10 @@ export const deletionFeature: Feature = (context) => {
 
   serve(deletionRoutes.completeDeletion, async ({ params }) => {
     await db.transaction((tx) => eraseUser(tx, params.userId));
+    // The rows are gone, so the background sweep finishes this after a failure or a crash.
+    await sweepObjects(context).catch((error: unknown) => {
+      reportFault('removing stored files', error);
+      throw new Refusal('unavailable', FILES_REMAIN);
+    });
   });
 };

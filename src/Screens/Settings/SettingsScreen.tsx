@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
@@ -7,13 +8,16 @@ import { Text } from '../../components/Text';
 import { useUser } from '../../store/hooks';
 import { useNavigator } from '../shared/useNavigator';
 import { useNeedsConfirming } from '../shared/useNeedsConfirming';
+import { DataDeletion } from './DataDeletion';
+import { NameDialog } from './NameDialog';
 import { NotificationPreferences } from './NotificationPreferences';
 import { SignOutButton } from './SignOutButton';
 
 export function SettingsScreen() {
-  const navigator = useNavigator();
+  const { navigate } = useNavigator();
   const user = useUser();
   const needsConfirming = useNeedsConfirming();
+  const [renaming, setRenaming] = useState(false);
   if (!user) return null;
 
   return (
@@ -27,21 +31,30 @@ export function SettingsScreen() {
           </Stack>
         </Row>
         {needsConfirming && (
-          <LinkRow onPress={() => navigator.navigate('ConfirmEmail')}>
-            <Text variant="strong">Confirm your email address</Text>
-          </LinkRow>
+          <Entry label="Confirm your email address" onPress={() => navigate('ConfirmEmail')} />
         )}
         {user.role === 'therapist' && (
-          <LinkRow onPress={() => navigator.navigate('TherapistProfile')}>
-            <Text variant="strong">Your profile</Text>
-          </LinkRow>
+          <Entry label="Your profile" onPress={() => navigate('TherapistProfile')} />
         )}
-        <LinkRow onPress={() => navigator.navigate('ChangePassword')}>
-          <Text variant="strong">Change password</Text>
-        </LinkRow>
+        <Entry label="Change name" onPress={() => setRenaming(true)} />
+        <Entry label="Change password" onPress={() => navigate('ChangePassword')} />
       </Card>
       <NotificationPreferences />
+      <Card>
+        {user.role !== 'admin' && <Entry label="Support" onPress={() => navigate('Support')} />}
+        <Entry label="Privacy" onPress={() => navigate('Privacy')} />
+      </Card>
       <SignOutButton />
+      <DataDeletion user={user} />
+      {renaming && <NameDialog name={user.displayName} onClose={() => setRenaming(false)} />}
     </Page>
+  );
+}
+
+function Entry({ label, onPress }: { label: string; onPress: () => void }) {
+  return (
+    <LinkRow onPress={onPress}>
+      <Text variant="strong">{label}</Text>
+    </LinkRow>
   );
 }

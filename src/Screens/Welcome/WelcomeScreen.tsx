@@ -8,12 +8,13 @@ import { space } from '../../components/theme';
 import { Tile } from '../../components/Tile';
 import { therapyLooks } from '../../components/wording/therapies';
 import { useAppSelector } from '../../store/hooks';
+import { PrivacyLink } from '../shared/PrivacyLink';
 import { useNavigator } from '../shared/useNavigator';
 import { PasswordSignIn } from './PasswordSignIn';
 
 export function WelcomeScreen() {
   const navigator = useNavigator();
-  const expired = useAppSelector((state) => state.auth.expired);
+  const { expired, deleted } = useAppSelector((state) => state.auth);
   const paddingTop = useSafeAreaInsets().top + space.xl;
 
   return (
@@ -29,12 +30,18 @@ export function WelcomeScreen() {
           <Text tone="muted">Your school's therapists, by video, at home.</Text>
         </Stack>
         {expired && <Notice message="You were signed out. Please sign in again." />}
+        {deleted && (
+          <Notice message="Your account has been deleted, and its data is gone from this device." />
+        )}
         <PasswordSignIn />
-        <Button
-          kind="secondary"
-          label="Create account"
-          onPress={() => navigator.navigate('CreateAccount')}
-        />
+        <Stack gap="sm">
+          <Button
+            kind="secondary"
+            label="Create account"
+            onPress={() => navigator.navigate('CreateAccount')}
+          />
+          <PrivacyLink />
+        </Stack>
       </Stack>
     </Page>
   );
