@@ -33,10 +33,10 @@ export function createClient(
 ): Client {
   let current: SignIn | null = null;
 
-  /** Takes the tokens that another tab has stored, and tells whether they were new. */
-  async function followOtherTabs(): Promise<boolean> {
+  /** Takes the tokens that another tab has stored, or follows its sign-out. */
+  async function followOtherTabs(): Promise<void> {
     const stored = await credentials.load();
-    if (!current || stored?.refreshToken === current.signed.refreshToken) return false;
+    if (!current) return;
     if (stored?.user.id === current.signed.user.id) {
       current.signed = stored;
     } else {
@@ -44,16 +44,20 @@ export function createClient(
       // A tab that signs out wipes the drafts itself.
       onEnded('expired');
     }
-    return true;
   }
 
   const { tabs } = credentials;
   tabs?.watch(followOtherTabs);
 
-  const refreshInTurn = (signIn: SignIn): Promise<ApiFailure | undefined> =>
-    tabs?.isKept()
-      ? tabs.inTurn(async () => ((await followOtherTabs()) ? undefined : refresh(signIn)))
-      : refresh(signIn);
+  function refreshInTurn(signIn: SignIn): Promise<ApiFailure | undefined> {
+    if (!tabs?.isKept()) return refresh(signIn);
+    const { refreshToken } = signIn.signed;
+    return tabs.inTurn(async () => {
+      await followOtherTabs();
+      if (signIn !== current) return SIGNED_OUT;
+      return signIn.signed.refreshToken === refreshToken ? refresh(signIn) : undefined;
+    });
+  }
 
   async function refresh(signIn: SignIn): Promise<ApiFailure | undefined> {
     const request = {
