@@ -13,6 +13,7 @@ import { notificationsFeature } from './features/notifications/routes';
 import { schoolFeature } from './features/school/routes';
 import { keepStorageClean } from './features/objects/keepStorageClean';
 import { photosFeature } from './features/photos/routes';
+import { staffFeature } from './features/staff/routes';
 import { therapistsFeature } from './features/therapists/routes';
 import { ticketsFeature } from './features/tickets/routes';
 import { timeOffFeature } from './features/timeOff/routes';
@@ -46,6 +47,7 @@ const features: Feature[] = [
   ticketsFeature,
   notificationsFeature,
   deletionFeature,
+  staffFeature,
 ];
 
 const BODY_LIMIT = 256 * 1024;

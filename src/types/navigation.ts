@@ -32,6 +32,12 @@ export type ScreenParams = {
   TherapistProfile: undefined;
   WeeklyHours: undefined;
   TimeOff: undefined;
+  ReviewTherapists: undefined;
+  ReviewTherapist: { id: string };
+  ComingSessions: undefined;
+  Accounts: undefined;
+  Account: { id: string };
+  Admins: undefined;
 };
 
 export type ScreenName = keyof ScreenParams;

@@ -18,7 +18,9 @@ export interface Claim {
 const parents = alias(users, 'parents');
 const therapists = alias(users, 'therapists');
 
-/** The booking, if the sign-in still stands and is its parent's or its approved therapist's. */
+const isParent = eq(bookings.parentId, signIns.userId);
+
+/** The booking, if the sign-in still stands, is one of its two people's, and its therapist is approved. */
 export function selectParticipant(db: Db | Tx, { bookingId, signInId }: Claim, now: number) {
   return db
     .select({
@@ -41,9 +43,11 @@ export function selectParticipant(db: Db | Tx, { bookingId, signInId }: Claim, n
     .where(
       and(
         eq(bookings.id, bookingId),
+        or(isParent, eq(bookings.therapistId, signIns.userId)),
+        // The parent of a cancelled session is let through only to be told that it was cancelled.
         or(
-          eq(bookings.parentId, signIns.userId),
-          and(eq(bookings.therapistId, signIns.userId), eq(therapistProfiles.status, 'approved')),
+          eq(therapistProfiles.status, 'approved'),
+          and(isParent, eq(bookings.status, 'cancelled')),
         ),
       ),
     );

@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 import type { ScreenName, ScreenProps } from '../../types/navigation';
 import type { Role } from '../../types/route';
+import { AccountScreen } from '../Account/AccountScreen';
+import { AccountsScreen } from '../Accounts/AccountsScreen';
+import { AdminsScreen } from '../Admins/AdminsScreen';
 import { BookingConfirmedScreen } from '../BookingConfirmed/BookingConfirmedScreen';
 import { CallScreen } from '../Call/CallScreen';
 import { CallTicketScreen } from '../Call/CallTicketScreen';
@@ -9,6 +12,7 @@ import { AddChildScreen, EditChildScreen } from '../ChildProfile/ChildProfileScr
 import { ClientRecordScreen } from '../ClientRecord/ClientRecordScreen';
 import { CodeSignInScreen } from '../CodeSignIn/CodeSignInScreen';
 import { ForgotPasswordScreen } from '../CodeSignIn/ForgotPasswordScreen';
+import { ComingSessionsScreen } from '../ComingSessions/ComingSessionsScreen';
 import { ConfirmEmailScreen } from '../ConfirmEmail/ConfirmEmailScreen';
 import { CreateAccountScreen } from '../CreateAccount/CreateAccountScreen';
 import { DeletionsScreen } from '../Deletions/DeletionsScreen';
@@ -18,6 +22,8 @@ import { PastSessionsScreen } from '../PastSessions/PastSessionsScreen';
 import { PrivacyScreen } from '../Privacy/PrivacyScreen';
 import { RescheduleScreen } from '../Reschedule/RescheduleScreen';
 import { ResetPasswordScreen } from '../ResetPassword/ResetPasswordScreen';
+import { ReviewTherapistScreen } from '../ReviewTherapist/ReviewTherapistScreen';
+import { ReviewTherapistsScreen } from '../ReviewTherapists/ReviewTherapistsScreen';
 import { SessionDetailScreen } from '../SessionDetail/SessionDetailScreen';
 import { SettingsScreen } from '../Settings/SettingsScreen';
 import { SetupScreen } from '../Setup/SetupScreen';
@@ -43,6 +49,7 @@ interface Screen<Name extends ScreenName> {
 const guest: Viewer[] = ['guest'];
 const parent: Viewer[] = ['parent'];
 const therapist: Viewer[] = ['therapist'];
+const admin: Viewer[] = ['admin'];
 const participants: Viewer[] = ['parent', 'therapist'];
 const users: Viewer[] = [...participants, 'admin'];
 const anyone: Viewer[] = [...users, 'guest'];
@@ -71,7 +78,7 @@ export const screens: { [Name in ScreenName]: Screen<Name> } = {
   ResetPassword: screen(ResetPasswordScreen, 'reset', 'Choose a new password', anyone),
   Settings: screen(SettingsScreen, 'settings', 'Settings', users),
   Privacy: screen(PrivacyScreen, 'privacy', 'Privacy', anyone),
-  Deletions: screen(DeletionsScreen, 'admin/deletions', 'Deletion requests', ['admin']),
+  Deletions: screen(DeletionsScreen, 'admin/deletions', 'Deletion requests', admin),
   Inbox: screen(InboxScreen, 'notifications', 'Notifications', users),
 
   AddChild: screen(AddChildScreen, 'add-child', 'Add a child', parent),
@@ -91,4 +98,11 @@ export const screens: { [Name in ScreenName]: Screen<Name> } = {
   TimeOff: screen(TimeOffScreen, 'time-off', 'Time off', therapist),
   ClientRecord: screen(ClientRecordScreen, 'clients/:id', 'Client', therapist),
   WriteNote: screen(WriteNoteScreen, 'sessions/:id/note', 'Session note', therapist),
+
+  ReviewTherapists: screen(ReviewTherapistsScreen, 'admin/therapists', 'Therapists', admin),
+  ReviewTherapist: screen(ReviewTherapistScreen, 'admin/therapists/:id', 'Therapist', admin),
+  ComingSessions: screen(ComingSessionsScreen, 'admin/sessions', 'Upcoming sessions', admin),
+  Accounts: screen(AccountsScreen, 'admin/accounts', 'Accounts', admin),
+  Account: screen(AccountScreen, 'admin/accounts/:id', 'Account', admin),
+  Admins: screen(AdminsScreen, 'admin/admins', 'Admins', admin),
 };
