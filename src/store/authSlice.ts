@@ -6,6 +6,8 @@ interface AuthState {
   user: User | null;
   /** The server ended the sign-in, rather than the user. */
   expired: boolean;
+  /** The sign-in ended because the account was deleted. */
+  deleted?: boolean;
   /** Carried from Welcome to the code screens. It is no param, since params become the URL. */
   typedEmail?: string;
 }
@@ -27,10 +29,10 @@ export const authSlice = createSlice({
     emailTyped(state, { payload }: PayloadAction<string>) {
       state.typedEmail = payload;
     },
-    signedOut: (_, { payload }: PayloadAction<{ expired: boolean }>) => ({
+    signedOut: (_, { payload }: PayloadAction<Pick<AuthState, 'expired' | 'deleted'>>) => ({
       restored: true,
       user: null,
-      expired: payload.expired,
+      ...payload,
     }),
   },
 });
