@@ -38,6 +38,10 @@ export type ScreenParams = {
   Accounts: undefined;
   Account: { id: string };
   Admins: undefined;
+  Support: undefined;
+  NewTicket: { draftId?: string; bookingId?: string } | undefined;
+  Ticket: { id: string };
+  SupportQueue: undefined;
 };
 
 export type ScreenName = keyof ScreenParams;

@@ -1,3 +1,4 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Settings from 'lucide-react-native/icons/settings';
 import { IconButton } from '../../components/IconButton';
 import { useUser } from '../../store/hooks';
@@ -25,6 +26,13 @@ export function HomeScreen() {
         title={`Hello, ${user.displayName}`}
         actions={
           <>
+            {user.role !== 'admin' && (
+              <IconButton
+                icon={CircleQuestionMark}
+                label="Get help"
+                onPress={() => navigator.navigate('Support')}
+              />
+            )}
             <InboxButton />
             <IconButton
               icon={Settings}

@@ -18,6 +18,7 @@ import { CreateAccountScreen } from '../CreateAccount/CreateAccountScreen';
 import { DeletionsScreen } from '../Deletions/DeletionsScreen';
 import { FindTherapistScreen } from '../FindTherapist/FindTherapistScreen';
 import { InboxScreen } from '../Inbox/InboxScreen';
+import { NewTicketScreen } from '../NewTicket/NewTicketScreen';
 import { PastSessionsScreen } from '../PastSessions/PastSessionsScreen';
 import { PrivacyScreen } from '../Privacy/PrivacyScreen';
 import { RescheduleScreen } from '../Reschedule/RescheduleScreen';
@@ -27,8 +28,11 @@ import { ReviewTherapistsScreen } from '../ReviewTherapists/ReviewTherapistsScre
 import { SessionDetailScreen } from '../SessionDetail/SessionDetailScreen';
 import { SettingsScreen } from '../Settings/SettingsScreen';
 import { SetupScreen } from '../Setup/SetupScreen';
+import { SupportScreen } from '../Support/SupportScreen';
+import { SupportQueueScreen } from '../SupportQueue/SupportQueueScreen';
 import { TherapistDetailScreen } from '../TherapistDetail/TherapistDetailScreen';
 import { TherapistProfileScreen } from '../TherapistProfile/TherapistProfileScreen';
+import { TicketScreen } from '../Ticket/TicketScreen';
 import { TimeOffScreen } from '../TimeOff/TimeOffScreen';
 import { WeeklyHoursScreen } from '../WeeklyHours/WeeklyHoursScreen';
 import { WelcomeScreen } from '../Welcome/WelcomeScreen';
@@ -92,6 +96,11 @@ export const screens: { [Name in ScreenName]: Screen<Name> } = {
   Reschedule: screen(RescheduleScreen, 'sessions/:id/reschedule', 'Reschedule', participants),
   Call: screen(CallScreen, 'sessions/:id/call', 'Call', participants, bare),
   CallTicket: screen(CallTicketScreen, 'call', 'Call', anyone, bare),
+
+  Support: screen(SupportScreen, 'support', 'Support', participants),
+  NewTicket: screen(NewTicketScreen, 'new-ticket', 'Write to the school', participants),
+  Ticket: screen(TicketScreen, 'tickets/:id', 'Support ticket', users),
+  SupportQueue: screen(SupportQueueScreen, 'support-queue', 'Support queue', ['admin']),
 
   TherapistProfile: screen(TherapistProfileScreen, 'profile', 'Your profile', therapist),
   WeeklyHours: screen(WeeklyHoursScreen, 'hours', 'Schedule', therapist),
