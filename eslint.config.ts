@@ -38,6 +38,7 @@ const deviceLibraries = [
   'react-native-keychain',
   'react-native-image-crop-picker',
   'expo-document-picker',
+  'expo-video',
   'react-native-blob-util',
   'react-native-pdf',
 ];

@@ -6,16 +6,18 @@ import { Provider } from 'react-redux';
 import { ConfirmProvider } from './components/ConfirmProvider';
 import { DeviceProviders } from './components/DeviceProviders';
 import { fontFiles } from './components/fontFiles';
+import { PhotoProvider } from './Screens/navigation/PhotoProvider';
 import { RootNavigator } from './Screens/navigation/RootNavigator';
 import { credentials } from './services/credentials';
 import { createDeviceStorage } from './services/deviceStorage';
+import { shelf } from './services/files/shelf';
 import { serverUrl } from './services/serverUrl';
 import { createStore } from './store/createStore';
 import { restoreSignIn, stopStoring } from './store/signIn';
 
 export function App() {
   const [store] = useState(() =>
-    createStore({ serverUrl: serverUrl(), credentials, storage: createDeviceStorage() }),
+    createStore({ serverUrl: serverUrl(), credentials, storage: createDeviceStorage(), shelf }),
   );
   const [fontsLoaded, fontError] = useFonts(fontFiles);
 
@@ -29,7 +31,9 @@ export function App() {
       <DeviceProviders>
         <SafeAreaProvider>
           <StatusBar style="dark" />
-          <ConfirmProvider>{(fontsLoaded || fontError) && <RootNavigator />}</ConfirmProvider>
+          <PhotoProvider>
+            <ConfirmProvider>{(fontsLoaded || fontError) && <RootNavigator />}</ConfirmProvider>
+          </PhotoProvider>
         </SafeAreaProvider>
       </DeviceProviders>
     </Provider>

@@ -2,16 +2,19 @@ import { createApi, type BaseQueryFn, type EndpointBuilder } from '@reduxjs/tool
 import type { ApiFailure } from '../types/errors';
 import type { Route, RouteInput, RouteReply } from '../types/route';
 import type { Client } from './client';
+import type { Transfers } from './transfers/createTransfers';
 import type { ApiRequest } from './transport';
 
 export interface StoreExtra {
   client: Client;
+  transfers: Transfers;
 }
 
 export const tagTypes = [
   'Account',
   'Bookings',
   'Children',
+  'Files',
   'Hours',
   'Notes',
   'Notifications',

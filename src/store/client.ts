@@ -12,8 +12,12 @@ interface SignIn {
 /** How a sign-in ended: refused by the server, or by the user's own choice in any tab. */
 export type Ending = 'expired' | 'signedOut';
 
+type Attempt = (accessToken: string) => Promise<ApiResult>;
+
 export interface Client {
   send(request: ApiRequest): Promise<ApiResult>;
+  /** Runs `attempt` with the user's token, and once more with a new one if that is refused. */
+  authorised(attempt: Attempt): Promise<ApiResult>;
   /** Sends with tokens that have not been begun, or kept. */
   sendWith(signed: Signed, request: ApiRequest): Promise<ApiResult>;
   /** Stores newer details of the signed-in user. */
@@ -80,9 +84,9 @@ export function createClient(
     return result.error;
   }
 
-  async function sendAs(signIn: SignIn, request: ApiRequest): Promise<ApiResult> {
+  async function sendAs(signIn: SignIn, attempt: Attempt): Promise<ApiResult> {
     const { accessToken } = signIn.signed;
-    const result = await transport(request, accessToken);
+    const result = await attempt(accessToken);
     if (result.error?.code !== 'unauthenticated' || signIn !== current) return result;
 
     if (signIn.signed.accessToken === accessToken) {
@@ -90,7 +94,13 @@ export function createClient(
       const error = await signIn.refreshing;
       if (error) return { error };
     }
-    return transport(request, signIn.signed.accessToken);
+    return signIn === current ? attempt(signIn.signed.accessToken) : { error: SIGNED_OUT };
+  }
+
+  async function authorised(attempt: Attempt): Promise<ApiResult> {
+    const signIn = current;
+    const result = signIn && (await sendAs(signIn, attempt));
+    return result && signIn === current ? result : { error: SIGNED_OUT };
   }
 
   function revoke(signIn: SignIn | null): void {
@@ -101,12 +111,11 @@ export function createClient(
   }
 
   return {
-    async send(request) {
-      if (request.route.access === 'public') return transport(request);
-      const signIn = current;
-      const result = signIn && (await sendAs(signIn, request));
-      return result && signIn === current ? result : { error: SIGNED_OUT };
-    },
+    send: (request) =>
+      request.route.access === 'public'
+        ? transport(request)
+        : authorised((accessToken) => transport(request, accessToken)),
+    authorised,
     sendWith: ({ accessToken }, request) => transport(request, accessToken),
     async remember(user) {
       if (current?.signed.user.id !== user.id) return;

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import type { Credentials } from '../types/credentials';
 import type { DeviceStorage } from '../types/device';
+import type { FileShelf } from '../types/deviceFiles';
 import { api, type StoreExtra } from './api';
 import { createClient } from './client';
 import { clockOffsetSeen } from './clockSlice';
@@ -8,15 +9,17 @@ import { connectionSeen } from './offline/connectionSlice';
 import { createKeeper, type Keeper } from './offline/keeper';
 import { reducer } from './reducer';
 import { forgetUser } from './signIn';
+import { createTransfers } from './transfers/createTransfers';
 import { createTransport } from './transport';
 
 interface Device {
   serverUrl: string;
   credentials: Credentials;
   storage: DeviceStorage;
+  shelf: FileShelf;
 }
 
-export function createStore({ serverUrl, credentials, storage }: Device) {
+export function createStore({ serverUrl, credentials, storage, shelf }: Device) {
   const transport = createTransport(serverUrl, (serverTime) => {
     store.dispatch(connectionSeen(serverTime !== null));
     if (serverTime) store.dispatch(clockOffsetSeen(serverTime - Date.now()));
@@ -25,7 +28,8 @@ export function createStore({ serverUrl, credentials, storage }: Device) {
     void store.dispatch(forgetUser(ending));
   });
   const keeper: Keeper = createKeeper(storage, () => store);
-  const extraArgument: StoreExtra & { keeper: Keeper } = { client, keeper };
+  const transfers = createTransfers(serverUrl, client, shelf);
+  const extraArgument: StoreExtra & { keeper: Keeper } = { client, keeper, transfers };
 
   const store = configureStore({
     reducer,

@@ -6,6 +6,7 @@ import { changesSlice } from './offline/changesSlice';
 import { connectionSlice } from './offline/connectionSlice';
 import { draftsSlice } from './offline/draftsSlice';
 import { savedSlice } from './offline/savedSlice';
+import { uploadsSlice } from './transfers/uploadsSlice';
 
 export const reducer = combineSlices(
   api,
@@ -15,6 +16,7 @@ export const reducer = combineSlices(
   connectionSlice,
   draftsSlice,
   savedSlice,
+  uploadsSlice,
 );
 
 export type AppState = ReturnType<typeof reducer>;

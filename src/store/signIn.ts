@@ -6,7 +6,9 @@ import type { Thunk } from './Thunk';
 
 export const restoreSignIn =
   (): Thunk =>
-  async (dispatch, _, { client, keeper }) => {
+  async (dispatch, _, { client, keeper, transfers }) => {
+    // An app that was killed leaves its downloads behind.
+    await transfers.forget();
     const signed = await client.restore();
     if (signed) await keeper.open(signed.user.id);
     dispatch(signed ? signedIn(signed.user) : signedOut({ expired: false }));
@@ -20,8 +22,9 @@ export const stopStoring =
 
 export const beginSignIn =
   (signed: Signed): Thunk =>
-  async (dispatch, _, { client, keeper }) => {
+  async (dispatch, _, { client, keeper, transfers }) => {
     await client.begin(signed);
+    await transfers.forget();
     dispatch(api.util.resetApiState());
     await keeper.open(signed.user.id);
     dispatch(signedIn(signed.user));
@@ -30,12 +33,12 @@ export const beginSignIn =
 /** Wipes the user from this device. Drafts outlive only a sign-in that expired. */
 export const forgetUser =
   (ending: Ending): Thunk =>
-  async (dispatch, _, { keeper }) => {
+  async (dispatch, _, { keeper, transfers }) => {
     const expired = ending === 'expired';
     const wiping = expired ? keeper.close('saved') : keeper.close('saved', 'drafts');
     dispatch(signedOut({ expired }));
     dispatch(api.util.resetApiState());
-    await wiping;
+    await Promise.all([wiping, transfers.forget()]);
   };
 
 export const signOut =

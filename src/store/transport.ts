@@ -15,17 +15,17 @@ export type ApiResult<Data = unknown> =
 
 export type Transport = (request: ApiRequest, accessToken?: string) => Promise<ApiResult>;
 
-const OFFLINE: ApiFailure = {
+export const OFFLINE: ApiFailure = {
   code: 'offline',
   message: 'We could not reach the school. Check your connection and try again.',
 };
 
-const UNAVAILABLE: ApiFailure = {
+export const UNAVAILABLE: ApiFailure = {
   code: 'unavailable',
   message: 'The service is not answering just now. Please try again in a moment.',
 };
 
-function pathOf({ route, params }: ApiRequest): string {
+export function pathOf({ route, params }: ApiRequest): string {
   const values = params as Record<string, string>;
   return route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(values[name] ?? ''));
 }

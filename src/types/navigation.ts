@@ -17,6 +17,8 @@ export type ScreenParams = {
   Inbox: undefined;
   AddChild: undefined;
   EditChild: { id: string };
+  Files: { id: string };
+  FileViewer: { id: string };
   FindTherapist: undefined;
   TherapistDetail: { id: string; therapyType?: TherapyType };
   BookingConfirmed: { id: string };

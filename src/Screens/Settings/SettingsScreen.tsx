@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
@@ -5,6 +6,7 @@ import { Page } from '../../components/Page';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useUser } from '../../store/hooks';
+import { useMyProfileQuery } from '../../store/therapists';
 import { useNavigator } from '../shared/useNavigator';
 import { useNeedsConfirming } from '../shared/useNeedsConfirming';
 import { NotificationPreferences } from './NotificationPreferences';
@@ -14,13 +16,14 @@ export function SettingsScreen() {
   const navigator = useNavigator();
   const user = useUser();
   const needsConfirming = useNeedsConfirming();
+  const profile = useMyProfileQuery(user?.role === 'therapist' ? undefined : skipToken).currentData;
   if (!user) return null;
 
   return (
     <Page>
       <Card>
         <Row>
-          <Avatar name={user.displayName} />
+          <Avatar name={user.displayName} photoUrl={profile?.photoUrl} />
           <Stack grow style={{ gap: 0 }}>
             <Text variant="heading">{user.displayName}</Text>
             <Text tone="muted">{user.email}</Text>

@@ -9,6 +9,18 @@ export function SignOutButton() {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const unsent = useAppSelector((state) => Object.keys(state.drafts.byId).length);
+  const uploading = useAppSelector(
+    (state) => state.uploads.filter(({ status }) => status !== 'refused').length,
+  );
+
+  const mayStopUploads = async (): Promise<boolean> =>
+    !uploading ||
+    confirm({
+      title: `You have ${counted(uploading, 'unfinished upload')}`,
+      message: 'Signing out stops them, and you will need to add those files again.',
+      yes: 'Stop uploads and sign out',
+      no: 'Stay signed in',
+    });
 
   async function askAndSignOut(): Promise<void> {
     const sure =
@@ -19,7 +31,7 @@ export function SignOutButton() {
         yes: 'Sign out anyway',
         no: 'Stay signed in',
       }));
-    if (sure) await dispatch(signOut());
+    if (sure && (await mayStopUploads())) await dispatch(signOut());
   }
 
   return <Button kind="secondary" icon={LogOut} label="Sign out" onPress={askAndSignOut} />;

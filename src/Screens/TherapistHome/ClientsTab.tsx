@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { counted } from '../../components/wording/counted';
 import { whenLabel } from '../../components/wording/times';
 import { useClientsQuery } from '../../store/bookings';
+import { useChildrenQuery } from '../../store/children';
 import { useNow } from '../../store/hooks';
 import { NoteButton } from '../shared/NoteButton';
 import { NoteDueTag } from '../shared/NoteDueTag';
@@ -19,6 +20,8 @@ import { useNavigator } from '../shared/useNavigator';
 export function ClientsTab() {
   const navigator = useNavigator();
   const now = useNow();
+  const children = useChildrenQuery().currentData?.items;
+  const photoOf = (childId: string) => children?.find(({ id }) => id === childId)?.photoUrl;
 
   return (
     <List
@@ -28,7 +31,7 @@ export function ClientsTab() {
       renderItem={({ childId, childName, session, notesDue }) => (
         <Card>
           <LinkRow
-            picture={<Avatar name={childName} />}
+            picture={<Avatar name={childName} photoUrl={photoOf(childId)} />}
             onPress={() => navigator.navigate('ClientRecord', { id: childId })}
           >
             <Text variant="heading">{childName}</Text>

@@ -11,6 +11,8 @@ import { CodeSignInScreen } from '../CodeSignIn/CodeSignInScreen';
 import { ForgotPasswordScreen } from '../CodeSignIn/ForgotPasswordScreen';
 import { ConfirmEmailScreen } from '../ConfirmEmail/ConfirmEmailScreen';
 import { CreateAccountScreen } from '../CreateAccount/CreateAccountScreen';
+import { FilesScreen } from '../Files/FilesScreen';
+import { FileViewerScreen } from '../FileViewer/FileViewerScreen';
 import { FindTherapistScreen } from '../FindTherapist/FindTherapistScreen';
 import { InboxScreen } from '../Inbox/InboxScreen';
 import { PastSessionsScreen } from '../PastSessions/PastSessionsScreen';
@@ -79,6 +81,8 @@ export const screens: { [Name in ScreenName]: Screen<Name> } = {
   PastSessions: screen(PastSessionsScreen, 'past-sessions', 'Past sessions', participants),
   SessionDetail: screen(SessionDetailScreen, 'sessions/:id', 'Session', participants),
   Reschedule: screen(RescheduleScreen, 'sessions/:id/reschedule', 'Reschedule', participants),
+  Files: screen(FilesScreen, 'children/:id/files', 'Files', participants),
+  FileViewer: screen(FileViewerScreen, 'files/:id', 'File', participants),
   Call: screen(CallScreen, 'sessions/:id/call', 'Call', participants, bare),
   CallTicket: screen(CallTicketScreen, 'call', 'Call', anyone, bare),
 
