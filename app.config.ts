@@ -30,8 +30,12 @@ const config: ExpoConfig = {
     googleServicesFile: iosFirebase,
     entitlements: iosFirebase ? { 'aps-environment': 'production' } : {},
     infoPlist: {
-      NSCameraUsageDescription: 'The camera lets you and the therapist see each other.',
-      NSMicrophoneUsageDescription: 'The microphone lets you and the therapist hear each other.',
+      NSCameraUsageDescription:
+        'The camera lets you and the therapist see each other, and takes the photos and videos that you add.',
+      NSPhotoLibraryUsageDescription:
+        'Your library opens so that you can choose photos and videos to add.',
+      NSMicrophoneUsageDescription:
+        'The microphone lets you and the therapist hear each other, and records the sound of your videos.',
     },
   },
   android: {

@@ -29,7 +29,7 @@ async function prebuild(extraFiles = {}) {
   };
 }
 
-test('with no Firebase files, the native projects ask for what calls need and keep no backup', async () => {
+test('with no Firebase files, the native projects ask for what calls and files need and keep no backup', async () => {
   const { manifest, infoPlist, appDelegate } = await prebuild();
 
   for (const name of ['CAMERA', 'RECORD_AUDIO', 'MODIFY_AUDIO_SETTINGS', 'POST_NOTIFICATIONS']) {
@@ -40,6 +40,8 @@ test('with no Firebase files, the native projects ask for what calls need and ke
   expect(manifest).toContain('android:allowBackup="false"');
   expect(infoPlist).toMatch(/NSCameraUsageDescription<\/key>\s*<string>The camera/);
   expect(infoPlist).toMatch(/NSMicrophoneUsageDescription<\/key>\s*<string>The microphone/);
+  expect(infoPlist).toMatch(/NSPhotoLibraryUsageDescription<\/key>\s*<string>Your library/);
+  expect(manifest).not.toMatch(/READ_MEDIA/);
   expect(appDelegate).not.toContain('Firebase');
 });
 

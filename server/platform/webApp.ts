@@ -34,6 +34,8 @@ function contentSecurityPolicy(origin: string, { zego }: PageSettings): string {
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' data: blob:",
     "media-src 'self' blob:",
+    // A PDF is fetched with the user's token, and shown from memory.
+    'frame-src blob:',
     "base-uri 'none'",
     "form-action 'self'",
     "frame-ancestors 'none'",

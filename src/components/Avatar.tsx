@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Photo } from './Photo';
 import { Text } from './Text';
 import { useColors, type Tint } from './theme';
 
@@ -9,7 +10,13 @@ function initials(name: string): string {
   return (letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('')).toUpperCase();
 }
 
-export function Avatar({ name, size = 56 }: { name: string; size?: number }) {
+interface Props {
+  name: string;
+  photoUrl?: string | null;
+  size?: number;
+}
+
+export function Avatar({ name, photoUrl, size = 56 }: Props) {
   const seed = [...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
   const { fill, ink } = useColors().tints[TINTS[seed % TINTS.length] ?? 'plum'];
   return (
@@ -19,6 +26,7 @@ export function Avatar({ name, size = 56 }: { name: string; size?: number }) {
         width: size,
         height: size,
         borderRadius: size / 2,
+        overflow: 'hidden',
         backgroundColor: fill,
         alignItems: 'center',
         justifyContent: 'center',
@@ -32,6 +40,7 @@ export function Avatar({ name, size = 56 }: { name: string; size?: number }) {
       >
         {initials(name)}
       </Text>
+      {photoUrl ? <Photo url={photoUrl} /> : null}
     </View>
   );
 }

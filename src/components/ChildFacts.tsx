@@ -10,7 +10,7 @@ export function ChildFacts({ child, now }: { child: Child; now: number }) {
   return (
     <>
       <Row>
-        <Avatar name={child.name} />
+        <Avatar name={child.name} photoUrl={child.photoUrl} />
         <Stack grow style={{ gap: 0 }}>
           <Text variant="heading">{child.name}</Text>
           <Text tone="muted">{ageLabel(child.dateOfBirth, now)}</Text>

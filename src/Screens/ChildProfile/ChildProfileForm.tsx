@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
@@ -20,6 +20,7 @@ import {
 } from '../../store/children';
 import { useNow } from '../../store/hooks';
 import { MAX_ACTIVE_GOALS, type Child } from '../../types/children';
+import { PhotoField, usePhotoChoice } from '../shared/files/PhotoField';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { useNavigator } from '../shared/useNavigator';
 import { childForm, COMMON_CONDITIONS, toChildValues } from './childForm';
@@ -27,7 +28,7 @@ import { childForm, COMMON_CONDITIONS, toChildValues } from './childForm';
 export function ChildProfileForm({ child }: { child?: Child }) {
   const navigator = useNavigator();
   const confirm = useConfirm();
-  const [add] = useAddChildMutation();
+  const [add, addition] = useAddChildMutation();
   const [edit] = useEditChildMutation();
   const [remove, removal] = useDeleteChildMutation();
   const [newId] = useState(() => uuid());
@@ -37,17 +38,22 @@ export function ChildProfileForm({ child }: { child?: Child }) {
     defaultValues: toChildValues(child),
   });
   const { control, formState } = form;
-  const leave = useLeaveGuard(formState.isDirty);
+  const photo = usePhotoChoice(child?.photoUrl);
+  const leave = useLeaveGuard(formState.isDirty || photo.isDirty);
+  const name = useWatch({ control, name: 'name' });
 
   const submission = useSubmit(form, async ({ goals, ...profile }) => {
     // Untouched goals are not sent, which would drop one that a therapist has just added.
     const goalsChanged =
       JSON.stringify(form.getValues('goals')) !== JSON.stringify(formState.defaultValues?.goals);
-    await (
-      child
-        ? edit({ params: { id: child.id }, body: goalsChanged ? { ...profile, goals } : profile })
+    // A new child is already stored if only the photo failed last time.
+    const stored = child ?? addition.data;
+    const { id } = await (
+      stored
+        ? edit({ params: { id: stored.id }, body: goalsChanged ? { ...profile, goals } : profile })
         : add({ body: { ...profile, goals, id: newId } })
     ).unwrap();
+    await photo.save(id);
     leave(navigator.goBack);
   });
 
@@ -55,7 +61,7 @@ export function ChildProfileForm({ child }: { child?: Child }) {
     const sure = await confirm({
       title: `Delete ${name}'s profile?`,
       message:
-        'All coming sessions are cancelled, even those in the next 24 hours, and the therapists will see that. Goals, scores and notes are removed for good.',
+        'All coming sessions are cancelled, even those in the next 24 hours, and the therapists will see that. Goals, scores, notes and files are removed for good.',
       yes: 'Delete profile',
       no: 'Keep it',
     });
@@ -67,6 +73,11 @@ export function ChildProfileForm({ child }: { child?: Child }) {
   return (
     <Page footer={<SubmitButton label="Save" submission={submission} />}>
       <TextField control={control} name="name" label="Child's name" autoCapitalize="words" />
+      <PhotoField
+        choice={photo}
+        name={name}
+        hint="Only you and your child's therapists see this photo."
+      />
       <DateField
         control={control}
         name="dateOfBirth"

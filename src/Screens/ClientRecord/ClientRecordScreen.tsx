@@ -4,6 +4,7 @@ import { Loaded } from '../../components/Loaded';
 import { useChildQuery } from '../../store/children';
 import { useNow } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
+import { FilesLink } from '../shared/files/FilesLink';
 import { ProgressList } from '../shared/ProgressList';
 
 export function ClientRecordScreen({ route }: ScreenProps<'ClientRecord'>) {
@@ -16,6 +17,7 @@ export function ClientRecordScreen({ route }: ScreenProps<'ClientRecord'>) {
           header={
             <Card>
               <ChildFacts child={child} now={now} />
+              <FilesLink childId={child.id} label="Shared files" />
             </Card>
           }
         />

@@ -48,7 +48,7 @@ export function FindTherapistScreen() {
       renderItem={(therapist) => (
         <Card>
           <LinkRow
-            picture={<Avatar name={therapist.displayName} />}
+            picture={<Avatar name={therapist.displayName} photoUrl={therapist.photoUrl} />}
             onPress={() =>
               navigator.navigate('TherapistDetail', {
                 id: therapist.userId,

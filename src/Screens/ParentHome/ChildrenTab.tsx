@@ -11,6 +11,7 @@ import { counted } from '../../components/wording/counted';
 import { ageLabel } from '../../components/wording/times';
 import { useChildrenQuery } from '../../store/children';
 import { useNow } from '../../store/hooks';
+import { FilesLink } from '../shared/files/FilesLink';
 import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
 
@@ -26,7 +27,7 @@ export function ChildrenTab() {
       renderItem={(child) => (
         <Card>
           <LinkRow
-            picture={<Avatar name={child.name} />}
+            picture={<Avatar name={child.name} photoUrl={child.photoUrl} />}
             onPress={() => navigator.navigate('EditChild', { id: child.id })}
           >
             <Text variant="heading">{child.name}</Text>
@@ -35,6 +36,11 @@ export function ChildrenTab() {
               {counted(child.goals.filter((goal) => goal.active).length, 'goal')}
             </Text>
           </LinkRow>
+          <FilesLink
+            childId={child.id}
+            label="Files"
+            accessibilityLabel={`Files for ${child.name}`}
+          />
         </Card>
       )}
       empty={

@@ -11,6 +11,7 @@ import { JoinButton } from '../shared/JoinButton';
 import { NoteButton } from '../shared/NoteButton';
 import { SessionSummary } from '../shared/SessionSummary';
 import { useFresh } from '../shared/useFresh';
+import { Attachments } from './Attachments';
 import { CancelButton } from './CancelButton';
 import { ClientProfile } from './ClientProfile';
 import { RescheduleButton } from './RescheduleButton';
@@ -31,6 +32,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
             <CancelButton booking={booking} now={now} />
           </Stack>
           {booking.status === 'completed' && <Note bookingId={booking.id} now={now} />}
+          {booking.childId && <Attachments booking={booking} childId={booking.childId} now={now} />}
           {isTherapist && booking.childId && <ClientProfile childId={booking.childId} now={now} />}
         </Page>
       )}

@@ -78,7 +78,7 @@ export function BookingForm({ therapist, family, slots, wantedTherapy }: Props) 
   return (
     <Page footer={action}>
       <Row>
-        <Avatar name={displayName} size={72} />
+        <Avatar name={displayName} photoUrl={therapist.photoUrl} size={72} />
         <Stack grow style={{ gap: 2 }}>
           <TherapistSummary therapist={therapist} />
         </Stack>

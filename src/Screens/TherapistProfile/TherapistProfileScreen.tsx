@@ -12,6 +12,7 @@ import { Page } from '../../components/Page';
 import { supportAreaOptions, therapyOptions } from '../../components/wording/therapies';
 import { useMyProfileQuery, useSaveProfileMutation } from '../../store/therapists';
 import { profileInput, sessionLengths, type PrivateProfile } from '../../types/therapists';
+import { PhotoField, usePhotoChoice } from '../shared/files/PhotoField';
 import { useLatestOnOpen } from '../shared/useLatestOnOpen';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { useNavigator } from '../shared/useNavigator';
@@ -46,8 +47,10 @@ function Form({ profile }: { profile: PrivateProfile }) {
     },
   });
   const { control } = form;
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const photo = usePhotoChoice(profile.photoUrl);
+  const leave = useLeaveGuard(form.formState.isDirty || photo.isDirty);
   const submission = useSubmit(form, async (body) => {
+    await photo.save();
     await save({ body }).unwrap();
     leave(navigator.goBack);
   });
@@ -55,6 +58,11 @@ function Form({ profile }: { profile: PrivateProfile }) {
 
   return (
     <Page footer={<SubmitButton label={action} submission={submission} />}>
+      <PhotoField
+        choice={photo}
+        name={profile.displayName}
+        hint="Families see this photo before they book."
+      />
       <ChoiceField
         control={control}
         name="therapyTypes"
