@@ -16,6 +16,8 @@ import { ComingSessionsScreen } from '../ComingSessions/ComingSessionsScreen';
 import { ConfirmEmailScreen } from '../ConfirmEmail/ConfirmEmailScreen';
 import { CreateAccountScreen } from '../CreateAccount/CreateAccountScreen';
 import { DeletionsScreen } from '../Deletions/DeletionsScreen';
+import { FilesScreen } from '../Files/FilesScreen';
+import { FileViewerScreen } from '../FileViewer/FileViewerScreen';
 import { FindTherapistScreen } from '../FindTherapist/FindTherapistScreen';
 import { InboxScreen } from '../Inbox/InboxScreen';
 import { NewTicketScreen } from '../NewTicket/NewTicketScreen';
@@ -94,6 +96,8 @@ export const screens: { [Name in ScreenName]: Screen<Name> } = {
   PastSessions: screen(PastSessionsScreen, 'past-sessions', 'Past sessions', participants),
   SessionDetail: screen(SessionDetailScreen, 'sessions/:id', 'Session', participants),
   Reschedule: screen(RescheduleScreen, 'sessions/:id/reschedule', 'Reschedule', participants),
+  Files: screen(FilesScreen, 'children/:id/files', 'Files', participants),
+  FileViewer: screen(FileViewerScreen, 'files/:id', 'File', participants),
   Call: screen(CallScreen, 'sessions/:id/call', 'Call', participants, bare),
   CallTicket: screen(CallTicketScreen, 'call', 'Call', anyone, bare),
 
