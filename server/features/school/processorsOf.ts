@@ -2,8 +2,10 @@ import type { Processor } from '../../../src/types/school';
 import type { Settings } from '../../platform/settings';
 
 /** Drops the scheme, port and options of an address such as `turns:host:5349?transport=tcp`. */
-const iceHost = (url: string): string[] =>
-  [URL.parse(url.replace(/^\w+:/, 'https://'))?.hostname].filter((host) => host !== undefined);
+function iceHost(address: string): string[] {
+  const url = address.replace(/^\w+:/, 'https://');
+  return URL.canParse(url) ? [new URL(url).hostname] : [];
+}
 
 /** The outside services that these settings send data to. Anyone may read the result. */
 export function processorsOf(settings: Partial<Settings>): Processor[] {
