@@ -201,6 +201,7 @@ test('on a shared phone, signing out stops uploads and leaves no download or cop
   await add('Choose photos or videos', ...clips);
   await waitFor(() => expect(network.count(fileRoutes.uploadFile)).toBe(4));
   await press('Back');
+  await see('Sending 3 files.');
   await press('Settings');
   expect(filesOnDisk()).toEqual(expect.arrayContaining(['picture.jpg', '1', '2', '3']));
   await press('Sign out');

@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { AddFilesButton } from '../shared/files/AddFilesButton';
 import { FileLink } from '../shared/files/FileLink';
 import { UploadCard, useUploads } from '../shared/files/UploadCard';
+import { UploadSummary } from '../shared/files/UploadSummary';
 import { useFresh } from '../shared/useFresh';
 import { OwnerControls } from './OwnerControls';
 
@@ -66,7 +67,15 @@ export function FilesScreen({ route }: ScreenProps<'Files'>) {
           <EmptyState icon={FolderOpen} {...(isParent ? parentsEmpty : therapistsEmpty)} />
         )
       }
-      footer={isParent && child && <AddFilesButton childId={child.id} />}
+      footer={
+        isParent &&
+        child && (
+          <>
+            <UploadSummary childId={child.id} />
+            <AddFilesButton childId={child.id} />
+          </>
+        )
+      }
     />
   );
 }

@@ -12,6 +12,7 @@ import { ageLabel } from '../../components/wording/times';
 import { useChildrenQuery } from '../../store/children';
 import { useNow } from '../../store/hooks';
 import { FilesLink } from '../shared/files/FilesLink';
+import { UploadSummary } from '../shared/files/UploadSummary';
 import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
 
@@ -41,6 +42,7 @@ export function ChildrenTab() {
             label="Files"
             accessibilityLabel={`Files for ${child.name}`}
           />
+          <UploadSummary childId={child.id} />
         </Card>
       )}
       empty={

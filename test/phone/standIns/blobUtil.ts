@@ -48,7 +48,7 @@ function uploadPath(body: string) {
 const fetchTo = (target?: string) => (method, url, headers, body?: string) => {
   const transfer = { method, url, headers, cancelled: false };
   transfers.push(transfer);
-  const listeners = { sent: (_: number) => {}, received: (_: number) => {} };
+  const listeners: Record<string, (bytes: number) => void> = { sent() {}, received() {} };
   const outgoing = request(url, { method, headers, agent: false });
 
   const task = new Promise((resolve, reject) => {

@@ -1,0 +1,21 @@
+import { Text } from '../../../components/Text';
+import { counted } from '../../../components/wording/counted';
+import { useUploads } from './UploadCard';
+
+/** One line about a child's uploads, for where their cards are out of sight. */
+export function UploadSummary({ childId }: { childId: string }) {
+  const uploads = useUploads(childId);
+  const stopped = uploads.filter(({ problem }) => problem).length;
+  const going = uploads.length - stopped;
+  if (!uploads.length) return null;
+
+  const parts = [
+    going && `Sending ${counted(going, 'file')}.`,
+    stopped && `${counted(stopped, 'upload')} stopped. The top of Files says why.`,
+  ];
+  return (
+    <Text variant="small" tone={stopped ? 'danger' : 'muted'} centered>
+      {parts.filter(Boolean).join(' ')}
+    </Text>
+  );
+}
