@@ -40,7 +40,9 @@ test('8. Pending therapist hidden', async () => {
   await see('No therapists yet');
 
   await openApp(await school.admin());
-  await press('Approve Noor');
+  await press('Therapists');
+  await press('Noor');
+  await press('Approve');
   await see('Approved');
 
   await openApp(family);

@@ -57,7 +57,7 @@ test('one session, from an empty school to the progress chart', async ({ service
     await admin.goto(`${service.url()}${service.setupPath()}`);
     await fill(admin, account('Sam'));
     await button(admin, 'Create admin account').click();
-    await expect(admin.getByText('No therapists yet')).toBeVisible();
+    await expect(admin.getByText('Nobody to review')).toBeVisible();
     expect(admin.url()).not.toContain('token');
   });
 
@@ -73,8 +73,10 @@ test('one session, from an empty school to the progress chart', async ({ service
     await expect(button(therapist, /Your profile.*Saved/)).toBeVisible();
 
     await admin.reload();
-    await button(admin, 'Approve Maya').click();
-    await expect(admin.getByText('Approved', { exact: true })).toBeVisible();
+    await button(admin, /1 to review/).click();
+    await button(admin, /Maya/).click();
+    await button(admin, 'Approve').click();
+    await expect(button(admin, 'Suspend')).toBeVisible();
   });
 
   await test.step('the therapist enters weekly hours', async () => {
@@ -160,7 +162,8 @@ test('one session, from an empty school to the progress chart', async ({ service
       await signIn(page, account(name).Email, account(name).Password);
     }
 
-    await expect(admin.getByText('Approved', { exact: true })).toBeVisible();
+    await button(admin, /Therapists/).click();
+    await expect(button(admin, /Maya.*Approved/)).toBeVisible();
     await openTab(therapist, 'Schedule');
     await expect(therapist.getByLabel('Wednesday from')).toHaveValue('3:15 pm');
     await expect(button(parent, /Today, 4:00 pm.*Completed/)).toBeVisible();

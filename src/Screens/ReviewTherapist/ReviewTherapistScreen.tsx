@@ -22,7 +22,7 @@ export function ReviewTherapistScreen({ route }: ScreenProps<'ReviewTherapist'>)
           <Card>
             <TherapistStatusTag status={therapist.status} />
             <Row>
-              <Avatar name={therapist.displayName} size={72} />
+              <Avatar name={therapist.displayName} photoUrl={therapist.photoUrl} size={72} />
               <Stack grow style={{ gap: 2 }}>
                 <TherapistSummary therapist={therapist} />
               </Stack>

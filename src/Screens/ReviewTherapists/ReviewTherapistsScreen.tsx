@@ -27,7 +27,7 @@ export function ReviewTherapistsScreen() {
       renderItem={(therapist) => (
         <Card>
           <LinkRow
-            picture={<Avatar name={therapist.displayName} />}
+            picture={<Avatar name={therapist.displayName} photoUrl={therapist.photoUrl} />}
             onPress={() => navigator.navigate('ReviewTherapist', { id: therapist.userId })}
           >
             <Text variant="strong">{therapist.displayName}</Text>
