@@ -20,4 +20,5 @@ export const {
 });
 
 /** A push means that what is on screen may be out of date. */
-export const pushArrived = () => api.util.invalidateTags(['Notifications', 'Bookings', 'Notes']);
+export const pushArrived = () =>
+  api.util.invalidateTags(['Notifications', 'Bookings', 'Notes', 'Tickets', 'Deletions']);

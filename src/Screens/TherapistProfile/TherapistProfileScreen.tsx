@@ -16,6 +16,7 @@ import { PhotoField, usePhotoChoice } from '../shared/files/PhotoField';
 import { useLatestOnOpen } from '../shared/useLatestOnOpen';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { useNavigator } from '../shared/useNavigator';
+import { BadgeWarning } from './BadgeWarning';
 
 const profileForm = profileInput.extend({
   qualifications: titlesOf(profileInput.shape.qualifications.element),
@@ -89,6 +90,7 @@ function Form({ profile }: { profile: PrivateProfile }) {
         hint="Families read this before they book."
         multiline
       />
+      <BadgeWarning profile={profile} />
       <LinesField
         control={control}
         name="qualifications"
