@@ -34,7 +34,7 @@ async function add(source: string, ...choices: typeof pickers.choices) {
 
 const listed = (name: string) => screen.findByRole('button', { name: `Delete ${name}` });
 const open = (name: string) => press(new RegExp(`^${name}`));
-const gone = (text: string) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const gone = (text: string) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 const storedFiles = async (family) =>
   (await school.call(family, fileRoutes.files, { params: { id: family.child.id } })).items;
