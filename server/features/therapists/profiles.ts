@@ -29,8 +29,10 @@ const privateColumns = {
 
 const account = eq(users.id, therapistProfiles.userId);
 
+export const isApproved = eq(therapistProfiles.status, 'approved');
+
 /** Approved, and not waiting for their data to be deleted. */
-export const isBookable = sql`(${eq(therapistProfiles.status, 'approved')} and not exists (
+export const isBookable = sql`(${isApproved} and not exists (
   select from ${users} leaving
   where leaving.id = ${therapistProfiles.userId} and leaving.deletion_requested_at is not null
 ))`;
