@@ -2,6 +2,7 @@ import { Pending, shownData } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { isOver, isSettled } from '../../rules/sessions';
 import { useNow, useUser } from '../../store/hooks';
 import { useTicketQuery } from '../../store/tickets';
 import type { ScreenProps } from '../../types/navigation';
@@ -38,7 +39,9 @@ function Story({ ticket, isStaff }: { ticket: SupportTicket; isStaff: boolean })
       </Stack>
       {session && (
         <AboutSession session={session} now={now}>
-          {isStaff && <StaffCancelButton session={session} now={now} />}
+          {isStaff && !isSettled(session) && !isOver(session, now) && (
+            <StaffCancelButton session={session} now={now} />
+          )}
         </AboutSession>
       )}
       <Conversation ticket={ticket} now={now} />

@@ -5,6 +5,7 @@ import { serveWebApp } from '../../../server/platform/webApp';
 import type { Signed } from '../../../src/types/accounts';
 import { startSchool, type School } from '../../support/school';
 import { watchMedia } from './media';
+import { watchOrigins } from './watchOrigins';
 
 export { expect } from '@playwright/test';
 export { expectAudioFlows, expectMediaFlows, liveDevices, received } from './media';
@@ -19,6 +20,8 @@ interface Fixtures {
   mail: boolean;
   /** The real server, serving the browser build. Relative addresses lead to it. */
   school: School;
+  /** The origins that the test's browsers have contacted. One on another host fails the test. */
+  contacted: Set<string>;
   /**
    * A separate browser with a camera and a microphone, signed in as `person` if one is given.
    * The app is not loaded until the test goes to an address. An uncaught error fails the test.
@@ -40,7 +43,15 @@ export const test = base.extend<Fixtures>({
 
   baseURL: async ({ school }, provide) => provide(await school.listen()),
 
-  openDevice: async ({ browser, baseURL, school }, provide) => {
+  contacted: async ({ baseURL }, provide) => {
+    const origins = new Set<string>();
+    await provide(origins);
+    const { hostname } = new URL(baseURL!);
+    const others = [...origins].filter((origin) => new URL(origin).hostname !== hostname);
+    base.expect(others, 'requests to other hosts').toEqual([]);
+  },
+
+  openDevice: async ({ browser, baseURL, school, contacted }, provide) => {
     const pages: Page[] = [];
     const errors: Error[] = [];
 
@@ -48,6 +59,7 @@ export const test = base.extend<Fixtures>({
       const permissions = ['camera', 'microphone'];
       const context = await browser.newContext({ baseURL, permissions, ...options });
       await watchMedia(context);
+      await watchOrigins(context, contacted);
       const page = await context.newPage();
       pages.push(page);
       page.on('pageerror', (error) => errors.push(error));
