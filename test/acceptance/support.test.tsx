@@ -97,11 +97,13 @@ test('a ticket written offline outlives the app, and is sent once although a rep
 
   await openApp();
   await press('Get help');
-  await press(/No sound.*Draft, not sent yet/);
+  await see('Draft, not sent yet');
+  await press('No sound');
   await screen.findByLabelText('Subject');
   expectTyped({ Subject: 'No sound', Message: 'We hear nothing.' });
   await press('Send');
   await see(/Waiting to send/);
+  await untilStored('outgoing');
 
   airplaneMode(false);
   network.fail('lostReply', { route: routes.createTicket, times: 1 });
