@@ -1,8 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
 import { useReviewTherapistMutation } from '../../store/therapists';
 import type { PrivateProfile } from '../../types/therapists';
 
@@ -14,20 +13,18 @@ export function BadgeControl({ therapist }: { therapist: PrivateProfile }) {
     : { verified: true, seenQualifications: qualifications };
 
   return (
-    <Card>
-      <Section
-        title="Verified badge"
-        hint="It tells families that the school has checked these qualifications. It goes if the therapist changes them."
-      >
-        <Notice kind="error" message={error?.message} />
-        <Button
-          kind={verified ? 'secondary' : 'primary'}
-          icon={verified ? undefined : BadgeCheck}
-          label={verified ? 'Remove the badge' : 'Give the badge'}
-          busy={isLoading}
-          onPress={() => review({ params: { id: userId }, body })}
-        />
-      </Section>
-    </Card>
+    <>
+      <Text variant="small" tone="muted" centered>
+        The verified badge tells families that the school has checked these qualifications.
+      </Text>
+      <Notice kind="error" message={error?.message} />
+      <Button
+        kind={verified ? 'secondary' : 'primary'}
+        icon={verified ? undefined : BadgeCheck}
+        label={verified ? 'Remove the badge' : 'Give the badge'}
+        busy={isLoading}
+        onPress={() => review({ params: { id: userId }, body })}
+      />
+    </>
   );
 }

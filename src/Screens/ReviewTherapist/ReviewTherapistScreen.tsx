@@ -13,12 +13,20 @@ import type { ScreenProps } from '../../types/navigation';
 import { BadgeControl } from './BadgeControl';
 import { Decisions } from './Decisions';
 
-/** It is not refreshed while open, so a decision is always about the profile that was read. */
+/** It does not poll, so the qualifications do not change unnoticed while they are being read. */
 export function ReviewTherapistScreen({ route }: ScreenProps<'ReviewTherapist'>) {
   return (
     <Loaded query={useTherapistForReviewQuery({ params: route.params })}>
       {(therapist) => (
-        <Page footer={<Decisions therapist={therapist} />}>
+        <Page
+          footer={
+            therapist.status === 'approved' ? (
+              <BadgeControl therapist={therapist} />
+            ) : (
+              <Decisions therapist={therapist} />
+            )
+          }
+        >
           <Card>
             <TherapistStatusTag status={therapist.status} />
             <Row>
@@ -40,7 +48,7 @@ export function ReviewTherapistScreen({ route }: ScreenProps<'ReviewTherapist'>)
               }
             />
           </Card>
-          {therapist.status === 'approved' && <BadgeControl therapist={therapist} />}
+          {therapist.status === 'approved' && <Decisions therapist={therapist} />}
         </Page>
       )}
     </Loaded>
