@@ -3,7 +3,10 @@ import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { DAY, MINUTE, SECOND } from '../../../src/rules/time';
 import { accountRoutes } from '../../../src/types/accounts';
 import { bookingRoutes } from '../../../src/types/bookings';
+import { deletionRoutes } from '../../../src/types/deletion';
 import { notificationKinds, notificationRoutes as routes } from '../../../src/types/notifications';
+import { staffRoutes } from '../../../src/types/staff';
+import { ticketRoutes } from '../../../src/types/tickets';
 import { fcmError, startFirebaseServer } from '../../../test/support/firebaseServer';
 import { MONDAY_MORNING, PASSWORD, schoolOn, startSchool } from '../../../test/support/school';
 import { bookings } from '../bookings/schema';
@@ -71,10 +74,26 @@ test('every kind goes by push and by mail, with no name or health detail', async
   await wait(15 * MINUTE);
   await school.note(therapist, booking, { summary: 'Stammered less.' });
 
-  const mails = [...(await mailsTo(family)), ...(await mailsTo(therapist))];
-  const pushes = [...pushesTo(phone), ...pushesTo(parentPhone)];
+  const [admin, leaver] = [await school.confirmed(await school.admin()), await school.parent()];
+  const phones = [phone, parentPhone, await phoneOf(admin), await phoneOf(leaver)];
+  const message = () => ({ id: randomUUID(), subject: 'Stammer', body: 'About Ari' });
+  const ticket = await school.call(family, ticketRoutes.createTicket, { body: message() });
+  await school.call(admin, ticketRoutes.replyToTicket, {
+    params: { id: ticket.id },
+    body: message(),
+  });
+  await school.call(admin, staffRoutes.makePasswordLink, { params: { id: family.user.id } });
+  const { id, email } = leaver.user;
+  await school.call(admin, staffRoutes.freeAddress, { params: { id }, body: { email } });
+  await school.call(leaver, deletionRoutes.requestDeletion);
+
+  const mails = [];
+  for (const person of [family, therapist, admin]) mails.push(...(await mailsTo(person)));
+  const pushes = phones.flatMap(pushesTo);
   expect(new Set(pushes.map(({ data }) => data.kind))).toEqual(new Set(notificationKinds));
-  expect([pushes.length, mails.length]).toEqual([9, 9]);
+  // A freed address was never confirmed, so that one gets no mail.
+  expect([pushes.length, mails.length]).toEqual([14, 13]);
+  expect(pushesTo(parentPhone).map(({ data }) => data.ticketId)).toContain(ticket.id);
   expect(Object.keys(pushes[0].data)).toEqual(['id', 'kind', 'bookingId']);
   expect(JSON.stringify([pushes, mails])).not.toMatch(/Ari|Dana|Maya|[Ss]peech|Stammer/);
 });
