@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{src,server,scripts,test}/**/*.test.ts'],
-    exclude: ['test/e2e/**'],
+    exclude: ['test/{e2e,servers,soak}/**'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

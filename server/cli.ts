@@ -12,16 +12,17 @@ await runProgram(async () => {
   const words = process.argv.slice(2);
   const command = parseCommand(words);
   const settings = readSettings(process.env);
-  const { dataDir } = settings;
+  const { databaseUrl, dataDir } = settings;
 
   async function runHere(): Promise<string> {
-    if (!existsSync(clusterPath(dataDir))) {
+    if (!databaseUrl && !existsSync(clusterPath(dataDir))) {
       throw new OperatorError(`There is no school's data in ${dataDir}. Check DATA_DIR.`);
     }
-    const { db, close } = await openDatabase({ dataDir });
+    const { db, close } = await openDatabase(settings);
     const url = settings.publicUrl ?? localOrigin(settings);
     return command({ db, clock: Date.now, url }).finally(close);
   }
 
-  console.log((await sendCommand(dataDir, words)) ?? (await runHere()));
+  const reply = databaseUrl ? undefined : await sendCommand(dataDir, words);
+  console.log(reply ?? (await runHere()));
 });

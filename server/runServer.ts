@@ -3,6 +3,7 @@ import { parseCommand } from './commands';
 import { createSetupLink } from './features/accounts/links';
 import { acceptCommands } from './platform/controlSocket';
 import { openDatabase } from './platform/database/openDatabase';
+import { describeDatabase } from './platform/database/settings';
 import { listen, stopListening } from './platform/listen';
 import { closeOnSignal } from './platform/runProgram';
 import type { Settings } from './platform/settings';
@@ -13,7 +14,7 @@ const SECURE_ORIGIN = /^https:|^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/;
 /** Serves the API and the browser app in `webRoot`, until the process is told to stop. */
 export async function runServer(settings: Settings, webRoot: string): Promise<void> {
   const clock = Date.now;
-  const { db, close: closeDatabase } = await openDatabase({ dataDir: settings.dataDir });
+  const { db, close: closeDatabase } = await openDatabase(settings);
   const app = buildApp({ db, clock, settings });
   await serveWebApp(app, webRoot, settings);
   const localUrl = await listen(app, settings).catch(async (error) => {
@@ -22,12 +23,14 @@ export async function runServer(settings: Settings, webRoot: string): Promise<vo
   });
 
   const url = settings.publicUrl ?? localUrl;
-  const stopCommands = await acceptCommands(settings.dataDir, (words) =>
-    parseCommand(words)({ db, clock, url }),
-  );
+  const { databaseUrl, dataDir } = settings;
+  // Commands open PostgreSQL themselves, and its processes may share a data folder.
+  const stopCommands = databaseUrl
+    ? undefined
+    : await acceptCommands(dataDir, (words) => parseCommand(words)({ db, clock, url }));
   const setupPath = await createSetupLink(db, clock());
   closeOnSignal(async () => {
-    await stopCommands();
+    await stopCommands?.();
     await stopListening(app);
     await closeDatabase();
   });
@@ -35,7 +38,7 @@ export async function runServer(settings: Settings, webRoot: string): Promise<vo
   const lines = [
     `Online Kids Therapy is running at ${url}`,
     url !== localUrl && `It listens on ${localUrl}`,
-    `Its data is in ${settings.dataDir}`,
+    `Its data is in ${databaseUrl ? describeDatabase(databaseUrl) : dataDir}`,
     !SECURE_ORIGIN.test(url) &&
       'Without HTTPS, passwords travel unprotected and browsers allow no calls. See docs/operations.md.',
     setupPath && `\nOpen this link to create the first admin:\n${url}${setupPath}`,

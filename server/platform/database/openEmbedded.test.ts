@@ -7,7 +7,7 @@ import { UPKEEP_INTERVAL } from './upkeep';
 
 const WRITER = 'test/process/writeForever.ts';
 
-const first = async (client, query) => Object.values((await client.query(query)).rows[0])[0];
+const first = async (pool, query) => Object.values((await pool.query(query)).rows[0])[0];
 const modeOf = (path) => fs.statSync(path).mode & 0o777;
 
 afterEach(() => {
@@ -16,12 +16,12 @@ afterEach(() => {
 });
 
 test('every commit is flushed to the disk before it is acknowledged', async () => {
-  const { client, close } = await openEmbedded(scratchFolder());
-  await client.exec('create table things (n int)');
+  const { pool, close } = await openEmbedded(scratchFolder());
+  await pool.query('create table things (n int)');
   const fsync = vi.spyOn(fs, 'fsyncSync');
   for (let n = 0; n < 20; n++) {
     fsync.mockClear();
-    await client.query('insert into things values ($1)', [n]);
+    await pool.query('insert into things values ($1)', [n]);
     expect(fsync).toHaveBeenCalled();
   }
   await close();
@@ -39,21 +39,28 @@ test('kill -9 loses no acknowledged write, halves no transaction and leaves no l
     acknowledged = saved.at(-1);
   }
 
-  const { client, close } = await openEmbedded(dataDir);
-  const { rows } = await client.query('select n, count(*) from pairs group by n order by n');
+  const { pool, close } = await openEmbedded(dataDir);
+  const { rows } = await pool.query('select n, count(*) from pairs group by n order by n');
   await close();
   expect(rows.length).toBeGreaterThanOrEqual(acknowledged);
   expect(rows).toEqual(rows.map((_, index) => ({ n: index + 1, count: 2 })));
   expect(fs.readdirSync(dataDir)).toEqual(['database']);
 });
 
-test('a full disk ends the process without acknowledging the write, and loses nothing', async () => {
-  const dataDir = scratchFolder();
-  const { status, output } = await launch('test/process/fillDisk.ts', [dataDir]).ended;
-  expect(status).toBe(1);
-  expect(output).toMatch(/^The database stopped.*\n$/);
-  const { client, close } = await openEmbedded(dataDir);
-  expect((await client.query('select * from things')).rows).toEqual([{ name: 'before' }]);
+test('a named statement is planned once, and outlives errors and a dropped connection', async () => {
+  const { pool, close } = await openEmbedded();
+  const divide = (by) => pool.query({ name: 'divide', text: 'select 6 / $1::int as n' }, [by]);
+  const runs = () => first(pool, 'select generic_plans + custom_plans from pg_prepared_statements');
+  await divide(1);
+  await expect(divide(0)).rejects.toMatchObject({ code: '22012' });
+  await expect(pool.query('select nothing, $1', [1])).rejects.toMatchObject({ code: '42703' });
+  expect((await divide(2)).rows).toEqual([{ n: 3 }]);
+  expect(await runs()).toBeGreaterThan(1);
+
+  const outage = "begin; do $$ begin raise sqlstate '53100'; end $$";
+  await expect(pool.query(outage)).rejects.toThrow('The database is unavailable');
+  expect((await divide(3)).rows).toEqual([{ n: 2 }]);
+  expect(await runs()).toBe(1);
   await close();
 });
 
@@ -69,17 +76,17 @@ test('a second process is refused while the first is busy, and while it is pause
 
 test('upkeep reuses the space of dead rows, and checkpoints', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-  const { client, close } = await openEmbedded(scratchFolder());
-  await client.exec(
+  const { pool, close } = await openEmbedded(scratchFolder());
+  await pool.query(
     "create table things as select n, repeat('x', 1000) as text from generate_series(1, 5000) n",
   );
-  const size = () => first(client, "select pg_relation_size('things')");
-  const checkpoint = () => first(client, 'select redo_lsn::text from pg_control_checkpoint()');
+  const size = () => first(pool, "select pg_relation_size('things')");
+  const checkpoint = () => first(pool, 'select redo_lsn::text from pg_control_checkpoint()');
   const sizeAtFirst = await size();
 
   for (let round = 0; round < 5; round++) {
     const before = await checkpoint();
-    await client.exec('update things set n = n + 1');
+    await pool.query('update things set n = n + 1');
     vi.advanceTimersByTime(UPKEEP_INTERVAL);
     await expect.poll(checkpoint, { timeout: 60_000 }).not.toBe(before);
   }
@@ -90,8 +97,8 @@ test('upkeep reuses the space of dead rows, and checkpoints', async () => {
 test('PGlite is pinned to a release that reads the stored format', async () => {
   const { dependencies } = JSON.parse(fs.readFileSync('package.json', 'utf8'));
   expect(dependencies['@electric-sql/pglite']).toMatch(/^\d+\.\d+\.\d+$/);
-  const { client, close } = await openEmbedded();
-  const version = await first(client, 'show server_version_num');
+  const { pool, close } = await openEmbedded();
+  const version = await first(pool, 'show server_version_num');
   await close();
   expect(version.slice(0, 2)).toBe(POSTGRES_MAJOR);
 });

@@ -1,6 +1,15 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailable } from '../database/DatabaseUnavailable';
 import { Refusal } from '../Refusal';
 import { reportFault } from '../reportFault';
+
+const FULL_DISK = ['ENOSPC', 'EDQUOT'];
+
+function isOutage(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  const { code = '', cause } = error as NodeJS.ErrnoException;
+  return error instanceof DatabaseUnavailable || FULL_DISK.includes(code) || isOutage(cause);
+}
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
@@ -11,6 +20,12 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   }
   if (status < 500) return new Refusal('bad_request', 'The request could not be read.');
   reportFault(`${request.method} ${request.routeOptions.url}`, error);
+  if (isOutage(error)) {
+    return new Refusal(
+      'unavailable',
+      'The service is unavailable just now. Please try again soon.',
+    );
+  }
   return new Refusal('internal', 'Something went wrong on our side. Please try again.');
 }
 

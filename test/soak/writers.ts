@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import { iso } from '../../server/platform/clock';
+import { DAY, HOUR } from '../../src/rules/time';
+import { bookingRoutes } from '../../src/types/bookings';
+import { noteRoutes } from '../../src/types/notes';
+import type { SchoolProcess } from '../process/launchSchool';
+import { everyDay } from '../support/builders';
+import { MONDAY_MORNING, type School } from '../support/school';
+
+/** The time at which the servers under test run. */
+export const NOW = MONDAY_MORNING + DAY;
+
+export interface Writer {
+  /** Saves one more thing, and remembers it once it is acknowledged. A kill may cut it short. */
+  write(server: SchoolProcess, round: number): Promise<void>;
+  /** Finds all that was acknowledged, whole. */
+  check(server: SchoolProcess): Promise<void>;
+}
+
+/** A family with a session on Monday, and tokens that are valid at `NOW`. */
+async function meet(school: School) {
+  school.clock.set(MONDAY_MORNING);
+  const family = await school.family();
+  const therapist = await school.therapist({ blocks: everyDay(0, 24) });
+  const session = await school.booking(family, therapist);
+  school.clock.set(NOW);
+  const [asParent, asTherapist] = [await school.tokenOf(family), await school.tokenOf(therapist)];
+  return { child: family.child, session, asParent, asTherapist };
+}
+
+/** Books and cancels over and over, at a new hour in each round. */
+async function bookingWriter(school: School): Promise<Writer> {
+  const { child, session, asParent } = await meet(school);
+  const acknowledged = new Map<string, RegExp>();
+  return {
+    async write({ send }, round) {
+      const { therapistId, therapyType } = session;
+      const [id, startAt] = [randomUUID(), iso(NOW + 2 * DAY + round * HOUR)];
+      const body = { id, childId: child.id, therapistId, therapyType, startAt };
+      expect((await send(asParent, bookingRoutes.book, { body })).status).toBe(201);
+      acknowledged.set(id, /booked|cancelled/);
+      expect((await send(asParent, bookingRoutes.cancelBooking, { params: { id } })).status).toBe(
+        200,
+      );
+      acknowledged.set(id, /cancelled/);
+    },
+    async check({ send }) {
+      for (const [id, status] of acknowledged) {
+        const { body } = await send(asParent, bookingRoutes.booking, { params: { id } });
+        expect(body).toMatchObject({ id, status: expect.stringMatching(status) });
+      }
+    },
+  };
+}
+
+/** Rewrites a note. Its scores follow from its summary, so that half a save would show. */
+async function noteWriter(school: School): Promise<Writer> {
+  const { child, session, asTherapist } = await meet(school);
+  const params = { id: session.id };
+  const noteFor = (version: number) => ({
+    summary: String(version),
+    scores: child.goals.map(({ id }) => ({ goalId: id, score: 1 + (version % 5) })),
+  });
+  let [sent, acknowledged] = [0, 0];
+  return {
+    async write({ send }) {
+      const reply = await send(asTherapist, noteRoutes.saveNote, { params, body: noteFor(++sent) });
+      expect(reply.status).toBe(200);
+      acknowledged = sent;
+    },
+    async check({ send }) {
+      if (acknowledged === 0) return;
+      const { body } = await send(asTherapist, noteRoutes.note, { params });
+      expect(Number(body.summary)).toBeGreaterThanOrEqual(acknowledged);
+      expect(body).toMatchObject(noteFor(Number(body.summary)));
+    },
+  };
+}
+
+/** One for each kind of thing that must outlive a crash. */
+export const writers: ((school: School) => Promise<Writer>)[] = [bookingWriter, noteWriter];
