@@ -9,6 +9,8 @@ import { openDatabase } from '../../server/platform/database/openDatabase';
 import { DAY, HOUR, MINUTE } from '../../src/rules/time';
 import { accountRoutes } from '../../src/types/accounts';
 import { bookingRoutes } from '../../src/types/bookings';
+import { childRoutes } from '../../src/types/children';
+import { therapistRoutes } from '../../src/types/therapists';
 import { launchSchool } from '../process/launchSchool';
 import { scratchFolder } from '../process/scratch';
 import { newDatabase } from '../servers/newDatabase';
@@ -129,7 +131,7 @@ test('each notification is sent once, and cancelling while reminders go out is s
   const later = schoolOn(db, { now });
   const tokens = await Promise.all(therapists.map(later.tokenOf));
 
-  for (const _ of rounds(2, 30)) {
+  for (const round of rounds(2, 30)) {
     await db.delete(notifications);
     const mailBefore = readdirSync(MAIL_DIR).length;
     const sessions = await bookAll();
@@ -145,7 +147,42 @@ test('each notification is sent once, and cancelling while reminders go out is s
       several(20, (n) => cancel({ token: tokens[n] }, sessions[n])),
       runJobs(),
     ]);
-    expect(tally(replies)).toEqual({ 200: 20 });
+    expect(tally(replies), `round ${round}`).toEqual({ 200: 20 });
+  }
+});
+
+test('a rejection, deleted children and bookings at once leave nothing standing', async () => {
+  const { send, book, move, cancel, runJobs } = await cluster();
+  const admin = await withToken(await school.admin());
+  const therapist = await newTherapist();
+  for (const round of rounds(2, 30)) {
+    await school.review(therapist, 'approved');
+    const pupils = await several(10, async (n) => {
+      const family = { ...families[n], child: await school.child(families[n]) };
+      const sessions = await several(2, (k) => book(family, therapist, hour(12, 2 * n + k)));
+      expect(tally(sessions)).toEqual({ 201: 2 });
+      return { family, sessions: sessions.map(({ body }) => body) };
+    });
+    const requests = pupils.flatMap(({ family, sessions }, n) => {
+      const params = { id: family.child.id };
+      return [
+        () => book(family, therapist, hour(13, n)),
+        () => move(family, sessions[0], hour(13, n + 10)),
+        () => cancel(family, sessions[1]),
+        () => send(family, childRoutes.editChild, { params, body: { name: 'Ariel' } }),
+        () => send(family, childRoutes.deleteChild, { params }),
+      ];
+    });
+    const body = { status: 'rejected', reason: 'The licence has lapsed.' };
+    const params = { id: therapist.user.id };
+    const reject = () => send(admin, therapistRoutes.reviewTherapist, { params, body });
+    const [replies] = await Promise.all([
+      Promise.all(requests.toSpliced((25 + 7 * round) % 50, 0, reject).map((request) => request())),
+      runJobs(),
+    ]);
+    expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+    expect(tally(replies)[204]).toBe(10);
+    expect(await liveSessionsOf(therapist)).toEqual([]);
   }
 });
 

@@ -6,8 +6,8 @@ pg.types.setTypeParser(pg.types.builtins.INT8, (text) =>
   Number.isSafeInteger(Number(text)) ? Number(text) : text,
 );
 
-/** SQLSTATEs for a lost link, a full disk, a shutdown or timeout, an I/O error and a standby. */
-const OUTAGE = /^(08|53|57|58|25006|25P03|55P03)/;
+/** SQLSTATEs: a lost link, full disk, shutdown, I/O error, standby, timeouts and a deadlock. */
+const OUTAGE = /^(08(?!P01)|53|57|58|25006|25P03|55P03|40P01)/;
 
 /** What the code relies on, whatever the server's or the role's defaults are. */
 const SESSION_SETTINGS = `
