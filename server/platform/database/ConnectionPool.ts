@@ -1,5 +1,6 @@
 import pg, { type PoolClient, type PoolConfig, type QueryConfig, type QueryResult } from 'pg';
 import { DatabaseUnavailable } from './DatabaseUnavailable';
+import { nameStatement } from './nameStatement';
 
 // Counts and sums are numbers, not the driver's default of text.
 pg.types.setTypeParser(pg.types.builtins.INT8, (text) =>
@@ -29,8 +30,9 @@ class Lease {
 
   constructor(private readonly client: PoolClient) {}
 
-  query(statement: Statement, values?: unknown[]): Promise<QueryResult> {
-    const run = () => this.run(statement, values);
+  query(statement: Statement, values: unknown[] = []): Promise<QueryResult> {
+    const config = typeof statement === 'string' ? { text: statement } : statement;
+    const run = () => this.run(nameStatement(config, values), values);
     return (this.queue = this.queue.then(run, run));
   }
 
@@ -40,7 +42,7 @@ class Lease {
     this.client.release(refusal instanceof DatabaseUnavailable);
   }
 
-  private async run(statement: Statement, values?: unknown[]): Promise<QueryResult> {
+  private async run(statement: QueryConfig, values: unknown[]): Promise<QueryResult> {
     if (this.refusal) throw this.refusal;
     let result: QueryResult;
     try {
@@ -52,7 +54,7 @@ class Lease {
       throw this.refusal;
     }
     // PostgreSQL answers so, without an error, when a failed statement's error was swallowed.
-    if (result.command === 'ROLLBACK' && (statement as QueryConfig).text === 'commit') {
+    if (result.command === 'ROLLBACK' && statement.text === 'commit') {
       throw new Error('The transaction had failed, so nothing was saved.');
     }
     return result;
