@@ -6,6 +6,7 @@ import { bookingRoutes } from '../../src/types/bookings';
 import { noteRoutes } from '../../src/types/notes';
 import type { SchoolProcess } from '../process/launchSchool';
 import { everyDay } from '../support/builders';
+import { pdf } from '../support/sampleFiles';
 import { MONDAY_MORNING, type School } from '../support/school';
 
 /** The time at which the servers under test run. */
@@ -78,5 +79,34 @@ async function noteWriter(school: School): Promise<Writer> {
   };
 }
 
+/** Uploads files that all differ. Families take turns, to stay within an account's hourly limit. */
+async function fileWriter(school: School): Promise<Writer> {
+  school.clock.set(NOW);
+  const families = await Promise.all(Array.from({ length: 10 }, () => school.family()));
+  const tokens = await Promise.all(families.map(school.tokenOf));
+  const acknowledged: { id: string; body: Buffer; headers: Record<string, string> }[] = [];
+  return {
+    async write({ origin }) {
+      const turn = acknowledged.length % families.length;
+      const [id, body] = [randomUUID(), pdf(50_000 + acknowledged.length)];
+      const headers = { authorization: `Bearer ${tokens[turn]}` };
+      const url = `${origin}/api/children/${families[turn]!.child.id}/files/${id}?name=report.pdf`;
+      const reply = await fetch(url, { method: 'PUT', headers, body });
+      expect(await reply.json()).toMatchObject({ id });
+      acknowledged.push({ id, body, headers });
+    },
+    async check({ origin }) {
+      for (const { id, body, headers } of acknowledged) {
+        const reply = await fetch(`${origin}/api/files/${id}/content`, { headers });
+        expect(body.equals(Buffer.from(await reply.arrayBuffer())), `file ${id}`).toBe(true);
+      }
+    },
+  };
+}
+
 /** One for each kind of thing that must outlive a crash. */
-export const writers: ((school: School) => Promise<Writer>)[] = [bookingWriter, noteWriter];
+export const writers: ((school: School) => Promise<Writer>)[] = [
+  bookingWriter,
+  noteWriter,
+  fileWriter,
+];
