@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { mailSettings } from '../providers/mail/settings';
 import { pushSettings } from '../providers/push/settings';
 import { videoSettings } from '../providers/video/settings';
+import { databaseSettings } from './database/settings';
 import { OperatorError } from './OperatorError';
 
 const PORT_HINT = 'must be a whole number from 0 to 65535.';
@@ -57,7 +58,11 @@ const serverSettings = z
     trustProxy: given.TRUST_PROXY,
   }));
 
-const environment = serverSettings.and(videoSettings).and(mailSettings).and(pushSettings);
+const environment = serverSettings
+  .and(databaseSettings)
+  .and(videoSettings)
+  .and(mailSettings)
+  .and(pushSettings);
 
 export type Settings = z.output<typeof environment>;
 

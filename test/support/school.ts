@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp, type AppOptions } from '../../server/app';
 import { openDatabase, type Db } from '../../server/platform/database/openDatabase';
+import { newDatabase } from '../servers/newDatabase';
 import { createBuilders, type Builders } from './builders';
 import { createClient, type Client } from './client';
 import { createMailbox, type Mailbox } from './mailbox';
@@ -71,7 +72,7 @@ export function schoolOn(db: Db, { now, mail, push, ...options }: SchoolOptions 
 
 /** The real server on an in-memory database, with a clock that stands still until it is moved. */
 export async function startSchool(options?: SchoolOptions): Promise<School> {
-  const database = await openDatabase({});
+  const database = await openDatabase({ databaseUrl: await newDatabase() });
   const school = schoolOn(database.db, options);
   return { ...school, close: () => school.close().then(() => database.close()) };
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { HOUR, MINUTE, SECOND } from '../../../src/rules/time';
 import type { Channel } from '../../../src/types/notifications';
 import { iso, type Clock } from '../../platform/clock';
@@ -48,6 +48,25 @@ function claim(db: Db, { channel, batch }: Sender, now: number): Promise<Due[]> 
     .returning();
 }
 
+/** Never waits for one row while it holds another: that could deadlock with a cancellation. */
+async function finish(db: Db, channel: Channel, ids: string[]): Promise<void> {
+  const clear = (which: SQL) =>
+    db
+      .update(notifications)
+      .set({ [columnsOf(channel).dueAt]: null })
+      .where(which)
+      .returning({ id: notifications.id });
+  const free = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(inArray(notifications.id, ids))
+    .for('update', { skipLocked: true });
+  const cleared = await clear(sql`${notifications.id} = any(array(${free}))`);
+  for (const id of ids) {
+    if (!cleared.some((row) => row.id === id)) await clear(eq(notifications.id, id));
+  }
+}
+
 async function settle(
   db: Db,
   channel: Channel,
@@ -58,10 +77,7 @@ async function settle(
   const { dueAt, tries } = columnsOf(channel);
   const failed = new Set(failures.map(({ row }) => row.id));
   const finished = rows.map(({ id }) => id).filter((id) => !failed.has(id));
-  await db
-    .update(notifications)
-    .set({ [dueAt]: null })
-    .where(inArray(notifications.id, finished));
+  await finish(db, channel, finished);
 
   for (const { row, wait = 0 } of failures) {
     const backOff = Math.min(FIRST_RETRY * 2 ** (row[tries] - 1), HOUR);
