@@ -35,6 +35,7 @@ export function ReviewTherapistScreen({ route }: ScreenProps<'ReviewTherapist'>)
                 <TherapistSummary therapist={therapist} />
               </Stack>
             </Row>
+            {therapist.status === 'approved' && <Decisions therapist={therapist} />}
             <Fact label="Reason given" value={therapist.statusReason} />
             <Fact label="Email" value={therapist.email} />
             <TherapistFacts therapist={therapist} />
@@ -48,7 +49,6 @@ export function ReviewTherapistScreen({ route }: ScreenProps<'ReviewTherapist'>)
               }
             />
           </Card>
-          {therapist.status === 'approved' && <Decisions therapist={therapist} />}
         </Page>
       )}
     </Loaded>
