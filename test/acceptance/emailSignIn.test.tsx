@@ -72,7 +72,7 @@ test('a mistyped address is corrected and confirmed, and Home stops asking', asy
   await see(`${Email} is confirmed.`);
   await press('Done');
   await see('No sessions yet');
-  await waitFor(() => expect(screen.queryByText(BANNER)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText(BANNER).length).toBe(0));
   expect((await credentials.load()).user.email).toBe(Email);
 });
 

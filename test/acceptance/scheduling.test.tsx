@@ -19,7 +19,7 @@ test('a parent moves a session, past a time that was just taken and a lost reply
   await school.booking(await school.family(), therapist, { startAt: '2027-03-02T09:00:00Z' });
   await press('Move to Tomorrow, 9:00 am');
   await see('That time was just taken');
-  await waitFor(() => expect(screen.queryByRole('radio', { name: '9:00 am' })).toBeNull());
+  await waitFor(() => expect(screen.queryAllByRole('radio', { name: '9:00 am' }).length).toBe(0));
 
   await choose('11:00 am');
   network.fail('lostReply', { route: bookingRoutes.reschedule, times: 1 });
@@ -79,7 +79,7 @@ test('a therapist takes days off, cancels the session inside and removes them ag
   await press('Cancel 1 session');
   expect(await bookingsOf(family)).toMatchObject([{ status: 'booked' }]);
   await press('Yes, cancel 1 session');
-  await waitFor(() => expect(screen.queryByText(/still booked/)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText(/still booked/).length).toBe(0));
   expect(await bookingsOf(family)).toMatchObject([{ status: 'cancelled' }]);
   expect(await planned()).toMatchObject([{ firstDay: '2027-03-03', lastDay: '2027-04-02' }]);
   expect(screen.getByRole('button', { name: 'Thursday 4 March, taken' })).toBeDisabled();

@@ -50,7 +50,7 @@ test('a parent asks, staff answer from the queue, and the parent is told, replie
   await press(/2 open tickets/);
   await see('When am I approved?');
   await fill({ 'Search by subject, name or email': 'dana' });
-  await waitFor(() => expect(screen.queryByText('When am I approved?')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('When am I approved?').length).toBe(0));
   await press(/No sound/);
   await reply('Is the tablet muted?');
   await see('Answered');

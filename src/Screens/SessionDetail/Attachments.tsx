@@ -22,16 +22,16 @@ interface Props {
 /** The child's files that this session's therapist may see. */
 export function Attachments({ booking, childId, now }: Props) {
   const isParent = useUser()?.role === 'parent';
-  const therapist = { id: booking.therapistId, name: booking.therapistName };
+  const { therapistId, therapistName } = booking;
   const query = useFresh(
     useFilesInfiniteQuery({ params: { id: childId }, query: { bookingId: booking.id } }),
   );
-  const uploads = useUploads(childId).filter(({ shareWith }) => shareWith === therapist.id);
+  const uploads = useUploads(childId).filter(({ shareWith }) => shareWith === therapistId);
   const data = shownData(query);
   const files = data ? allItems(data) : [];
-  if (query.error?.code === 'not_found') return null;
+  if (!therapistId || query.error?.code === 'not_found') return null;
 
-  const audience = isParent ? therapist.name : 'you';
+  const audience = isParent ? therapistName : 'you';
   const nothing = data ? `No files are shared with ${audience}.` : query.error?.message;
 
   return (
@@ -61,7 +61,7 @@ export function Attachments({ booking, childId, now }: Props) {
       )}
       {isParent && booking.status !== 'cancelled' && (
         <>
-          <AddFilesButton childId={childId} therapist={therapist} />
+          <AddFilesButton childId={childId} therapist={{ id: therapistId, name: therapistName }} />
           <FilesLink childId={childId} label="Share from your files" />
         </>
       )}
