@@ -13,6 +13,7 @@ const START = '2027-03-03T10:00:00Z';
 test('12. Data deletion', async () => {
   const { family, therapist } = await bookedSession(START);
   await openApp(family);
+  await see(/Wed 3 Mar/);
   await press('Settings');
   await press('Request data deletion');
   await see(/By Wednesday 31 March, the school deletes your account, your children’s profiles/);

@@ -11,13 +11,13 @@ import { DELETION_DAYS } from '../../types/deletion';
 
 const wording = {
   parent: {
-    atOnce: 'Your future sessions are cancelled now, and their therapists are told.',
+    atOnce: 'Your future sessions will be cancelled straight away, and their therapists told.',
     later:
       'your account, your children’s profiles, and all their goals, notes, photos, videos and documents, with your support messages.',
     meanwhile: 'Until then you cannot book sessions.',
   },
   therapist: {
-    atOnce: 'Your future sessions are cancelled now, and the families are told.',
+    atOnce: 'Your future sessions will be cancelled straight away, and the families told.',
     later:
       'your account, profile, photo, hours and support messages. Your notes stay in each child’s record, under “Former therapist”.',
     meanwhile: 'Until then families cannot book you.',
