@@ -24,7 +24,7 @@ test('12. Data deletion', async () => {
 
   await school.advance(18 * DAY);
   await openApp(await school.admin());
-  await press(/Deletion/);
+  await press(/deletion/i);
   await press('Complete deletion for Dana Parent');
   await see('12 days left');
   await press('Delete for good');

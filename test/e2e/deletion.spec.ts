@@ -18,7 +18,7 @@ test('12. Data deletion', async ({ school, openDevice }) => {
 
   const staff = await openDevice(await school.admin());
   await staff.goto('/');
-  await button(staff, /Deletion/).click();
+  await button(staff, /deletion/i).click();
   await expect(staff.getByText('30 days left', { exact: true })).toBeVisible();
   await button(staff, 'Complete deletion for Dana Parent').click();
   await button(staff, 'Delete for good').click();

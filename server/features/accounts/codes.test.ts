@@ -37,7 +37,11 @@ async function guess(email, times) {
 }
 
 test('the school says that it has mail', async () => {
-  expect(await school.call(null, schoolRoutes.school)).toEqual({ email: true, push: false });
+  expect(await school.call(null, schoolRoutes.school)).toEqual({
+    email: true,
+    push: false,
+    processors: [],
+  });
 });
 
 describe('signing in with a code', () => {
