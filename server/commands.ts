@@ -1,49 +1,117 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { resolve } from 'node:path';
+import { openBackup } from './backup/openBackup';
+import { restoreBackup } from './backup/restoreBackup';
+import { writeBackup } from './backup/writeBackup';
 import { createPasswordLink } from './features/accounts/links';
 import type { Clock } from './platform/clock';
 import type { Db } from './platform/database/openDatabase';
 import { OperatorError } from './platform/OperatorError';
+import type { Settings } from './platform/settings';
+import { createStorage } from './providers/storage/createStorage';
+import type { Storage } from './providers/storage/Storage';
 
 export interface CommandContext {
   db: Db;
   clock: Clock;
   /** The origin that links start with. */
   url: string;
+  settings: Settings;
 }
+
+/** Returns the text to print. */
+type Work = (context: CommandContext) => Promise<string>;
 
 interface Command {
-  parameters: string[];
+  parameter: 'EMAIL' | 'FILE';
   summary: string;
-  /** Returns the text to print. */
-  run(context: CommandContext, ...args: string[]): Promise<string>;
+  /** What it opens when no server is running: data brought up to date, as it is, or even none. */
+  opens: 'upgraded' | 'unchanged' | 'new';
+  /** Does whatever needs no database, so that a refusal comes before one is made. */
+  prepare(argument: string): Work | Promise<Work>;
 }
 
-const commands = new Map<string, Command>([
-  [
-    'reset-password',
-    {
-      parameters: ['EMAIL'],
-      summary: 'Print a one-time link that sets a new password',
-      async run({ db, clock, url }, email) {
-        const path = await createPasswordLink(db, email, clock());
-        if (!path) throw new OperatorError(`No account has the address ${email}.`);
-        return `This link sets a new password. It works once, within 24 hours:\n${url}${path}`;
-      },
+const commands: Record<string, Command> = {
+  backup: {
+    parameter: 'FILE',
+    summary: 'Write the database and the stored files to one archive',
+    opens: 'unchanged',
+    prepare: (file) => async (context) => {
+      const { db, clock } = context;
+      const { missing } = await withStorage(context, (storage) =>
+        writeBackup({ db, storage }, file, clock),
+      );
+      if (missing.length === 0) return `The backup is in ${file}`;
+      throw new OperatorError(
+        `The backup is in ${file}, but the storage lacks ${missing.length} of the files, such as ${missing[0]}. Check DATA_DIR and the storage settings.`,
+      );
     },
-  ],
-]);
+  },
+  restore: {
+    parameter: 'FILE',
+    summary: 'Fill an empty install from an archive',
+    opens: 'new',
+    async prepare(file) {
+      const backup = await openBackup(file);
+      return async (context) => {
+        const leftOut = await withStorage(context, (storage) =>
+          restoreBackup({ db: context.db, storage }, backup),
+        );
+        const notes = leftOut.map((table) => `The table ${table} is another program's: left out.`);
+        return [`Restored the backup of ${backup.manifest.takenAt}.`, ...notes].join('\n');
+      };
+    },
+  },
+  'reset-password': {
+    parameter: 'EMAIL',
+    summary: 'Print a one-time link that sets a new password',
+    opens: 'upgraded',
+    prepare: (email) => async (context) => {
+      const path = await createPasswordLink(context.db, email, context.clock());
+      if (!path) throw new OperatorError(`No account has the address ${email}.`);
+      return `This link sets a new password. It works once, within 24 hours:\n${context.url}${path}`;
+    },
+  },
+};
 
-/** Checks an operator's words, and returns the work that they ask for. */
-export function parseCommand([name = '', ...args]: string[]): (
-  context: CommandContext,
-) => Promise<string> {
-  const command = commands.get(name);
-  if (command?.parameters.length !== args.length) throw new OperatorError(usage());
-  return (context) => command.run(context, ...args);
+function withStorage<T>({ settings }: CommandContext, use: (storage: Storage) => Promise<T>) {
+  const storage = createStorage(settings);
+  return use(storage).finally(() => storage.close());
 }
 
-function usage(): string {
-  const lines = [...commands].map(
-    ([name, { parameters, summary }]) => `  ${[name, ...parameters].join(' ')}    ${summary}`,
-  );
-  return ['Usage:', ...lines].join('\n');
+/** Checks an operator's words. A file's name is taken from `folder`. */
+export function readCommand(
+  [name = '', given, ...rest]: string[],
+  folder = '.',
+): Command & { name: string; argument: string } {
+  const command = Object.hasOwn(commands, name) && commands[name];
+  if (!command || !given || rest.length > 0) throw new OperatorError(usage());
+  const argument = command.parameter === 'FILE' ? resolve(folder, given) : given;
+  return { ...command, name, argument };
+}
+
+/** The work that an operator's words ask of a running server. */
+export function parseCommand(words: string[]): Work {
+  const { name, prepare, argument } = readCommand(words);
+  return (context) => explainFailure(name, async () => (await prepare(argument))(context));
+}
+
+/** Says why in one line. A failed query's own message would quote the rows that it held. */
+export function explainFailure<T>(name: string, work: () => Promise<T>): Promise<T> {
+  return work().catch((error: Error) => {
+    if (error instanceof OperatorError) throw error;
+    const reason = error instanceof DrizzleQueryError ? error.cause : error;
+    throw new OperatorError(`${name} failed: ${reason?.message}`);
+  });
+}
+
+export function usage(): string {
+  const line = (words: string, summary: string) => `  ${words.padEnd(24)}${summary}`;
+  return [
+    'Usage:',
+    line('start', 'Serve the API and the browser app'),
+    ...Object.entries(commands).map(([name, { parameter, summary }]) =>
+      line(`${name} ${parameter}`, summary),
+    ),
+  ].join('\n');
 }

@@ -39,9 +39,9 @@ export async function sendCommand(dataDir: string, words: string[]): Promise<str
     );
   });
   if (!socket) return undefined;
-  socket.setTimeout(MINUTE, () => socket.destroy()).end(JSON.stringify(words));
+  socket.end(JSON.stringify(words));
   const { ok, text } = await readMessage(socket, reply).catch(() => {
-    throw new OperatorError('The running server did not answer. Try again.');
+    throw new OperatorError('The server stopped before it answered. Try again.');
   });
   if (!ok) throw new OperatorError(text);
   return text;
@@ -49,7 +49,10 @@ export async function sendCommand(dataDir: string, words: string[]): Promise<str
 
 async function answer(socket: Socket, run: Run): Promise<z.infer<typeof reply>> {
   try {
-    return { ok: true, text: await run(await readMessage(socket, request)) };
+    const words = await readMessage(socket, request);
+    // A backup takes as long as its files do.
+    socket.setTimeout(0);
+    return { ok: true, text: await run(words) };
   } catch (error) {
     return { ok: false, text: (error as Error).message };
   }

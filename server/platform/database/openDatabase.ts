@@ -25,15 +25,20 @@ export interface DatabasePlace {
 
 /**
  * Opens PostgreSQL at `databaseUrl`, or else the embedded database in `dataDir`, or else a new one
- * in memory, and brings its schema up to date.
+ * in memory, and brings its schema up to date unless `upgrade` is false.
  */
-export async function openDatabase(place: DatabasePlace = {}): Promise<Database> {
+export async function openDatabase(
+  place: DatabasePlace = {},
+  { upgrade = true } = {},
+): Promise<Database> {
   const { pool, pubSub, close } = place.databaseUrl
-    ? await openPostgres(place.databaseUrl)
-    : await openMigrated(place.dataDir);
-  const db = drizzle({ client: pool as unknown as Pool, casing: 'snake_case' });
-  return { db, pubSub, close };
+    ? await openPostgres(place.databaseUrl, upgrade)
+    : await (upgrade ? openMigrated : openEmbedded)(place.dataDir);
+  return { db: dbOn(pool), pubSub, close };
 }
+
+export const dbOn = (pool: Connections['pool']): Db =>
+  drizzle({ client: pool as unknown as Pool, casing: 'snake_case' });
 
 async function openMigrated(dataDir?: string): Promise<Connections> {
   const embedded = await openEmbedded(dataDir);

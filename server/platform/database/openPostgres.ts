@@ -14,8 +14,8 @@ const STATEMENT_TIMEOUT = 30 * SECOND;
 /** A process that froze in a transaction must not keep its locks from the others for ever. */
 const IDLE_TRANSACTION_TIMEOUT = 60 * SECOND;
 
-/** Connects to a PostgreSQL server that other processes may share, and migrates its schema. */
-export async function openPostgres(databaseUrl: string): Promise<Connections> {
+/** Connects to a PostgreSQL server that other processes may share, and can migrate its schema. */
+export async function openPostgres(databaseUrl: string, upgrade: boolean): Promise<Connections> {
   const config: ClientConfig = {
     connectionString: databaseUrl,
     fallback_application_name: 'online-kids-therapy',
@@ -34,7 +34,7 @@ export async function openPostgres(databaseUrl: string): Promise<Connections> {
   const pubSub = new PostgresPubSub(timed, pool);
   const close = () => pubSub.close().then(() => pool.end());
   try {
-    await prepare(config);
+    await prepare(config, upgrade);
     await pubSub.listen();
   } catch (error) {
     await close();
@@ -45,12 +45,12 @@ export async function openPostgres(databaseUrl: string): Promise<Connections> {
 }
 
 /** On a connection without time limits: a migration, or the wait for another's, may be long. */
-async function prepare(config: ClientConfig): Promise<void> {
+async function prepare(config: ClientConfig, upgrade: boolean): Promise<void> {
   const pool = new ConnectionPool(config, 'set statement_timeout = 0', 'set lock_timeout = 0');
   try {
     const { rows } = await pool.query('show server_encoding');
     if (rows[0].server_encoding !== 'UTF8') throw new Error('its encoding must be UTF8.');
-    await migrate(pool);
+    if (upgrade) await migrate(pool);
   } finally {
     await pool.end();
   }

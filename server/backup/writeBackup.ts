@@ -1,0 +1,118 @@
+import { createWriteStream, existsSync } from 'node:fs';
+import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { thumbnailKey } from '../features/objects/sweepObjects';
+import { iso, type Clock } from '../platform/clock';
+import { flushPath } from '../platform/database/DurableFS';
+import type { Db } from '../platform/database/openDatabase';
+import { OperatorError } from '../platform/OperatorError';
+import type { Storage } from '../providers/storage/Storage';
+import { writeArchive, type Member } from './archive';
+import { readUsedObjects } from './catalogue';
+import { fileMember, FORMAT, MANIFEST_NAME, type Manifest } from './manifest';
+import { allowPauses, dumpRows } from './rows';
+
+const MAX_SNAPSHOTS = 20;
+
+export interface Install {
+  db: Db;
+  storage: Storage;
+}
+
+export interface BackupResult {
+  /** The ids of objects that rows refer to, but whose bytes the storage does not have. */
+  missing: string[];
+}
+
+/** Writes the install's rows and files to `file`, which appears only when it is whole. */
+export async function writeBackup(
+  install: Install,
+  file: string,
+  clock: Clock,
+): Promise<BackupResult> {
+  if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose another name.`);
+  // Beside the archive, not in the system's temporary folder, which may be small or unencrypted.
+  const scratch = await mkdtemp(`${file}.partial-`);
+  try {
+    const result: BackupResult = { missing: [] };
+    const pending = join(scratch, 'archive');
+    await writeArchive(pending, members(install, scratch, clock, result));
+    // A rename alone would replace a file that has appeared in the meantime.
+    await writeFile(file, '', { flag: 'wx', mode: 0o600 });
+    await rename(pending, file);
+    flushPath(dirname(file));
+    return result;
+  } finally {
+    await rm(scratch, { recursive: true, force: true });
+  }
+}
+
+/**
+ * Files are copied after the snapshot's transaction, so one may be deleted first. Bytes never change
+ * and go only once nothing refers to them, so an object that is still in use after its copy was
+ * copied whole. If one is not, the rows are read again, and only what is new since is copied.
+ */
+async function* members(
+  { db, storage }: Install,
+  scratch: string,
+  clock: Clock,
+  result: BackupResult,
+): AsyncGenerator<Member> {
+  // A tar header needs the size first, which only a file on disk tells.
+  const path = join(scratch, 'member');
+  const keysOf = new Map<string, string[]>();
+
+  for (let round = 1; round <= MAX_SNAPSHOTS; round++) {
+    const takenAt = iso(clock());
+    const { layout, batches, objects } = await takeSnapshot(db, scratch);
+    const fresh = objects.filter((id) => !keysOf.has(id));
+    for (const id of fresh) {
+      const keys: string[] = [];
+      for (const key of [id, thumbnailKey(id)]) {
+        const bytes = await storage.get(key);
+        if (!bytes) continue;
+        await pipeline(bytes, createWriteStream(path));
+        keys.push(key);
+        yield { name: fileMember(key), path };
+      }
+      keysOf.set(id, keys);
+    }
+    const stillUsed = await readUsedObjects(db);
+    if (!fresh.every((id) => stillUsed.has(id))) continue;
+
+    for (const [index, { name }] of batches.entries()) {
+      yield { name, path: batchPath(scratch, index) };
+    }
+    const files = objects.flatMap((id) => keysOf.get(id) ?? []);
+    const manifest: Manifest = { format: FORMAT, takenAt, ...layout, batches, files };
+    await writeFile(path, JSON.stringify(manifest));
+    yield { name: MANIFEST_NAME, path };
+    result.missing = objects.filter((id) => !keysOf.get(id)?.includes(id));
+    return;
+  }
+  throw new OperatorError('New files kept being deleted while they were copied. Try again.');
+}
+
+const batchPath = (scratch: string, index: number): string => join(scratch, `rows-${index}`);
+
+function takeSnapshot(db: Db, scratch: string) {
+  return db.transaction(
+    async (tx) => {
+      await allowPauses(tx);
+      const batches: Manifest['batches'] = [];
+      const layout = await dumpRows(tx, async ({ table, json }) => {
+        const index = batches.length;
+        batches.push({ table, name: `rows/${index}-${table}.json.gz` });
+        await writeFile(batchPath(scratch, index), await promisify(gzip)(json, { level: 1 }));
+      });
+      if (layout.schemaVersion === 0) {
+        throw new OperatorError("This database holds no school's data. Check the settings.");
+      }
+      return { layout, batches, objects: [...(await readUsedObjects(tx))] };
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+}
