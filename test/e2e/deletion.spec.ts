@@ -19,7 +19,7 @@ test('12. Data deletion', async ({ school, openDevice }) => {
   const staff = await openDevice(await school.admin());
   await staff.goto('/');
   await button(staff, /deletion/i).click();
-  await expect(staff.getByText('30 days left', { exact: true })).toBeVisible();
+  await expect(staff.getByText('Parent · due Wednesday 31 March')).toBeVisible();
   await button(staff, 'Complete deletion for Dana Parent').click();
   await button(staff, 'Delete for good').click();
   await expect(staff.getByText('No deletion requests')).toBeVisible();
