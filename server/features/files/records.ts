@@ -56,6 +56,8 @@ async function attachedTo(
     .leftJoin(therapistProfiles, eq(therapistProfiles.userId, bookings.therapistId))
     .where(and(eq(bookings.id, bookingId), eq(bookings.childId, childId), visibleBooking(caller)));
   const { id, status } = found(rows, 'session');
+  // The therapist's account has been deleted.
+  if (!id) return sql`false`;
   return visibleFile({ id, audience: status === 'approved' ? 'therapist' : 'applicant' }, now);
 }
 
