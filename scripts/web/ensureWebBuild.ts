@@ -1,11 +1,14 @@
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { exportApp, projectRoot } from './exportApp';
 import { inputsHash } from './inputsHash';
 
 const STAMP = '.inputs';
 const COMPRESSIBLE = /\.(js|css|ttf)$/;
+
+// The two higher levels take many times as long, which the first `npm start` would wait for.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 const exportForWeb = (outputDir: string) => exportApp(outputDir, ['--platform', 'web']);
 
@@ -40,6 +43,8 @@ async function compress(folder: string): Promise<void> {
   for (const name of await readdir(folder, { recursive: true })) {
     if (!COMPRESSIBLE.test(name)) continue;
     const file = join(folder, name);
-    await writeFile(`${file}.gz`, gzipSync(await readFile(file), { level: 9 }));
+    const content = await readFile(file);
+    await writeFile(`${file}.gz`, gzipSync(content, { level: 9 }));
+    await writeFile(`${file}.br`, brotliCompressSync(content, BROTLI));
   }
 }
