@@ -1,4 +1,4 @@
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { SERVER_TIME_HEADER } from '../src/types/route';
 import { accountsFeature } from './features/accounts/routes';
 import { availabilityFeature } from './features/availability/routes';
@@ -10,6 +10,7 @@ import { deletionFeature } from './features/deletion/routes';
 import { healthFeature } from './features/health/routes';
 import { notesFeature } from './features/notes/routes';
 import { notificationsFeature } from './features/notifications/routes';
+import { openApiFeature } from './features/openapi/routes';
 import { schoolFeature } from './features/school/routes';
 import { keepStorageClean } from './features/objects/keepStorageClean';
 import { photosFeature } from './features/photos/routes';
@@ -23,6 +24,8 @@ import type { Db } from './platform/database/openDatabase';
 import type { Feature } from './platform/Feature';
 import { acceptJson } from './platform/http/acceptJson';
 import { limitBodyTime, UPLOAD_TIME_LIMIT } from './platform/http/limitBodyTime';
+import { limitChanges } from './platform/http/limitChanges';
+import { securityHeaders } from './platform/http/securityHeaders';
 import { sendError } from './platform/http/sendError';
 import { serveOn } from './platform/http/serve';
 import { scheduleJobs } from './platform/jobs';
@@ -32,6 +35,7 @@ import { createProviders, type Providers } from './providers/createProviders';
 
 const features: Feature[] = [
   healthFeature,
+  openApiFeature,
   schoolFeature,
   accountsFeature,
   therapistsFeature,
@@ -52,6 +56,11 @@ const features: Feature[] = [
 
 const BODY_LIMIT = 256 * 1024;
 
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+};
+
 export interface AppOptions {
   db: Db;
   clock: Clock;
@@ -65,30 +74,34 @@ export interface AppOptions {
 /** The API under `/api`. The instance is not started, so the caller can add the browser app. */
 export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): FastifyInstance {
   const providers = { ...createProviders(settings), ...options.providers };
+  const stamp = (reply: FastifyReply) =>
+    reply
+      .headers(securityHeaders(reply.request, settings.publicUrl))
+      .header(SERVER_TIME_HEADER, clock());
   const app = Fastify({
     bodyLimit: BODY_LIMIT,
     requestTimeout: UPLOAD_TIME_LIMIT,
     trustProxy: settings.trustProxy,
     // A malformed URL is refused before any hook runs.
-    frameworkErrors: (error, request, reply) =>
-      sendError(error, request, reply.header(SERVER_TIME_HEADER, clock())),
+    frameworkErrors: (error, request, reply) => sendError(error, request, stamp(reply)),
   });
   const every = scheduleJobs(app, !options.manualJobs);
   limitBodyTime(app);
   app.setErrorHandler(sendError);
   app.addHook('onSend', (_request, reply, payload, done) => {
-    reply.header(SERVER_TIME_HEADER, clock());
+    stamp(reply);
     done(null, payload);
   });
 
   app.register(
     async (api) => {
       api.addHook('onRequest', (_request, reply, done) => {
-        reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+        reply.headers(API_HEADERS);
         done();
       });
       acceptJson(api);
       guardRoutes(api, db, clock);
+      limitChanges(api);
       api.setNotFoundHandler(() => {
         throw notFound('page');
       });

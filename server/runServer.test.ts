@@ -1,6 +1,9 @@
+import { once } from 'node:events';
 import { existsSync, readdirSync, statSync } from 'node:fs';
+import { request } from 'node:http';
+import { connect } from 'node:net';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { launch, scratchFolder } from '../test/process/scratch';
 
 const admin = { email: 'head@example.com', password: 'first password', displayName: 'Head' };
@@ -43,6 +46,28 @@ test('the admin from the printed link outlives kill -9, and a signal stops it cl
     expect(output).not.toContain('/setup');
     expect(readdirSync(dataDir)).toEqual(['database']);
   }
+});
+
+test('SIGTERM lets an open request finish, and the log holds nothing of it but its pattern', async () => {
+  const server = await startWithAdmin(scratchFolder());
+  const { hostname, port } = new URL(server.url);
+  const spare = connect(port, hostname);
+  await once(spare, 'connect');
+  const login = request(`${server.url}/api/auth/login`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', expect: '100-continue' },
+  });
+  await once(login, 'continue');
+
+  const stopped = server.stop('SIGTERM');
+  await vi.waitFor(() => expect(fetch(`${server.url}/api/health`)).rejects.toThrow(), 20_000);
+  const [reply] = await once(login.end(JSON.stringify(admin)), 'response');
+  expect(reply.statusCode).toBe(200);
+
+  const { status, output } = await stopped;
+  expect(status).toBe(0);
+  expect(output).toContain('"route":"/api/auth/login","status":200');
+  expect(output).not.toContain(admin.email);
 });
 
 test('a second server is refused the same folder or port, and the first carries on', async () => {

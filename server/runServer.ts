@@ -5,6 +5,7 @@ import { acceptCommands } from './platform/controlSocket';
 import { openDatabase } from './platform/database/openDatabase';
 import { describeDatabase } from './platform/database/settings';
 import { listen, stopListening } from './platform/listen';
+import { logRequests } from './platform/logging/logRequests';
 import { closeOnSignal } from './platform/runProgram';
 import type { Settings } from './platform/settings';
 import { serveWebApp } from './platform/webApp';
@@ -16,6 +17,7 @@ export async function runServer(settings: Settings, webRoot: string): Promise<vo
   const clock = Date.now;
   const { db, close: closeDatabase } = await openDatabase(settings);
   const app = buildApp({ db, clock, settings });
+  logRequests(app);
   await serveWebApp(app, webRoot, settings);
   const localUrl = await listen(app, settings).catch(async (error) => {
     await closeDatabase();
@@ -40,7 +42,7 @@ export async function runServer(settings: Settings, webRoot: string): Promise<vo
     url !== localUrl && `It listens on ${localUrl}`,
     `Its data is in ${databaseUrl ? describeDatabase(databaseUrl) : dataDir}`,
     !SECURE_ORIGIN.test(url) &&
-      'Without HTTPS, passwords travel unprotected and browsers allow no calls. See docs/operations.md.',
+      'Without HTTPS, passwords travel unprotected and browsers allow no calls. See docs/deploy.md.',
     setupPath && `\nOpen this link to create the first admin:\n${url}${setupPath}`,
   ];
   console.log(lines.filter(Boolean).join('\n'));

@@ -1,10 +1,14 @@
 import type { FastifyInstance } from 'fastify';
+import type { ServerResponse } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { SECOND } from '../../src/rules/time';
 import { OperatorError } from './OperatorError';
 import type { Settings } from './settings';
 
-const CLOSING_GRACE = 5 * SECOND;
+const CLOSING_GRACE = 25 * SECOND;
+const CLOSING_CHECK = SECOND / 20;
+
+const openRequests = new WeakMap<FastifyInstance, Set<ServerResponse>>();
 
 type Address = Pick<Settings, 'host' | 'port'>;
 
@@ -25,6 +29,11 @@ export function localOrigin({ host, port }: Address): string {
 
 /** Starts listening, and returns the local origin. */
 export async function listen(app: FastifyInstance, { host, port }: Address): Promise<string> {
+  const open = new Set<ServerResponse>();
+  openRequests.set(app, open);
+  app.server.on('request', (_request, response) => {
+    open.add(response.once('close', () => open.delete(response)));
+  });
   await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     const remedy = remedies[error.code ?? ''];
     throw remedy ? new OperatorError(`Cannot listen on ${host}, port ${port}. ${remedy}`) : error;
@@ -32,8 +41,13 @@ export async function listen(app: FastifyInstance, { host, port }: Address): Pro
   return localOrigin({ host, port: (app.server.address() as AddressInfo).port });
 }
 
-/** Lets requests finish, but does not wait for ever on a connection that says nothing. */
+/** Lets open requests finish within the grace. Browsers' spare connections are not waited for. */
 export async function stopListening(app: FastifyInstance): Promise<void> {
-  const deadline = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE);
-  await app.close().finally(() => clearTimeout(deadline));
+  const hangUp = () => app.server.closeAllConnections();
+  const deadline = setTimeout(hangUp, CLOSING_GRACE);
+  const check = setInterval(() => openRequests.get(app)?.size || hangUp(), CLOSING_CHECK);
+  await app.close().finally(() => {
+    clearTimeout(deadline);
+    clearInterval(check);
+  });
 }

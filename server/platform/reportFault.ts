@@ -1,13 +1,18 @@
+import { log } from './logging/log';
+
 /**
  * Logs where an unexpected error arose, and never its message: a database error quotes the values
  * of its query, which may be a child's record.
  */
 export function reportFault(during: string, error: unknown): void {
-  const lines = [`Fault during ${during}`];
+  const causes = [];
   for (let cause = error; cause instanceof Error; cause = cause.cause) {
-    lines.push('code' in cause ? `${cause.name} ${String(cause.code)}` : cause.name);
     const trace = cause.stack?.replace(cause.message, '').split('\n') ?? [];
-    lines.push(...trace.filter((line) => line.startsWith('    at ')));
+    causes.push({
+      name: cause.name,
+      code: 'code' in cause ? String(cause.code) : undefined,
+      stack: trace.filter((line) => line.startsWith('    at ')).map((line) => line.trim()),
+    });
   }
-  console.error(lines.join('\n'));
+  log('error', 'fault', { during, causes });
 }

@@ -2,7 +2,7 @@ import Fastify from 'fastify';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { gunzipSync, gzipSync } from 'node:zlib';
+import { brotliCompressSync, brotliDecompressSync, gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
 import { startSchool } from '../../test/support/school';
 import { ZEGO_SETTINGS } from '../../test/support/calls';
@@ -17,6 +17,7 @@ const files = {
   'web/index.html': 'the page',
   [`web${SCRIPT}`]: 'the script',
   [`web${SCRIPT}.gz`]: gzipSync('the script'),
+  [`web${SCRIPT}.br`]: brotliCompressSync('the script'),
 };
 for (const [name, content] of Object.entries(files)) {
   mkdirSync(dirname(join(folder, name)), { recursive: true });
@@ -44,13 +45,26 @@ test.each(['/', '/setup?token=a.b', '/children/42/progress', '/apiary'])(
       'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
       'referrer-policy': 'no-referrer',
       'x-frame-options': 'DENY',
+      'x-content-type-options': 'nosniff',
+      'permissions-policy': expect.stringContaining('camera=(self), microphone=(self)'),
     });
   },
 );
 
+test('the page is sent whole to a browser that holds an earlier one', async () => {
+  const headers = { 'if-modified-since': 'Fri, 01 Jan 2100 00:00:00 GMT' };
+  const reply = await app.inject({ url: '/', headers });
+  expect(reply.body).toBe('the page');
+  expect(reply.headers).not.toHaveProperty('etag');
+});
+
 test('a hashed file is cached for good, and compressed for those who accept it', async () => {
-  const small = await app.inject({ url: SCRIPT, headers: { 'accept-encoding': 'gzip, br' } });
-  expect(gunzipSync(small.rawPayload).toString()).toBe('the script');
+  const accepting = (encodings) =>
+    app.inject({ url: SCRIPT, headers: { 'accept-encoding': encodings } });
+  const small = await accepting('gzip, deflate, br');
+  expect(brotliDecompressSync(small.rawPayload).toString()).toBe('the script');
+  expect(gunzipSync((await accepting('gzip')).rawPayload).toString()).toBe('the script');
+  expect(small.headers.vary).toMatch(/accept-encoding/i);
   expect(small.headers['content-type']).toContain('javascript');
   expect(small.headers['cache-control']).toContain('immutable');
   expect((await app.inject(SCRIPT)).body).toBe('the script');

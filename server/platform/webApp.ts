@@ -46,14 +46,17 @@ const pageHeaders = {
   // Set-up and password links carry a token in the URL.
   'referrer-policy': 'no-referrer',
   'x-frame-options': 'DENY',
-  'x-content-type-options': 'nosniff',
   'permissions-policy': 'camera=(self), microphone=(self), geolocation=()',
+  vary: 'accept-encoding',
 };
 
 const API_PATH = /^api(\/|$)/;
 const FILE_PATH = /\.\w+$/;
 /** The build puts a hash of the content in these files' names. */
 const HASHED_PATH = /^(_expo\/static|assets)\//;
+
+// Validators come from a file's size and time, which two releases of the page can share.
+const ALWAYS_FRESH = { maxAge: 0, etag: false, lastModified: false };
 
 /** Serves the browser build in `root`. Every screen's URL gets the page, so that reload works. */
 export async function serveWebApp(
@@ -78,6 +81,6 @@ export async function serveWebApp(
     reply.headers(pageHeaders);
     reply.header('content-security-policy', contentSecurityPolicy(origin, settings));
     if (HASHED_PATH.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
-    return reply.sendFile(FILE_PATH.test(path) ? path : 'index.html');
+    return reply.sendFile(FILE_PATH.test(path) ? path : 'index.html', ALWAYS_FRESH);
   });
 }

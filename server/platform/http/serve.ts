@@ -37,10 +37,12 @@ function parseParams(route: Route, input: unknown): unknown {
   return result?.data;
 }
 
+export const successStatus = (route: Route): number => route.status ?? (route.reply ? 200 : 204);
+
 /** Makes the function that puts a route of the contract on `api`. */
 export function serveOn(api: FastifyInstance): Serve {
   return (route, handler) => {
-    const status = route.status ?? (route.reply ? 200 : 204);
+    const status = successStatus(route);
     api.route({
       method: route.method,
       url: route.path,

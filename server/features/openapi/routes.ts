@@ -1,0 +1,14 @@
+import { openApiRoutes } from '../../../src/types/openApi';
+import type { Feature } from '../../platform/Feature';
+import { contract } from './contract';
+import { describeApi } from './describeApi';
+
+export const openApiFeature: Feature = ({ api }) => {
+  const { path, access } = openApiRoutes.openApi;
+  // It is large and anyone may ask, so it is made and serialised only once.
+  let document: Buffer | undefined;
+  api.get(path, { config: { access } }, (_request, reply) => {
+    document ??= Buffer.from(JSON.stringify(describeApi(contract)));
+    return reply.type('application/json; charset=utf-8').send(document);
+  });
+};
