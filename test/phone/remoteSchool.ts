@@ -29,7 +29,10 @@ export function launchSchool() {
     execArgv: ['--import', 'tsx'],
     serialization: 'advanced',
   });
-  ready = once(child, 'message');
+  const failed = once(child, 'exit').then(() =>
+    Promise.reject(new Error('The test server did not start.')),
+  );
+  ready = Promise.race([once(child, 'message'), failed]);
   child.on('message', ({ id, result, error }: any) => {
     if (error) waiting.get(id)?.reject(new Error(error));
     // The copy belongs to Jest's realm, which strict equality needs.
