@@ -20,7 +20,9 @@ import { ticketsFeature } from './features/tickets/routes';
 import { timeOffFeature } from './features/timeOff/routes';
 import { guardRoutes } from './platform/access';
 import type { Clock } from './platform/clock';
+import { LocalPubSub } from './platform/database/LocalPubSub';
 import type { Db } from './platform/database/openDatabase';
+import type { PubSub } from './platform/database/PubSub';
 import type { Feature } from './platform/Feature';
 import { acceptJson } from './platform/http/acceptJson';
 import { limitBodyTime, UPLOAD_TIME_LIMIT } from './platform/http/limitBodyTime';
@@ -63,6 +65,8 @@ const API_HEADERS = {
 
 export interface AppOptions {
   db: Db;
+  /** Reaches the other processes on `db`. Without it, this one is taken to be alone. */
+  pubSub?: PubSub;
   clock: Clock;
   settings?: Partial<Settings>;
   /** Take the place of those that the settings would make. */
@@ -73,6 +77,7 @@ export interface AppOptions {
 
 /** The API under `/api`. The instance is not started, so the caller can add the browser app. */
 export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): FastifyInstance {
+  const { pubSub = new LocalPubSub() } = options;
   const providers = { ...createProviders(settings), ...options.providers };
   const stamp = (reply: FastifyReply) =>
     reply
@@ -105,7 +110,7 @@ export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): 
       api.setNotFoundHandler(() => {
         throw notFound('page');
       });
-      const context = { db, clock, settings, providers, serve: serveOn(api), every, api };
+      const context = { db, pubSub, clock, settings, providers, serve: serveOn(api), every, api };
       for (const feature of features) await feature(context);
     },
     { prefix: '/api' },

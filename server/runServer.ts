@@ -15,8 +15,8 @@ const SECURE_ORIGIN = /^https:|^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/;
 /** Serves the API and the browser app in `webRoot`, until the process is told to stop. */
 export async function runServer(settings: Settings, webRoot: string): Promise<void> {
   const clock = Date.now;
-  const { db, close: closeDatabase } = await openDatabase(settings);
-  const app = buildApp({ db, clock, settings });
+  const { db, pubSub, close: closeDatabase } = await openDatabase(settings);
+  const app = buildApp({ db, pubSub, clock, settings });
   logRequests(app);
   await serveWebApp(app, webRoot, settings);
   const localUrl = await listen(app, settings).catch(async (error) => {
@@ -29,7 +29,7 @@ export async function runServer(settings: Settings, webRoot: string): Promise<vo
   // Commands open PostgreSQL themselves, and its processes may share a data folder.
   const stopCommands = databaseUrl
     ? undefined
-    : await acceptCommands(dataDir, (words) => parseCommand(words)({ db, clock, url }));
+    : await acceptCommands(dataDir, (words) => parseCommand(words)({ db, clock, url, settings }));
   const setupPath = await createSetupLink(db, clock());
   closeOnSignal(async () => {
     await stopCommands?.();
