@@ -6,10 +6,10 @@ const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
 
 export const id = z.uuid('That is not a valid id.').toLowerCase();
 
-export const instant = z.iso.datetime({
-  offset: true,
-  error: 'Give a time such as 2027-03-01T14:00:00Z.',
-});
+const INSTANT_HINT = 'Give a time such as 2027-03-01T14:00:00Z.';
+
+/** The length allows nanoseconds and an offset. The database refuses a very long fraction. */
+export const instant = z.iso.datetime({ offset: true, error: INSTANT_HINT }).max(35, INSTANT_HINT);
 
 export const calendarDate = z.iso.date('Enter a real date, with the year in four digits.');
 
