@@ -1,15 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { findProgram } from './test/servers/findProgram';
 
-function findChromium(): string {
-  const found = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)))
-    .find((path) => existsSync(path));
-  if (!found) throw new Error('Install Chromium, or set CHROMIUM to the path of its program.');
-  return found;
-}
+const findChromium = (): string =>
+  findProgram(
+    ['chromium', 'chromium-browser'],
+    "Install Debian's chromium, or set CHROMIUM to the path of its program.",
+  );
 
 export default defineConfig({
   testDir: 'test/e2e',

@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import * as z from 'zod';
 import { mailSettings } from '../providers/mail/settings';
 import { pushSettings } from '../providers/push/settings';
+import { storageSettings } from '../providers/storage/settings';
 import { videoSettings } from '../providers/video/settings';
 import { databaseSettings } from './database/settings';
 import { OperatorError } from './OperatorError';
@@ -60,6 +61,7 @@ const serverSettings = z
 
 const environment = serverSettings
   .and(databaseSettings)
+  .and(storageSettings)
   .and(videoSettings)
   .and(mailSettings)
   .and(pushSettings);

@@ -1,6 +1,7 @@
 import { openDatabase } from '../../server/platform/database/openDatabase';
 import { createDatabase, TEMPLATE } from './newDatabase';
 import { startPostgres } from './startPostgres';
+import { startSeaweed } from './startSeaweed';
 
 interface Server {
   /** How the tests find it. */
@@ -20,8 +21,13 @@ async function postgres(): Promise<Server> {
   return { env: { TEST_POSTGRES_URL: url }, close };
 }
 
+async function seaweed(): Promise<Server> {
+  const { store, close } = await startSeaweed();
+  return { env: { TEST_S3: JSON.stringify(store) }, close };
+}
+
 /** The real servers that a whole run shares. List a new one here, and install it in `.ci/run`. */
-const servers: (() => Promise<Server>)[] = [postgres];
+const servers: (() => Promise<Server>)[] = [postgres, seaweed];
 
 export default async function startServers(): Promise<() => Promise<void>> {
   const running: Server[] = [];

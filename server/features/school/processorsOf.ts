@@ -9,7 +9,7 @@ function iceHost(address: string): string[] {
 
 /** The outside services that these settings send data to. Anyone may read the result. */
 export function processorsOf(settings: Partial<Settings>): Processor[] {
-  const { zego, firebase, mail, iceServers = [], turn } = settings;
+  const { zego, firebase, mail, s3, iceServers = [], turn } = settings;
   // ZEGOCLOUD carries every call once it is set up, so no relay is used beside it.
   const iceUrls = zego ? [] : [...iceServers.flatMap(({ urls }) => urls), ...(turn?.urls ?? [])];
 
@@ -18,5 +18,6 @@ export function processorsOf(settings: Partial<Settings>): Processor[] {
   for (const host of new Set(iceUrls.flatMap(iceHost))) processors.push({ kind: 'turn', host });
   if (firebase) processors.push({ kind: 'firebase' });
   if (mail && 'smtp' in mail) processors.push({ kind: 'mail', host: mail.smtp.host });
+  if (s3) processors.push({ kind: 'storage', host: new URL(s3.endpoint).hostname });
   return processors;
 }

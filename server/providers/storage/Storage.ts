@@ -17,6 +17,8 @@ export interface Storage {
   get(key: string, range?: ByteRange): Promise<Readable | null>;
   /** Removes what is stored or spooled under the keys, if anything. */
   remove(keys: string[]): Promise<void>;
+  /** Removes what was spooled on this machine and has lain untouched for `age` milliseconds. */
+  removeAbandoned(age: number): Promise<void>;
   list(): Promise<string[]>;
   close(): Promise<void>;
 }

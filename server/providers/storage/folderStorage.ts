@@ -1,4 +1,4 @@
-import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Storage } from './Storage';
 
@@ -8,6 +8,10 @@ const READ_CHUNK = 256 * 1024;
 async function flush(path: string): Promise<void> {
   const handle = await open(path, 'r');
   await handle.sync().finally(() => handle.close());
+}
+
+function unlessMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
 }
 
 /** A file for each key, in a folder that only the server's user can open. */
@@ -41,9 +45,7 @@ export function folderStorage(folder: string): Storage {
     },
 
     async get(key, range) {
-      const handle = await open(pathOf(key), 'r').catch((error: NodeJS.ErrnoException) => {
-        if (error.code !== 'ENOENT') throw error;
-      });
+      const handle = await open(pathOf(key), 'r').catch(unlessMissing);
       return handle?.createReadStream({ ...range, highWaterMark: READ_CHUNK }) ?? null;
     },
 
@@ -52,6 +54,15 @@ export function folderStorage(folder: string): Storage {
       const paths = keys.map(pathOf).flatMap((path) => [path, path + SPOOLED]);
       await Promise.all(paths.map((path) => rm(path, { force: true })));
       await flush(folder);
+    },
+
+    async removeAbandoned(age) {
+      const names = (await readdir(folder).catch(unlessMissing)) ?? [];
+      for (const name of names.filter((each) => each.endsWith(SPOOLED))) {
+        const file = await stat(join(folder, name)).catch(unlessMissing);
+        // A file's time is the machine's, whatever clock the server was given.
+        if (file && Date.now() - file.mtimeMs > age) await rm(join(folder, name), { force: true });
+      }
     },
 
     async list() {
