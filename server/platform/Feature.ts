@@ -2,12 +2,14 @@ import type { FastifyInstance } from 'fastify';
 import type { Providers } from '../providers/createProviders';
 import type { Clock } from './clock';
 import type { Db } from './database/openDatabase';
+import type { PubSub } from './database/PubSub';
 import type { Serve } from './http/serve';
 import type { Every } from './jobs';
 import type { Settings } from './settings';
 
 export interface FeatureContext {
   db: Db;
+  pubSub: PubSub;
   clock: Clock;
   settings: Partial<Settings>;
   providers: Providers;

@@ -33,6 +33,7 @@ export interface School extends Client, Builders {
 
 export interface SchoolOptions {
   now?: number | string;
+  pubSub?: AppOptions['pubSub'];
   settings?: AppOptions['settings'];
   providers?: AppOptions['providers'];
   /** Sets up mail, which then arrives in `mailbox`. */
@@ -73,6 +74,6 @@ export function schoolOn(db: Db, { now, mail, push, ...options }: SchoolOptions 
 /** The real server on an in-memory database, with a clock that stands still until it is moved. */
 export async function startSchool(options?: SchoolOptions): Promise<School> {
   const database = await openDatabase({ databaseUrl: await newDatabase() });
-  const school = schoolOn(database.db, options);
+  const school = schoolOn(database.db, { pubSub: database.pubSub, ...options });
   return { ...school, close: () => school.close().then(() => database.close()) };
 }

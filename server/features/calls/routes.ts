@@ -11,13 +11,14 @@ import { countAttempt } from '../accounts/attempts';
 import { admit } from './admit';
 import { attendSocket, MAX_MESSAGE_BYTES } from './attendSocket';
 import { issueTicket, joinCall } from './joinCall';
-import { MemoryRooms } from './MemoryRooms';
 import type { Claim } from './participants';
 import { findToken, removeExpiredPasses, spendTicket } from './passes';
+import { SharedRooms } from './SharedRooms';
 
-export const callsFeature: Feature = async ({ db, clock, settings, serve, api }) => {
+export const callsFeature: Feature = async ({ db, pubSub, clock, settings, serve, api }) => {
   const { zego } = settings;
-  const rooms = new MemoryRooms();
+  const rooms = new SharedRooms(pubSub, clock);
+  api.addHook('onClose', async () => rooms.close());
 
   async function join(tx: Tx, claim: Claim): Promise<CallAccess> {
     const { place, visit } = await joinCall(tx, claim, clock());
