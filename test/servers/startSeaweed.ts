@@ -11,9 +11,12 @@ import { startProgram } from './startProgram';
 const PARTS = ['master', 'volume', 'filer', 's3'];
 const PORT_FLAGS = PARTS.flatMap((part) => [`${part}.port`, `${part}.port.grpc`]);
 
+// Twice, since a second bucket gets no volume in the store's first 15 seconds or so.
 async function takesWrites(store: Store): Promise<void> {
-  const bucket = new Bucket(await createBucket(store));
-  await bucket.put('ready', Buffer.alloc(4096), 4096).finally(() => bucket.client.destroy());
+  for (const key of ['first', 'second']) {
+    const bucket = new Bucket(await createBucket(store));
+    await bucket.put(key, Buffer.alloc(4096), 4096).finally(() => bucket.client.destroy());
+  }
 }
 
 /** An S3 store of its own, on free loopback ports and in a temporary folder. */

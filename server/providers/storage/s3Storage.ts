@@ -48,9 +48,6 @@ export function s3Storage(settings: S3Settings, spool: Storage): Storage {
 
     list: () => ask((bucket) => bucket.list()),
 
-    async close() {
-      (await opening).client.destroy();
-      await spool.close();
-    },
+    close: spool.close,
   };
 }

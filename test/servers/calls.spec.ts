@@ -1,0 +1,151 @@
+import type { Page } from '@playwright/test';
+import { openDatabase } from '../../server/platform/database/openDatabase';
+import { DAY } from '../../src/rules/time';
+import { test as base, expect, expectMediaFlows } from '../e2e/support/fixtures';
+import { MONDAY_MORNING, schoolOn } from '../support/school';
+import { freePort } from './freePort';
+import { runSql } from './newDatabase';
+import { startCoturn } from './startCoturn';
+import { startPostgres } from './startPostgres';
+import { startProgram } from './startProgram';
+
+const WEEK = 7 * DAY;
+const weeksSinceMonday = () => Math.ceil((Date.now() - MONDAY_MORNING) / WEEK);
+
+interface Fixtures {
+  databaseUrl: string;
+  /** Starts a server process on the school's database, at the school's time. */
+  serve(env?: Record<string, string>): Promise<{ origin: string; kill(): Promise<void> }>;
+  /** Opens the call of one session, as one of its two people, at a server's origin. */
+  join(who: 'family' | 'therapist', origin: string, initScript?: () => void): Promise<Page>;
+}
+
+const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  databaseUrl: async ({}, provide) => {
+    const postgres = await startPostgres();
+    await provide(postgres.url);
+    await postgres.close();
+  },
+
+  school: async ({ databaseUrl }, provide) => {
+    const database = await openDatabase({ databaseUrl });
+    // coturn judges a credential's end by the real time, so the session must not lie in the past.
+    const school = schoolOn(database.db, { now: MONDAY_MORNING + weeksSinceMonday() * WEEK });
+    await provide(school);
+    await school.close();
+    await database.close();
+  },
+
+  serve: async ({ databaseUrl, school }, provide, { outputDir }) => {
+    const kills: (() => Promise<void>)[] = [];
+    await provide(async (env) => {
+      const port = await freePort();
+      const origin = `http://127.0.0.1:${port}`;
+      const script = ['test/servers/serveCalls.ts', String(school.clock.now())];
+      const kill = await startProgram(
+        [process.execPath, '--import', 'tsx', ...script],
+        {
+          env: {
+            PATH: process.env.PATH,
+            DATABASE_URL: databaseUrl,
+            DATA_DIR: outputDir,
+            PORT: String(port),
+            ...env,
+          },
+        },
+        () => fetch(`${origin}/api/health`),
+      );
+      kills.push(kill);
+      return { origin, kill };
+    });
+    await Promise.all(kills.map((kill) => kill()));
+  },
+
+  join: async ({ school, openDevice }, provide) => {
+    const people = { family: await school.family(), therapist: await school.therapist() };
+    const booking = await school.booking(people.family, people.therapist);
+    school.clock.set(booking.startAt);
+    await provide(async (who, baseURL, initScript) => {
+      const page = await openDevice(people[who], { baseURL });
+      if (initScript) await page.addInitScript(initScript);
+      await page.goto(`/sessions/${booking.id}/call`);
+      return page;
+    });
+  },
+});
+
+const bothFlow = (...pages: Page[]) => Promise.all(pages.map(expectMediaFlows));
+const connectionsMade = (page: Page) => page.evaluate(() => window.watched.connections.length);
+
+test('a call between two processes outlasts a lost link and a killed process', async ({
+  serve,
+  join,
+  databaseUrl,
+}) => {
+  const [one, two] = await Promise.all([serve(), serve()]);
+  const [parent, host] = await Promise.all([
+    join('family', one.origin),
+    join('therapist', two.origin),
+  ]);
+  await bothFlow(parent, host);
+
+  await test.step('the processes stop hearing each other for a moment', async () => {
+    const before = await connectionsMade(host);
+    const cut = await runSql(
+      databaseUrl,
+      "select pg_terminate_backend(pid) from pg_stat_activity where query ~ '^(listen |select 1$)'",
+    );
+    expect(cut.length).toBeGreaterThanOrEqual(2);
+    await expect.poll(() => connectionsMade(host)).toBeGreaterThan(before);
+    await bothFlow(parent, host);
+  });
+
+  await test.step('a second device on the other process replaces the first', async () => {
+    const tablet = await join('family', two.origin);
+    await expect(parent.getByText(/another device/).first()).toBeVisible();
+    await bothFlow(tablet, host);
+  });
+
+  await test.step('the call goes on from the process that is left', async () => {
+    await two.kill();
+    await bothFlow(
+      ...(await Promise.all([join('family', one.origin), join('therapist', one.origin)])),
+    );
+  });
+});
+
+function allowOnlyRelays() {
+  window.RTCPeerConnection = new Proxy(RTCPeerConnection, {
+    construct: (Real, [configuration]) =>
+      new Real({ ...configuration, iceTransportPolicy: 'relay' }),
+  });
+}
+
+/** The kinds of the two ends of the route that the page's call takes. */
+const routeOf = (page: Page) =>
+  page.evaluate(async () => {
+    const stats = new Map<string, any>();
+    (await window.watched.connections.at(-1)!.getStats()).forEach((stat) =>
+      stats.set(stat.id, stat),
+    );
+    const transport = [...stats.values()].find(({ type }) => type === 'transport');
+    const { localCandidateId, remoteCandidateId } = stats.get(transport.selectedCandidatePairId);
+    return [localCandidateId, remoteCandidateId].map((id) => stats.get(id).candidateType);
+  });
+
+test.describe('with coturn', () => {
+  let coturn: Awaited<ReturnType<typeof startCoturn>>;
+  test.beforeAll(async () => void (coturn = await startCoturn()));
+  test.afterAll(() => coturn?.close());
+
+  test('a call that has no direct route goes through the relay', async ({ serve, join }) => {
+    const { origin } = await serve({ TURN_URLS: coturn.url, TURN_SECRET: coturn.secret });
+    const pages = await Promise.all([
+      join('family', origin, allowOnlyRelays),
+      join('therapist', origin, allowOnlyRelays),
+    ]);
+    await bothFlow(...pages);
+    for (const page of pages) await expect.poll(() => routeOf(page)).toEqual(['relay', 'relay']);
+  });
+});
