@@ -30,7 +30,14 @@ export function createDeviceStorage(): DeviceStorage {
   return {
     async getItem(name) {
       const sealed = await AsyncStorage.getItem(name);
-      return sealed && new TextDecoder().decode((await cipher()).decrypt(base64.decode(sealed)));
+      if (!sealed) return null;
+      const unlocked = await cipher();
+      try {
+        return new TextDecoder().decode(unlocked.decrypt(base64.decode(sealed)));
+      } catch {
+        // Its key is gone for good, unlike a keychain that is only unavailable just now.
+        return null;
+      }
     },
     async setItem(name, value) {
       const sealed = (await cipher()).encrypt(new TextEncoder().encode(value));

@@ -6,7 +6,7 @@ export const createDeviceStorage = (): DeviceStorage => ({
   getItem: async (key) => sessionStorage.getItem(key) ?? localStorage.getItem(key),
   async setItem(key, value) {
     browserArea().setItem(key, value);
-    if (isKept()) sessionStorage.removeItem(key);
+    (isKept() ? sessionStorage : localStorage).removeItem(key);
   },
   async removeItem(key) {
     sessionStorage.removeItem(key);

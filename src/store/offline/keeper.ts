@@ -42,11 +42,16 @@ export function createKeeper(storage: DeviceStorage, getStore: () => Store<Kept>
     const store = getStore();
     const entry = (name: Entry) => ({ key: `${name}:${userId}`, storage });
     const load = async (name: Entry): Promise<Partial<Kept>> =>
-      (await getStoredState(entry(name)).catch(() => undefined)) ?? {};
+      (await getStoredState(entry(name))) ?? {};
     const loadDrafts = async () =>
       store.dispatch(draftsRestored((await load('drafts')).drafts?.byId));
 
-    const [stored] = await Promise.all([load('saved'), loadDrafts()]);
+    const [stored, draftsRead] = await Promise.all([
+      load('saved').catch((): Partial<Kept> => ({})),
+      loadDrafts().catch(() => false),
+    ]);
+    // Drafts that could not be read this time must not be written over.
+    if (!draftsRead) store.dispatch(draftStorageFailed());
     store.dispatch(savedRestored(stored.saved));
     if (stored.clock) store.dispatch(clockOffsetSeen(stored.clock.offset));
 
@@ -65,7 +70,7 @@ export function createKeeper(storage: DeviceStorage, getStore: () => Store<Kept>
       const { saved, clock, drafts } = store.getState();
       if (saved !== last.saved || clock !== last.clock)
         savedWriter.update({ format, saved, clock });
-      if (drafts.byId !== last.drafts.byId) {
+      if (draftsRead && drafts.byId !== last.drafts.byId) {
         draftsWriter.update({ format, drafts: { byId: drafts.byId } });
       }
       last = store.getState();
