@@ -16,18 +16,19 @@ export const deviceZone = (): string => getTimeZone();
 // Making a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+function makeFormatter(timeZone: string): Intl.DateTimeFormat {
+  const two = '2-digit';
+  const parts = { year: 'numeric', month: two, day: two, hour: two, minute: two } as const;
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...parts, hourCycle: 'h23', timeZone });
+  } catch {
+    // An older phone lacks newer names, such as Europe/Kyiv. It then shows only its own time.
+    return new Intl.DateTimeFormat('en-US', { ...parts, hourCycle: 'h23' });
+  }
+}
+
 function wallClock(instant: Instant, timeZone: string): { date: string; minute: number } {
-  const formatter =
-    formatters.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
+  const formatter = formatters.get(timeZone) ?? makeFormatter(timeZone);
   formatters.set(timeZone, formatter);
   const [month, day, year, hour, minute] = formatter.format(new Date(instant)).match(/\d+/g) ?? [];
   return { date: `${year}-${month}-${day}`, minute: Number(hour) * 60 + Number(minute) };
