@@ -39,7 +39,7 @@ export const weeklyHours = listOf(availabilityBlock, 100).superRefine((blocks, c
 export const slot = z.object({ startAt: instant, endAt: instant });
 export type Slot = z.infer<typeof slot>;
 
-const savedHours = page(availabilityBlock);
+const savedHours = page(availabilityBlock.extend({ id, therapistId: id }));
 
 export const availabilityRoutes = {
   myAvailability: {

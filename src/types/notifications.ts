@@ -31,6 +31,8 @@ export const notification = pushData.extend({
   kind: z.enum(notificationKinds),
   at: instant,
   read: z.boolean(),
+  /** Still there when the session itself has been deleted. */
+  sessionAt: instant.optional(),
   /** With the start that it had at the time. Left out once the caller may not see the session. */
   session: booking
     .pick({ startAt: true, therapyType: true, childName: true, therapistName: true })

@@ -62,11 +62,10 @@ export const privateProfile = therapistProfile.extend({
 });
 export type PrivateProfile = z.infer<typeof privateProfile>;
 
-export const therapistFilters = z.object({
-  therapyType: therapyType.optional(),
-  supportArea: supportArea.optional(),
-});
-export type TherapistFilters = z.infer<typeof therapistFilters>;
+export interface TherapistFilters {
+  therapyType?: TherapyType;
+  supportArea?: SupportArea;
+}
 
 export const REASON_HINT = 'Give a reason. The therapist will read it.';
 export const statusReason = text(500, REASON_HINT);
@@ -108,7 +107,11 @@ export const therapistRoutes = {
     path: '/therapists',
     summary: 'Approved therapists, by name',
     access: ['parent'],
-    query: pageQuery.extend(therapistFilters.shape),
+    // A filter that is left empty, as a form sends it, is no filter.
+    query: pageQuery.extend({
+      therapyType: therapyType.or(z.literal('')).optional(),
+      supportArea: supportArea.or(z.literal('')).optional(),
+    }),
     reply: page(therapistProfile),
   },
   therapist: {

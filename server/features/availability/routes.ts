@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { isKnownZone, openSlots } from '../../../src/rules/slots';
-import { availabilityRoutes, type AvailabilityBlock } from '../../../src/types/availability';
+import { availabilityRoutes } from '../../../src/types/availability';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import type { Feature } from '../../platform/Feature';
 import { invalidField } from '../../platform/Refusal';
@@ -9,11 +9,11 @@ import { therapistProfiles } from '../therapists/schema';
 import { prepareSchedule } from './schedule';
 import { availabilityBlocks } from './schema';
 
-function weeklyHoursOf(db: Db | Tx, userId: string): Promise<AvailabilityBlock[]> {
-  const { therapistId, weekday, startMinute, endMinute } = availabilityBlocks;
+function weeklyHoursOf(db: Db | Tx, userId: string) {
+  const { id, therapistId, weekday, startMinute, endMinute } = availabilityBlocks;
   const timezone = sql<string>`${therapistProfiles.timezone}`;
   return db
-    .select({ weekday, startMinute, endMinute, timezone })
+    .select({ id, therapistId, weekday, startMinute, endMinute, timezone })
     .from(availabilityBlocks)
     .innerJoin(therapistProfiles, eq(therapistProfiles.userId, therapistId))
     .where(eq(therapistId, userId))

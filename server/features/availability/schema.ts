@@ -4,6 +4,7 @@ import { therapistProfiles } from '../therapists/schema';
 export const availabilityBlocks = pgTable(
   'availability_blocks',
   {
+    id: uuid().notNull().defaultRandom(),
     therapistId: uuid()
       .notNull()
       .references(() => therapistProfiles.userId, { onDelete: 'cascade' }),

@@ -228,6 +228,10 @@ describe('completing', () => {
     expect(holding(after, stays.traces).sort()).toEqual(holding(before, stays.traces).sort());
     expect((await send(therapist, fileRoutes.fileContent, of(leaves.file))).status).toBe(404);
     expect((await send(therapist, fileRoutes.fileContent, of(stays.file))).status).toBe(200);
+    const { items } = await call(therapist, notificationRoutes.notifications);
+    expect(items.filter(({ sessionAt, session }) => sessionAt && !session)).toMatchObject([
+      { kind: 'session_cancelled' },
+    ]);
     await school.parent({ email: leaves.user.email });
   });
 

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { Tx } from '../../platform/database/openDatabase';
 import { found } from '../../platform/Refusal';
 import { removeAccount } from '../accounts/removeAccount';
@@ -6,6 +6,7 @@ import { users } from '../accounts/schema';
 import { isSessionOf } from '../bookings/records';
 import { bookings } from '../bookings/schema';
 import { children } from '../children/schema';
+import { notifications } from '../notifications/schema';
 import { lockTherapist } from '../therapists/profiles';
 
 /**
@@ -34,6 +35,13 @@ export async function eraseUser(tx: Tx, userId: string): Promise<void> {
     .where(isSessionOf(userId))
     .orderBy(bookings.id)
     .for('no key update');
+
+  // A therapist must still learn that the time is free. All that stays of the session is when it was.
+  const own = tx.select({ id: bookings.id }).from(bookings).where(eq(bookings.parentId, userId));
+  await tx
+    .update(notifications)
+    .set({ bookingId: null })
+    .where(and(eq(notifications.kind, 'session_cancelled'), inArray(notifications.bookingId, own)));
 
   await tx.delete(bookings).where(eq(bookings.parentId, userId));
   await removeAccount(tx, user);

@@ -48,6 +48,7 @@ export async function listInbox(
       read: readAt !== null,
       bookingId: bookingId ?? undefined,
       ticketId: ticketId ?? undefined,
+      sessionAt: sessionAt ?? undefined,
       session: session && {
         startAt: sessionAt ?? session.startAt,
         therapyType: session.therapyType,

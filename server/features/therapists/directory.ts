@@ -2,10 +2,11 @@ import { and, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { displayName } from '../../../src/types/accounts';
 import { id, type Page } from '../../../src/types/fields';
+import type { ParsedInput } from '../../../src/types/route';
 import type { SearchQuery } from '../../../src/types/search';
 import type {
   PrivateProfile,
-  TherapistFilters,
+  therapistRoutes,
   TherapistProfile,
 } from '../../../src/types/therapists';
 import type { Db } from '../../platform/database/openDatabase';
@@ -29,7 +30,9 @@ export const nameKey = z.tuple([displayName, id]);
 const isReviewed = sql`${therapistProfiles.status} <> 'pending'`;
 const reviewKey = z.tuple([z.boolean(), displayName, id]);
 
-type Search = (query: PageQuery & TherapistFilters) => Promise<Page<TherapistProfile>>;
+type Search = (
+  query: ParsedInput<typeof therapistRoutes.findTherapists>['query'],
+) => Promise<Page<TherapistProfile>>;
 
 export function prepareSearch(db: Db): Search {
   const search = selectPublicProfiles(db)

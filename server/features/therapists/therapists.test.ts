@@ -44,6 +44,7 @@ test('both filters must match', async () => {
   const playOnly = await add(['play'], []);
   expect((await search({ therapyType: 'play' })).sort()).toEqual([both, playOnly].sort());
   expect(await search({ therapyType: 'play', supportArea: 'healthcare' })).toEqual([both]);
+  expect(await search({ therapyType: '', supportArea: 'healthcare' })).toEqual([both]);
   expect(await search({ therapyType: 'behavioral', supportArea: 'healthcare' })).toEqual([]);
 });
 

@@ -59,8 +59,9 @@ interface Props {
 export function NotificationCard({ notification, isNew, now }: Props) {
   const open = useOpenNotification();
   const isParent = useUser()?.role === 'parent';
-  const { kind, session, ticketId, at } = notification;
+  const { kind, session, sessionAt, ticketId, at } = notification;
   const { label, detail, icon, tint } = looks[kind] ?? otherLook;
+  const startAt = session?.startAt ?? sessionAt;
   const picture = <Tile icon={icon} tint={tint} size={44} />;
 
   const words = (
@@ -70,15 +71,13 @@ export function NotificationCard({ notification, isNew, now }: Props) {
         {isNew && <Tag label="New" tint="plum" />}
       </Row>
       {detail && <Text variant="small">{detail}</Text>}
+      {startAt && <Text>{whenLabel(startAt, now)}</Text>}
       {session && (
-        <>
-          <Text>{whenLabel(session.startAt, now)}</Text>
-          <Text variant="small">
-            {therapyName(session.therapyType)}
-            {session.childName && ` for ${session.childName}`}
-            {isParent && ` with ${session.therapistName}`}
-          </Text>
-        </>
+        <Text variant="small">
+          {therapyName(session.therapyType)}
+          {session.childName && ` for ${session.childName}`}
+          {isParent && ` with ${session.therapistName}`}
+        </Text>
       )}
       <Text variant="small" tone="muted">
         Sent: {whenLabel(at, now)}

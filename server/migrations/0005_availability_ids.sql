@@ -1,0 +1,1 @@
+ALTER TABLE "availability_blocks" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;
