@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,6 +9,7 @@ import { storedObjects } from '../../server/features/objects/schema';
 import { Bucket } from '../../server/providers/storage/Bucket';
 import { createStorage } from '../../server/providers/storage/createStorage';
 import { MEGABYTE } from '../../src/rules/files';
+import { MINUTE } from '../../src/rules/time';
 import { fileRoutes } from '../../src/types/files';
 import { startFaultyProxy } from '../support/faultyProxy';
 import * as sample from '../support/sampleFiles';
@@ -87,6 +89,16 @@ test('a file deleted during an outage is closed at once, and its bytes go afterw
   network.mend();
   await school.runJobs();
   expect(await store.list()).toEqual(before);
+});
+
+test('a download is streamed, and allows its reader long pauses', async () => {
+  const [settings, bytes] = [await newBucket(), randomBytes(30 * MEGABYTE)];
+  await open(settings).put('video', bytes);
+  const body = await open(settings).get('video');
+  await once(body, 'readable');
+  expect(body.readableLength).toBeLessThan(MEGABYTE);
+  expect(body.socket.timeout).toBeGreaterThan(MINUTE);
+  expect((await buffer(body)).equals(bytes)).toBe(true);
 });
 
 test('a store that never answers is given up on', async () => {
