@@ -160,9 +160,21 @@ describe('an outage', () => {
     expect(await book()).toMatchObject({ status: 'booked' });
     await wait(0);
     expect(await school.call(therapist, routes.unread)).toEqual({ count: 1 });
-    expect(warned.mock.calls.flat()).toEqual([
-      'Some notifications did not go by push: no answer',
-      'Some notifications did not go by email: not accepted',
+    expect(warned.mock.calls.map(([line]) => JSON.parse(line))).toEqual([
+      {
+        time: expect.any(String),
+        level: 'warn',
+        event: 'undelivered',
+        channel: 'push',
+        reasons: ['no answer'],
+      },
+      {
+        time: expect.any(String),
+        level: 'warn',
+        event: 'undelivered',
+        channel: 'email',
+        reasons: ['not accepted'],
+      },
     ]);
 
     await school.mailbox.setDown(false);

@@ -3,6 +3,7 @@ import { HOUR, MINUTE, SECOND } from '../../../src/rules/time';
 import type { Channel } from '../../../src/types/notifications';
 import { iso, type Clock } from '../../platform/clock';
 import type { Db } from '../../platform/database/openDatabase';
+import { log } from '../../platform/logging/log';
 import { notifications } from './schema';
 
 export type Due = typeof notifications.$inferSelect;
@@ -110,6 +111,6 @@ export async function dispatch(
     await new Promise(setImmediate);
   }
   if (reasons.size > 0) {
-    console.warn(`Some notifications did not go by ${sender.channel}: ${[...reasons].join(', ')}`);
+    log('warn', 'undelivered', { channel: sender.channel, reasons: [...reasons] });
   }
 }

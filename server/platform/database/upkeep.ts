@@ -1,4 +1,5 @@
 import { SECOND } from '../../../src/rules/time';
+import { reportFault } from '../reportFault';
 import type { ConnectionPool } from './ConnectionPool';
 
 export const UPKEEP_INTERVAL = 15 * SECOND;
@@ -13,7 +14,7 @@ export function scheduleUpkeep(pool: ConnectionPool): () => Promise<void> {
   const timer = setInterval(() => {
     running = running
       .then(() => tidyIfDue(pool))
-      .catch((error: Error) => console.error(`Database upkeep failed: ${error.message}`));
+      .catch((error) => reportFault('database upkeep', error));
   }, UPKEEP_INTERVAL).unref();
   return () => {
     clearInterval(timer);

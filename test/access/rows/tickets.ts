@@ -8,11 +8,12 @@ const itsWriterAndStaff = {
   hidden: ['otherParent', ...anyTherapist],
 } as const;
 
-const ticketId = randomUUID();
 const aMessage = () => ({ id: randomUUID(), body: 'We hear nothing.' });
 const aTicket = () => ({ ...aMessage(), subject: 'No sound' });
 
-async function theTicket({ school, parent }: World) {
+async function theTicket({ school, parent, session }: World) {
+  // One ticket for each world: creating it again changes nothing.
+  const ticketId = session.id;
   await school.call(parent, routes.createTicket, { body: { ...aTicket(), id: ticketId } });
   return { params: { id: ticketId } };
 }
