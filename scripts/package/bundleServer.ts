@@ -1,7 +1,7 @@
 import { build, type Plugin } from 'esbuild';
 import { readFile } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { projectRoot } from '../web/exportApp';
 
 const outfile = join(projectRoot, manifest.bin['online-kids-therapy']);

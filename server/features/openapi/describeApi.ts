@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import * as z from 'zod';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { errorReply } from '../../../src/types/errors';
 import type { Route, Routes } from '../../../src/types/route';
 import { successStatus } from '../../platform/http/serve';
@@ -72,7 +72,7 @@ export function describeApi(contract: Record<string, Routes>): object {
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Online Kids Therapy', version },
+    info: { title: 'Online Kids Therapy', version: manifest.version },
     servers: [{ url: '/api' }],
     security: [{ accessToken: [] }],
     paths,
