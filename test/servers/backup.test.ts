@@ -5,10 +5,12 @@ import { openBackup } from '../../server/backup/openBackup';
 import { restoreBackup } from '../../server/backup/restoreBackup';
 import { writeBackup } from '../../server/backup/writeBackup';
 import { runCommand } from '../../server/runCommand';
+import { createStorage } from '../../server/providers/storage/createStorage';
 import { scratchFolder } from '../process/scratch';
 import { schoolOn } from '../support/school';
 import { fillSchool, request } from '../upgrade/fillSchool';
 import { contentsOf, newInstall } from '../upgrade/installs';
+import { newBucket } from './newBucket';
 import { createDatabase, newDatabase } from './newDatabase';
 
 function serve({ db, storage }, now?) {
@@ -17,10 +19,15 @@ function serve({ db, storage }, now?) {
   return school;
 }
 
-async function move(from, to) {
+async function copy(from, to) {
   const file = join(scratchFolder(), 'backup.tar');
   await writeBackup(from, file, Date.now);
   await restoreBackup(to, await openBackup(file));
+  return file;
+}
+
+async function move(from, to) {
+  const file = await copy(from, to);
   expect(await contentsOf(to)).toEqual(await contentsOf(from));
   return file;
 }
@@ -73,4 +80,19 @@ test('a backup that is taken under writes restores with no row half there', asyn
   const target = await newInstall(await newDatabase());
   await restoreBackup(target, await openBackup(file));
   expect(await target.db.$count(sql`goals`)).toBe(await target.db.$count(sql`children`));
+});
+
+test('files move from a folder to S3 and back', async () => {
+  const [first, middle, last] = [
+    await newInstall(await newDatabase()),
+    await newInstall(await newDatabase()),
+    await newInstall(await newDatabase()),
+  ];
+  await fillSchool(serve(first));
+  const storage = createStorage({ dataDir: scratchFolder(), s3: await newBucket() });
+  onTestFinished(() => storage.close());
+  const onS3 = { db: middle.db, storage };
+  await copy(first, onS3);
+  await copy(onS3, last);
+  expect(await contentsOf(last)).toEqual(await contentsOf(first));
 });
