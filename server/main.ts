@@ -2,14 +2,15 @@
 import { fileURLToPath } from 'node:url';
 import { runProgram } from './platform/runProgram';
 import { readSettings } from './platform/settings';
+import { runCommand } from './runCommand';
 import { runServer } from './runServer';
 
 // The installed `online-kids-therapy` command.
 const webRoot = fileURLToPath(new URL('../dist/web', import.meta.url));
-const [word = 'start', ...rest] = process.argv.slice(2);
+const words = process.argv.slice(2);
+const isStart = ['', 'start'].includes(words.join(' '));
 
-if (word === 'start' && rest.length === 0) {
-  await runProgram(() => runServer(readSettings(process.env), webRoot));
-} else {
-  await import('./cli');
-}
+await runProgram(async () => {
+  if (isStart) await runServer(readSettings(process.env), webRoot);
+  else console.log(await runCommand(words));
+});

@@ -69,6 +69,8 @@ test('the packed command serves the app from any folder, without React Native', 
 
   const { stdout } = await run(command, ['reset-password', account.email], place);
   expect(stdout).toContain(`${link.origin}/reset?token=`);
+  await run(command, ['backup', 'school.backup'], place);
+  expect(readdirSync(folder)).toContain('school.backup');
   server.kill('SIGTERM');
   expect(await once(server, 'close')).toEqual([0, null]);
 });
