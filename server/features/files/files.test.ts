@@ -15,10 +15,12 @@ import { DAY } from '../../../src/rules/time';
 import { childRoutes } from '../../../src/types/children';
 import { fileRoutes, photoRoutes } from '../../../src/types/files';
 import { therapistRoutes } from '../../../src/types/therapists';
+import { newBucket } from '../../../test/servers/newBucket';
 import * as sample from '../../../test/support/sampleFiles';
 import { MONDAY_MORNING, startSchool } from '../../../test/support/school';
 import { walkPages } from '../../../test/support/walkPages';
 import { iso } from '../../platform/clock';
+import { createStorage } from '../../providers/storage/createStorage';
 import { users } from '../accounts/schema';
 import { storedObjects } from '../objects/schema';
 import { objectReferences } from '../objects/sweepObjects';
@@ -26,8 +28,10 @@ import { OBJECT_HOLD } from '../objects/withNewObject';
 import { files } from './schema';
 
 const dataDir = await mkdtemp(join(tmpdir(), 'okt-files-test-'));
-const folder = join(dataDir, 'files');
-const school = await startSchool({ settings: { dataDir } });
+const s3 = await newBucket();
+const bucket = s3 && createStorage({ s3 });
+const folder = join(dataDir, s3 ? 'spool' : 'files');
+const school = await startSchool({ settings: { dataDir, s3 } });
 const origin = await school.listen();
 const therapist = await school.therapist();
 const WAIT = { timeout: 20_000 };
@@ -44,7 +48,10 @@ afterAll(async () => {
   await rm(dataDir, { recursive: true });
 });
 
-const stored = () => readdir(folder).catch(() => []);
+const stored = async () => [
+  ...(await readdir(folder).catch(() => [])),
+  ...(bucket ? await bucket.list() : []),
+];
 const bearer = async (as) => ({ authorization: `Bearer ${await school.tokenOf(as)}` });
 const address = (name = 'File', id = randomUUID()) =>
   `${origin}/api/children/${family.child.id}/files/${id}?name=${encodeURIComponent(name)}`;
@@ -210,7 +217,9 @@ describe('uploading', () => {
     const [first, second] = await Promise.all([send(id), send(id)]);
     expect([second, await send(id)]).toEqual([first, first]);
     const [name, ...others] = await stored();
-    expect([others, (await stat(join(folder, name))).mode & 0o77]).toEqual([[], 0]);
+    expect(others).toEqual([]);
+    if (s3) expect((await fetch(`${s3.endpoint}/${s3.bucket}/${name}`)).status).toBe(403);
+    else expect((await stat(join(folder, name))).mode & 0o77).toBe(0);
   });
 
   test("stops at the family's total", async () => {
