@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { requireTogether } from '../../platform/requireTogether';
 
 const ICE_HINT =
   'must be a JSON list such as [{"urls":"stun:turn.example.org"}]. A turn: address also needs "username" and "credential".';
@@ -82,16 +83,7 @@ export interface VideoSettings {
 }
 
 export const videoSettings = variables
-  .superRefine((given, context) => {
-    for (const names of sets) {
-      const present = names.find((name) => given[name]);
-      if (!present) continue;
-      for (const missing of names.filter((name) => !given[name])) {
-        const message = `must be set, because ${present} is.`;
-        context.addIssue({ code: 'custom', path: [missing], message });
-      }
-    }
-  })
+  .superRefine(requireTogether(...sets))
   .transform((given): VideoSettings => {
     const { TURN_URLS: urls, TURN_SECRET: secret } = given;
     const {
