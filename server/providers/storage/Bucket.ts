@@ -8,7 +8,6 @@ import {
 } from '@aws-sdk/client-s3';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import type { IncomingMessage } from 'node:http';
 import type { Readable } from 'node:stream';
 import { MINUTE, SECOND } from '../../../src/rules/time';
 import type { S3Settings } from './settings';
@@ -19,34 +18,48 @@ const SILENCE_LIMIT = 20 * SECOND;
 /** A download also falls silent whenever its reader pauses. */
 const DOWNLOAD_PAUSE_LIMIT = 5 * MINUTE;
 
+function connect(
+  settings: S3Settings,
+  limits: { socketTimeout: number; requestTimeout?: number },
+): S3Client {
+  const { endpoint, region, accessKeyId, secretAccessKey } = settings;
+  // A download holds its connection for as long as its reader takes, so none may have to queue.
+  const agent = { maxSockets: Infinity };
+  return new S3Client({
+    // With these four given, the library never asks a metadata service for anything.
+    endpoint,
+    region,
+    credentials: { accessKeyId, secretAccessKey },
+    defaultsMode: 'standard',
+    forcePathStyle: true,
+    maxAttempts: 2,
+    // Many compatible stores do not know Amazon's newer checksums.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    expectContinueHeader: false,
+    requestHandler: {
+      ...limits,
+      connectionTimeout: CONNECT_LIMIT,
+      throwOnRequestTimeout: true,
+      httpAgent: agent,
+      httpsAgent: agent,
+    },
+  });
+}
+
 /** The requests that the server makes of an S3-compatible store. */
 export class Bucket {
   readonly client: S3Client;
+  private readonly downloads: S3Client;
   private readonly name: string;
 
   constructor(settings: S3Settings, silenceLimit = SILENCE_LIMIT) {
-    const { endpoint, region, bucket, accessKeyId, secretAccessKey } = settings;
-    // A download holds its connection for as long as its reader takes, so none may have to queue.
-    const agent = { maxSockets: Infinity };
-    this.name = bucket;
-    this.client = new S3Client({
-      // With these four given, the library never asks a metadata service for anything.
-      endpoint,
-      region,
-      credentials: { accessKeyId, secretAccessKey },
-      defaultsMode: 'standard',
-      forcePathStyle: true,
-      maxAttempts: 2,
-      // Many compatible stores do not know Amazon's newer checksums.
-      requestChecksumCalculation: 'WHEN_REQUIRED',
-      responseChecksumValidation: 'WHEN_REQUIRED',
-      expectContinueHeader: false,
-      requestHandler: {
-        connectionTimeout: CONNECT_LIMIT,
-        socketTimeout: silenceLimit,
-        httpAgent: agent,
-        httpsAgent: agent,
-      },
+    this.name = settings.bucket;
+    this.client = connect(settings, { socketTimeout: silenceLimit });
+    // `requestTimeout` ends with the reply's headers, and `socketTimeout` with its body.
+    this.downloads = connect(settings, {
+      requestTimeout: silenceLimit,
+      socketTimeout: DOWNLOAD_PAUSE_LIMIT,
     });
   }
 
@@ -67,12 +80,10 @@ export class Bucket {
   async get(key: string, range?: ByteRange): Promise<Readable | null> {
     const Range = range && `bytes=${range.start}-${range.end}`;
     try {
-      const reply = await this.client.send(
+      const reply = await this.downloads.send(
         new GetObjectCommand({ Bucket: this.name, Key: key, Range }),
       );
-      const body = reply.Body as IncomingMessage;
-      if (!body.complete) body.setTimeout(DOWNLOAD_PAUSE_LIMIT, () => body.socket.destroy());
-      return body;
+      return reply.Body as Readable;
     } catch (error) {
       if (error instanceof NoSuchKey) return null;
       throw error;
