@@ -10,13 +10,7 @@ import type {
   TherapistProfile,
 } from '../../../src/types/therapists';
 import type { Db } from '../../platform/database/openDatabase';
-import {
-  DEFAULT_LIMIT,
-  LOWEST_ID,
-  readCursor,
-  toPage,
-  type PageQuery,
-} from '../../platform/paging';
+import { DEFAULT_LIMIT, LOWEST_ID, readCursor, toPage } from '../../platform/paging';
 import { matchesSearch } from '../../platform/search';
 import { users } from '../accounts/schema';
 import { isBookable, selectPrivateProfiles, selectPublicProfiles } from './profiles';
