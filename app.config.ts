@@ -23,7 +23,7 @@ const config: ExpoConfig = {
   scheme: 'onlinekidstherapy',
   version: manifest.version,
   icon: './assets/icon.png',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,

@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable } from 'react-native';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { leaf, MIN_TARGET, pressed, space, useColors, type Colors } from './theme';
+import { leaf, MIN_TARGET, pressed, space, useColors, useNarrow, type Colors } from './theme';
 
 type Kind = 'primary' | 'secondary' | 'quiet' | 'danger';
 
@@ -41,6 +41,7 @@ const shape = {
 
 export function Button({ label, kind = 'primary', icon, busy, disabledReason, ...props }: Props) {
   const look = looks(useColors())[disabledReason ? 'disabled' : kind];
+  const narrow = useNarrow();
   return (
     <Stack gap="xs" style={{ flexShrink: 1 }}>
       <Pressable
@@ -53,13 +54,14 @@ export function Button({ label, kind = 'primary', icon, busy, disabledReason, ..
         style={(state) => [
           shape,
           { backgroundColor: look.fill, borderColor: look.edge },
+          narrow && { paddingHorizontal: space.sm },
           state.pressed && pressed,
         ]}
       >
         {busy ? (
           <ActivityIndicator aria-hidden color={look.ink} />
         ) : (
-          icon && <Icon icon={icon} color={look.ink} />
+          icon && !narrow && <Icon icon={icon} color={look.ink} />
         )}
         <Text variant="strong" color={look.ink} centered>
           {label}

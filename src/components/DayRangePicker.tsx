@@ -77,6 +77,7 @@ export function DayRangePicker({ limits, taken, value, onChange, now }: Props) {
         <Text
           variant={isChosen ? 'strong' : 'body'}
           color={disabled ? colors.muted : isChosen ? colors.onAccent : colors.ink}
+          maxFontSizeMultiplier={1.4}
           style={disabled && styles.struck}
         >
           {dateParts(day).day}
@@ -104,7 +105,14 @@ export function DayRangePicker({ limits, taken, value, onChange, now }: Props) {
       </Row>
       <Row gap="xs" aria-hidden>
         {WEEK.map((weekday) => (
-          <Text key={weekday} variant="label" tone="muted" centered style={styles.cell}>
+          <Text
+            key={weekday}
+            variant="label"
+            tone="muted"
+            maxFontSizeMultiplier={1}
+            centered
+            style={styles.cell}
+          >
             {weekday}
           </Text>
         ))}

@@ -1,2 +1,27 @@
+import type { ReactNode } from 'react';
+import { DisplayProvider } from './DisplayProvider';
+import { useColors } from './theme';
+
+/** What the browser draws itself: scroll bars, menus, the caret and the keyboard's focus. */
+function BrowserStyles() {
+  const { ground, accent } = useColors();
+  return (
+    <style>{`
+      html { color-scheme: light dark; caret-color: ${accent}; }
+      html body { background: ${ground}; }
+      body :focus-visible { outline: 3px solid ${accent}; outline-offset: 2px; }
+      body [role='tab']:focus-visible { outline-offset: -3px; }
+      body [role='heading']:focus-visible { outline: none; }
+    `}</style>
+  );
+}
+
 // Browsers handle gestures and the keyboard themselves, so those libraries stay out of the bundle.
-export { Fragment as DeviceProviders } from 'react';
+export function DeviceProviders({ children }: { children: ReactNode }) {
+  return (
+    <DisplayProvider>
+      <BrowserStyles />
+      {children}
+    </DisplayProvider>
+  );
+}

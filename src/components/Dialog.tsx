@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 import { KeyboardAwareScroll } from './KeyboardAwareScroll';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { makeStyles, radius, space } from './theme';
+import { makeStyles, radius, space, useNarrow } from './theme';
 
 interface Props {
   title: string;
@@ -14,6 +14,7 @@ interface Props {
 /** Shown for as long as it is mounted. */
 export function Dialog({ title, onClose, children }: Props) {
   const styles = useStyles();
+  const narrow = useNarrow();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAwareScroll
@@ -21,7 +22,7 @@ export function Dialog({ title, onClose, children }: Props) {
         style={styles.scrim}
         contentContainerStyle={styles.centre}
       >
-        <Stack gap="lg" style={styles.box}>
+        <Stack gap="lg" style={[styles.box, narrow && { padding: space.lg }]}>
           <Text variant="heading">{title}</Text>
           {children}
         </Stack>
@@ -38,6 +39,8 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: 440,
     padding: space.xl,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.surface,
   },
 }));

@@ -6,6 +6,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { column, makeStyles, space } from './theme';
+import { useScreenFocus } from './useScreenFocus';
 
 interface Props {
   title: string;
@@ -16,13 +17,19 @@ interface Props {
 export function Header({ title, onBack, actions }: Props) {
   const styles = useStyles();
   return (
-    <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
+    <View ref={useScreenFocus()} style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
       <Row gap="xs" style={[styles.row, { paddingLeft: onBack ? space.xs : space.lg }]}>
         {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
-        <Text variant="heading" aria-level={1} numberOfLines={2} style={styles.title}>
+        <Text
+          variant="heading"
+          aria-level={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
           {title}
         </Text>
-        {actions}
+        <Row style={styles.actions}>{actions}</Row>
       </Row>
     </View>
   );
@@ -32,4 +39,5 @@ const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.ground },
   row: { ...column, minHeight: 60, paddingRight: space.xs },
   title: { flex: 1 },
+  actions: { gap: 0 },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
-import { MIN_TARGET, pressed, space } from './theme';
+import { MIN_TARGET, pressed, space, useNarrow } from './theme';
 
 interface Props {
   picture?: ReactNode;
@@ -20,13 +20,14 @@ const row = {
 
 /** A row that opens another screen. */
 export function LinkRow({ picture, children, onPress }: Props) {
+  const narrow = useNarrow();
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
       style={(state) => [row, state.pressed && pressed]}
     >
-      {picture}
+      {!narrow && picture}
       <Stack grow style={{ gap: 2 }}>
         {children}
       </Stack>

@@ -4,24 +4,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Footer } from './Footer';
 import { KeyboardAwareScroll } from './KeyboardAwareScroll';
 import { Stack } from './Stack';
-import { column, space } from './theme';
+import { column, space, useShort } from './theme';
 
 interface Props {
   children: ReactNode;
   footer?: ReactNode;
 }
 
-/** A scrolling screen. */
+/** A scrolling screen. Its footer is pinned, unless that would leave too little to read. */
 export function Page({ children, footer }: Props) {
   const { bottom } = useSafeAreaInsets();
+  const short = useShort();
   return (
     <View style={{ flex: 1 }}>
       <KeyboardAwareScroll keyboardShouldPersistTaps="handled">
         <Stack gap="xl" style={[column, { padding: space.lg, paddingBottom: space.xl + bottom }]}>
           {children}
+          {short && footer ? <Stack gap="sm">{footer}</Stack> : null}
         </Stack>
       </KeyboardAwareScroll>
-      {footer ? <Footer>{footer}</Footer> : null}
+      {footer && !short ? <Footer>{footer}</Footer> : null}
     </View>
   );
 }

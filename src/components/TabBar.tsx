@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { pressOnSpace } from './form/pressOnSpace';
 import { Text } from './Text';
 import { column, makeStyles, MIN_TARGET, pressed, space } from './theme';
 
@@ -19,13 +20,18 @@ export function TabBar({ tabs, selected, onSelect }: Props) {
             role="tab"
             aria-selected={tab === selected}
             onPress={() => onSelect(tab)}
+            {...pressOnSpace(() => onSelect(tab))}
             style={(state) => [
               styles.tab,
               tab === selected && styles.selected,
               state.pressed && pressed,
             ]}
           >
-            <Text variant="strong" tone={tab === selected ? 'accent' : 'muted'}>
+            <Text
+              variant="strong"
+              maxFontSizeMultiplier={1.2}
+              tone={tab === selected ? 'accent' : 'muted'}
+            >
               {tab}
             </Text>
           </Pressable>
@@ -37,7 +43,7 @@ export function TabBar({ tabs, selected, onSelect }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   bar: { borderBottomWidth: 1, borderColor: colors.line },
-  tabs: { ...column, flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.lg },
+  tabs: { ...column, flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.sm },
   tab: {
     flexGrow: 1,
     minHeight: MIN_TARGET,

@@ -1,9 +1,9 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 import { useColors } from './theme';
-import { typography } from './typography';
+import { faces, typeStyle, type Face } from './typography';
 
 interface Props extends TextProps {
-  variant?: keyof typeof typography;
+  variant?: keyof typeof faces;
   tone?: 'ink' | 'muted' | 'accent' | 'danger';
   color?: string;
   centered?: boolean;
@@ -11,12 +11,15 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone = 'ink', color, centered, style, ...rest }: Props) {
   const colors = useColors();
+  const face: Face = faces[variant];
+  const mostScale = rest.maxFontSizeMultiplier ?? face.mostScale;
   const isHeading = variant === 'title' || variant === 'heading';
   return (
     <NativeText
       {...(isHeading && { role: 'heading', 'aria-level': variant === 'title' ? 1 : 2 })}
+      maxFontSizeMultiplier={mostScale}
       style={[
-        typography[variant],
+        typeStyle({ ...face, mostScale }),
         { color: color ?? colors[tone], flexShrink: 1 },
         centered && { textAlign: 'center' },
         style,

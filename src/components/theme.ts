@@ -1,31 +1,8 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
+import { light, type Colors } from './palette';
 
-const light = {
-  ground: '#FDF3EA',
-  surface: '#FFFFFF',
-  sunken: '#F3E6DB',
-  line: '#EADACD',
-  /** The edge of a control, which needs a contrast of 3. */
-  edge: '#8E7B82',
-  ink: '#2F2129',
-  muted: '#6A5760',
-  accent: '#7B2D5E',
-  onAccent: '#FFFFFF',
-  danger: '#A8261B',
-  scrim: 'rgba(47, 33, 41, 0.55)',
-  tints: {
-    plum: { fill: '#F6E1ED', ink: '#7B2D5E' },
-    sky: { fill: '#DCECF7', ink: '#1B537A' },
-    leaf: { fill: '#DFEFD9', ink: '#2C5C25' },
-    lilac: { fill: '#E8E2F8', ink: '#52409A' },
-    marigold: { fill: '#FCEBC2', ink: '#6F4A00' },
-    coral: { fill: '#FDE0D8', ink: '#9A2F1A' },
-    sand: { fill: '#F3E6DB', ink: '#5C4A52' },
-  },
-};
-
-export type Colors = typeof light;
-export type Tint = keyof Colors['tints'];
+export type { Colors, Tint } from './palette';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type Space = keyof typeof space;
@@ -39,7 +16,16 @@ export const column = { width: '100%', maxWidth: 680, alignSelf: 'center' } as c
 
 export const pressed = { opacity: 0.7 } as const;
 
-export const useColors = (): Colors => light;
+export const ColorsContext = createContext(light);
+export const useColors = (): Colors => useContext(ColorsContext);
+
+export const NarrowContext = createContext(false);
+/** True when a line holds only a few words, so that pictures and neighbours should give way. */
+export const useNarrow = (): boolean => useContext(NarrowContext);
+
+export const ShortContext = createContext(false);
+/** True when the window holds only a few lines, so that little should be pinned to its edges. */
+export const useShort = (): boolean => useContext(ShortContext);
 
 /** Makes a hook that gives a component's styles in the current colours. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

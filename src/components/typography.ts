@@ -1,21 +1,32 @@
 import { Platform, type TextStyle } from 'react-native';
 import type { fontFiles } from './fontFiles';
 
+export interface Face {
+  fontFamily: keyof typeof fontFiles;
+  size: number;
+  line: number;
+  /** Text that is large already grows less, as the systems' own titles do. */
+  mostScale?: number;
+}
+
+export const faces = {
+  title: { fontFamily: 'AtkinsonBold', size: 28, line: 34, mostScale: 1.5 },
+  heading: { fontFamily: 'AtkinsonBold', size: 20, line: 27, mostScale: 1.8 },
+  body: { fontFamily: 'Atkinson', size: 17, line: 25 },
+  strong: { fontFamily: 'AtkinsonBold', size: 17, line: 25 },
+  small: { fontFamily: 'Atkinson', size: 15, line: 21 },
+  label: { fontFamily: 'AtkinsonBold', size: 15, line: 21 },
+} satisfies Record<string, Face>;
+
 // Phones scale points by the system's text size. Browsers do so only for rem.
-const scaled = (points: number): number =>
-  Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+function scaled(points: number, mostScale: number | undefined): number {
+  if (Platform.OS !== 'web') return points;
+  const rem = `${points / 16}rem`;
+  return (mostScale ? `min(${rem}, ${points * mostScale}px)` : rem) as unknown as number;
+}
 
-const face = (fontFamily: keyof typeof fontFiles, size: number, line: number): TextStyle => ({
+export const typeStyle = ({ fontFamily, size, line, mostScale }: Face): TextStyle => ({
   fontFamily,
-  fontSize: scaled(size),
-  lineHeight: scaled(line),
+  fontSize: scaled(size, mostScale),
+  lineHeight: scaled(line, mostScale),
 });
-
-export const typography = {
-  title: face('AtkinsonBold', 28, 34),
-  heading: face('AtkinsonBold', 20, 27),
-  body: face('Atkinson', 17, 25),
-  strong: face('AtkinsonBold', 17, 25),
-  small: face('Atkinson', 15, 21),
-  label: face('AtkinsonBold', 15, 21),
-};

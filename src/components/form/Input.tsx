@@ -11,11 +11,13 @@ export interface InputProps extends TextInputProps {
 
 export function Input({ label, invalid, style, ...rest }: InputProps) {
   const styles = useControlStyles();
+  const colors = useColors();
   return (
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
-      placeholderTextColor={useColors().muted}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.accent}
       style={[styles.box, rest.multiline && styles.multiline, invalid && styles.invalid, style]}
       {...rest}
     />

@@ -1,9 +1,9 @@
 import { makeStyles, MIN_TARGET, radius, space } from '../theme';
-import { typography } from '../typography';
+import { faces, typeStyle } from '../typography';
 
 export const useControlStyles = makeStyles((colors) => ({
   box: {
-    ...typography.body,
+    ...typeStyle(faces.body),
     minHeight: MIN_TARGET + space.xs,
     minWidth: 0,
     paddingHorizontal: space.md,

@@ -1,0 +1,2 @@
+export const textScale = (): number =>
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
