@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { ConfirmProvider } from './components/ConfirmProvider';
 import { DeviceProviders } from './components/DeviceProviders';
 import { fontFiles } from './components/fontFiles';
+import { ToastProvider } from './components/ToastProvider';
 import { PhotoProvider } from './Screens/navigation/PhotoProvider';
 import { RootNavigator } from './Screens/navigation/RootNavigator';
 import { credentials } from './services/credentials';
@@ -30,9 +31,11 @@ export function App() {
     <Provider store={store}>
       <DeviceProviders>
         <SafeAreaProvider>
-          <StatusBar style="dark" />
+          <StatusBar style="auto" />
           <PhotoProvider>
-            <ConfirmProvider>{(fontsLoaded || fontError) && <RootNavigator />}</ConfirmProvider>
+            <ConfirmProvider>
+              <ToastProvider>{(fontsLoaded || fontError) && <RootNavigator />}</ToastProvider>
+            </ConfirmProvider>
           </PhotoProvider>
         </SafeAreaProvider>
       </DeviceProviders>

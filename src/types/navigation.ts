@@ -22,7 +22,8 @@ export type ScreenParams = {
   Files: { id: string };
   FileViewer: { id: string };
   FindTherapist: undefined;
-  TherapistDetail: { id: string; therapyType?: TherapyType };
+  /** `again` is a session whose child, therapy and weekly time are suggested. */
+  TherapistDetail: { id: string; therapyType?: TherapyType; again?: string };
   BookingConfirmed: { id: string };
   SessionDetail: { id: string };
   Reschedule: { id: string };

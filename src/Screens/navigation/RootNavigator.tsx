@@ -1,7 +1,6 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useRef, type ComponentType } from 'react';
-import { useColors } from '../../components/theme';
 import { useReducedMotion } from '../../components/useReducedMotion';
 import { watchNetwork } from '../../services/watchNetwork';
 import { useAppSelector } from '../../store/hooks';
@@ -9,6 +8,7 @@ import { useOfflineSync } from '../../store/offline/useOfflineSync';
 import { destinationOf, linking, mayOpen, stateFor, type Destination } from './linking';
 import { ScreenHeader } from './ScreenHeader';
 import { screens, type Viewer } from './screens';
+import { useNavigationTheme } from './useNavigationTheme';
 import { useNoPushes } from './usePushes';
 
 const Stack = createStackNavigator();
@@ -17,7 +17,7 @@ export function RootNavigator() {
   const { restored, user } = useAppSelector((state) => state.auth);
   const viewer: Viewer = user?.role ?? 'guest';
   useOfflineSync(watchNetwork);
-  const colors = useColors();
+  const theme = useNavigationTheme();
   const reducedMotion = useReducedMotion();
   useNoPushes(restored && !user);
 
@@ -50,7 +50,7 @@ export function RootNavigator() {
       key={user?.id ?? 'guest'}
       linking={links}
       initialState={started.current ? stateFor(viewer, awaited.current) : undefined}
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }}
+      theme={theme}
       documentTitle={{
         formatter: (options, route) => `${options?.title ?? route?.name} · Online Kids Therapy`,
       }}

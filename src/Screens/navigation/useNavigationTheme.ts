@@ -1,0 +1,17 @@
+import { DefaultTheme, type Theme } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { useColors } from '../../components/theme';
+
+export function useNavigationTheme(): Theme {
+  const dark = useColorScheme() === 'dark';
+  const { ground, ink } = useColors();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: ground, card: ground, text: ink },
+    }),
+    [dark, ground, ink],
+  );
+}
