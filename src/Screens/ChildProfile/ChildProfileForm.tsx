@@ -13,6 +13,7 @@ import { TextField } from '../../components/form/TextField';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { useToast } from '../../components/ToastProvider';
 import {
   useAddChildMutation,
   useDeleteChildMutation,
@@ -28,6 +29,7 @@ import { childForm, COMMON_CONDITIONS, toChildValues } from './childForm';
 export function ChildProfileForm({ child }: { child?: Child }) {
   const navigator = useNavigator();
   const confirm = useConfirm();
+  const toast = useToast();
   const [add, addition] = useAddChildMutation();
   const [edit] = useEditChildMutation();
   const [remove, removal] = useDeleteChildMutation();
@@ -54,6 +56,7 @@ export function ChildProfileForm({ child }: { child?: Child }) {
         : add({ body: { ...profile, goals, id: newId } })
     ).unwrap();
     await photo.save(id);
+    toast('Profile saved.');
     leave(navigator.goBack);
   });
 
@@ -65,7 +68,9 @@ export function ChildProfileForm({ child }: { child?: Child }) {
       yes: 'Delete profile',
       no: 'Keep it',
     });
-    if (sure && !(await remove({ params: { id } })).error) leave(navigator.goBack);
+    if (!sure || (await remove({ params: { id } })).error) return;
+    toast('Profile deleted.');
+    leave(navigator.goBack);
   }
 
   const conditions = [...new Set([...COMMON_CONDITIONS, ...(child?.conditions ?? [])])];

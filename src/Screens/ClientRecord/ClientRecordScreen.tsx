@@ -6,11 +6,12 @@ import { useNow } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { FilesLink } from '../shared/files/FilesLink';
 import { ProgressList } from '../shared/ProgressList';
+import { useFresh } from '../shared/useFresh';
 
 export function ClientRecordScreen({ route }: ScreenProps<'ClientRecord'>) {
   const now = useNow();
   return (
-    <Loaded query={useChildQuery({ params: route.params })}>
+    <Loaded query={useFresh(useChildQuery({ params: route.params }))}>
       {(child) => (
         <ProgressList
           childId={child.id}

@@ -9,10 +9,15 @@ import { AdviceBanner } from '../../components/progress/AdviceBanner';
 import { useChildrenQuery } from '../../store/children';
 import type { Child } from '../../types/children';
 import { ProgressList } from '../shared/ProgressList';
+import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
 
 export function ProgressTab() {
-  return <Loaded query={useChildrenQuery()}>{({ items }) => <Progress family={items} />}</Loaded>;
+  return (
+    <Loaded query={useFresh(useChildrenQuery())}>
+      {({ items }) => <Progress family={items} />}
+    </Loaded>
+  );
 }
 
 function Progress({ family }: { family: Child[] }) {

@@ -1,16 +1,23 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { allItems, List } from '../../components/List';
-import { canJoin, isOver } from '../../rules/sessions';
+import { localDate } from '../../components/wording/times';
+import { canJoin, isOver, isSettled } from '../../rules/sessions';
 import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../store/bookings';
+import { useChildrenQuery } from '../../store/children';
 import { useNow, useUser } from '../../store/hooks';
+import type { Booking } from '../../types/bookings';
+import { BookAgainButton } from '../shared/BookAgainButton';
+import { JoinButton } from '../shared/JoinButton';
 import { useOfflineReason } from '../shared/offline/useOfflineReason';
 import { PastSessionsLink } from '../shared/PastSessionsLink';
 import { SessionCard } from '../shared/SessionCard';
 import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
+import { BookAgainList, useUnbooked } from './BookAgainList';
 
 export function UpcomingTab() {
   const navigator = useNavigator();
@@ -23,25 +30,37 @@ export function UpcomingTab() {
   const upcoming = allItems(bookings.currentData ?? { pages: [] }).filter(
     (booking) => !isOver(booking, now) && booking.cancelledBy !== user?.id,
   );
+  const unbooked = useUnbooked(upcoming, now);
   const joinable = upcoming.some((booking) => canJoin(booking, now).allowed);
+  const next = upcoming.find((booking) => !isSettled(booking));
+
+  // An inactive Join on every card would leave room for only two sessions on a screen.
+  function actionOf(booking: Booking) {
+    if (booking.status === 'cancelled') return <BookAgainButton booking={booking} />;
+    const near = booking === next || localDate(booking.startAt) === localDate(now);
+    return (near || canJoin(booking, now).allowed) && <JoinButton booking={booking} now={now} />;
+  }
 
   return (
     <List
       query={bookings}
       items={() => upcoming}
       keyOf={(booking) => booking.id}
-      renderItem={(booking) => <SessionCard booking={booking} now={now} />}
-      empty={
-        <EmptyState
-          icon={CalendarHeart}
-          title="No sessions yet"
-          message="Choose a therapist and a time that suits you. You join by video, from home."
-        />
+      renderItem={(booking) => (
+        <SessionCard booking={booking} now={now}>
+          {actionOf(booking)}
+        </SessionCard>
+      )}
+      empty={unbooked.length ? <></> : <NoSessions />}
+      after={
+        <>
+          <BookAgainList sessions={unbooked} />
+          <PastSessionsLink />
+        </>
       }
-      after={<PastSessionsLink />}
       footer={
         <Button
-          kind={joinable ? 'secondary' : 'primary'}
+          kind={joinable || unbooked.length ? 'secondary' : 'primary'}
           icon={Search}
           label="Find a therapist"
           disabledReason={offline}
@@ -49,5 +68,26 @@ export function UpcomingTab() {
         />
       }
     />
+  );
+}
+
+function NoSessions() {
+  const navigator = useNavigator();
+  const isNew = useChildrenQuery().currentData?.items.length === 0;
+  return (
+    <EmptyState
+      icon={CalendarHeart}
+      title="No sessions yet"
+      message={`${isNew ? 'First tell us about your child. Then choose' : 'Choose'} a therapist and a time that suits you. You join by video, from home.`}
+    >
+      {isNew && (
+        <Button
+          kind="secondary"
+          icon={Plus}
+          label="Add your child"
+          onPress={() => navigator.navigate('AddChild')}
+        />
+      )}
+    </EmptyState>
   );
 }

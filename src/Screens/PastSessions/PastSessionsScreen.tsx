@@ -13,7 +13,7 @@ export function PastSessionsScreen() {
       query={useFresh(useBookingsInfiniteQuery(PAST_SESSIONS))}
       items={(data) => allItems(data)}
       keyOf={(booking) => booking.id}
-      renderItem={(booking) => <SessionCard brief booking={booking} now={now} />}
+      renderItem={(booking) => <SessionCard booking={booking} now={now} />}
       empty={
         <EmptyState
           icon={History}

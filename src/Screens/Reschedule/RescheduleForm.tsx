@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
 import { SlotPicker } from '../../components/SlotPicker';
+import { useToast } from '../../components/ToastProvider';
 import { deviceZone, otherZoneLabel, whenLabel, zoneLabel } from '../../components/wording/times';
 import { canReschedule, isShortNotice } from '../../rules/sessions';
 import { useRescheduleMutation } from '../../store/bookings';
@@ -21,6 +22,7 @@ import { useNavigator } from '../shared/useNavigator';
 export function RescheduleForm({ booking }: { booking: Booking }) {
   const { id, therapistId } = booking;
   const navigator = useNavigator();
+  const toast = useToast();
   const now = useNow();
   const offline = useOfflineReason('move it');
   const isTherapist = useUser()?.role === 'therapist';
@@ -38,6 +40,7 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
 
   async function move(): Promise<void> {
     if (!startAt || (await send({ params: { id }, body: { startAt } })).error) return;
+    toast('Session moved.');
     navigator.popTo('SessionDetail', { id });
   }
 

@@ -21,9 +21,10 @@ export function CancelButton({ booking, now }: { booking: Booking; now: number }
   if (isSettled(booking) || (!verdict.allowed && isOver(booking, now))) return null;
 
   async function askAndCancel(): Promise<void> {
+    const other = role === 'parent' ? booking.therapistName : booking.parentName;
     const sure = await confirm({
       title: 'Cancel this session?',
-      message: `${booking.childName}, ${whenLabel(booking.startAt, now)}. This cannot be undone.`,
+      message: `${booking.childName}, ${whenLabel(booking.startAt, now)}. We will tell ${other}. This cannot be undone.`,
       yes: 'Yes, cancel it',
       no: 'Keep it',
     });

@@ -5,11 +5,12 @@ import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useChildQuery } from '../../store/children';
+import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
 
 export function ClientProfile({ childId, now }: { childId: string; now: number }) {
   const navigator = useNavigator();
-  const child = useChildQuery({ params: { id: childId } });
+  const child = useFresh(useChildQuery({ params: { id: childId } }));
 
   if (child.error?.code === 'not_found') {
     return (

@@ -7,6 +7,7 @@ import { useBookingQuery } from '../../store/bookings';
 import { useNow, useUser } from '../../store/hooks';
 import { useNoteQuery } from '../../store/notes';
 import type { ScreenProps } from '../../types/navigation';
+import { BookAgainButton } from '../shared/BookAgainButton';
 import { JoinButton } from '../shared/JoinButton';
 import { NoteButton } from '../shared/NoteButton';
 import { SessionSummary } from '../shared/SessionSummary';
@@ -14,6 +15,7 @@ import { useFresh } from '../shared/useFresh';
 import { Attachments } from './Attachments';
 import { CancelButton } from './CancelButton';
 import { ClientProfile } from './ClientProfile';
+import { FamilyLinks } from './FamilyLinks';
 import { RescheduleButton } from './RescheduleButton';
 
 export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
@@ -28,12 +30,14 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
           <Stack>
             <JoinButton booking={booking} now={now} />
             {isTherapist && <NoteButton booking={booking} now={now} />}
+            <BookAgainButton booking={booking} />
             <RescheduleButton booking={booking} now={now} />
             <CancelButton booking={booking} now={now} />
           </Stack>
           {booking.status === 'completed' && <Note bookingId={booking.id} now={now} />}
           {booking.childId && <Attachments booking={booking} childId={booking.childId} now={now} />}
           {isTherapist && booking.childId && <ClientProfile childId={booking.childId} now={now} />}
+          {!isTherapist && <FamilyLinks booking={booking} />}
         </Page>
       )}
     </Loaded>
@@ -43,7 +47,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
 function Note({ bookingId, now }: { bookingId: string; now: number }) {
   return (
     <Section title="Session note">
-      <Loaded query={useNoteQuery({ params: { id: bookingId } })}>
+      <Loaded query={useFresh(useNoteQuery({ params: { id: bookingId } }))}>
         {(note) => <NoteCard note={note} now={now} />}
       </Loaded>
     </Section>

@@ -19,6 +19,7 @@ import { deviceZone, otherZoneLabel, whenLabel, zoneLabel } from '../../componen
 import { isShortNotice } from '../../rules/sessions';
 import { useNow } from '../../store/hooks';
 import type { Slot } from '../../types/availability';
+import type { Booking } from '../../types/bookings';
 import type { Child } from '../../types/children';
 import type { Page as PageOf } from '../../types/fields';
 import type { TherapistProfile, TherapyType } from '../../types/therapists';
@@ -26,35 +27,45 @@ import { useOfflineReason } from '../shared/offline/useOfflineReason';
 import { useChosenSlot } from '../shared/useChosenSlot';
 import { useNavigator } from '../shared/useNavigator';
 import { useBook } from './useBook';
+import { useUsualTime } from './useUsualTime';
+
+const NOBODY = { value: '', label: 'Choose a child' };
 
 interface Props {
   therapist: TherapistProfile;
   family: Child[];
   slots: Query<PageOf<Slot>>;
   wantedTherapy: TherapyType | undefined;
+  /** The session to repeat. */
+  last: Booking | undefined;
 }
 
-export function BookingForm({ therapist, family, slots, wantedTherapy }: Props) {
+export function BookingForm({ therapist, family, slots, wantedTherapy, last }: Props) {
   const navigator = useNavigator();
   const now = useNow();
   const offline = useOfflineReason('book');
   const { book, sending } = useBook();
-  const [childId, setChildId] = useState<string>();
+  const [childId, setChildId] = useState(last?.childId);
   const [chosenTherapy, setChosenTherapy] = useState(wantedTherapy);
-  const [startAt, choose] = useChosenSlot(slots.currentData?.items, sending);
+  const open = slots.currentData?.items;
+  const usual = useUsualTime(last, slots.isFetching ? undefined : open);
+  const [startAt, choose] = useChosenSlot(open, sending, usual?.startAt);
 
   const { therapyTypes, displayName, userId } = therapist;
-  const child = family.find(({ id }) => id === childId) ?? family[0];
+  // Between siblings there is no safe guess.
+  const child = family.length === 1 ? family[0] : family.find(({ id }) => id === childId);
   const therapyType = therapyTypes.find((type) => type === chosenTherapy) ?? therapyTypes[0];
   const zonesDiffer = otherZoneLabel(now, therapist.timezone);
 
-  const action = child ? (
+  const missing = !child ? 'Choose who it is for' : !startAt ? 'Choose a time first' : undefined;
+
+  const action = family.length ? (
     <>
       <Notice kind="error" message={sending.error?.message} />
       {startAt && isShortNotice(startAt, now) && (
         <Notice kind="warning" message="This is under 24 hours away, so it cannot be cancelled." />
       )}
-      {startAt && (
+      {startAt && child && (
         <Text variant="small" tone="muted">
           {displayName} will see {child.name}'s profile, goals and notes until 90 days after your
           last session.
@@ -63,8 +74,9 @@ export function BookingForm({ therapist, family, slots, wantedTherapy }: Props) 
       <Button
         label={startAt ? `Confirm ${whenLabel(startAt, now)}` : 'Confirm'}
         busy={sending.isLoading}
-        disabledReason={offline ?? (startAt && therapyType ? undefined : 'Choose a time first')}
+        disabledReason={offline ?? missing}
         onPress={() =>
+          child &&
           startAt &&
           therapyType &&
           book({ childId: child.id, therapistId: userId, therapyType, startAt })
@@ -83,12 +95,15 @@ export function BookingForm({ therapist, family, slots, wantedTherapy }: Props) 
           <TherapistSummary therapist={therapist} />
         </Stack>
       </Row>
-      {child && family.length > 1 && (
+      {usual && startAt === usual.startAt && (
+        <Notice kind={usual.exact ? 'info' : 'warning'} message={usual.message} />
+      )}
+      {family.length > 1 && (
         <Field label="Who is it for?">
           <Select
             label="Who is it for?"
-            options={family.map(({ id, name }) => ({ value: id, label: name }))}
-            value={child.id}
+            options={[NOBODY, ...family.map(({ id, name }) => ({ value: id, label: name }))]}
+            value={child?.id ?? NOBODY.value}
             onChange={setChildId}
           />
         </Field>

@@ -1,16 +1,26 @@
-import { Loaded } from '../../components/Loaded';
+import { skipToken } from '@reduxjs/toolkit/query';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded, Pending } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { useBookingQuery } from '../../store/bookings';
 import { useChildrenQuery } from '../../store/children';
 import { useSlotsQuery, useTherapistQuery } from '../../store/therapists';
 import type { ScreenProps } from '../../types/navigation';
 import { useFresh } from '../shared/useFresh';
+import { useNavigator } from '../shared/useNavigator';
 import { BookingForm } from './BookingForm';
 
 export function TherapistDetailScreen({ route }: ScreenProps<'TherapistDetail'>) {
-  const params = { id: route.params.id };
-  const therapist = useTherapistQuery({ params });
-  const slots = useFresh(useSlotsQuery({ params, query: {} }));
+  const { id, again, therapyType } = route.params;
+  const therapist = useFresh(useTherapistQuery({ params: { id } }));
+  const slots = useFresh(useSlotsQuery({ params: { id }, query: {} }));
   const children = useChildrenQuery();
+  const last = useBookingQuery(again ? { params: { id: again } } : skipToken);
 
+  if (therapist.error?.code === 'not_found') return <Unavailable />;
+  if (again && !last.currentData && !last.error) return <Pending query={last} />;
   return (
     <Loaded query={therapist}>
       {(profile) => (
@@ -20,11 +30,28 @@ export function TherapistDetailScreen({ route }: ScreenProps<'TherapistDetail'>)
               therapist={profile}
               family={items}
               slots={slots}
-              wantedTherapy={route.params.therapyType}
+              wantedTherapy={therapyType ?? last.currentData?.therapyType}
+              last={last.currentData}
             />
           )}
         </Loaded>
       )}
     </Loaded>
+  );
+}
+
+function Unavailable() {
+  const navigator = useNavigator();
+  return (
+    <Page>
+      <EmptyState
+        icon={UserRoundX}
+        tint="sand"
+        title="This therapist is not available"
+        message="They are not taking bookings. Any notes that they wrote stay under Progress."
+      >
+        <Button label="Find another therapist" onPress={() => navigator.popTo('FindTherapist')} />
+      </EmptyState>
+    </Page>
   );
 }

@@ -1,58 +1,56 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
+import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
-import { LinkRow } from '../../components/LinkRow';
+import { SearchField } from '../../components/form/SearchField';
 import { List } from '../../components/List';
-import { Row } from '../../components/Stack';
-import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
-import { counted } from '../../components/wording/counted';
-import { whenLabel } from '../../components/wording/times';
+import { NoMatches } from '../../components/NoMatches';
 import { useClientsQuery } from '../../store/bookings';
 import { useChildrenQuery } from '../../store/children';
 import { useNow } from '../../store/hooks';
-import { NoteButton } from '../shared/NoteButton';
-import { NoteDueTag } from '../shared/NoteDueTag';
+import type { Client } from '../../types/bookings';
 import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { ClientCard } from './ClientCard';
+
+/** A list that fits on a screen or two needs no search. */
+const SEARCH_FROM = 8;
+
+/** Those with a note to write come first. The rest stay in the order of their names. */
+function matching(clients: Client[], search: string): Client[] {
+  return clients
+    .filter(({ childName, session }) =>
+      `${childName} ${session.parentName}`.toLowerCase().includes(search.toLowerCase()),
+    )
+    .sort((a, b) => Math.sign(b.notesDue) - Math.sign(a.notesDue));
+}
 
 export function ClientsTab() {
-  const navigator = useNavigator();
   const now = useNow();
+  const [search, setSearch] = useState('');
+  const clients = useFresh(useClientsQuery());
   const children = useChildrenQuery().currentData?.items;
   const photoOf = (childId: string) => children?.find(({ id }) => id === childId)?.photoUrl;
+  const searchable = Boolean(search) || (clients.currentData?.items.length ?? 0) >= SEARCH_FROM;
 
   return (
     <List
-      query={useFresh(useClientsQuery())}
-      items={(data) => data.items}
+      query={clients}
+      items={(data) => matching(data.items, search)}
       keyOf={(client) => client.childId}
-      renderItem={({ childId, childName, session, notesDue }) => (
-        <Card>
-          <LinkRow
-            picture={<Avatar name={childName} photoUrl={photoOf(childId)} />}
-            onPress={() => navigator.navigate('ClientRecord', { id: childId })}
-          >
-            <Text variant="heading">{childName}</Text>
-            <Text tone="muted">{whenLabel(session.startAt, now)}</Text>
-            <Row wrap gap="xs">
-              <NoteDueTag session={session} now={now} />
-              {notesDue > 1 && (
-                <Tag label={`${counted(notesDue, 'note')} to write`} tint="marigold" />
-              )}
-            </Row>
-          </LinkRow>
-          <NoteButton booking={session} now={now} />
-        </Card>
+      header={searchable && <SearchField label="Search by child or parent" onSearch={setSearch} />}
+      renderItem={(client) => (
+        <ClientCard client={client} photoUrl={photoOf(client.childId)} now={now} />
       )}
       empty={
-        <EmptyState
-          icon={UsersRound}
-          tint="sky"
-          title="No clients yet"
-          message="A child appears here after your first session together."
-        />
+        search ? (
+          <NoMatches />
+        ) : (
+          <EmptyState
+            icon={UsersRound}
+            tint="sky"
+            title="No clients yet"
+            message="A child appears here after your first session together."
+          />
+        )
       }
     />
   );

@@ -9,6 +9,7 @@ import { daysLabel } from '../../components/wording/daysOff';
 import { useNow } from '../../store/hooks';
 import { useMyTimeOffQuery } from '../../store/timeOff';
 import { WeeklyHoursEditor } from '../shared/hours/WeeklyHoursEditor';
+import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
 
 export function ScheduleTab() {
@@ -18,7 +19,7 @@ export function ScheduleTab() {
 function TimeOffLink() {
   const navigator = useNavigator();
   const now = useNow();
-  const planned = useMyTimeOffQuery().data?.items ?? [];
+  const planned = useFresh(useMyTimeOffQuery()).data?.items ?? [];
   const stillBooked = planned.flatMap((period) => period.bookings).length;
 
   return (

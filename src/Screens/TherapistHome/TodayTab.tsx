@@ -2,51 +2,39 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import { EmptyState } from '../../components/EmptyState';
 import { allItems, List } from '../../components/List';
 import { Text } from '../../components/Text';
-import { localDate } from '../../components/wording/times';
-import { isOver } from '../../rules/sessions';
 import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../store/bookings';
 import { useNow } from '../../store/hooks';
 import { useMyProfileQuery } from '../../store/therapists';
-import type { Booking } from '../../types/bookings';
+import { JoinButton } from '../shared/JoinButton';
 import { UnsentDrafts, useDrafts } from '../shared/offline/UnsentDrafts';
 import { PastSessionsLink } from '../shared/PastSessionsLink';
 import { SessionCard } from '../shared/SessionCard';
 import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
+import { DayCard } from './DayCard';
 import { isBookable, SetupSteps } from './SetupSteps';
-
-type Session = { booking: Booking; isToday: boolean };
-type Entry = { heading: string } | Session;
+import { todayEntries, type Entry } from './todayEntries';
 
 /** Few enough to leave the coming sessions in reach. Writing one brings up the next. */
 const NOTES_SHOWN = 3;
 
-function entriesOf(bookings: Booking[], notesDue: Booking[], now: number): Entry[] {
-  const date = localDate(now);
-  const today: Session[] = [];
-  const coming: Session[] = [];
-  const cancelled: Session[] = [];
-  for (const booking of bookings) {
-    const day = localDate(booking.startAt);
-    if (day < date && isOver(booking, now)) continue;
-    const group = booking.status === 'cancelled' ? cancelled : day <= date ? today : coming;
-    group.push({ booking, isToday: group === today });
+function EntryRow({ entry, now }: { entry: Entry; now: number }) {
+  switch (entry.kind) {
+    case 'heading':
+      return (
+        <Text variant="strong" role="heading" aria-level={2} tone="muted">
+          {entry.key}
+        </Text>
+      );
+    case 'session':
+      return (
+        <SessionCard booking={entry.booking} now={now}>
+          <JoinButton booking={entry.booking} now={now} />
+        </SessionCard>
+      );
+    case 'day':
+      return <DayCard date={entry.key} sessions={entry.sessions} now={now} />;
   }
-  const listed = new Set(today.map(({ booking }) => booking.id));
-  const olderNotes = notesDue
-    .filter(({ id }) => !listed.has(id))
-    .map((booking) => ({ booking, isToday: false }));
-  if (!today.length && !coming.length && !cancelled.length && !olderNotes.length) return [];
-
-  const under = (heading: string, entries: Entry[]) =>
-    entries.length ? [{ heading }, ...entries] : [];
-  return [
-    { heading: today.length ? "Today's sessions" : 'No sessions today' },
-    ...today,
-    ...under('Earlier notes to write', olderNotes),
-    ...under('Newly cancelled', cancelled),
-    ...under('Coming up', coming),
-  ];
 }
 
 export function TodayTab() {
@@ -62,8 +50,8 @@ export function TodayTab() {
   return (
     <List
       query={useFresh(useBookingsInfiniteQuery(CURRENT_SESSIONS))}
-      items={(data) => entriesOf(allItems(data), notesDue ? allItems(notesDue) : [], now)}
-      keyOf={(entry) => ('heading' in entry ? entry.heading : entry.booking.id)}
+      items={(data) => todayEntries(allItems(data), notesDue ? allItems(notesDue) : [], now)}
+      keyOf={(entry) => entry.key}
       header={
         (hasDrafts || needsSetup) && (
           <>
@@ -72,15 +60,7 @@ export function TodayTab() {
           </>
         )
       }
-      renderItem={(entry) =>
-        'heading' in entry ? (
-          <Text variant="strong" role="heading" aria-level={2} tone="muted">
-            {entry.heading}
-          </Text>
-        ) : (
-          <SessionCard booking={entry.booking} brief={!entry.isToday} now={now} />
-        )
-      }
+      renderItem={(entry) => <EntryRow entry={entry} now={now} />}
       empty={
         <EmptyState
           icon={Coffee}

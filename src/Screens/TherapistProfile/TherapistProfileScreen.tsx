@@ -9,6 +9,7 @@ import { TextField } from '../../components/form/TextField';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
+import { useToast } from '../../components/ToastProvider';
 import { supportAreaOptions, therapyOptions } from '../../components/wording/therapies';
 import { useMyProfileQuery, useSaveProfileMutation } from '../../store/therapists';
 import { profileInput, sessionLengths, type PrivateProfile } from '../../types/therapists';
@@ -38,6 +39,7 @@ export function TherapistProfileScreen() {
 
 function Form({ profile }: { profile: PrivateProfile }) {
   const navigator = useNavigator();
+  const toast = useToast();
   const [save] = useSaveProfileMutation();
   const form = useForm({
     resolver: zodResolver(profileForm),
@@ -53,6 +55,7 @@ function Form({ profile }: { profile: PrivateProfile }) {
   const submission = useSubmit(form, async (body) => {
     await photo.save();
     await save({ body }).unwrap();
+    toast('Profile saved.');
     leave(navigator.goBack);
   });
   const action = profile.status === 'rejected' ? 'Save and apply again' : 'Save profile';

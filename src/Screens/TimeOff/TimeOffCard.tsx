@@ -41,13 +41,13 @@ export function TimeOffCard({ period, now, onCancelSessions }: Props) {
       {period.bookings.length > 0 && (
         <>
           <Notice kind="warning" message={`${sessions} still booked on these days.`} />
+          <Button kind="danger" label={`Cancel ${sessions}`} onPress={onCancelSessions} />
           {period.bookings.map(({ id, childName, startAt }) => (
             <LinkRow key={id} onPress={() => navigator.navigate('SessionDetail', { id })}>
               <Text variant="strong">{whenLabel(startAt, now)}</Text>
               <Text>{childName}</Text>
             </LinkRow>
           ))}
-          <Button kind="danger" label={`Cancel ${sessions}`} onPress={onCancelSessions} />
         </>
       )}
     </Card>

@@ -6,9 +6,11 @@ import { Card } from '../../components/Card';
 import { Choices } from '../../components/form/Choices';
 import { TextField } from '../../components/form/TextField';
 import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { localDate, shortDateLabel } from '../../components/wording/times';
 import { MAX_ACTIVE_GOALS } from '../../types/children';
-import { MAX_SCORE } from '../../types/notes';
+import { MAX_SCORE, type GoalScore } from '../../types/notes';
 import type { NoteValues } from './noteForm';
 
 const SCORES = [
@@ -16,7 +18,21 @@ const SCORES = [
   { value: null, label: 'Not worked on' },
 ];
 
-export function GoalScores({ control }: { control: Control<NoteValues, unknown, FieldValues> }) {
+interface Props {
+  control: Control<NoteValues, unknown, FieldValues>;
+  lastScores: Map<string, GoalScore>;
+}
+
+function LastTime({ last }: { last: GoalScore | undefined }) {
+  if (!last) return null;
+  return (
+    <Text variant="small" tone="muted">
+      Last time: {last.score}, on {shortDateLabel(localDate(last.recordedAt))}
+    </Text>
+  );
+}
+
+export function GoalScores({ control, lastScores }: Props) {
   const { fields, append, remove } = useFieldArray({ control, name: 'goals' });
 
   return (
@@ -26,7 +42,10 @@ export function GoalScores({ control }: { control: Control<NoteValues, unknown, 
           {goal.isNew ? (
             <TextField control={control} name={`goals.${index}.title`} label="New goal" />
           ) : (
-            <Text variant="strong">{goal.title}</Text>
+            <Stack style={{ gap: 0 }}>
+              <Text variant="strong">{goal.title}</Text>
+              <LastTime last={lastScores.get(goal.goalId)} />
+            </Stack>
           )}
           <Controller
             control={control}

@@ -7,6 +7,7 @@ import { Page } from '../../components/Page';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
+import { useToast } from '../../components/ToastProvider';
 import { therapyLooks } from '../../components/wording/therapies';
 import { localDate, shortDateLabel, whenLabel } from '../../components/wording/times';
 import { useNow } from '../../store/hooks';
@@ -16,16 +17,28 @@ import { useDraft } from '../shared/offline/useDraft';
 import { useNavigator } from '../shared/useNavigator';
 import { GoalScores } from './GoalScores';
 import { noteForm, type NoteValues } from './noteForm';
+import { useLastScores } from './useLastScores';
 
 export function NoteEditor({ booking, initial }: { booking: Booking; initial: NoteValues }) {
   const navigator = useNavigator();
+  const toast = useToast();
   const now = useNow();
+  const lastScores = useLastScores(booking);
   const form = useForm({ resolver: zodResolver(noteForm), defaultValues: initial });
   const { control } = form;
   const { id, childName, startAt } = booking;
   const title = `Note for ${childName}, ${shortDateLabel(localDate(startAt))}`;
   const send = useDraft(form, { id, kind: 'note', title });
-  const submission = useSubmit(form, (body) => send({ params: { id }, body }, navigator.goBack));
+  const submission = useSubmit(form, (body) =>
+    send({ params: { id }, body }, (delivery) => {
+      toast(
+        delivery === 'sent'
+          ? 'Note saved. The family can read it now.'
+          : 'Note kept on this device. It will be sent when you are back online.',
+      );
+      navigator.goBack();
+    }),
+  );
 
   return (
     <Page footer={<SubmitButton label="Save note" submission={submission} />}>
@@ -43,7 +56,7 @@ export function NoteEditor({ booking, initial }: { booking: Booking; initial: No
         hint="The family reads this. Saving marks the session completed."
         multiline
       />
-      <GoalScores control={control} />
+      <GoalScores control={control} lastScores={lastScores} />
       <TextField
         control={control}
         name="homeActivities"

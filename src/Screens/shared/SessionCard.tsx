@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { SessionStatus } from '../../components/SessionStatus';
@@ -8,7 +9,6 @@ import { therapyLooks, therapyName } from '../../components/wording/therapies';
 import { whenLabel } from '../../components/wording/times';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
-import { JoinButton } from './JoinButton';
 import { NoteButton } from './NoteButton';
 import { NoteDueTag } from './NoteDueTag';
 import { useNavigator } from './useNavigator';
@@ -16,11 +16,11 @@ import { useNavigator } from './useNavigator';
 interface Props {
   booking: Booking;
   now: number;
-  /** Leaves out Join. */
-  brief?: boolean;
+  /** The one thing to do, such as Join. */
+  children?: ReactNode;
 }
 
-export function SessionCard({ booking, now, brief }: Props) {
+export function SessionCard({ booking, now, children }: Props) {
   const navigator = useNavigator();
   const isTherapist = useUser()?.role === 'therapist';
   const therapy = therapyName(booking.therapyType);
@@ -36,15 +36,15 @@ export function SessionCard({ booking, now, brief }: Props) {
           {booking.childName ?? 'Deleted profile'}
           {isTherapist ? `, with ${booking.parentName}` : ` with ${booking.therapistName}`}
         </Text>
-        <Text variant="small" tone="muted">
-          {therapy}
-        </Text>
-        <Row wrap gap="xs">
+        <Row wrap gap="sm" style={{ rowGap: 2 }}>
+          <Text variant="small" tone="muted">
+            {therapy}
+          </Text>
           <SessionStatus session={booking} now={now} />
           <NoteDueTag session={booking} now={now} />
         </Row>
       </LinkRow>
-      {!brief && <JoinButton booking={booking} now={now} />}
+      {children}
       {isTherapist && booking.status !== 'completed' && <NoteButton booking={booking} now={now} />}
     </Card>
   );

@@ -12,6 +12,7 @@ import {
   otherZoneLabel,
   timeLabel,
 } from '../../components/wording/times';
+import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
 import { NoteDueTag } from './NoteDueTag';
 
@@ -22,6 +23,7 @@ function cancelledBy(booking: Booking): string | undefined {
 }
 
 export function SessionSummary({ booking, now }: { booking: Booking; now: number }) {
+  const isTherapist = useUser()?.role === 'therapist';
   return (
     <Card>
       <Row>
@@ -38,9 +40,10 @@ export function SessionSummary({ booking, now }: { booking: Booking; now: number
         </Stack>
       </Row>
       <Fact label="Child" value={booking.childName ?? 'Deleted profile'} />
+      <Fact label="Parent" value={isTherapist ? booking.parentName : undefined} />
       <Fact label={therapyName(booking.therapyType)} value={`With ${booking.therapistName}`} />
       <Fact
-        label="For the therapist"
+        label={isTherapist ? 'In your weekly hours' : "The therapist's time"}
         value={otherZoneLabel(booking.startAt, booking.therapistTimezone)}
       />
       <Fact label="Video call" value={attendanceLabel(booking, now)} />

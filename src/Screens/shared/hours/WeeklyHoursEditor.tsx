@@ -12,12 +12,13 @@ import { Page } from '../../../components/Page';
 import { Section } from '../../../components/Section';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { clockLabel, deviceZone, WEEKDAYS, zoneLabel } from '../../../components/wording/times';
+import { clockLabel, WEEKDAYS } from '../../../components/wording/times';
 import { useMyAvailabilityQuery, useSaveAvailabilityMutation } from '../../../store/therapists';
 import type { AvailabilityBlock } from '../../../types/availability';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { BlockFields } from './BlockFields';
 import { hoursForm, toHoursValues } from './hoursForm';
+import { ZoneField } from './ZoneField';
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
@@ -68,15 +69,13 @@ function Form({ saved, header }: { saved: AvailabilityBlock[]; header: ReactNode
       {header}
       <Section
         title="Weekly hours"
-        hint={`In ${zoneLabel(timezone)}. Families can book these up to 14 days ahead. Changes never move a booked session.`}
+        hint="Families can book these up to 14 days ahead. Changes never move a booked session."
       >
-        {timezone !== deviceZone() && (
-          <Button
-            kind="secondary"
-            label={`Use ${zoneLabel(deviceZone())} instead`}
-            onPress={() => form.setValue('timezone', deviceZone(), { shouldDirty: true })}
-          />
-        )}
+        <ZoneField
+          value={timezone}
+          saved={saved[0]?.timezone}
+          onChange={(zone) => form.setValue('timezone', zone, { shouldDirty: true })}
+        />
         {MONDAY_FIRST.map((weekday) => {
           const day = WEEKDAYS[weekday] ?? '';
           const blocks = fields.filter((block) => block.weekday === weekday);

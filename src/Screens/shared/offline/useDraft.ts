@@ -21,7 +21,10 @@ interface Naming<Values> extends Pick<Draft, 'id' | 'kind'> {
 export function useDraft<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   { id, kind, title }: Naming<Values>,
-): (outgoing: NonNullable<Draft['outgoing']>, leave: () => void) => Promise<void> {
+): (
+  outgoing: NonNullable<Draft['outgoing']>,
+  leave: (delivery: 'sent' | 'waiting') => void,
+) => Promise<void> {
   const dispatch = useAppDispatch();
   const onlyInMemory = useAppSelector(({ drafts }) => drafts.storageFailed && id in drafts.byId);
   const leaveUnasked = useLeaveGuard(onlyInMemory);
@@ -54,6 +57,6 @@ export function useDraft<Values extends FieldValues, Output>(
     dispatch(draftPut(draft));
     const delivery = await dispatch(sendDraft(draft));
     if (typeof delivery !== 'string') throw delivery;
-    leaveUnasked(leave);
+    leaveUnasked(() => leave(delivery));
   };
 }

@@ -1,0 +1,58 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { LinkRow } from '../../components/LinkRow';
+import { Row, Stack } from '../../components/Stack';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { counted } from '../../components/wording/counted';
+import { whenLabel } from '../../components/wording/times';
+import type { Client } from '../../types/bookings';
+import { NoteButton } from '../shared/NoteButton';
+import { NoteDueTag } from '../shared/NoteDueTag';
+import { useNavigator } from '../shared/useNavigator';
+
+interface Props {
+  client: Client;
+  photoUrl: string | null | undefined;
+  now: number;
+}
+
+/** Only a note that is still to write gets a large button, so that those stand out. */
+export function ClientCard({ client, photoUrl, now }: Props) {
+  const navigator = useNavigator();
+  const { childId, childName, session, notesDue } = client;
+  const written = session.status === 'completed';
+
+  return (
+    <Card>
+      <Row gap="xs">
+        <Stack grow>
+          <LinkRow
+            picture={<Avatar name={childName} photoUrl={photoUrl} size={44} />}
+            onPress={() => navigator.navigate('ClientRecord', { id: childId })}
+          >
+            <Text variant="strong">{childName}</Text>
+            <Text variant="small" tone="muted">
+              {whenLabel(session.startAt, now)}
+            </Text>
+            {notesDue > 1 ? (
+              <Tag label={`${counted(notesDue, 'note')} to write`} tint="marigold" icon={PenLine} />
+            ) : (
+              <NoteDueTag session={session} now={now} />
+            )}
+          </LinkRow>
+        </Stack>
+        {written && (
+          <IconButton
+            icon={PenLine}
+            label={`Edit note for ${childName}`}
+            onPress={() => navigator.navigate('WriteNote', { id: session.id })}
+          />
+        )}
+      </Row>
+      {!written && <NoteButton booking={session} now={now} />}
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import { Button } from '../../components/Button';
+import { useUser } from '../../store/hooks';
+import type { Booking } from '../../types/bookings';
+import { useNavigator } from './useNavigator';
+
+/** For the parent, while the child and the therapist are both still there. */
+export function BookAgainButton({ booking }: { booking: Booking }) {
+  const navigator = useNavigator();
+  const { id, childId, therapistId } = booking;
+  if (useUser()?.role !== 'parent' || !childId || !therapistId) return null;
+  return (
+    <Button
+      kind="secondary"
+      icon={Repeat}
+      label="Book again"
+      onPress={() => navigator.navigate('TherapistDetail', { id: therapistId, again: id })}
+    />
+  );
+}
