@@ -30,7 +30,9 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
     return byDay;
   }, [slots]);
 
-  const day = days.has(chosenDay) ? chosenDay : [...days.keys()][0];
+  const day = [value ? localDate(value) : '', chosenDay, ...days.keys()].find((date) =>
+    days.has(date),
+  );
   if (!day) return <Notice message="No open times in the next 14 days. Please look again soon." />;
 
   return (
