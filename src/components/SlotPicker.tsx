@@ -6,6 +6,7 @@ import { Notice } from './Notice';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { makeStyles, pressed, radius, space, useColors } from './theme';
+import { useEvenCells } from './useEvenCells';
 import { dateParts, localDate, longDateLabel, shortDateLabel, timeLabel } from './wording/times';
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 export function SlotPicker({ slots, now, value, onChange }: Props) {
   const styles = useStyles();
   const colors = useColors();
+  const { onLayout, cell } = useEvenCells(64);
   const [chosenDay, setChosenDay] = useState('');
   const days = useMemo(() => {
     const byDay = new Map<string, string[]>();
@@ -37,7 +39,7 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
 
   return (
     <Stack>
-      <Row wrap gap="sm" role="group" aria-label="Day">
+      <Row wrap gap="sm" role="group" aria-label="Day" onLayout={onLayout}>
         {[...days.keys()].map((date) => (
           <Pressable
             key={date}
@@ -49,7 +51,12 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
               setChosenDay(date);
               if (date !== day) onChange(undefined);
             }}
-            style={(state) => [styles.day, date === day && styles.open, state.pressed && pressed]}
+            style={(state) => [
+              styles.day,
+              cell,
+              date === day && styles.open,
+              state.pressed && pressed,
+            ]}
           >
             <Text variant="label" color={date === day ? colors.accent : colors.ink}>
               {dateParts(date).weekday.slice(0, 3)}
@@ -63,6 +70,7 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
       <Text variant="strong">{longDateLabel(day, now)}</Text>
       <Choices
         label="Time"
+        cellWidth={100}
         options={(days.get(day) ?? []).map((start) => ({ value: start, label: timeLabel(start) }))}
         selected={value ? [value] : []}
         onPress={onChange}
@@ -73,7 +81,6 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   day: {
-    minWidth: 64,
     alignItems: 'center',
     paddingVertical: space.sm,
     paddingHorizontal: space.xs,

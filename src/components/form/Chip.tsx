@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import { Pressable } from 'react-native';
+import { Pressable, type ViewStyle } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { makeStyles, MIN_TARGET, pressed, radius, space, useColors } from '../theme';
@@ -13,9 +13,10 @@ interface Props {
   onPress: () => void;
   icon?: LucideIcon;
   accessibilityLabel?: string;
+  style?: ViewStyle;
 }
 
-export function Chip({ label, role, checked, onPress, icon, accessibilityLabel }: Props) {
+export function Chip({ label, role, checked, onPress, icon, accessibilityLabel, style }: Props) {
   const styles = useStyles();
   const colors = useColors();
   const ink = checked ? colors.onAccent : colors.ink;
@@ -27,7 +28,7 @@ export function Chip({ label, role, checked, onPress, icon, accessibilityLabel }
       aria-checked={checked}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={(state) => [styles.chip, checked && styles.checked, state.pressed && pressed]}
+      style={(state) => [styles.chip, style, checked && styles.checked, state.pressed && pressed]}
       {...pressOnSpace(onPress)}
     >
       {shownIcon && <Icon icon={shownIcon} color={ink} size={18} />}

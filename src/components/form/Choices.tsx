@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Row } from '../Stack';
+import { useEvenCells } from '../useEvenCells';
 import { Chip } from './Chip';
 import { Field } from './Field';
 import type { Bound } from './TextField';
@@ -17,18 +18,35 @@ interface Props<Value> {
   options: readonly Option<Value>[];
   selected: readonly Value[];
   multiple?: boolean;
+  /** Lines short options up in even columns, each at least this wide. */
+  cellWidth?: number;
   onPress: (value: Value) => void;
 }
 
-export function Choices<Value>({ label, options, selected, multiple, onPress }: Props<Value>) {
+export function Choices<Value>({
+  label,
+  options,
+  selected,
+  multiple,
+  cellWidth,
+  onPress,
+}: Props<Value>) {
+  const { onLayout, cell } = useEvenCells(cellWidth);
   return (
-    <Row wrap gap="sm" role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
+    <Row
+      wrap
+      gap="sm"
+      role={multiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      onLayout={onLayout}
+    >
       {options.map(({ value, ...look }) => (
         <Chip
           key={String(value)}
           role={multiple ? 'checkbox' : 'radio'}
           checked={selected.includes(value)}
           onPress={() => onPress(value)}
+          style={cell}
           {...look}
         />
       ))}
