@@ -10,7 +10,7 @@ function BrowserStyles() {
       html { color-scheme: light dark; caret-color: ${accent}; }
       html body { background: ${ground}; }
       body :focus-visible { outline: 3px solid ${accent}; outline-offset: 2px; }
-      body [role='tab']:focus-visible { outline-offset: -3px; }
+      body :is([role='tab'], div:not([role])):focus-visible { outline-offset: -3px; }
       body [role='heading']:focus-visible { outline: none; }
     `}</style>
   );

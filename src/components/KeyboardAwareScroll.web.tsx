@@ -1,1 +1,22 @@
-export { ScrollView as KeyboardAwareScroll } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
+
+const CONTROLS = 'input, select, textarea, [tabindex="0"]';
+
+/** A keyboard scrolls whatever holds its focus, so an area with no controls takes it itself. */
+export function KeyboardAwareScroll(props: ScrollViewProps) {
+  const scroll = useRef<ScrollView>(null);
+  const [hasControls, setHasControls] = useState(true);
+  const look = () => {
+    const area: HTMLElement | undefined = scroll.current?.getScrollableNode();
+    setHasControls(Boolean(area?.querySelector(CONTROLS)));
+  };
+  return (
+    <ScrollView
+      ref={scroll}
+      tabIndex={hasControls ? undefined : 0}
+      onContentSizeChange={look}
+      {...props}
+    />
+  );
+}
