@@ -1,7 +1,9 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
+import { Icon } from './Icon';
 import { Photo } from './Photo';
 import { Text } from './Text';
-import { useColors, type Tint } from './theme';
+import { useColors, useNarrow, type Tint } from './theme';
 
 const TINTS: Tint[] = ['sky', 'leaf', 'lilac', 'marigold', 'coral', 'plum'];
 
@@ -19,6 +21,7 @@ interface Props {
 export function Avatar({ name, photoUrl, size = 56 }: Props) {
   const seed = [...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
   const { fill, ink } = useColors().tints[TINTS[seed % TINTS.length] ?? 'plum'];
+  if (useNarrow() && !photoUrl) return null;
   return (
     <View
       aria-hidden
@@ -32,14 +35,17 @@ export function Avatar({ name, photoUrl, size = 56 }: Props) {
         justifyContent: 'center',
       }}
     >
-      <Text
-        variant="strong"
-        color={ink}
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
-      >
-        {initials(name)}
-      </Text>
+      {!name.trim() && <Icon icon={UserRound} color={ink} size={size / 2} />}
+      {name.trim() ? (
+        <Text
+          variant="strong"
+          color={ink}
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+        >
+          {initials(name)}
+        </Text>
+      ) : null}
       {photoUrl ? <Photo url={photoUrl} /> : null}
     </View>
   );

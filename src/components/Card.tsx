@@ -1,9 +1,33 @@
 import type { ReactNode } from 'react';
-import { Stack } from './Stack';
-import { makeStyles, radius, space } from './theme';
+import { Row, Stack } from './Stack';
+import { makeStyles, radius, space, useNarrow, useWide } from './theme';
 
-export function Card({ children }: { children: ReactNode }) {
-  return <Stack style={useStyles().card}>{children}</Stack>;
+interface Props {
+  children: ReactNode;
+  /** Buttons, which stand beside the content on a wide window and beneath it elsewhere. */
+  actions?: ReactNode;
+}
+
+export function Card({ children, actions }: Props) {
+  const styles = useStyles();
+  const narrow = useNarrow();
+  const wide = useWide();
+  if (wide && actions) {
+    return (
+      <Row gap="xl" style={styles.card}>
+        <Stack grow>{children}</Stack>
+        <Stack gap="sm" style={styles.beside}>
+          {actions}
+        </Stack>
+      </Row>
+    );
+  }
+  return (
+    <Stack style={[styles.card, narrow && styles.tight]}>
+      {children}
+      {actions}
+    </Stack>
+  );
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -14,4 +38,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  tight: { padding: space.md },
+  beside: { width: 240 },
 }));

@@ -11,6 +11,7 @@ function BrowserStyles() {
       html body { background: ${ground}; }
       body :focus-visible { outline: 3px solid ${accent}; outline-offset: 2px; }
       body :is([role='tab'], div:not([role])):focus-visible { outline-offset: -3px; }
+      body :is(input, textarea, select):focus-visible { outline-offset: -2px; }
       body [role='heading']:focus-visible { outline: none; }
     `}</style>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { KeyboardAwareScroll } from './KeyboardAwareScroll';
+import { MostTextScale } from './Pinned';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { makeStyles, radius, space, useNarrow } from './theme';
@@ -23,8 +24,10 @@ export function Dialog({ title, onClose, children }: Props) {
         contentContainerStyle={styles.centre}
       >
         <Stack gap="lg" style={[styles.box, narrow && { padding: space.lg }]}>
-          <Text variant="heading">{title}</Text>
-          {children}
+          <MostTextScale value={undefined}>
+            <Text variant="heading">{title}</Text>
+            {children}
+          </MostTextScale>
         </Stack>
       </KeyboardAwareScroll>
     </Modal>

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { space, type Tint } from './theme';
+import { space, useShort, type Tint } from './theme';
 import { Tile } from './Tile';
 
 interface Props {
@@ -15,9 +15,10 @@ interface Props {
 }
 
 export function EmptyState({ icon, tint = 'plum', title, message, children }: Props) {
+  const short = useShort();
   return (
-    <Stack gap="lg" style={{ alignItems: 'center', paddingVertical: space.xxl }}>
-      <Tile icon={icon} tint={tint} size={88} />
+    <Stack gap="lg" style={{ alignItems: 'center', paddingVertical: short ? space.sm : space.xxl }}>
+      <Tile icon={icon} tint={tint} size={short ? 56 : 88} />
       <Stack gap="xs" style={{ maxWidth: 400 }}>
         <Text variant="heading" centered>
           {title}

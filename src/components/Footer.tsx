@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pinned } from './Pinned';
 import { Stack } from './Stack';
 import { column, makeStyles, space } from './theme';
 
@@ -10,7 +11,7 @@ export function Footer({ children }: { children: ReactNode }) {
   return (
     <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <Stack gap="sm" style={styles.content}>
-        {children}
+        <Pinned most={1.5}>{children}</Pinned>
       </Stack>
     </View>
   );

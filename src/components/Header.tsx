@@ -37,7 +37,7 @@ export function Header({ title, onBack, actions }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.ground },
-  row: { ...column, minHeight: 60, paddingRight: space.xs },
+  row: { ...column, minHeight: 60, paddingVertical: space.xs, paddingRight: space.xs },
   title: { flex: 1 },
   actions: { gap: 0 },
 }));

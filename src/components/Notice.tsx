@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { radius, space, useColors } from './theme';
+import { radius, space, useColors, useNarrow } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
 const kinds = {
@@ -25,13 +25,21 @@ interface Props {
 
 const box = { alignItems: 'flex-start', padding: space.md, borderRadius: radius.field } as const;
 
+const stacked = { flexWrap: 'wrap', rowGap: space.xs } as const;
+
 export function Notice({ kind = 'info', icon, message }: Props) {
   const look = kinds[kind];
   const { fill, ink } = useColors().tints[look.tint];
+  const narrow = useNarrow();
   useAnnouncement(look.role && message);
   if (!message) return null;
   return (
-    <Row accessible role={look.role} gap="sm" style={[box, { backgroundColor: fill }]}>
+    <Row
+      accessible
+      role={look.role}
+      gap="sm"
+      style={[box, narrow && stacked, { backgroundColor: fill }]}
+    >
       <Icon icon={icon ?? look.icon} color={ink} size={20} />
       <Text variant="small" color={ink}>
         {message}

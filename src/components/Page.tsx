@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Footer } from './Footer';
 import { KeyboardAwareScroll } from './KeyboardAwareScroll';
 import { Stack } from './Stack';
-import { column, space, useShort } from './theme';
+import { column, space, useShort, useWide } from './theme';
 
 interface Props {
   children: ReactNode;
@@ -15,9 +15,11 @@ interface Props {
 export function Page({ children, footer }: Props) {
   const { bottom } = useSafeAreaInsets();
   const short = useShort();
+  // On a desktop a short form's action follows its last field, not the foot of the window.
+  const hugs = useWide() && Boolean(footer);
   return (
     <View style={{ flex: 1 }}>
-      <KeyboardAwareScroll keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScroll keyboardShouldPersistTaps="handled" style={hugs && { flexGrow: 0 }}>
         <Stack gap="xl" style={[column, { padding: space.lg, paddingBottom: space.xl + bottom }]}>
           {children}
           {short && footer ? <Stack gap="sm">{footer}</Stack> : null}

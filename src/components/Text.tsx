@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { MostTextScale } from './Pinned';
 import { useColors } from './theme';
 import { faces, typeStyle, type Face } from './typography';
 
@@ -12,7 +14,8 @@ interface Props extends TextProps {
 export function Text({ variant = 'body', tone = 'ink', color, centered, style, ...rest }: Props) {
   const colors = useColors();
   const face: Face = faces[variant];
-  const mostScale = rest.maxFontSizeMultiplier ?? face.mostScale;
+  const mostWherePinned = useContext(MostTextScale);
+  const mostScale = rest.maxFontSizeMultiplier ?? mostWherePinned ?? face.mostScale;
   const isHeading = variant === 'title' || variant === 'heading';
   return (
     <NativeText
@@ -20,7 +23,7 @@ export function Text({ variant = 'body', tone = 'ink', color, centered, style, .
       maxFontSizeMultiplier={mostScale}
       style={[
         typeStyle({ ...face, mostScale }),
-        { color: color ?? colors[tone], flexShrink: 1 },
+        { color: color ?? colors[tone], flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         centered && { textAlign: 'center' },
         style,
       ]}

@@ -12,7 +12,7 @@ export const leaf = { borderRadius: 20, borderBottomLeftRadius: 5 } as const;
 export const MIN_TARGET = 48;
 
 /** Keeps content at a readable width on a wide window. */
-export const column = { width: '100%', maxWidth: 680, alignSelf: 'center' } as const;
+export const column = { width: '100%', maxWidth: 760, alignSelf: 'center' } as const;
 
 export const pressed = { opacity: 0.7 } as const;
 
@@ -22,6 +22,10 @@ export const useColors = (): Colors => useContext(ColorsContext);
 export const NarrowContext = createContext(false);
 /** True when a line holds only a few words, so that pictures and neighbours should give way. */
 export const useNarrow = (): boolean => useContext(NarrowContext);
+
+export const WideContext = createContext(false);
+/** True on a desktop or a tablet, where parts can stand side by side. */
+export const useWide = (): boolean => useContext(WideContext);
 
 export const ShortContext = createContext(false);
 /** True when the window holds only a few lines, so that little should be pinned to its edges. */

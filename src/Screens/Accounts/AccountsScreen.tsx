@@ -22,7 +22,7 @@ export function AccountsScreen() {
       renderItem={(account) => (
         <Card>
           <LinkRow
-            picture={<Avatar name={account.displayName} />}
+            picture={<Avatar name={account.displayName} size={44} />}
             onPress={() => navigator.navigate('Account', { id: account.id })}
           >
             <AccountSummary account={account} />

@@ -5,6 +5,8 @@ import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import { useWide } from '../../components/theme';
 import { useOverviewQuery } from '../../store/staff';
 import { useFresh } from '../shared/useFresh';
 import { Destination } from './Destination';
@@ -12,36 +14,43 @@ import { Queues } from './Queues';
 
 export function AdminHomeScreen() {
   const overview = useFresh(useOverviewQuery());
+  const wide = useWide();
   return (
     <Page>
-      <Section title="Waiting for you">
-        <Loaded query={overview}>{(data) => <Queues overview={data} />}</Loaded>
-      </Section>
-      <Section title="Run the service">
-        <Card>
-          <Destination
-            screen="ComingSessions"
-            icon={CalendarDays}
-            tint="leaf"
-            title="Upcoming sessions"
-            detail="Cancel one for a family"
-          />
-          <Destination
-            screen="Accounts"
-            icon={KeyRound}
-            tint="lilac"
-            title="Accounts"
-            detail="Help someone who is locked out"
-          />
-          <Destination
-            screen="Admins"
-            icon={ShieldUser}
-            tint="plum"
-            title="Admins"
-            detail="Invite or remove a colleague"
-          />
-        </Card>
-      </Section>
+      <Stack gap={wide ? 'lg' : 'xl'} style={wide && { flexDirection: 'row' }}>
+        <Stack grow={wide}>
+          <Section title="Waiting for you">
+            <Loaded query={overview}>{(data) => <Queues overview={data} />}</Loaded>
+          </Section>
+        </Stack>
+        <Stack grow={wide}>
+          <Section title="Run the service">
+            <Card>
+              <Destination
+                screen="ComingSessions"
+                icon={CalendarDays}
+                tint="leaf"
+                title="Upcoming sessions"
+                detail="Cancel one for a family"
+              />
+              <Destination
+                screen="Accounts"
+                icon={KeyRound}
+                tint="lilac"
+                title="Accounts"
+                detail="Help someone who is locked out"
+              />
+              <Destination
+                screen="Admins"
+                icon={ShieldUser}
+                tint="plum"
+                title="Admins"
+                detail="Invite or remove a colleague"
+              />
+            </Card>
+          </Section>
+        </Stack>
+      </Stack>
     </Page>
   );
 }

@@ -21,7 +21,10 @@ interface Props {
 export function Destination({ screen, icon, tint, title, detail, waiting = [] }: Props) {
   const navigator = useNavigator();
   return (
-    <LinkRow picture={<Tile icon={icon} tint={tint} />} onPress={() => navigator.navigate(screen)}>
+    <LinkRow
+      picture={<Tile icon={icon} tint={tint} size={48} />}
+      onPress={() => navigator.navigate(screen)}
+    >
       <Text variant="strong">{title}</Text>
       {waiting.length > 0 ? (
         <Row wrap gap="xs">

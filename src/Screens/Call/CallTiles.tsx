@@ -82,7 +82,7 @@ function Caption({ label, muted }: { label: string; muted: boolean }) {
 const useStyles = makeStyles((colors) => ({
   stage: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
   fill: { position: 'absolute', inset: 0 },
-  behindVideo: { backgroundColor: colors.ink },
+  behindVideo: { backgroundColor: colors.stage },
   cover: { backgroundColor: colors.sunken },
   centre: {
     flexGrow: 1,

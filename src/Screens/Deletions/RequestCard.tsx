@@ -22,7 +22,17 @@ export function RequestCard({ user, now, busy, onComplete }: Props) {
   if (!requestedAt) return null;
 
   return (
-    <Card>
+    <Card
+      actions={
+        <Button
+          kind="danger"
+          label="Complete deletion"
+          accessibilityLabel={`Complete deletion for ${user.displayName}`}
+          busy={busy}
+          onPress={onComplete}
+        />
+      }
+    >
       <Row>
         <Avatar name={user.displayName} />
         <Stack grow style={{ gap: 0 }}>
@@ -39,13 +49,6 @@ export function RequestCard({ user, now, busy, onComplete }: Props) {
           {user.role === 'parent' ? 'Parent' : 'Therapist'} · due {dueDateLabel(requestedAt, now)}
         </Text>
       </Row>
-      <Button
-        kind="danger"
-        label="Complete deletion"
-        accessibilityLabel={`Complete deletion for ${user.displayName}`}
-        busy={busy}
-        onPress={onComplete}
-      />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useResetPasswordMutation } from '../../store/accounts';
 import type { ScreenProps } from '../../types/navigation';
+import { IncompleteLink } from '../shared/IncompleteLink';
 import { NewPasswordForm } from '../shared/NewPasswordForm';
 import { useBeginSignIn } from '../shared/useBeginSignIn';
 
@@ -7,5 +8,6 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   const [reset] = useResetPasswordMutation();
   const begin = useBeginSignIn();
   const token = route.params?.token ?? '';
+  if (!token) return <IncompleteLink />;
   return <NewPasswordForm onSave={(password) => begin(reset({ body: { password, token } }))} />;
 }

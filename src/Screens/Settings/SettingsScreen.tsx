@@ -1,3 +1,10 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { Avatar } from '../../components/Avatar';
@@ -6,6 +13,7 @@ import { LinkRow } from '../../components/LinkRow';
 import { Page } from '../../components/Page';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
 import { useUser } from '../../store/hooks';
 import { useMyProfileQuery } from '../../store/therapists';
 import { useNavigator } from '../shared/useNavigator';
@@ -34,18 +42,28 @@ export function SettingsScreen() {
           </Stack>
         </Row>
         {needsConfirming && (
-          <Entry label="Confirm your email address" onPress={() => navigate('ConfirmEmail')} />
+          <Entry
+            icon={Mail}
+            label="Confirm your email address"
+            onPress={() => navigate('ConfirmEmail')}
+          />
         )}
         {user.role === 'therapist' && (
-          <Entry label="Your profile" onPress={() => navigate('TherapistProfile')} />
+          <Entry
+            icon={UserRound}
+            label="Your profile"
+            onPress={() => navigate('TherapistProfile')}
+          />
         )}
-        <Entry label="Change name" onPress={() => setRenaming(true)} />
-        <Entry label="Change password" onPress={() => navigate('ChangePassword')} />
+        <Entry icon={Pencil} label="Change name" onPress={() => setRenaming(true)} />
+        <Entry icon={KeyRound} label="Change password" onPress={() => navigate('ChangePassword')} />
       </Card>
       <NotificationPreferences />
       <Card>
-        {user.role !== 'admin' && <Entry label="Support" onPress={() => navigate('Support')} />}
-        <Entry label="Privacy" onPress={() => navigate('Privacy')} />
+        {user.role !== 'admin' && (
+          <Entry icon={CircleQuestionMark} label="Support" onPress={() => navigate('Support')} />
+        )}
+        <Entry icon={ShieldCheck} label="Privacy" onPress={() => navigate('Privacy')} />
       </Card>
       <SignOutButton />
       <DataDeletion user={user} />
@@ -54,9 +72,9 @@ export function SettingsScreen() {
   );
 }
 
-function Entry({ label, onPress }: { label: string; onPress: () => void }) {
+function Entry({ icon, label, onPress }: { icon: LucideIcon; label: string; onPress: () => void }) {
   return (
-    <LinkRow onPress={onPress}>
+    <LinkRow picture={<Tile icon={icon} tint="sand" size={40} />} onPress={onPress}>
       <Text variant="strong">{label}</Text>
     </LinkRow>
   );

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useSetupMutation } from '../../store/accounts';
 import { accountRoutes } from '../../types/accounts';
 import type { ScreenProps } from '../../types/navigation';
+import { IncompleteLink } from '../shared/IncompleteLink';
 import { NewAccountFields } from '../shared/NewAccountFields';
 import { useBeginSignIn } from '../shared/useBeginSignIn';
 
@@ -20,6 +21,7 @@ export function SetupScreen({ route }: ScreenProps<'Setup'>) {
   const token = route.params?.token ?? '';
   const submission = useSubmit(form, (values) => begin(setup({ body: { ...values, token } })));
 
+  if (!token) return <IncompleteLink />;
   return (
     <Page footer={<SubmitButton label="Create admin account" submission={submission} />}>
       <Text>

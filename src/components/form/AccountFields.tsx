@@ -2,8 +2,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 import { IconButton } from '../IconButton';
-import { Row } from '../Stack';
+import { MIN_TARGET } from '../theme';
 import { Field } from './Field';
 import { Input } from './Input';
 import { TextField, type Bound } from './TextField';
@@ -41,7 +42,7 @@ export function PasswordField<Values extends FieldValues>({
       hint={isNew ? 'At least 8 characters.' : undefined}
       error={fieldState.error?.message}
     >
-      <Row gap="xs">
+      <View style={{ justifyContent: 'center' }}>
         <Input
           label={label}
           ref={field.ref}
@@ -53,14 +54,16 @@ export function PasswordField<Values extends FieldValues>({
           autoComplete={isNew ? 'new-password' : 'current-password'}
           autoCapitalize="none"
           autoCorrect={false}
-          style={{ flex: 1 }}
+          style={{ paddingRight: MIN_TARGET }}
         />
-        <IconButton
-          icon={shown ? EyeOff : Eye}
-          label={shown ? 'Hide what you typed' : 'Show what you typed'}
-          onPress={() => setShown(!shown)}
-        />
-      </Row>
+        <View style={{ position: 'absolute', right: 2 }}>
+          <IconButton
+            icon={shown ? EyeOff : Eye}
+            label={shown ? 'Hide what you typed' : 'Show what you typed'}
+            onPress={() => setShown(!shown)}
+          />
+        </View>
+      </View>
     </Field>
   );
 }

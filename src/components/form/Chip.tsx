@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { Pressable, type ViewStyle } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { makeStyles, MIN_TARGET, pressed, radius, space, useColors } from '../theme';
+import { makeStyles, MIN_TARGET, pressed, radius, space, useColors, useNarrow } from '../theme';
 import { pressOnSpace } from './pressOnSpace';
 
 interface Props {
@@ -20,7 +20,8 @@ export function Chip({ label, role, checked, onPress, icon, accessibilityLabel, 
   const styles = useStyles();
   const colors = useColors();
   const ink = checked ? colors.onAccent : colors.ink;
-  const shownIcon = checked && role === 'checkbox' ? Check : icon;
+  const narrow = useNarrow();
+  const shownIcon = checked && role === 'checkbox' ? Check : !narrow && icon;
 
   return (
     <Pressable
@@ -28,7 +29,12 @@ export function Chip({ label, role, checked, onPress, icon, accessibilityLabel, 
       aria-checked={checked}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={(state) => [styles.chip, style, checked && styles.checked, state.pressed && pressed]}
+      style={(state) => [
+        styles.chip,
+        style ?? (narrow && styles.filling),
+        checked && styles.checked,
+        state.pressed && pressed,
+      ]}
       {...pressOnSpace(onPress)}
     >
       {shownIcon && <Icon icon={shownIcon} color={ink} size={18} />}
@@ -55,5 +61,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.edge,
     backgroundColor: colors.surface,
   },
+  filling: { flexGrow: 1 },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

@@ -29,10 +29,15 @@ export function DateField<Values extends FieldValues>({ label, hint, ...bound }:
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Row role="group" aria-label={label} style={{ maxWidth: 360, alignItems: 'flex-end' }}>
+      <Row
+        gap="sm"
+        role="group"
+        aria-label={label}
+        style={{ maxWidth: 360, alignItems: 'flex-end' }}
+      >
         {PARTS.map(({ key, label: part, flex }) => (
           <Stack key={key} gap="xs" style={{ flex }}>
-            <Text variant="small" tone="muted" aria-hidden>
+            <Text variant="small" tone="muted" maxFontSizeMultiplier={1.5} aria-hidden>
               {part}
             </Text>
             <Input

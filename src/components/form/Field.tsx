@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
-import { useColors } from '../theme';
+import { useColors, useNarrow } from '../theme';
 import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldProps {
@@ -14,11 +14,12 @@ export interface FieldProps {
 
 export function FieldError({ message }: { message: string | undefined }) {
   const colors = useColors();
+  const narrow = useNarrow();
   useAnnouncement(message);
   if (!message) return null;
   return (
     <Row accessible role="alert" gap="xs" style={{ alignItems: 'flex-start' }}>
-      <Icon icon={CircleAlert} color={colors.danger} size={20} />
+      {!narrow && <Icon icon={CircleAlert} color={colors.danger} size={20} />}
       <Text variant="label" tone="danger">
         {message}
       </Text>

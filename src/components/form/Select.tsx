@@ -1,6 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Platform, View, type ViewStyle } from 'react-native';
-import { useColors } from '../theme';
+import { Icon } from '../Icon';
+import { space, useColors } from '../theme';
 import { useControlStyles } from './controlStyles';
 
 interface Props<Value> {
@@ -9,6 +11,10 @@ interface Props<Value> {
   value: Value;
   onChange: (value: Value) => void;
 }
+
+// A browser's own arrow is tiny and touches the edge, so one is drawn in its place.
+const underArrow = { appearance: 'none', textOverflow: 'ellipsis', paddingRight: space.xxl };
+const arrow = { position: 'absolute', right: space.sm, pointerEvents: 'none' } as const;
 
 /** The platform's own picker. */
 export function Select<Value extends string>({ label, options, value, onChange }: Props<Value>) {
@@ -20,7 +26,7 @@ export function Select<Value extends string>({ label, options, value, onChange }
       selectedValue={value}
       onValueChange={(chosen) => onChange(chosen)}
       dropdownIconColor={colors.ink}
-      style={Platform.OS === 'web' ? styles.box : { color: colors.ink }}
+      style={Platform.OS === 'web' ? [styles.box, underArrow] : { color: colors.ink }}
       // iOS shows a wheel, whose full height would push the form off a small screen.
       itemStyle={{ height: 112, fontSize: 17, color: colors.ink }}
     >
@@ -29,7 +35,16 @@ export function Select<Value extends string>({ label, options, value, onChange }
       ))}
     </Picker>
   );
-  if (Platform.OS === 'web') return picker;
+  if (Platform.OS === 'web') {
+    return (
+      <View style={{ justifyContent: 'center' }}>
+        {picker}
+        <View style={arrow}>
+          <Icon icon={ChevronDown} color={colors.ink} />
+        </View>
+      </View>
+    );
+  }
   return (
     <View style={[styles.box as ViewStyle, { paddingHorizontal: 0, paddingVertical: 0 }]}>
       {picker}

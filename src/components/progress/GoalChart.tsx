@@ -28,8 +28,8 @@ export function GoalChart({ goal, scores }: { goal: Goal; scores: GoalScore[] })
 
   return (
     <Card>
-      <Row style={{ alignItems: 'flex-start' }}>
-        <Stack grow style={{ gap: 2 }}>
+      <Row wrap style={{ alignItems: 'flex-start' }}>
+        <Stack style={{ gap: 2, flexGrow: 1, flexShrink: 1, flexBasis: 170 }}>
           <Text variant="strong">{goal.title}</Text>
           <Text variant="small" tone="muted">
             {first && latest ? trend(first, latest) : 'No scores yet'}
@@ -45,7 +45,7 @@ export function GoalChart({ goal, scores }: { goal: Goal; scores: GoalScore[] })
       )}
       {first && latest && first !== latest && (
         <Row gap="xs" style={{ justifyContent: 'space-between', marginVertical: -12 }}>
-          <Text variant="small" tone="muted" style={{ marginLeft: 24 }}>
+          <Text variant="small" tone="muted" maxFontSizeMultiplier={1} style={{ marginLeft: 24 }}>
             {dateOf(first)}
           </Text>
           <Button
@@ -53,7 +53,7 @@ export function GoalChart({ goal, scores }: { goal: Goal; scores: GoalScore[] })
             label={listed ? 'Hide scores' : 'List scores'}
             onPress={() => setListed(!listed)}
           />
-          <Text variant="small" tone="muted">
+          <Text variant="small" tone="muted" maxFontSizeMultiplier={1}>
             {dateOf(latest)}
           </Text>
         </Row>

@@ -3,16 +3,18 @@ import { Card } from '../Card';
 import { Fact } from '../Fact';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
+import { useNarrow } from '../theme';
 import { Tile } from '../Tile';
 import { therapyLooks, therapyName } from '../wording/therapies';
 import { localDate, longDateLabel } from '../wording/times';
 import { AdviceBanner } from './AdviceBanner';
 
 export function NoteCard({ note, now }: { note: SessionNote; now: number }) {
+  const narrow = useNarrow();
   return (
     <Card>
       <Row>
-        <Tile {...therapyLooks[note.therapyType]} size={44} />
+        {!narrow && <Tile {...therapyLooks[note.therapyType]} size={44} />}
         <Stack grow style={{ gap: 0 }}>
           <Text variant="strong">{longDateLabel(localDate(note.sessionAt), now)}</Text>
           <Text variant="small" tone="muted">
