@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { OperatorError } from '../server/platform/OperatorError';
 import { runProgram } from '../server/platform/runProgram';
 import { exportApp } from './web/exportApp';
+import { FIRST_SCRIPT_LIMIT, firstScriptBytes } from './web/firstScriptBytes';
 
 // Bundling for the phones catches imports that only the browser accepts.
 const platforms = ['android', 'ios', 'web'];
@@ -26,6 +27,11 @@ await runProgram(async () => {
       const bytes = await bundleBytes(output, platform);
       if (bytes === 0) throw new OperatorError(`The ${platform} bundle is empty.`);
       console.log(`${platform}: ${(bytes / 2 ** 20).toFixed(1)} MB`);
+    }
+    const first = firstScriptBytes(output);
+    console.log(`web, before the first screen: ${Math.round(first / 1000)} KB gzipped`);
+    if (first > FIRST_SCRIPT_LIMIT) {
+      throw new OperatorError(`That is over the limit of ${FIRST_SCRIPT_LIMIT / 1000} KB.`);
     }
   } finally {
     await rm(output, { recursive: true, force: true });

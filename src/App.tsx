@@ -1,12 +1,12 @@
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConfirmProvider } from './components/ConfirmProvider';
 import { DeviceProviders } from './components/DeviceProviders';
-import { fontFiles } from './components/fontFiles';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastProvider } from './components/ToastProvider';
+import { useFontsReady } from './components/useFontsReady';
 import { PhotoProvider } from './Screens/navigation/PhotoProvider';
 import { RootNavigator } from './Screens/navigation/RootNavigator';
 import { credentials } from './services/credentials';
@@ -20,7 +20,7 @@ export function App() {
   const [store] = useState(() =>
     createStore({ serverUrl: serverUrl(), credentials, storage: createDeviceStorage(), shelf }),
   );
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const fontsReady = useFontsReady();
 
   useEffect(() => {
     void store.dispatch(restoreSignIn());
@@ -32,11 +32,17 @@ export function App() {
       <DeviceProviders>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          <PhotoProvider>
-            <ConfirmProvider>
-              <ToastProvider>{(fontsLoaded || fontError) && <RootNavigator />}</ToastProvider>
-            </ConfirmProvider>
-          </PhotoProvider>
+          <ErrorBoundary>
+            {(restarted) => (
+              <PhotoProvider>
+                <ConfirmProvider>
+                  <ToastProvider>
+                    {fontsReady && <RootNavigator afresh={restarted} />}
+                  </ToastProvider>
+                </ConfirmProvider>
+              </PhotoProvider>
+            )}
+          </ErrorBoundary>
         </SafeAreaProvider>
       </DeviceProviders>
     </Provider>

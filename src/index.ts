@@ -1,4 +1,6 @@
 import 'react-native-get-random-values';
+// A call's ticket is in the page's address, which navigation is about to rewrite.
+import './services/video/watchTickets';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { pushService } from './services/push';

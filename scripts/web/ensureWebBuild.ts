@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { exportApp, projectRoot } from './exportApp';
 import { inputsHash } from './inputsHash';
+import { preloadFonts } from './preloadFonts';
 
 const STAMP = '.inputs';
 const COMPRESSIBLE = /\.(js|css|ttf)$/;
@@ -10,7 +11,10 @@ const COMPRESSIBLE = /\.(js|css|ttf)$/;
 // The two higher levels take many times as long, which the first `npm start` would wait for.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
-const exportForWeb = (outputDir: string) => exportApp(outputDir, ['--platform', 'web']);
+async function exportForWeb(outputDir: string): Promise<void> {
+  await exportApp(outputDir, ['--platform', 'web']);
+  await preloadFonts(outputDir);
+}
 
 /**
  * Builds the browser app into dist/web if that is missing or stale, and returns the folder. It is

@@ -14,13 +14,16 @@ const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 // inlined. A folder of our own keeps a phone build's server address out of the browser app.
 const metroTemp = join(projectRoot, 'node_modules/.cache/online-kids-therapy/metro');
 
-/** Runs `expo export` offline, with no EXPO_PUBLIC_ setting. It prints only if it fails. */
-export async function exportApp(outputDir: string, options: string[]): Promise<void> {
+export const exportApp = (outputDir: string, options: string[]): Promise<void> =>
+  runExpo(['export', '--output-dir', outputDir, ...options]);
+
+/** Runs an Expo command offline, with no EXPO_PUBLIC_ setting. It prints only if it fails. */
+export async function runExpo(command: string[]): Promise<void> {
   await mkdir(metroTemp, { recursive: true });
   const inherited = Object.entries(process.env).filter(
     ([name]) => !name.startsWith('EXPO_PUBLIC_'),
   );
-  const expo = spawn(process.execPath, [expoCli, 'export', '--output-dir', outputDir, ...options], {
+  const expo = spawn(process.execPath, [expoCli, ...command], {
     cwd: projectRoot,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { callMemory } from '../../services/video/callMemory';
-import { video } from '../../services/video/video';
+import { watchTickets } from '../../services/video/watchTickets';
 import { useJoinAgainMutation, useJoinWithTicketMutation } from '../../store/calls';
 import { CallMessage } from './CallMessage';
 import { CallVisit } from './CallVisit';
@@ -14,7 +14,7 @@ export function CallTicketScreen() {
   const [tokenBeforeReload] = useState(callMemory.token);
   const isFocused = useIsFocused();
 
-  useEffect(() => (video.watchTickets ? video.watchTickets(setTicket) : setTicket(null)), []);
+  useEffect(() => watchTickets(setTicket), []);
 
   // A ticket works once, so every later join shows the token that it was traded for.
   const join = useMemo(() => {

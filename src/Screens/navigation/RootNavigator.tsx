@@ -5,6 +5,7 @@ import { useReducedMotion } from '../../components/useReducedMotion';
 import { watchNetwork } from '../../services/watchNetwork';
 import { useAppSelector } from '../../store/hooks';
 import { useOfflineSync } from '../../store/offline/useOfflineSync';
+import { prefetchLater } from './later';
 import { destinationOf, linking, mayOpen, stateFor, type Destination } from './linking';
 import { ScreenHeader } from './ScreenHeader';
 import { screens, type Viewer } from './screens';
@@ -13,18 +14,20 @@ import { useNoPushes } from './usePushes';
 
 const Stack = createStackNavigator();
 
-export function RootNavigator() {
+/** `afresh` starts on the first screen, whatever the address. */
+export function RootNavigator({ afresh }: { afresh: boolean }) {
   const { restored, user } = useAppSelector((state) => state.auth);
   const viewer: Viewer = user?.role ?? 'guest';
   useOfflineSync(watchNetwork);
   const theme = useNavigationTheme();
   const reducedMotion = useReducedMotion();
   useNoPushes(restored && !user);
+  useEffect(() => (restored ? prefetchLater() : undefined), [restored]);
 
   // A link that needs a sign-in is kept until there is one.
   const awaited = useRef<Destination>(undefined);
   // Each user gets a navigator of their own. Only the first of them starts from the address.
-  const started = useRef(false);
+  const started = useRef(afresh);
   const links = useMemo(
     () => ({
       ...linking,

@@ -28,8 +28,6 @@ export interface VideoService {
   start(access: CallAccess, sending: Sending, report: ReportCallEvent): Call;
   /** Only on phones, which hand the direct provider's calls to their browser. */
   openInBrowser?(ticket: string): Promise<void>;
-  /** Only in browsers. Gives the page's ticket, then any later one. Returns a way to stop. */
-  watchTickets?(listener: (ticket: string | null) => void): () => void;
 }
 
 /** What a call needs in order to outlast a reload of its page. */
