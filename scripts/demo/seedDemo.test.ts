@@ -2,8 +2,11 @@ import { expect, onTestFinished, test } from 'vitest';
 import { canJoin } from '../../src/rules/sessions';
 import { accountRoutes } from '../../src/types/accounts';
 import { bookingRoutes } from '../../src/types/bookings';
+import { fileRoutes } from '../../src/types/files';
 import { noteRoutes } from '../../src/types/notes';
+import { notificationRoutes } from '../../src/types/notifications';
 import { therapistRoutes } from '../../src/types/therapists';
+import { ticketRoutes } from '../../src/types/tickets';
 import { startSchool } from '../../test/support/school';
 import { seedDemo } from './seedDemo';
 
@@ -31,7 +34,16 @@ test.each([
   const sessions = await school.call(parent, bookingRoutes.bookings);
   expect(sessions.items.filter(({ status }) => status === 'booked').length).toBeGreaterThan(2);
 
+  const unread = await school.call(parent, notificationRoutes.unread);
+  expect(unread.count).toBeGreaterThan(0);
+  expect(unread.count).toBeLessThan(9);
+  const therapist = await signIn(emails.therapist);
+  expect((await school.call(therapist, fileRoutes.files, { params })).items).toHaveLength(1);
+  const tickets = await school.call(await signIn(emails.admin), ticketRoutes.ticketQueue);
+  expect(tickets.items.map(({ status }) => status)).toEqual(['open', 'answered']);
+
   const staff = await school.call(await signIn(emails.admin), therapistRoutes.allTherapists);
   expect(staff.items).toHaveLength(5);
+  expect(staff.items.filter(({ verified }) => verified)).toHaveLength(2);
   expect(staff.items[0]).toMatchObject({ email: emails.applicant, status: 'pending' });
 });

@@ -8,6 +8,7 @@ import { availabilityRoutes, type AvailabilityBlock } from '../../src/types/avai
 import { bookingRoutes, type Booking } from '../../src/types/bookings';
 import { createBuilders, PASSWORD } from '../../test/support/builders';
 import { createClient } from '../../test/support/client';
+import { addEverydayLife } from './addEverydayLife';
 import { occupationalCourse, speechCourse, type Course } from './courses';
 import * as people from './people';
 
@@ -90,6 +91,10 @@ export async function seedDemo({ app, db, clock }: EmptySchool, timezone = 'UTC'
   const { id } = await bookSpeech(soon);
   await setHours(staff.speech, blocksOf(people.therapists.speech, timezone));
 
+  const joinable = await client.call(parent, bookingRoutes.booking, { params: { id } });
+  const admin = await make.admin();
+  await addEverydayLife(client, clock, now, { parent, admin, staff, joinable });
+
   clock.set(now);
   await make.applicant(withHours(people.applicant));
   return {
@@ -98,9 +103,9 @@ export async function seedDemo({ app, db, clock }: EmptySchool, timezone = 'UTC'
       parent: people.parent.email,
       therapist: people.therapists.speech.email,
       applicant: people.applicant.email,
-      admin: (await make.admin()).user.email,
+      admin: admin.user.email,
     },
-    joinable: await client.call(parent, bookingRoutes.booking, { params: { id } }),
+    joinable,
   };
 }
 

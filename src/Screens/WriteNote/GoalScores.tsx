@@ -54,6 +54,7 @@ export function GoalScores({ control, lastScores }: Props) {
               <Choices<number | null>
                 label={`Score for ${goal.title || 'the new goal'}`}
                 options={SCORES}
+                cellWidth={48}
                 selected={[field.value]}
                 onPress={field.onChange}
               />
