@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Row, Stack } from './Stack';
+import { Stack } from './Stack';
 import { makeStyles, radius, space, useNarrow, useWide } from './theme';
 
 interface Props {
@@ -12,20 +12,14 @@ export function Card({ children, actions }: Props) {
   const styles = useStyles();
   const narrow = useNarrow();
   const wide = useWide();
-  if (wide && actions) {
-    return (
-      <Row gap="xl" style={styles.card}>
-        <Stack grow>{children}</Stack>
-        <Stack gap="sm" style={styles.beside}>
-          {actions}
-        </Stack>
-      </Row>
-    );
-  }
+  const card = [styles.card, narrow && styles.tight];
+  if (!actions) return <Stack style={card}>{children}</Stack>;
   return (
-    <Stack style={[styles.card, narrow && styles.tight]}>
-      {children}
-      {actions}
+    <Stack style={[card, wide && styles.row]}>
+      <Stack grow={wide}>{children}</Stack>
+      <Stack gap="sm" style={wide && styles.beside}>
+        {actions}
+      </Stack>
     </Stack>
   );
 }
@@ -39,5 +33,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tight: { padding: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
   beside: { width: 240 },
 }));

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Footer } from './Footer';
 import { KeyboardAwareScroll } from './KeyboardAwareScroll';
 import { Stack } from './Stack';
-import { column, space, useShort, useWide } from './theme';
+import { column, space, useNarrow, useWide } from './theme';
 
 interface Props {
   children: ReactNode;
@@ -14,7 +14,8 @@ interface Props {
 /** A scrolling screen. Its footer is pinned, unless that would leave too little to read. */
 export function Page({ children, footer }: Props) {
   const { bottom } = useSafeAreaInsets();
-  const short = useShort();
+  // Not by height: a keyboard changes that, and a footer that moves loses its state.
+  const narrow = useNarrow();
   // On a desktop a short form's action follows its last field, not the foot of the window.
   const hugs = useWide() && Boolean(footer);
   return (
@@ -22,10 +23,10 @@ export function Page({ children, footer }: Props) {
       <KeyboardAwareScroll keyboardShouldPersistTaps="handled" style={hugs && { flexGrow: 0 }}>
         <Stack gap="xl" style={[column, { padding: space.lg, paddingBottom: space.xl + bottom }]}>
           {children}
-          {short && footer ? <Stack gap="sm">{footer}</Stack> : null}
+          {narrow && footer ? <Stack gap="sm">{footer}</Stack> : null}
         </Stack>
       </KeyboardAwareScroll>
-      {footer && !short ? <Footer>{footer}</Footer> : null}
+      {footer && !narrow ? <Footer>{footer}</Footer> : null}
     </View>
   );
 }

@@ -69,7 +69,7 @@ function Control({ label, icon, look, disabled, onPress }: ControlProps) {
       <View style={[styles.face, styles[look]]}>
         <Icon icon={icon} size={26} color={look === 'on' ? colors.ink : colors.onAccent} />
       </View>
-      <Text variant="label" centered>
+      <Text variant="label" maxFontSizeMultiplier={1.2} centered>
         {label}
       </Text>
     </Pressable>

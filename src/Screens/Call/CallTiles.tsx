@@ -1,12 +1,13 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
+import { KeyboardAwareScroll } from '../../components/KeyboardAwareScroll';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { makeStyles, radius, space, useColors } from '../../components/theme';
+import { makeStyles, radius, space, useColors, useNarrow } from '../../components/theme';
 import type { Call } from '../../services/video/VideoService';
 import type { CallState } from '../../types/calls';
 import { peerStatus } from './wording';
@@ -22,6 +23,7 @@ interface Props {
 /** The other person fills the space; one's own picture sits in a corner. */
 export function CallTiles({ state, peerName, Picture, action }: Props) {
   const styles = useStyles();
+  const narrow = useNarrow();
   const status = peerStatus(state, peerName);
   const { width, height } = useWindowDimensions();
   const long = Math.max(128, Math.min(240, Math.max(width, height) / 6));
@@ -39,7 +41,13 @@ export function CallTiles({ state, peerName, Picture, action }: Props) {
         <Picture side="peer" />
       </View>
       {status && (
-        <ScrollView style={[styles.fill, styles.cover]} contentContainerStyle={styles.centre}>
+        <KeyboardAwareScroll
+          style={[styles.fill, styles.cover]}
+          contentContainerStyle={[
+            styles.centre,
+            narrow && { padding: space.md, paddingTop: selfSize.height + space.lg },
+          ]}
+        >
           <Avatar name={peerName} size={96} />
           <Stack role="status" gap="xs" style={styles.words}>
             <Text variant="heading" centered>
@@ -50,7 +58,7 @@ export function CallTiles({ state, peerName, Picture, action }: Props) {
             </Text>
           </Stack>
           {action}
-        </ScrollView>
+        </KeyboardAwareScroll>
       )}
       {state.phase === 'connected' && state.peer?.microphone === false && (
         <Caption muted label={`${peerName} is muted`} />
@@ -72,7 +80,7 @@ function Caption({ label, muted }: { label: string; muted: boolean }) {
   return (
     <Row gap="xs" style={useStyles().caption}>
       {muted && <Icon icon={MicOff} size={16} color={onAccent} />}
-      <Text variant="label" color={onAccent} numberOfLines={1}>
+      <Text variant="label" color={onAccent} maxFontSizeMultiplier={1.2} numberOfLines={1}>
         {label}
       </Text>
     </Row>

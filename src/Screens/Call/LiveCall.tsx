@@ -37,12 +37,12 @@ export function LiveCall({ access, sendingAtStart, onSetDevice, onRetry, onEnd }
   return (
     <SafeAreaView style={styles.screen}>
       <Stack gap="sm" grow style={styles.content}>
-        <Row gap="lg" style={styles.heading}>
-          <Text variant="heading" aria-level={1} numberOfLines={1}>
+        <Row wrap gap="lg" style={styles.heading}>
+          <Text variant="heading" aria-level={1} maxFontSizeMultiplier={1.2} numberOfLines={1}>
             {access.peerName}
           </Text>
           {access.childName ? (
-            <Text variant="small" tone="muted" numberOfLines={1}>
+            <Text variant="small" tone="muted" maxFontSizeMultiplier={1.2} numberOfLines={1}>
               Session for {access.childName}
             </Text>
           ) : null}
@@ -87,5 +87,10 @@ export function LiveCall({ access, sendingAtStart, onSetDevice, onRetry, onEnd }
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   content: { padding: space.sm },
-  heading: { justifyContent: 'space-between', paddingHorizontal: space.sm, minHeight: 36 },
+  heading: {
+    justifyContent: 'space-between',
+    paddingHorizontal: space.sm,
+    minHeight: 36,
+    rowGap: 0,
+  },
 }));

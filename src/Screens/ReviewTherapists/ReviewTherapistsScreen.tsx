@@ -7,8 +7,7 @@ import { SearchField } from '../../components/form/SearchField';
 import { LinkRow } from '../../components/LinkRow';
 import { allItems, List } from '../../components/List';
 import { NoMatches } from '../../components/NoMatches';
-import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { PersonLines } from '../../components/PersonLines';
 import { TherapistStatusTag } from '../../components/TherapistStatusTag';
 import { VerifiedBadge } from '../../components/VerifiedBadge';
 import { useAllTherapistsInfiniteQuery } from '../../store/therapists';
@@ -27,17 +26,15 @@ export function ReviewTherapistsScreen() {
       renderItem={(therapist) => (
         <Card>
           <LinkRow
-            picture={<Avatar name={therapist.displayName} photoUrl={therapist.photoUrl} />}
+            picture={
+              <Avatar name={therapist.displayName} photoUrl={therapist.photoUrl} size={44} />
+            }
             onPress={() => navigator.navigate('ReviewTherapist', { id: therapist.userId })}
           >
-            <Text variant="strong">{therapist.displayName}</Text>
-            <Text variant="small" tone="muted">
-              {therapist.email}
-            </Text>
-            <Row wrap gap="xs">
+            <PersonLines person={therapist}>
               <TherapistStatusTag status={therapist.status} />
               <VerifiedBadge therapist={therapist} />
-            </Row>
+            </PersonLines>
           </LinkRow>
         </Card>
       )}

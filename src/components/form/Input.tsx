@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useColors } from '../theme';
+import { useColors, useNarrow } from '../theme';
 import { useControlStyles } from './controlStyles';
 
 export interface InputProps extends TextInputProps {
@@ -12,13 +12,19 @@ export interface InputProps extends TextInputProps {
 export function Input({ label, invalid, style, ...rest }: InputProps) {
   const styles = useControlStyles();
   const colors = useColors();
+  const narrow = useNarrow();
   return (
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
-      style={[styles.box, rest.multiline && styles.multiline, invalid && styles.invalid, style]}
+      style={[
+        styles.box,
+        rest.multiline && [styles.multiline, narrow && styles.taller],
+        invalid && styles.invalid,
+        style,
+      ]}
       {...rest}
     />
   );

@@ -15,5 +15,6 @@ export const useControlStyles = makeStyles((colors) => ({
     color: colors.ink,
   },
   multiline: { minHeight: 128, paddingVertical: space.md, textAlignVertical: 'top' },
+  taller: { minHeight: 240 },
   invalid: { borderColor: colors.danger, borderWidth: 2 },
 }));

@@ -1,0 +1,55 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+import { startTour } from '../tour/startTour';
+import { stops } from '../tour/stops';
+import { setDisplay, setScheme, tourGuide } from '../tour/visit';
+
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+/** The only rules of those whose result depends on the theme. */
+const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
+
+const test = base.extend<object, { visit: Awaited<ReturnType<typeof tourGuide>> }>({
+  visit: [
+    async ({ browser }, provide) => {
+      const tour = await startTour();
+      await provide(await tourGuide(browser, tour));
+      await tour.close();
+    },
+    { scope: 'worker' },
+  ],
+});
+
+const faultsIn = ({ violations }) =>
+  violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+  );
+
+/** The words and controls that reach past a side of the window. */
+const overflowing = (page: Page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"], input, select, textarea, [tabindex="0"], svg')]
+      .filter((element) => element.checkVisibility({ visibilityProperty: true }))
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return left < -1 || right > innerWidth + 1;
+      })
+      .map((element) => element.textContent || element.outerHTML.slice(0, 200)),
+  );
+
+for (const stop of stops) {
+  test(`${stop.name} meets WCAG 2.2 AA and fits a small phone with large text`, async ({
+    visit,
+  }) => {
+    const page = await visit(stop);
+    // This mode needs no second tab, and leaves axe in the page for the second run.
+    const light = faultsIn(
+      await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_22_AA).analyze(),
+    );
+    await setScheme(page, 'dark');
+    const dark = faultsIn(await page.evaluate((runOnly) => axe.run({ runOnly }), COLOR_RULES));
+    await setDisplay(page, 'large');
+    expect({ light, dark }).toEqual({ light: [], dark: [] });
+    await expect.poll(() => overflowing(page), { timeout: 10_000 }).toEqual([]);
+    await page.close();
+  });
+}

@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+import { seedDemo } from '../../scripts/demo/seedDemo';
+import { serveWebApp } from '../../server/platform/webApp';
+import { accountRoutes, type Signed } from '../../src/types/accounts';
+import { bookingRoutes } from '../../src/types/bookings';
+import { tokenIn } from '../support/builders';
+import { startSchool, type School } from '../support/school';
+import { pdf, plain } from '../support/sampleFiles';
+import { request } from '../upgrade/fillSchool';
+
+const WEB_BUILD = fileURLToPath(new URL('../../dist/web', import.meta.url));
+const NOW = '2027-03-02T15:00:00Z';
+export const TOUR_ZONE = 'America/New_York';
+
+export type Tour = Awaited<ReturnType<typeof startTour>>;
+export type Visitor = keyof Tour['visitors'];
+
+/** The demo school with something on every screen, and a school on its first day. */
+export async function startTour() {
+  const schools = [await startSchool({ now: NOW }), await startSchool({ now: NOW, mail: true })];
+  const [busy, fresh] = schools as [School, School];
+  for (const { app } of schools) await serveWebApp(app, WEB_BUILD);
+  const { ids, ...people } = await fill(busy);
+  const [busyUrl, freshUrl] = [await busy.listen(), await fresh.listen()];
+  const inBusy = (person?: Signed) => ({ baseURL: busyUrl, person });
+  const inFresh = (person?: Signed) => ({ baseURL: freshUrl, person });
+
+  return {
+    ids,
+    visitors: {
+      guest: inFresh(),
+      parent: inBusy(people.parent),
+      therapist: inBusy(people.therapist),
+      admin: inBusy(people.admin),
+      applicant: inBusy(people.applicant),
+      leaver: inBusy(people.leaver),
+      newTherapist: inBusy(people.newTherapist),
+      newFamily: inBusy(people.newFamily),
+      newParent: inFresh(await fresh.parent({ displayName: 'Alexandra Papadopoulos-Whitfield' })),
+      newAdmin: inFresh(await fresh.admin()),
+    },
+    async close() {
+      for (const school of schools) {
+        school.app.server.closeAllConnections();
+        await school.close();
+      }
+    },
+  };
+}
+
+async function fill(school: School) {
+  const { emails, password, joinable } = await seedDemo(school, TOUR_ZONE);
+  const signIn = (email: string) =>
+    school.call(null, accountRoutes.login, { body: { email, password } });
+  const as = (who: Signed, line: string, body?: object) =>
+    request(school, who.accessToken, line, body);
+  const parent = await signIn(emails.parent);
+  const therapist = await signIn(emails.therapist);
+  const admin = await signIn(emails.admin);
+  const applicant = await signIn(emails.applicant);
+
+  const { items } = await school.call(therapist, bookingRoutes.bookings);
+  const inOrder = items.toSorted((one, other) => one.startAt.localeCompare(other.startAt));
+  const coming = inOrder.at(-1)!;
+  const past = inOrder.findLast(({ status }) => status === 'completed')!;
+
+  const [photo, report, ticket] = [randomUUID(), randomUUID(), randomUUID()];
+  const files = `PUT /children/${joinable.childId}/files`;
+  await as(parent, `${files}/${report}?name=Hearing%20test%20report.pdf`, pdf());
+  const drawing = await plain(800, 600, 'cadetblue').png().toBuffer();
+  await as(parent, `${files}/${photo}?name=Drawing.png`, drawing);
+  await as(parent, `PATCH /files/${report}`, { sharedWith: [therapist.user.id] });
+
+  const question = { subject: 'No sound in our last session', body: 'We could see but not hear.' };
+  const answer = { id: randomUUID(), body: 'Sorry about that. Please try with headphones.' };
+  await as(parent, 'POST /tickets', { id: ticket, bookingId: past.id, ...question });
+  await as(admin, `POST /tickets/${ticket}/messages`, answer);
+  await as(therapist, 'POST /tickets', { ...question, id: randomUUID(), subject: 'Half term' });
+  const day = coming.startAt.slice(0, 10);
+  await as(therapist, 'POST /me/time-off', { id: randomUUID(), firstDay: day, lastDay: day });
+
+  const { user } = await school.parent({ displayName: 'Robin Ellis' });
+  await as(await signIn(user.email), 'POST /me/deletion');
+  const token = tokenIn((await as(admin, 'POST /admin/invitations')).path);
+  const colleague = { email: 'jo@example.com', displayName: 'Jo Bennett', password, token };
+  await school.call(null, accountRoutes.setup, { body: colleague });
+  const newTherapist = await school.applicant({ displayName: 'Yusuf Demir', blocks: [] });
+  await as(admin, `PATCH /admin/therapists/${newTherapist.user.id}`, { status: 'approved' });
+  const newFamily = await school.family({ displayName: 'Noor Haddad' });
+
+  return {
+    parent,
+    therapist,
+    admin,
+    applicant,
+    newFamily,
+    leaver: await signIn(user.email),
+    newTherapist,
+    ids: {
+      child: joinable.childId!,
+      newChild: newFamily.child.id,
+      parent: parent.user.id,
+      therapist: therapist.user.id,
+      applicant: applicant.user.id,
+      joinable: joinable.id,
+      coming: coming.id,
+      past: past.id,
+      photo,
+      report,
+      ticket,
+    },
+  };
+}

@@ -1,0 +1,127 @@
+import type { Page } from '@playwright/test';
+import type { ScreenName } from '../../src/types/navigation';
+import type { Visitor } from './startTour';
+
+/** The name of a button to press, or anything else to do. */
+export type Step = string | RegExp | ((page: Page) => Promise<unknown>);
+
+export interface Stop {
+  visitor: Visitor;
+  /** `:name` stands for one of the tour's ids. */
+  path: string;
+  steps: Step[];
+  /** The server answers every request with an error. */
+  failing?: boolean;
+}
+
+const at = (visitor: Visitor, path: string, ...steps: Step[]): Stop => ({ visitor, path, steps });
+const failing = (visitor: Visitor, path: string): Stop => ({ ...at(visitor, path), failing: true });
+
+const type = (label: string, text: string) => (page: Page) =>
+  page.getByRole('textbox', { name: label, exact: true }).fill(text);
+const see = (text: string | RegExp) => (page: Page) => page.getByText(text).first().waitFor();
+const chooseTime = (page: Page) =>
+  page
+    .getByRole('radio', { name: /[ap]m$/ })
+    .nth(1)
+    .click();
+
+/**
+ * Every screen in each of its states, with its dialogs. A new screen fails the type check until it
+ * is here. No stop changes what another one shows.
+ */
+// prettier-ignore
+const states = {
+  Welcome: { full: at('guest', '/welcome'), error: at('guest', '/welcome', 'Sign in') },
+  CreateAccount: { full: at('guest', '/create-account'), error: at('guest', '/create-account', 'Create account') },
+  CodeSignIn: {
+    full: at('guest', '/code'),
+    code: at('guest', '/code', type('Email', 'dana@example.com'), 'Email me a code', see('Six-digit code')),
+  },
+  ForgotPassword: { full: at('guest', '/forgot-password') },
+  Setup: { full: at('guest', '/setup?token=sample'), error: at('guest', '/setup') },
+  ResetPassword: { full: at('guest', '/reset?token=sample'), error: at('guest', '/reset') },
+  Privacy: { full: at('guest', '/privacy') },
+  CallTicket: { error: at('guest', '/call') },
+  ConfirmEmail: { full: at('newParent', '/confirm-email'), correct: at('newParent', '/confirm-email', 'Change the address') },
+  ChangePassword: { error: at('parent', '/change-password', 'Save password') },
+  Home: {
+    upcoming: at('parent', '/upcoming'),
+    'upcoming-empty': at('newParent', '/upcoming'),
+    'upcoming-error': failing('parent', '/upcoming'),
+    children: at('parent', '/children'),
+    'children-empty': at('newParent', '/children'),
+    progress: at('parent', '/progress'),
+    'progress-empty': at('newFamily', '/progress'),
+    today: at('therapist', '/today'),
+    'today-empty': at('newTherapist', '/today'),
+    'today-error': failing('therapist', '/today'),
+    schedule: at('therapist', '/schedule'),
+    clients: at('therapist', '/clients'),
+    'clients-empty': at('newTherapist', '/clients'),
+    applicant: at('applicant', '/'),
+    admin: at('admin', '/'),
+    'admin-empty': at('newAdmin', '/'),
+    'admin-error': failing('admin', '/'),
+  },
+  Settings: {
+    full: at('therapist', '/settings'),
+    leaving: at('leaver', '/settings'),
+    name: at('parent', '/settings', 'Change name'),
+    deletion: at('parent', '/settings', 'Request data deletion'),
+  },
+  Inbox: { full: at('parent', '/notifications'), empty: at('newParent', '/notifications'), error: failing('parent', '/notifications') },
+  AddChild: {
+    error: at('newParent', '/add-child', 'Save'),
+    leave: at('newParent', '/add-child', type("Child's name", 'Ari'), 'Back'),
+  },
+  EditChild: { full: at('parent', '/children/:child'), delete: at('parent', '/children/:child', 'Delete this profile') },
+  FindTherapist: { full: at('parent', '/therapists'), empty: at('newParent', '/therapists'), error: failing('parent', '/therapists') },
+  TherapistDetail: { full: at('parent', '/therapists/:therapist', chooseTime), error: failing('parent', '/therapists/:therapist') },
+  BookingConfirmed: { full: at('parent', '/sessions/:coming/confirmed') },
+  PastSessions: { full: at('parent', '/past-sessions'), empty: at('newParent', '/past-sessions') },
+  SessionDetail: {
+    full: at('parent', '/sessions/:coming'),
+    past: at('therapist', '/sessions/:past'),
+    cancel: at('parent', '/sessions/:coming', 'Cancel session'),
+    error: at('newFamily', '/sessions/:coming'),
+  },
+  Reschedule: { full: at('parent', '/sessions/:coming/reschedule', chooseTime) },
+  Files: {
+    full: at('parent', '/children/:child/files'),
+    empty: at('newFamily', '/children/:newChild/files'),
+    share: at('parent', '/children/:child/files', /^Change sharing/),
+    delete: at('parent', '/children/:child/files', 'Delete Drawing.png'),
+  },
+  FileViewer: { photo: at('parent', '/files/:photo'), document: at('therapist', '/files/:report'), error: at('therapist', '/files/:photo') },
+  Support: { full: at('parent', '/support'), empty: at('newParent', '/support') },
+  NewTicket: { full: at('parent', '/new-ticket'), error: at('newParent', '/new-ticket', 'Send') },
+  Ticket: { full: at('parent', '/tickets/:ticket'), staff: at('admin', '/tickets/:ticket') },
+  SupportQueue: { full: at('admin', '/support-queue'), empty: at('newAdmin', '/support-queue') },
+  TherapistProfile: { full: at('therapist', '/profile') },
+  WeeklyHours: { full: at('therapist', '/hours'), empty: at('newTherapist', '/hours') },
+  TimeOff: { full: at('therapist', '/time-off'), cancel: at('therapist', '/time-off', /^Cancel \d+ session/) },
+  ClientRecord: { full: at('therapist', '/clients/:child') },
+  WriteNote: { full: at('therapist', '/sessions/:past/note') },
+  ReviewTherapists: { full: at('admin', '/admin/therapists'), empty: at('newAdmin', '/admin/therapists'), error: failing('admin', '/admin/therapists') },
+  ReviewTherapist: { full: at('admin', '/admin/therapists/:applicant'), reason: at('admin', '/admin/therapists/:therapist', 'Suspend') },
+  ComingSessions: { full: at('admin', '/admin/sessions'), empty: at('newAdmin', '/admin/sessions'), cancel: at('admin', '/admin/sessions', /^Cancel/) },
+  Accounts: { full: at('admin', '/admin/accounts'), empty: at('admin', '/admin/accounts', (page) => page.getByLabel(/^Search/).fill('zzz'), see('Nothing matches')) },
+  Account: { full: at('admin', '/admin/accounts/:parent'), password: at('admin', '/admin/accounts/:parent', 'Make a password link'), free: at('admin', '/admin/accounts/:parent', 'Free this address') },
+  Admins: { full: at('admin', '/admin/admins'), link: at('admin', '/admin/admins', 'Invite an admin', see('Invitation link')), remove: at('admin', '/admin/admins', 'Remove Jo Bennett') },
+  Deletions: { full: at('admin', '/admin/deletions'), empty: at('newAdmin', '/admin/deletions'), complete: at('admin', '/admin/deletions', /^Complete deletion/) },
+  // Last, since joining marks the session as started.
+  Call: { early: at('parent', '/sessions/:coming/call'), waiting: at('parent', '/sessions/:joinable/call', see(/^Waiting for/)) },
+} satisfies Record<ScreenName, Record<string, Stop>>;
+
+export const stops = Object.entries(states).flatMap(([screen, ofScreen]) =>
+  Object.entries<Stop>(ofScreen).map(([state, stop]) => ({ name: `${screen}-${state}`, ...stop })),
+);
+
+/** The other screens while the server fails. They share one error state, so only pictures show them. */
+export const failingStops = Object.entries<Record<string, Stop>>(states).flatMap(
+  ([screen, { full, error }]) =>
+    full && !error && full.visitor !== 'guest'
+      ? [{ name: `${screen}-error`, ...failing(full.visitor, full.path) }]
+      : [],
+);
