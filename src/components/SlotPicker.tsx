@@ -17,6 +17,8 @@ interface Props {
   onChange: (startAt: string | undefined) => void;
 }
 
+const weekdayOf = (date: string): string => dateParts(date).weekday.slice(0, 3);
+
 /** The days that have open times, and the times of one of them, in this device's zone. */
 export function SlotPicker({ slots, now, value, onChange }: Props) {
   const styles = useStyles();
@@ -44,7 +46,7 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
           <Pressable
             key={date}
             role="button"
-            aria-label={longDateLabel(date, now)}
+            aria-label={`${weekdayOf(date)} ${shortDateLabel(date)}`}
             aria-current={date === day ? 'date' : undefined}
             accessibilityState={{ selected: date === day }}
             onPress={() => {
@@ -59,7 +61,7 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
             ]}
           >
             <Text variant="label" color={date === day ? colors.accent : colors.ink}>
-              {dateParts(date).weekday.slice(0, 3)}
+              {weekdayOf(date)}
             </Text>
             <Text variant="small" color={date === day ? colors.accent : colors.muted}>
               {shortDateLabel(date)}

@@ -89,7 +89,7 @@ test('Monday 09:00 in Kolkata is listed and confirmed as Sunday 19:30 in Los Ang
   await openApp(await school.family());
   await openTherapist(therapist);
 
-  await press('Sunday 7 March');
+  await press('Sun 7 Mar');
   await choose('19:30');
   await press('Confirm Sun 7 Mar, 19:30');
 

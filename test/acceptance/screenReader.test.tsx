@@ -46,7 +46,7 @@ test('booking reads out the chosen day and time, and announces a refusal', async
   await openTherapist(therapist);
 
   await choose('9:00 am');
-  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('Tuesday 2 March');
+  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('Tue 2 Mar');
   expect(screen.getByRole('radio', { name: '9:00 am' })).toBeChecked();
   expect(screen.getByRole('radio', { name: '10:00 am' })).not.toBeChecked();
   expectEveryControlNamed();

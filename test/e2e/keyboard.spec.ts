@@ -39,7 +39,7 @@ test('a parent books a session by keyboard alone', async ({ school, openDevice }
   await use(page, button(page, 'Find a therapist'));
   await expect(heading(page, 'Find a therapist')).toBeFocused();
   await use(page, button(page, /Maya Therapist/));
-  await use(page, button(page, 'Friday 5 March'), 'Space');
+  await use(page, button(page, 'Fri 5 Mar'), 'Space');
   await use(page, page.getByRole('radio', { name: '10:00 am' }), 'Space');
   await use(page, button(page, /^Confirm/));
   await expect(page.getByText("You're booked")).toBeVisible();

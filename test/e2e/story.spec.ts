@@ -108,7 +108,7 @@ test('one session, from an empty school to the progress chart', async ({ service
     const taps = await tapsDuring(parent, async () => {
       await button(parent, 'Find a therapist').click();
       await button(parent, /Maya/).click();
-      await button(parent, 'Wednesday 3 March').click();
+      await button(parent, 'Wed 3 Mar').click();
       await parent.getByRole('radio', { name: '4:00 pm' }).click();
       await button(parent, /^Confirm/).click();
       await expect(parent.getByText("You're booked")).toBeVisible();

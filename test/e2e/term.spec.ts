@@ -50,7 +50,7 @@ test('a term of twelve weeks, for a parent, a therapist and a secretary', async 
     await dana.goto('/');
     await button(dana, 'Find a therapist').click();
     await button(dana, /Maya Okafor/).click();
-    await button(dana, 'Tuesday 2 March').click();
+    await button(dana, 'Tue 2 Mar').click();
     await dana.getByRole('radio', { name: '4:00 pm' }).click();
     await expect(button(dana, /^Confirm/)).toBeDisabled();
     await dana.getByLabel('Who is it for?').selectOption({ label: 'Leo' });
