@@ -16,7 +16,7 @@ const README_PICTURES = [
   { file: 'booking', stop: 'TherapistDetail-full', display: 'phone', scheme: 'light' },
   { file: 'progress', stop: 'Home-progress', display: 'phone', scheme: 'light' },
   { file: 'dark', stop: 'Home-upcoming', display: 'phone', scheme: 'dark' },
-  { file: 'desktop', stop: 'Home-admin', display: 'desktop', scheme: 'light' },
+  { file: 'desktop', stop: 'ReviewTherapists-full', display: 'desktop', scheme: 'light' },
 ] as const;
 
 async function saveForReadme(page: Page, name: string): Promise<void> {

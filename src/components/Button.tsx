@@ -54,7 +54,7 @@ export function Button({ label, kind = 'primary', icon, busy, disabledReason, ..
         style={(state) => [
           shape,
           { backgroundColor: look.fill, borderColor: look.edge },
-          narrow && { paddingHorizontal: space.sm },
+          narrow && { paddingHorizontal: space.md },
           state.pressed && pressed,
         ]}
       >

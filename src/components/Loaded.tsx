@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { KeyboardAwareScroll } from './KeyboardAwareScroll';
 import { space, useColors } from './theme';
 
 export interface Query<Data> {
@@ -54,5 +55,11 @@ interface Props<Data> {
 
 export function Loaded<Data>({ query, children }: Props<Data>) {
   const data = shownData(query);
-  return data === undefined ? <Pending query={query} /> : children(data);
+  if (data !== undefined) return children(data);
+  // This may be the whole screen, where large text would push "Try again" out of reach.
+  return (
+    <KeyboardAwareScroll>
+      <Pending query={query} />
+    </KeyboardAwareScroll>
+  );
 }

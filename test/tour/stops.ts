@@ -20,6 +20,8 @@ const failing = (visitor: Visitor, path: string): Stop => ({ ...at(visitor, path
 const type = (label: string, text: string) => (page: Page) =>
   page.getByRole('textbox', { name: label, exact: true }).fill(text);
 const see = (text: string | RegExp) => (page: Page) => page.getByText(text).first().waitFor();
+const chooseChild = (page: Page) =>
+  page.getByRole('combobox', { name: 'Who is it for?' }).selectOption({ label: 'Leo' });
 const chooseTime = (page: Page) =>
   page
     .getByRole('radio', { name: /[ap]m$/ })
@@ -77,7 +79,7 @@ const states = {
   },
   EditChild: { full: at('parent', '/children/:child'), delete: at('parent', '/children/:child', 'Delete this profile') },
   FindTherapist: { full: at('parent', '/therapists'), empty: at('newParent', '/therapists'), error: failing('parent', '/therapists') },
-  TherapistDetail: { full: at('parent', '/therapists/:therapist', chooseTime), error: failing('parent', '/therapists/:therapist') },
+  TherapistDetail: { full: at('parent', '/therapists/:therapist', chooseChild, 'Fri 5 Mar', chooseTime), error: failing('parent', '/therapists/:therapist') },
   BookingConfirmed: { full: at('parent', '/sessions/:coming/confirmed') },
   PastSessions: { full: at('parent', '/past-sessions'), empty: at('newParent', '/past-sessions') },
   SessionDetail: {

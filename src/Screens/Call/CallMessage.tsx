@@ -1,8 +1,8 @@
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
+import { KeyboardAwareScroll } from '../../components/KeyboardAwareScroll';
 import { Stack } from '../../components/Stack';
 import { makeStyles, space } from '../../components/theme';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -20,13 +20,13 @@ export function CallMessage({ title, detail, children }: Props) {
   useAnnouncement(title);
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView role="status" contentContainerStyle={styles.content}>
+      <KeyboardAwareScroll role="status" contentContainerStyle={styles.content}>
         <EmptyState icon={Video} title={title} message={detail}>
           <Stack gap="sm" style={styles.actions}>
             {children}
           </Stack>
         </EmptyState>
-      </ScrollView>
+      </KeyboardAwareScroll>
     </SafeAreaView>
   );
 }
