@@ -14,6 +14,7 @@ import { createDeviceStorage } from './services/deviceStorage';
 import { shelf } from './services/files/shelf';
 import { serverUrl } from './services/serverUrl';
 import { createStore } from './store/createStore';
+import { refreshSaved } from './store/offline/refreshSaved';
 import { restoreSignIn, stopStoring } from './store/signIn';
 
 export function App() {
@@ -27,12 +28,15 @@ export function App() {
     return () => void store.dispatch(stopStoring());
   }, [store]);
 
+  // If the saved copy caused the fault, starting again would otherwise meet it again.
+  const renewSaved = () => void store.dispatch(refreshSaved('allNotes'));
+
   return (
     <Provider store={store}>
       <DeviceProviders>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          <ErrorBoundary>
+          <ErrorBoundary onFault={renewSaved}>
             {(restarted) => (
               <PhotoProvider>
                 <ConfirmProvider>

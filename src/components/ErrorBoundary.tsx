@@ -29,6 +29,7 @@ function Fault({ onRestart }: { onRestart: () => void }) {
 }
 
 interface Props {
+  onFault: () => void;
   children: (restarted: boolean) => ReactNode;
 }
 
@@ -38,6 +39,10 @@ export class ErrorBoundary extends Component<Props> {
 
   static getDerivedStateFromError() {
     return { failed: true };
+  }
+
+  componentDidCatch() {
+    this.props.onFault();
   }
 
   render() {

@@ -27,8 +27,11 @@ export const tagTypes = [
 ] as const;
 export type Tag = (typeof tagTypes)[number];
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = (request, { extra }) =>
-  (extra as StoreExtra).client.send(request);
+/** A write names what it `changes`, which comes back as the `baseQueryMeta` of its action. */
+const baseQuery: BaseQueryFn<ApiRequest & { changes?: Tag[] }, unknown, ApiFailure> = async (
+  { changes, ...request },
+  { extra },
+) => ({ ...(await (extra as StoreExtra).client.send(request)), meta: changes });
 
 /** Each feature adds its endpoints with `injectEndpoints` and the three helpers below. */
 export const api = createApi({
@@ -63,6 +66,6 @@ export const readPages = <R extends Route>(build: Builder, route: R, providesTag
 /** A refusal also refreshes `tags`, since it often means that what we showed was out of date. */
 export const write = <R extends Route>(build: Builder, route: R, tags: Tag[]) =>
   build.mutation<RouteReply<R>, Argument<R>>({
-    query: (input) => ({ route, ...(input as object) }),
+    query: (input) => ({ route, changes: tags, ...(input as object) }),
     invalidatesTags: (_, error) => (error?.code === 'offline' ? [] : tags),
   });

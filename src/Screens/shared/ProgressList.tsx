@@ -1,5 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { shownData } from '../../components/Loaded';
@@ -8,12 +8,16 @@ import { GoalChart } from '../../components/progress/GoalChart';
 import { NoteCard } from '../../components/progress/NoteCard';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { MINUTE } from '../../rules/time';
 import { useNow } from '../../store/hooks';
 import { NOTES_PER_PAGE, useProgressInfiniteQuery } from '../../store/notes';
 import type { Progress } from '../../types/notes';
 import { useFresh } from './useFresh';
 
-function Charts({ pages }: { pages: Progress[] }) {
+// A query redraws its screen several times for each answer. These draw only when the data changes.
+const Note = memo(NoteCard);
+
+const Charts = memo(function Charts({ pages }: { pages: Progress[] }) {
   const scores = [...pages].reverse().flatMap((page) => page.scores);
   const charts = (pages[0]?.goals ?? [])
     .map((goal) => ({ goal, scores: scores.filter((score) => score.goalId === goal.id) }))
@@ -27,7 +31,7 @@ function Charts({ pages }: { pages: Progress[] }) {
       ))}
     </Section>
   );
-}
+});
 
 /** A child's goal charts, then their session notes. */
 export function ProgressList({ childId, header }: { childId: string; header?: ReactNode }) {
@@ -42,7 +46,7 @@ export function ProgressList({ childId, header }: { childId: string; header?: Re
       query={progress}
       items={(data) => data.pages.flatMap((page) => page.notes)}
       keyOf={(note) => note.id}
-      renderItem={(note) => <NoteCard note={note} now={now} />}
+      renderItem={(note) => <Note note={note} now={now - (now % MINUTE)} />}
       header={
         <>
           {header}

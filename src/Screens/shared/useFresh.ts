@@ -22,7 +22,10 @@ export function useFresh<Query extends { refetch: () => unknown; isUninitialized
       if (wasShown.current) refresh();
       wasShown.current = true;
       const timer = setInterval(refresh, REFRESH_EVERY);
-      const listener = AppState.addEventListener('change', refresh);
+      const listener = AppState.addEventListener(
+        'change',
+        (state) => state === 'active' && refresh(),
+      );
       return () => {
         clearInterval(timer);
         listener?.remove();

@@ -1,11 +1,20 @@
-import { createSlice, type UnknownAction } from '@reduxjs/toolkit';
-import { api } from '../api';
+import { createSlice, isFulfilled, type UnknownAction } from '@reduxjs/toolkit';
+import { api, type Tag } from '../api';
 
-const isChange = (action: UnknownAction): boolean =>
-  api.util.invalidateTags.match(action) ||
-  action.type === `${api.reducerPath}/executeMutation/fulfilled`;
+/** What the saved copy holds. A therapist's hours show in their profile. */
+const SAVED: unknown[] = ['Bookings', 'Children', 'Hours', 'Notes', 'Therapists'] satisfies Tag[];
 
-/** Counts the changes that this device has made, so that the saved copy can follow them. */
+const touchesSaved = (tags: readonly unknown[]): boolean => tags.some((tag) => SAVED.includes(tag));
+
+function isChange(action: UnknownAction): boolean {
+  if (api.util.invalidateTags.match(action)) return touchesSaved(action.payload);
+  if (!isFulfilled(action) || !action.type.includes('/executeMutation/')) return false;
+  // A write that does not say what it changes may change anything.
+  const { baseQueryMeta: changes } = action.meta as { baseQueryMeta?: Tag[] };
+  return !changes || touchesSaved(changes);
+}
+
+/** Counts this device's changes to what is saved, so that the saved copy can follow them. */
 export const changesSlice = createSlice({
   name: 'changes',
   initialState: 0,

@@ -75,7 +75,7 @@ export function useOfflineSync(watchNetwork: WatchNetwork): void {
     void dispatch(sync);
     const refreshing = setInterval(run, REFRESH_EVERY);
     const resending = setInterval(() => dispatch(sendWaitingDrafts()), RESEND_EVERY);
-    const listener = AppState.addEventListener('change', run);
+    const listener = AppState.addEventListener('change', (state) => state === 'active' && run());
     return () => {
       clearInterval(refreshing);
       clearInterval(resending);

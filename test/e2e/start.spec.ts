@@ -1,0 +1,69 @@
+import * as palettes from '../../src/components/palette';
+import { expect, test } from './support/fixtures';
+import { button } from './support/steps';
+
+const LATER_SCREENS = '**/laterScreens-*.js';
+
+const rgb = (hex) =>
+  `rgb(${hex
+    .match(/\w\w/g)
+    .map((pair) => parseInt(pair, 16))
+    .join(', ')})`;
+const tabText = (page) => page.evaluate(() => JSON.stringify({ ...sessionStorage }));
+
+test("the page has the theme's ground before any script has come", async ({ openDevice }) => {
+  const page = await openDevice();
+  await page.route('**/*.js', (route) => route.fulfill({ contentType: 'text/javascript' }));
+  await page.goto('/');
+  await expect(page).toHaveTitle('Online Kids Therapy');
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    const ground = rgb(palettes[colorScheme].ground);
+    await expect(page.locator('body')).toHaveCSS('background-color', ground);
+  }
+});
+
+test('a screen that was never opened still opens offline', async ({ school, openDevice }) => {
+  const page = await openDevice(await school.family());
+  const prefetch = page.waitForResponse(LATER_SCREENS);
+  await page.goto('/');
+  await (await prefetch).finished();
+
+  await page.context().setOffline(true);
+  await button(page, 'Settings').click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+});
+
+test('a screen whose file has gone offers to load the app again', async ({
+  school,
+  openDevice,
+}) => {
+  const page = await openDevice(await school.family());
+  await page.route(LATER_SCREENS, (route) => route.fulfill({ status: 404 }));
+  await page.goto('/');
+  await button(page, 'Settings').click();
+  await expect(page.getByText('The app may have been updated')).toBeVisible();
+
+  await page.unroute(LATER_SCREENS);
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+});
+
+test('a fault in drawing the saved copy has a way out', async ({ school, openDevice }) => {
+  const family = await school.family();
+  const { startAt } = await school.booking(family, await school.therapist());
+  const page = await openDevice(family);
+  await page.goto('/');
+  await expect.poll(() => tabText(page)).toContain(startAt);
+  await page.addInitScript((time) => {
+    for (const [key, value] of Object.entries(sessionStorage)) {
+      if (key.includes('saved')) sessionStorage[key] = value.replaceAll(time, 'not a time');
+    }
+  }, startAt);
+
+  await page.reload();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await expect.poll(() => tabText(page)).not.toContain('not a time');
+  await button(page, 'Start again').click();
+  await expect(page.getByText('Ari with Maya Therapist')).toBeVisible();
+});
