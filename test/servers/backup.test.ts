@@ -55,8 +55,11 @@ test('a school moves to PostgreSQL and back with every row and file equal', asyn
   await expect(runCommand(['backup', `${file}.2`], env)).rejects.toThrow("no school's data");
   await runCommand(['restore', file], env);
   await runCommand(['backup', `${file}.2`], env);
-  const [first, second] = [await openBackup(file), await openBackup(`${file}.2`)];
-  expect(second.manifest).toEqual({ ...first.manifest, takenAt: expect.any(String) });
+  const listed = async (path) => {
+    const { takenAt, files, ...manifest } = (await openBackup(path)).manifest;
+    return { ...manifest, files: files.toSorted() };
+  };
+  expect(await listed(`${file}.2`)).toEqual(await listed(file));
 });
 
 test('a backup that is taken under writes restores with no row half there', async () => {
