@@ -1,4 +1,6 @@
+import { sql, type Placeholder, type SQLWrapper } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
+import { iso } from './clock';
 
 /** How every connection prints a moment, such as `2027-03-01 08:00:00.25+00`. */
 const PRINTED = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d{0,3})\+00$/;
@@ -14,3 +16,10 @@ export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp (3) with time zone',
   fromDriver: toIso,
 });
+
+/** The clock's reading, or in a prepared query the placeholder for it. */
+export type Now = number | Placeholder;
+
+/** The instant that comes `earlier` milliseconds before `now`, as a query's parameter. */
+export const instantAt = (now: Now, earlier = 0): SQLWrapper =>
+  sql.param(now, { mapToDriverValue: (time: Now) => iso(Number(time) - earlier) });

@@ -5,6 +5,7 @@ import type { Db, Tx } from '../../platform/database/openDatabase';
 import { Refusal } from '../../platform/Refusal';
 import { digest, newSecret } from '../../platform/secrets';
 import { oneTimeLinks, users } from './schema';
+import { hasRole } from './users';
 
 export const LINK_LIFE = DAY;
 
@@ -14,7 +15,7 @@ const spentLink = (): Refusal =>
   new Refusal('not_allowed', 'This link has expired or was already used. Ask for a new one.');
 
 const hasAdmin = async (db: Db | Tx): Promise<boolean> =>
-  (await db.$count(users, eq(users.role, 'admin'))) > 0;
+  (await db.$count(users, hasRole('admin'))) > 0;
 
 async function createToken(
   db: Db | Tx,

@@ -1,18 +1,27 @@
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Role } from '../../../src/types/route';
 import { instant } from '../../platform/columns';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  role: text().$type<Role>().notNull(),
-  email: text().notNull().unique(),
-  displayName: text().notNull(),
-  passwordHash: text().notNull(),
-  deletionRequestedAt: instant(),
-  /** Until then the address may be a typing mistake, and gets no mail but its confirmation. */
-  emailConfirmedAt: instant(),
-  createdAt: instant().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    role: text().$type<Role>().notNull(),
+    email: text().notNull().unique(),
+    displayName: text().notNull(),
+    passwordHash: text().notNull(),
+    deletionRequestedAt: instant(),
+    /** Until then the address may be a typing mistake, and gets no mail but its confirmation. */
+    emailConfirmedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('users_by_name').on(sql`lower(${table.displayName})`, table.id),
+    index('users_by_role_and_name').on(table.role, sql`lower(${table.displayName})`, table.id),
+    index().on(table.deletionRequestedAt, table.id).where(isNotNull(table.deletionRequestedAt)),
+  ],
+);
 
 /** One device's sign-in. Deleting it ends every token that it was given. */
 export const signIns = pgTable(
@@ -83,5 +92,5 @@ export const emailCodes = pgTable(
     wrongTries: integer().notNull().default(0),
     expiresAt: instant().notNull(),
   },
-  (table) => [index().on(table.email)],
+  (table) => [index().on(table.email), index().on(table.userId)],
 );

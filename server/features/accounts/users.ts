@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { User } from '../../../src/types/accounts';
+import type { Role } from '../../../src/types/route';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { found, Refusal } from '../../platform/Refusal';
@@ -15,6 +16,9 @@ export const userColumns = {
   deletionRequestedAt: users.deletionRequestedAt,
   createdAt: users.createdAt,
 };
+
+/** The role is spelt out, so that a kept plan can allow for how few have it. */
+export const hasRole = (role: Role): SQL => eq(users.role, role).inlineParams();
 
 export const findUser = async (db: Db | Tx, id: string): Promise<User> =>
   found(await db.select(userColumns).from(users).where(eq(users.id, id)), 'account');

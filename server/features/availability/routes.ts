@@ -6,7 +6,7 @@ import type { Feature } from '../../platform/Feature';
 import { invalidField } from '../../platform/Refusal';
 import { bookingFor } from '../bookings/records';
 import { therapistProfiles } from '../therapists/schema';
-import { prepareSchedule } from './schedule';
+import { scheduleOf } from './schedule';
 import { availabilityBlocks } from './schema';
 
 function weeklyHoursOf(db: Db | Tx, userId: string) {
@@ -21,8 +21,6 @@ function weeklyHoursOf(db: Db | Tx, userId: string) {
 }
 
 export const availabilityFeature: Feature = ({ db, clock, serve }) => {
-  const readSchedule = prepareSchedule(db);
-
   serve(availabilityRoutes.myAvailability, async ({ caller }) => ({
     items: await weeklyHoursOf(db, caller.id),
   }));
@@ -48,6 +46,6 @@ export const availabilityFeature: Feature = ({ db, clock, serve }) => {
 
   serve(availabilityRoutes.slots, async ({ caller, params, query }) => {
     const moving = query.moving ? await bookingFor(db, caller, query.moving) : undefined;
-    return { items: openSlots(await readSchedule(params.id, clock(), moving?.id)) };
+    return { items: openSlots(await scheduleOf(db, params.id, clock(), moving?.id)) };
   });
 };

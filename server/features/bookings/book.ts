@@ -1,9 +1,11 @@
 import { eq, inArray } from 'drizzle-orm';
+import type { Slot } from '../../../src/types/availability';
 import type { Booking, BookingRequest } from '../../../src/types/bookings';
 import { BOOKING_PAUSED } from '../../../src/types/deletion';
 import type { Caller } from '../../platform/access';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
+import { prepareChange, prepareSelect, type Given } from '../../platform/database/prepare';
 import { notFound, Refusal } from '../../platform/Refusal';
 import { users } from '../accounts/schema';
 import { lockChild } from '../children/records';
@@ -13,11 +15,35 @@ import { openTime } from './openTime';
 import { bookingFor } from './records';
 import { bookings } from './schema';
 
+type People = Record<'parentId' | 'therapistId', string>;
+type NewBooking = BookingRequest & People & Slot & { createdAt: string };
+
 const idInUse = (): Refusal =>
   new Refusal('conflict', 'A different booking was already made here. Check your sessions first.');
 
+const bookingWithId = prepareSelect((db, { id }: Given<{ id: string }>) =>
+  db.select().from(bookings).where(eq(bookings.id, id)),
+);
+
+const lockPeople = prepareSelect((db, { parentId, therapistId }: Given<People>) =>
+  db
+    .select({ id: users.id, requestedAt: users.deletionRequestedAt })
+    .from(users)
+    .where(inArray(users.id, [parentId, therapistId]))
+    .orderBy(users.id)
+    .for('share'),
+);
+
+const insertBooking = prepareChange((db, given: Given<NewBooking>) => {
+  const { id, childId, parentId, therapistId, therapyType, startAt, endAt, createdAt } = given;
+  return db
+    .insert(bookings)
+    .values({ id, childId, parentId, therapistId, therapyType, startAt, endAt, createdAt })
+    .onConflictDoNothing({ target: bookings.id });
+});
+
 async function isResent(tx: Tx, caller: Caller, request: BookingRequest): Promise<boolean> {
-  const [earlier] = await tx.select().from(bookings).where(eq(bookings.id, request.id));
+  const [earlier] = await bookingWithId(tx, request);
   if (!earlier) return false;
   const isSame =
     earlier.parentId === caller.id &&
@@ -30,13 +56,8 @@ async function isResent(tx: Tx, caller: Caller, request: BookingRequest): Promis
 }
 
 /** Who of these has asked for deletion. A request that comes now waits, then cancels the booking. */
-async function lockLeavers(tx: Tx, ids: string[]): Promise<string[]> {
-  const people = await tx
-    .select({ id: users.id, requestedAt: users.deletionRequestedAt })
-    .from(users)
-    .where(inArray(users.id, ids))
-    .orderBy(users.id)
-    .for('share');
+async function lockLeavers(tx: Tx, ids: People): Promise<string[]> {
+  const people = await lockPeople(tx, ids);
   return people.filter(({ requestedAt }) => requestedAt).map(({ id }) => id);
 }
 
@@ -46,7 +67,7 @@ export async function book(
   request: BookingRequest,
   now: number,
 ): Promise<Booking> {
-  const leavers = await lockLeavers(tx, [caller.id, request.therapistId]);
+  const leavers = await lockLeavers(tx, { parentId: caller.id, therapistId: request.therapistId });
   // This lock comes before the check, so that a resend waits for the original and then finds it.
   const therapist = await lockTherapist(tx, request.therapistId);
   if (await isResent(tx, caller, request)) return bookingFor(tx, caller, request.id);
@@ -55,13 +76,14 @@ export async function book(
 
   await lockChild(tx, caller, request.childId, now);
   const time = await openTime(tx, caller, therapist, request, now);
-  const [inserted] = await tx
-    .insert(bookings)
-    .values({ ...request, ...time, parentId: caller.id, createdAt: iso(now) })
-    .onConflictDoNothing({ target: bookings.id })
-    .returning({ id: bookings.id });
-  if (!inserted) throw idInUse();
-  const booking = await bookingFor(tx, caller, inserted.id);
+  const { rowCount } = await insertBooking(tx, {
+    ...request,
+    ...time,
+    parentId: caller.id,
+    createdAt: iso(now),
+  });
+  if (!rowCount) throw idInUse();
+  const booking = await bookingFor(tx, caller, request.id);
   await sessionBooked(tx, booking, caller.id, now);
   return booking;
 }

@@ -5,7 +5,8 @@ import type { Caller } from '../../platform/access';
 import type { Tx } from '../../platform/database/openDatabase';
 import { enforce } from '../../platform/Refusal';
 import { sessionsCancelled } from '../notifications/sessionEvents';
-import { isComing, lockBooking } from './records';
+import { isComing } from './conditions';
+import { lockBooking } from './records';
 import { bookings } from './schema';
 
 export async function cancel(tx: Tx, caller: Caller, id: string, now: number): Promise<Booking> {

@@ -1,50 +1,52 @@
-import { and, desc, eq, inArray, lte, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, ne, or, sql } from 'drizzle-orm';
 import type { Client } from '../../../src/types/bookings';
-import { visibleBooking, visibleChild, type Caller } from '../../platform/access';
-import { iso } from '../../platform/clock';
+import { prepareForViewer, visibleBooking, visibleChild, type Caller } from '../../platform/access';
+import { instantAt, type Now } from '../../platform/columns';
 import type { Db } from '../../platform/database/openDatabase';
+import type { Given } from '../../platform/database/prepare';
 import { children } from '../children/schema';
-import { asOf, lacksNote, selectBookings } from './records';
+import { lacksNote } from './conditions';
+import { asOf, bookingsAmong } from './records';
 import { bookings } from './schema';
 
-export async function listClients(db: Db, caller: Caller, now: number): Promise<Client[]> {
-  const hasBegun = or(lte(bookings.startAt, iso(now)), ne(bookings.status, 'booked'));
-  const picks = await db
-    .selectDistinctOn([children.id], {
-      bookingId: bookings.id,
-      notesDue:
-        sql`count(*) filter (where ${lacksNote(now)}) over (partition by ${children.id})`.mapWith(
-          Number,
-        ),
-    })
-    .from(bookings)
-    .innerJoin(children, eq(children.id, bookings.childId))
-    .where(
-      and(
-        visibleBooking(caller),
-        visibleChild(caller, now),
-        ne(bookings.status, 'cancelled'),
-        hasBegun,
-      ),
-    )
-    .orderBy(
-      children.id,
-      sql`case when ${lacksNote(now)} then ${bookings.startAt} end nulls last`,
-      desc(bookings.startAt),
-    );
+const hasBegun = (now: Now) =>
+  and(
+    ne(bookings.status, 'cancelled'),
+    or(lte(bookings.startAt, instantAt(now)), ne(bookings.status, 'booked')),
+  );
 
-  const notesDue = new Map(picks.map((pick) => [pick.bookingId, pick.notesDue]));
-  const sessions = await selectBookings(db)
-    .where(inArray(bookings.id, [...notesDue.keys()]))
-    .orderBy(sql`lower(${children.name})`, children.id);
-  return sessions.flatMap((session) => {
+/** Each child whom the therapist may see, with the latest session that they have had, if any. */
+const latestSessions = prepareForViewer((db, viewer, { now }: Given<{ now: number }>) => {
+  // `is true` keeps the planner from reading the therapist's whole history for each child.
+  const withViewer = sql`(${visibleBooking(viewer)}) is true`;
+  const latest = db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(eq(bookings.childId, children.id), withViewer, hasBegun(now)))
+    .orderBy(desc(bookings.startAt))
+    .limit(1);
+  return db
+    .select({ childId: children.id, latestId: sql<string | null>`${latest}` })
+    .from(children)
+    .where(visibleChild(viewer, now));
+});
+
+const sessionsLackingNotes = prepareForViewer((db, viewer, { now }: Given<{ now: number }>) =>
+  db
+    .select({ id: bookings.id, childId: bookings.childId })
+    .from(bookings)
+    .where(and(visibleBooking(viewer), hasBegun(now), lacksNote(now)))
+    .orderBy(bookings.startAt),
+);
+
+export async function listClients(db: Db, caller: Caller, now: number): Promise<Client[]> {
+  const inCare = await latestSessions(db, caller, { now });
+  const due = await sessionsLackingNotes(db, caller, { now });
+  const dueFor = (childId: string) => due.filter((session) => session.childId === childId);
+  const ids = inCare.flatMap(({ childId, latestId }) => dueFor(childId)[0]?.id ?? latestId ?? []);
+  return (await bookingsAmong(db, caller, { ids })).flatMap((session) => {
     const { childId, childName } = session;
     if (childId === null || childName === null) return [];
-    return {
-      childId,
-      childName,
-      session: asOf(session, now),
-      notesDue: notesDue.get(session.id) ?? 0,
-    };
+    return { childId, childName, session: asOf(session, now), notesDue: dueFor(childId).length };
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { isOfferedStart, overlap, timeOfSession, type TimeRange } from '../../../src/rules/slots';
 import { MINUTE } from '../../../src/rules/time';
 import type { Slot } from '../../../src/types/availability';
@@ -7,12 +7,14 @@ import type { TherapyType } from '../../../src/types/therapists';
 import type { Caller } from '../../platform/access';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
+import { prepareSelect, type Given } from '../../platform/database/prepare';
 import { invalidField, Refusal } from '../../platform/Refusal';
-import { prepareSchedule } from '../availability/schedule';
+import { scheduleOf } from '../availability/schedule';
+import { endsAfter } from './conditions';
 import { bookings } from './schema';
 
 async function offeredTime(tx: Tx, request: BookingRequest, now: number): Promise<TimeRange> {
-  const schedule = await prepareSchedule(tx)(request.therapistId, now, request.id);
+  const schedule = await scheduleOf(tx, request.therapistId, now, request.id);
   const start = Date.parse(request.startAt);
   const time = { start, end: start + schedule.sessionMinutes * MINUTE };
   if (schedule.busy.some((taken) => overlap(taken, time))) {
@@ -24,19 +26,20 @@ async function offeredTime(tx: Tx, request: BookingRequest, now: number): Promis
   return time;
 }
 
-function otherSessionsOfChild(tx: Tx, request: BookingRequest, now: number): Promise<Slot[]> {
-  return tx
-    .select({ startAt: bookings.startAt, endAt: bookings.endAt })
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.childId, request.childId),
-        ne(bookings.id, request.id),
-        ne(bookings.status, 'cancelled'),
-        gt(bookings.endAt, iso(now)),
+const otherSessionsOfChild = prepareSelect(
+  (db, { id, childId, now }: Given<{ id: string; childId: string; now: number }>) =>
+    db
+      .select({ startAt: bookings.startAt, endAt: bookings.endAt })
+      .from(bookings)
+      .where(
+        and(
+          eq(bookings.childId, childId),
+          ne(bookings.id, id),
+          ne(bookings.status, 'cancelled'),
+          endsAfter(bookings, now),
+        ),
       ),
-    );
-}
+);
 
 /**
  * The checks that booking and moving share, under the therapist's and the child's locks. A session
@@ -54,7 +57,7 @@ export async function openTime(
     throw invalidField('therapyType', 'This therapist does not offer that therapy.');
   }
 
-  const others = await otherSessionsOfChild(tx, request, now);
+  const others = await otherSessionsOfChild(tx, { ...request, now });
   if (others.some((other) => overlap(timeOfSession(other), time))) {
     const child = caller.role === 'parent' ? 'Your child' : 'This child';
     throw new Refusal('child_busy', `${child} has another session then. Choose another time.`);

@@ -1,20 +1,10 @@
-import {
-  and,
-  eq,
-  getTableColumns,
-  gt,
-  lte,
-  notInArray,
-  sql,
-  type Column,
-  type SQL,
-} from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Column } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { statusAt, THERAPIST_ACCESS_AFTER } from '../../../src/rules/sessions';
+import { statusAt } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
-import { visibleBooking, type Caller } from '../../platform/access';
-import { iso } from '../../platform/clock';
+import { prepareForViewer, visibleBooking, type Caller, type Viewer } from '../../platform/access';
 import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Given } from '../../platform/database/prepare';
 import { found } from '../../platform/Refusal';
 import { users } from '../accounts/schema';
 import { attendances } from '../calls/schema';
@@ -43,20 +33,6 @@ const bookingColumns = {
   therapistJoined: hasJoined(bookings.therapistId),
 };
 
-const isUnsettled = notInArray(bookings.status, ['completed', 'cancelled']);
-
-/** Sessions that have not ended, and are neither completed nor cancelled. */
-export const isComing = (now: number): SQL =>
-  sql`(${isUnsettled} and ${gt(bookings.endAt, iso(now))})`;
-
-/** Sessions without a note that are recent enough to be given one. */
-export const lacksNote = (now: number): SQL => isComing(now - THERAPIST_ACCESS_AFTER);
-
-export const isSessionOf = (userId: string): SQL =>
-  sql`(${eq(bookings.parentId, userId)} or ${eq(bookings.therapistId, userId)})`;
-
-export const hasEnded = (now: number): SQL => lte(bookings.endAt, iso(now));
-
 /** `no_show` is never stored: every reply works it out from the clock, so it is never late. */
 export const asOf = (booking: Booking, now: number): Booking => ({
   ...booking,
@@ -73,14 +49,26 @@ export const selectBookings = (db: Db | Tx) =>
     .leftJoin(therapistProfiles, eq(therapistProfiles.userId, bookings.therapistId))
     .leftJoin(children, eq(children.id, bookings.childId));
 
-const selectOwn = (db: Db | Tx, caller: Caller, id: string) =>
-  selectBookings(db).where(and(eq(bookings.id, id), visibleBooking(caller)));
+/** Those of `ids` that the caller may see, by the child's name. */
+export const bookingsAmong = prepareForViewer((db, viewer, { ids }: Given<{ ids: string[] }>) =>
+  selectBookings(db)
+    .where(and(sql`${bookings.id} = any(${ids})`, visibleBooking(viewer)))
+    .orderBy(sql`lower(${children.name})`, children.id),
+);
+
+const selectOwn = (db: Db, viewer: Viewer, { id }: Given<{ id: string }>) =>
+  selectBookings(db).where(and(eq(bookings.id, id), visibleBooking(viewer)));
+
+const readOwn = prepareForViewer(selectOwn);
+const lockOwn = prepareForViewer((db, viewer, given: Given<{ id: string }>) =>
+  selectOwn(db, viewer, given).for('no key update', { of: bookings }),
+);
 
 export async function bookingFor(db: Db | Tx, caller: Caller, id: string): Promise<Booking> {
-  return found(await selectOwn(db, caller, id), 'session');
+  return found(await readOwn(db, caller, { id }), 'session');
 }
 
 /** Holds the booking until the transaction ends, so that its status can be judged and changed. */
 export async function lockBooking(tx: Tx, caller: Caller, id: string): Promise<Booking> {
-  return found(await selectOwn(tx, caller, id).for('no key update', { of: bookings }), 'session');
+  return found(await lockOwn(tx, caller, { id }), 'session');
 }

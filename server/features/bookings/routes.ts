@@ -4,18 +4,16 @@ import { countAttempt } from '../accounts/attempts';
 import { book } from './book';
 import { cancel } from './cancel';
 import { listClients } from './clients';
-import { prepareList } from './list';
+import { listBookings } from './list';
 import { asOf, bookingFor } from './records';
 import { reschedule } from './reschedule';
 
 export const bookingsFeature: Feature = ({ db, clock, serve }) => {
-  const list = prepareList(db);
-
   serve(bookingRoutes.book, async ({ caller, body }) =>
     asOf(await db.transaction((tx) => book(tx, caller, body, clock())), clock()),
   );
 
-  serve(bookingRoutes.bookings, ({ caller, query }) => list(caller, query, clock()));
+  serve(bookingRoutes.bookings, ({ caller, query }) => listBookings(db, caller, query, clock()));
 
   serve(bookingRoutes.booking, async ({ caller, params }) =>
     asOf(await bookingFor(db, caller, params.id), clock()),

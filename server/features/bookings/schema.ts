@@ -1,9 +1,14 @@
+import { isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { BookingStatus } from '../../../src/types/bookings';
 import type { TherapyType } from '../../../src/types/therapists';
 import { instant } from '../../platform/columns';
 import { users } from '../accounts/schema';
 import { children } from '../children/schema';
+
+/** Spelt out, since only then can a prepared query use the indexes that have this condition. */
+export const isUnsettled = (status: Column): SQL =>
+  sql`${status} not in ('completed', 'cancelled')`;
 
 /** A hand-written migration adds the constraints that refuse overlapping sessions. */
 export const bookings = pgTable(
@@ -27,7 +32,11 @@ export const bookings = pgTable(
   (table) => [
     index().on(table.parentId, table.startAt, table.id),
     index().on(table.therapistId, table.startAt, table.id),
-    index().on(table.therapistId, table.endAt),
     index().on(table.childId, table.startAt, table.id),
+    index('bookings_unsettled').on(table.startAt, table.id).where(isUnsettled(table.status)),
+    index('bookings_unsettled_by_therapist')
+      .on(table.therapistId, table.startAt, table.id)
+      .where(isUnsettled(table.status)),
+    index().on(table.cancelledBy).where(isNotNull(table.cancelledBy)),
   ],
 );

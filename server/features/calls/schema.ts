@@ -15,7 +15,7 @@ export const attendances = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     joinedAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.bookingId, table.userId] })],
+  (table) => [primaryKey({ columns: [table.bookingId, table.userId] }), index().on(table.userId)],
 );
 
 /** A secret that opens one call and nothing else. It ends with the sign-in that asked for it. */
@@ -32,5 +32,5 @@ export const callPasses = pgTable(
       .references(() => signIns.id, { onDelete: 'cascade' }),
     expiresAt: instant().notNull(),
   },
-  (table) => [index().on(table.signInId)],
+  (table) => [index().on(table.signInId), index().on(table.bookingId)],
 );

@@ -14,6 +14,7 @@ import { invalidField, Refusal } from '../../platform/Refusal';
 import { users } from '../accounts/schema';
 import { cancelComing } from '../bookings/cancel';
 import { bookings } from '../bookings/schema';
+import { files } from '../files/schema';
 import { replaceGoals } from './goals';
 import { childFor, lockChild } from './records';
 import { children } from './schema';
@@ -72,12 +73,25 @@ export async function editChild(
   return childFor(tx, caller, id, now);
 }
 
-/** Coming sessions stay, cancelled and without the child, so that their therapists see the change. */
-export async function deleteChild(tx: Tx, caller: Caller, id: string, now: number): Promise<void> {
-  await lockChild(tx, caller, id, now);
+/**
+ * Coming sessions stay, cancelled and without the child, so that their therapists see the change.
+ * Returns the stored objects that were the child's.
+ */
+export async function deleteChild(
+  tx: Tx,
+  caller: Caller,
+  id: string,
+  now: number,
+): Promise<(string | null)[]> {
+  const { photoId } = await lockChild(tx, caller, id, now);
   const theirs = eq(bookings.childId, id);
   await cancelComing(tx, theirs, caller.id, now);
   const isHistory = or(lte(bookings.endAt, iso(now)), ne(bookings.status, 'cancelled'));
   await tx.delete(bookings).where(and(theirs, isHistory));
+  const removed = await tx
+    .delete(files)
+    .where(eq(files.childId, id))
+    .returning({ objectId: files.objectId });
   await tx.delete(children).where(eq(children.id, id));
+  return [photoId, ...removed.map((file) => file.objectId)];
 }

@@ -1,37 +1,49 @@
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Child } from '../../../src/types/children';
-import { visibleChild, type Caller } from '../../platform/access';
+import { prepareForViewer, visibleChild, type Caller, type Viewer } from '../../platform/access';
 import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Given } from '../../platform/database/prepare';
 import { found } from '../../platform/Refusal';
 import { photoUrl } from '../photos/photoUrl';
 import { children, goals } from './schema';
 
-/** The children whom the caller may see, by name; with `id`, that one alone. */
-export async function childrenFor(
-  db: Db | Tx,
-  caller: Caller,
-  now: number,
-  id?: string,
-): Promise<Child[]> {
-  const rows = await db
+type OneChild = Given<{ id: string; now: number }>;
+
+const itsGoals = sql`(
+  select coalesce(json_agg(json_build_object(
+    'id', ${goals.id}, 'childId', ${goals.childId}, 'title', ${goals.title}, 'active', ${goals.active}
+  ) order by ${goals.position}), '[]')
+  from ${goals} where ${goals.childId} = ${children.id}
+)`;
+
+const selectChildren = (db: Db) =>
+  db
     .select({
       ...getTableColumns(children),
       photoUrl: photoUrl('children', children.id, children.photoId),
+      // Nested, or Drizzle would leave the table names out of a query on one table.
+      goals: sql<Child['goals']>`${itsGoals}`,
     })
-    .from(children)
-    .where(and(visibleChild(caller, now), id ? eq(children.id, id) : undefined))
-    .orderBy(sql`lower(${children.name})`, children.id);
-  const ids = rows.map((child) => child.id);
-  const theirGoals = await db
-    .select()
-    .from(goals)
-    .where(inArray(goals.childId, ids))
-    .orderBy(goals.position);
-  return rows.map((child) => ({
-    ...child,
-    goals: theirGoals.filter((goal) => goal.childId === child.id),
-  }));
-}
+    .from(children);
+
+const theChild = (viewer: Viewer, { id, now }: OneChild) =>
+  and(eq(children.id, id), visibleChild(viewer, now));
+
+const readAll = prepareForViewer((db, viewer, { now }: Given<{ now: number }>) =>
+  selectChildren(db)
+    .where(visibleChild(viewer, now))
+    .orderBy(sql`lower(${children.name})`, children.id),
+);
+const readOne = prepareForViewer((db, viewer, given: OneChild) =>
+  selectChildren(db).where(theChild(viewer, given)),
+);
+const lockOne = prepareForViewer((db, viewer, given: OneChild) =>
+  db.select().from(children).where(theChild(viewer, given)).for('no key update'),
+);
+
+/** The children whom the caller may see, by name. */
+export const childrenFor = (db: Db, caller: Caller, now: number): Promise<Child[]> =>
+  readAll(db, caller, { now });
 
 export async function childFor(
   db: Db | Tx,
@@ -39,7 +51,7 @@ export async function childFor(
   id: string,
   now: number,
 ): Promise<Child> {
-  return found(await childrenFor(db, caller, now, id), 'child');
+  return found(await readOne(db, caller, { id, now }), 'child');
 }
 
 /** Makes changes to this child's goals, notes and bookings take turns. */
@@ -49,10 +61,5 @@ export async function lockChild(
   id: string,
   now: number,
 ): Promise<typeof children.$inferSelect> {
-  const rows = await tx
-    .select()
-    .from(children)
-    .where(and(eq(children.id, id), visibleChild(caller, now)))
-    .for('no key update');
-  return found(rows, 'child');
+  return found(await lockOne(tx, caller, { id, now }), 'child');
 }

@@ -1,9 +1,12 @@
 import { childRoutes } from '../../../src/types/children';
 import type { Feature } from '../../platform/Feature';
+import { sweepNow } from '../objects/sweepObjects';
 import { addChild, deleteChild, editChild } from './changes';
 import { childFor, childrenFor } from './records';
 
-export const childrenFeature: Feature = ({ db, clock, serve }) => {
+export const childrenFeature: Feature = (context) => {
+  const { db, clock, serve } = context;
+
   serve(childRoutes.addChild, ({ caller, body }) =>
     db.transaction((tx) => addChild(tx, caller, body, clock())),
   );
@@ -18,7 +21,8 @@ export const childrenFeature: Feature = ({ db, clock, serve }) => {
     db.transaction((tx) => editChild(tx, caller, params.id, body, clock())),
   );
 
-  serve(childRoutes.deleteChild, ({ caller, params }) =>
-    db.transaction((tx) => deleteChild(tx, caller, params.id, clock())),
-  );
+  serve(childRoutes.deleteChild, async ({ caller, params }) => {
+    const objectIds = await db.transaction((tx) => deleteChild(tx, caller, params.id, clock()));
+    await sweepNow(context, objectIds);
+  });
 };

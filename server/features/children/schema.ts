@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
 import { storedObjects } from '../objects/schema';
@@ -15,7 +16,10 @@ export const children = pgTable(
     notes: text().notNull().default(''),
     photoId: uuid().references(() => storedObjects.id),
   },
-  (table) => [index().on(table.parentId)],
+  (table) => [
+    index().on(table.parentId),
+    index().on(table.photoId).where(isNotNull(table.photoId)),
+  ],
 );
 
 export const goals = pgTable(

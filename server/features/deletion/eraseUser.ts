@@ -3,7 +3,7 @@ import type { Tx } from '../../platform/database/openDatabase';
 import { found } from '../../platform/Refusal';
 import { removeAccount } from '../accounts/removeAccount';
 import { users } from '../accounts/schema';
-import { isSessionOf } from '../bookings/records';
+import { isSessionOf } from '../bookings/conditions';
 import { bookings } from '../bookings/schema';
 import { children } from '../children/schema';
 import { notifications } from '../notifications/schema';

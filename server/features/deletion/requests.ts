@@ -10,7 +10,7 @@ import { countAttempt } from '../accounts/attempts';
 import { users } from '../accounts/schema';
 import { findUser, userColumns } from '../accounts/users';
 import { cancelComing } from '../bookings/cancel';
-import { isSessionOf } from '../bookings/records';
+import { isSessionOf } from '../bookings/conditions';
 import { deletionRequested } from '../notifications/schoolEvents';
 
 /** Asking again changes nothing, so the 30 days run from the first request. */

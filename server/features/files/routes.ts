@@ -5,7 +5,7 @@ import { visibleFile } from '../../platform/access/fileVisibility';
 import type { Feature } from '../../platform/Feature';
 import { found, notFound } from '../../platform/Refusal';
 import { childFor } from '../children/records';
-import { thumbnailKey } from '../objects/sweepObjects';
+import { sweepNow, thumbnailKey } from '../objects/sweepObjects';
 import { fileFor, listFiles, selectFile } from './records';
 import { files } from './schema';
 import { shareFile, therapistsOf } from './sharing';
@@ -37,7 +37,8 @@ export const filesFeature: Feature = (context) => {
 
   serve(fileRoutes.deleteFile, async ({ caller, params }) => {
     const theFile = and(eq(files.id, params.id), visibleFile(caller, clock()));
-    found(await db.delete(files).where(theFile).returning({ id: files.id }), 'file');
+    const { objectId } = found(await db.delete(files).where(theFile).returning(), 'file');
+    await sweepNow(context, [objectId]);
   });
 
   serveDownload(context, fileRoutes.fileContent, async (caller, id) => {

@@ -5,11 +5,12 @@ import { inCareOf } from '../../platform/access/visibility';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { found, invalidField } from '../../platform/Refusal';
 import { users } from '../accounts/schema';
+import { bookings } from '../bookings/schema';
 import { children } from '../children/schema';
 import { isApproved } from '../therapists/profiles';
 import { therapistProfiles } from '../therapists/schema';
 import { fileFor, selectFile } from './records';
-import { fileShares, files } from './schema';
+import { files, fileShares } from './schema';
 
 /** Those who may see the child now, and former ones whose shares a new booking would revive. */
 export function therapistsOf(db: Db | Tx, childId: string, now: number): Promise<ChildTherapist[]> {
@@ -19,12 +20,18 @@ export function therapistsOf(db: Db | Tx, childId: string, now: number): Promise
     .from(fileShares)
     .innerJoin(files, eq(files.id, fileShares.fileId))
     .where(eq(files.childId, childId));
+  // Names the few whom the condition could fit, so that it is not tried on every therapist.
+  const everBooked = db
+    .select({ id: bookings.therapistId })
+    .from(bookings)
+    .where(eq(bookings.childId, childId));
+  const candidates = sql`${users.id} = any(array(${everBooked} union ${sharers}))`;
   return db
     .select({ userId: users.id, displayName: users.displayName, current })
     .from(therapistProfiles)
     .innerJoin(users, eq(users.id, therapistProfiles.userId))
     .innerJoin(children, eq(children.id, childId))
-    .where(or(current, inArray(users.id, sharers)))
+    .where(and(candidates, or(current, inArray(users.id, sharers))))
     .orderBy(sql`lower(${users.displayName})`, users.id);
 }
 

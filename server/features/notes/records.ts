@@ -1,8 +1,9 @@
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Progress, SessionNote } from '../../../src/types/notes';
-import { visibleNote, type Caller } from '../../platform/access';
+import { prepareForViewer, visibleNote, type Caller } from '../../platform/access';
 import type { Db, Tx } from '../../platform/database/openDatabase';
-import { readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
+import { prepareSelect, type Given } from '../../platform/database/prepare';
+import { HIGHEST_ID, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
 import { found } from '../../platform/Refusal';
 import { users } from '../accounts/schema';
 import { therapistNameOr } from '../bookings/records';
@@ -33,14 +34,39 @@ const selectNotes = (db: Db | Tx) =>
     .innerJoin(bookings, eq(bookings.id, sessionNotes.bookingId))
     .leftJoin(users, eq(users.id, bookings.therapistId));
 
+const noteOfSession = prepareForViewer(
+  (db, viewer, { bookingId, now }: Given<{ bookingId: string; now: number }>) =>
+    selectNotes(db).where(and(eq(bookings.id, bookingId), visibleNote(viewer, now))),
+);
+
+interface NotesPage {
+  childId: string;
+  beforeTime: string;
+  beforeId: string;
+  /** Null for all of them. */
+  limit: number | null;
+}
+
+const notesOfChild = prepareSelect(
+  (db, { childId, beforeTime, beforeId, limit }: Given<NotesPage>) =>
+    selectNotes(db)
+      .where(
+        and(
+          eq(bookings.childId, childId),
+          sql`(${bookings.startAt}, ${bookings.id}) < (${beforeTime}, ${beforeId})`,
+        ),
+      )
+      .orderBy(desc(bookings.startAt), desc(bookings.id))
+      .limit(limit),
+);
+
 export async function noteFor(
   db: Db | Tx,
   caller: Caller,
   bookingId: string,
   now: number,
 ): Promise<SessionNote> {
-  const wanted = and(eq(bookings.id, bookingId), visibleNote(caller, now));
-  return found(await selectNotes(db).where(wanted), 'note');
+  return found(await noteOfSession(db, caller, { bookingId, now }), 'note');
 }
 
 export async function progressFor(
@@ -51,25 +77,26 @@ export async function progressFor(
   now: number,
 ): Promise<Progress> {
   const child = await childFor(db, caller, childId, now);
-  const before = readCursor(cursor, timeKey);
-  const query = selectNotes(db)
-    .where(
-      and(
-        eq(bookings.childId, child.id),
-        before && sql`(${bookings.startAt}, ${bookings.id}) < (${before[0]}, ${before[1]})`,
-      ),
-    )
-    .orderBy(desc(bookings.startAt), desc(bookings.id));
-  const rows = await (limit ? query.limit(limit + 1) : query);
+  const [beforeTime, beforeId] = readCursor(cursor, timeKey) ?? ['infinity', HIGHEST_ID];
+  const rows = await notesOfChild(db, {
+    childId,
+    beforeTime,
+    beforeId,
+    limit: limit ? limit + 1 : null,
+  });
   const { items: notes, nextCursor } = toPage(rows, limit ?? rows.length, (note) => [
     note.sessionAt,
     note.bookingId,
   ]);
 
-  const points = notes
-    .toReversed()
-    .flatMap((note) =>
-      note.scores.map((score) => ({ ...score, noteId: note.id, recordedAt: note.sessionAt })),
-    );
+  const points = notes.toReversed().flatMap((note) =>
+    note.scores.map(({ id, goalId, score }) => ({
+      id,
+      goalId,
+      score,
+      noteId: note.id,
+      recordedAt: note.sessionAt,
+    })),
+  );
   return { goals: child.goals, scores: points, notes, nextCursor };
 }

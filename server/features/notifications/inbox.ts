@@ -1,14 +1,15 @@
-import { and, desc, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Page } from '../../../src/types/fields';
 import type { Notification } from '../../../src/types/notifications';
-import { visibleBooking, type Caller } from '../../platform/access';
+import { prepareForViewer, type Caller, type Viewer } from '../../platform/access';
 import { iso } from '../../platform/clock';
+import { instantAt, type Now } from '../../platform/columns';
 import type { Db } from '../../platform/database/openDatabase';
+import type { Given } from '../../platform/database/prepare';
 import { DEFAULT_LIMIT, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
 import { found } from '../../platform/Refusal';
-import { selectBookings } from '../bookings/records';
-import { bookings } from '../bookings/schema';
+import { bookingsAmong } from '../bookings/records';
 import { notifications } from './schema';
 
 const MOST_COUNTED = 100;
@@ -16,8 +17,28 @@ const MOST_COUNTED = 100;
 const inboxKey = z.tuple([timeKey.def.items[0], z.int()]);
 const key = sql`(${notifications.at}, ${notifications.position})`;
 
-const inInbox = (caller: Caller, now: number) =>
-  and(eq(notifications.userId, caller.id), lte(notifications.at, iso(now)));
+const inInbox = (viewer: Viewer, now: Now) =>
+  and(eq(notifications.userId, viewer.id), lte(notifications.at, instantAt(now)));
+
+type InboxPage = Given<{ beforeTime: string; beforePosition: number; limit: number; now: number }>;
+
+const entriesOf = prepareForViewer(
+  (db, viewer, { beforeTime, beforePosition, limit, now }: InboxPage) =>
+    db
+      .select()
+      .from(notifications)
+      .where(and(inInbox(viewer, now), sql`${key} < (${beforeTime}, ${beforePosition})`))
+      .orderBy(desc(notifications.at), desc(notifications.position))
+      .limit(limit),
+);
+
+const unreadOf = prepareForViewer((db, viewer, { now }: Given<{ now: number }>) =>
+  db
+    .select({ at: notifications.at })
+    .from(notifications)
+    .where(and(inInbox(viewer, now), isNull(notifications.readAt)))
+    .limit(MOST_COUNTED),
+);
 
 export async function listInbox(
   db: Db,
@@ -25,19 +46,13 @@ export async function listInbox(
   { cursor, limit = DEFAULT_LIMIT }: PageQuery,
   now: number,
 ): Promise<Page<Notification>> {
-  const before = readCursor(cursor, inboxKey);
-  const rows = await db
-    .select()
-    .from(notifications)
-    .where(and(inInbox(caller, now), before && sql`${key} < (${before[0]}, ${before[1]})`))
-    .orderBy(desc(notifications.at), desc(notifications.position))
-    .limit(limit + 1);
+  const [beforeTime, beforePosition] = readCursor(cursor, inboxKey) ?? ['infinity', 0];
+  const rows = await entriesOf(db, caller, { beforeTime, beforePosition, limit: limit + 1, now });
   const { items, nextCursor } = toPage(rows, limit, (row) => [row.at, row.position]);
 
-  const bookingIds = items.flatMap(({ bookingId }) => bookingId ?? []);
-  const sessions = await selectBookings(db).where(
-    and(inArray(bookings.id, bookingIds), visibleBooking(caller)),
-  );
+  const ids = items.flatMap(({ bookingId }) => bookingId ?? []);
+  const sessions = await bookingsAmong(db, caller, { ids });
+
   const entry = (row: (typeof rows)[number]) => {
     const { id, kind, at, readAt, bookingId, ticketId, sessionAt } = row;
     const session = sessions.find((one) => one.id === bookingId);
@@ -61,12 +76,7 @@ export async function listInbox(
 }
 
 export async function countUnread(db: Db, caller: Caller, now: number): Promise<number> {
-  const unread = await db
-    .select({ id: notifications.id })
-    .from(notifications)
-    .where(and(inInbox(caller, now), isNull(notifications.readAt)))
-    .limit(MOST_COUNTED);
-  return unread.length;
+  return (await unreadOf(db, caller, { now })).length;
 }
 
 export async function markRead(

@@ -1,6 +1,8 @@
+import { sql } from 'drizzle-orm';
 import type { NotificationKind } from '../../../src/types/notifications';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
+import { prepareChange, type Given } from '../../platform/database/prepare';
 import { kinds } from './kinds';
 import { notifications } from './schema';
 
@@ -14,20 +16,25 @@ export interface Notice {
   ticketId?: string;
 }
 
-// A statement holds at most 65,535 parameters.
-const ROWS_A_STATEMENT = 1000;
+// As JSON, any number of rows make one statement with one plan.
+const insertAll = prepareChange(
+  (_db, { rows }: Given<{ rows: string }>) => sql`
+    insert into ${notifications}
+      (user_id, kind, booking_id, ticket_id, session_at, at, push_due_at, email_due_at, expires_at)
+    select "userId", kind, "bookingId", "ticketId", "sessionAt", at, at, at, "expiresAt"
+    from json_to_recordset(${rows}) as notice (
+      "userId" uuid, kind text, "bookingId" uuid, "ticketId" uuid,
+      "sessionAt" timestamptz, at timestamptz, "expiresAt" timestamptz
+    )
+    on conflict do nothing`,
+);
 
 /** Call it in the transaction that causes them, so that both are stored or neither is. */
 export async function notify(tx: Tx, notices: Notice[]): Promise<void> {
   const rows = notices.map(({ at, ...notice }) => ({
     ...notice,
     at: iso(at),
-    pushDueAt: iso(at),
-    emailDueAt: iso(at),
     expiresAt: iso(at + kinds[notice.kind].usefulFor),
   }));
-  for (let from = 0; from < rows.length; from += ROWS_A_STATEMENT) {
-    const some = rows.slice(from, from + ROWS_A_STATEMENT);
-    await tx.insert(notifications).values(some).onConflictDoNothing();
-  }
+  if (rows.length > 0) await insertAll(tx, { rows: JSON.stringify(rows) });
 }

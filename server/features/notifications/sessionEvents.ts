@@ -4,6 +4,7 @@ import type { Booking } from '../../../src/types/bookings';
 import type { NotificationKind } from '../../../src/types/notifications';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
+import { isComing } from '../bookings/conditions';
 import { bookings } from '../bookings/schema';
 import { notify, type Notice } from './notify';
 import { notifications } from './schema';
@@ -86,7 +87,12 @@ export async function addMissingReminders(tx: Tx, now: number): Promise<void> {
     .select()
     .from(bookings)
     .where(
-      and(eq(bookings.status, 'booked'), gt(bookings.startAt, iso(now)), notExists(itsReminders)),
+      and(
+        isComing(now),
+        eq(bookings.status, 'booked'),
+        gt(bookings.startAt, iso(now)),
+        notExists(itsReminders),
+      ),
     )
     .for('share', { skipLocked: true });
   await notify(

@@ -5,19 +5,14 @@ import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
 import { UPLOAD_TIME_LIMIT } from '../../platform/http/limitBodyTime';
 import { Refusal } from '../../platform/Refusal';
-import { reportFault } from '../../platform/reportFault';
 import { storedObjects } from './schema';
-import { sweepObjects, type ObjectContext } from './sweepObjects';
+import { sweepNow, type ObjectContext } from './sweepObjects';
 
 export const OBJECT_HOLD = UPLOAD_TIME_LIMIT + HOUR;
 
-/** A failure does not undo what the user asked for, since the background sweep tries again. */
-export const sweepNow = (context: ObjectContext): Promise<void> =>
-  sweepObjects(context).catch((error) => reportFault('removing stored files', error));
-
 /**
  * `write` stores bytes under a new object's id, then `refer` saves the row that points to it.
- * However either ends, whatever is left without a reference is swept.
+ * However either ends, the object is swept if it is left without a reference.
  */
 export async function withNewObject<Written, Result>(
   context: ObjectContext,
@@ -47,6 +42,6 @@ export async function withNewObject<Written, Result>(
       .onConflictDoUpdate({ target: storedObjects.id, set: released });
     throw error;
   } finally {
-    await sweepNow(context);
+    await sweepNow(context, [id]);
   }
 }

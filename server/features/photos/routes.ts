@@ -4,22 +4,27 @@ import { PHOTO_KINDS_HINT, PHOTO_SIZE_HINT } from '../../../src/rules/files';
 import { photoRoutes } from '../../../src/types/files';
 import { visibleChild, type Caller } from '../../platform/access';
 import { visibleTherapistPhoto } from '../../platform/access/fileVisibility';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Tx } from '../../platform/database/openDatabase';
 import type { Feature } from '../../platform/Feature';
 import { found, notFound } from '../../platform/Refusal';
-import { childFor } from '../children/records';
+import { childFor, lockChild } from '../children/records';
 import { children } from '../children/schema';
 import { makePortrait } from '../files/media/pictures';
 import { admitUpload } from '../files/transfer/admitUpload';
 import { receiveUpload, type Accepted } from '../files/transfer/receiveUpload';
 import { serveDownload, type Download } from '../files/transfer/serveDownload';
 import { serveUploads } from '../files/transfer/serveUploads';
+import { sweepNow } from '../objects/sweepObjects';
 import { withNewObject } from '../objects/withNewObject';
+import { lockTherapist } from '../therapists/profiles';
 import { therapistProfiles } from '../therapists/schema';
 import { photoUrl } from './photoUrl';
 
-/** Points a profile at a stored photo, or at none, and returns the photo's address. */
-type SetPhoto = (tx: Db | Tx, photoId: string | null) => Promise<string | null>;
+/** Points a profile at a stored photo, or at none. Returns its address, and the photo it replaced. */
+type SetPhoto = (
+  tx: Tx,
+  photoId: string | null,
+) => Promise<{ url: string | null; replaced: string | null }>;
 
 const photosOnly: Accepted = {
   kinds: ['photo'],
@@ -41,24 +46,26 @@ export const photosFeature: Feature = (context) => {
   const childPhoto =
     (caller: Caller, id: string): SetPhoto =>
     async (tx, photoId) => {
+      const { photoId: replaced } = await lockChild(tx, caller, id, clock());
       const rows = await tx
         .update(children)
         .set({ photoId })
-        .where(theChild(caller, id))
+        .where(eq(children.id, id))
         .returning({ url: photoUrl('children', children.id, children.photoId) });
-      return found(rows, 'child').url;
+      return { ...found(rows, 'child'), replaced };
     };
 
   const ownPhoto =
     (caller: Caller): SetPhoto =>
     async (tx, photoId) => {
+      const { photoId: replaced } = await lockTherapist(tx, caller.id);
       const { userId, photoId: column } = therapistProfiles;
       const rows = await tx
         .update(therapistProfiles)
         .set({ photoId })
         .where(eq(userId, caller.id))
         .returning({ url: photoUrl('therapists', userId, column) });
-      return found(rows, 'therapist').url;
+      return { ...found(rows, 'therapist'), replaced };
     };
 
   async function savePhoto(caller: Caller, request: FastifyRequest, setPhoto: SetPhoto) {
@@ -67,8 +74,16 @@ export const photosFeature: Feature = (context) => {
       const { mime } = await receiveUpload(request.raw, path, photosOnly);
       await providers.storage.put(objectId, await makePortrait(path, mime));
     }
-    const url = await admitUpload(context, caller, () => withNewObject(context, write, setPhoto));
+    const { url, replaced } = await admitUpload(context, caller, () =>
+      withNewObject(context, write, setPhoto),
+    );
+    await sweepNow(context, [replaced]);
     return { photoUrl: url! };
+  }
+
+  async function removePhoto(setPhoto: SetPhoto): Promise<void> {
+    const { replaced } = await db.transaction((tx) => setPhoto(tx, null));
+    await sweepNow(context, [replaced]);
   }
 
   serveUploads(api, (serveUpload) => {
@@ -82,13 +97,11 @@ export const photosFeature: Feature = (context) => {
     );
   });
 
-  serve(photoRoutes.removeChildPhoto, async ({ caller, params }) => {
-    await childPhoto(caller, params.id)(db, null);
-  });
+  serve(photoRoutes.removeChildPhoto, ({ caller, params }) =>
+    removePhoto(childPhoto(caller, params.id)),
+  );
 
-  serve(photoRoutes.removeMyPhoto, async ({ caller }) => {
-    await ownPhoto(caller)(db, null);
-  });
+  serve(photoRoutes.removeMyPhoto, ({ caller }) => removePhoto(ownPhoto(caller)));
 
   serveDownload(context, photoRoutes.childPhoto, async (caller, id) =>
     download(await db.select().from(children).where(theChild(caller, id))),

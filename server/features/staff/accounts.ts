@@ -9,7 +9,7 @@ import { found, Refusal } from '../../platform/Refusal';
 import { matchesSearch } from '../../platform/search';
 import { passwordLinkFor } from '../accounts/links';
 import { emailCodes, oneTimeLinks, users } from '../accounts/schema';
-import { userColumns } from '../accounts/users';
+import { hasRole, userColumns } from '../accounts/users';
 import { notify } from '../notifications/notify';
 import { byName, nameKey } from '../therapists/directory';
 
@@ -23,7 +23,7 @@ export async function listAccounts(
     .from(users)
     .where(
       and(
-        role && eq(users.role, role),
+        role && hasRole(role),
         matchesSearch(search, [users.displayName, users.email]),
         after && sql`(${byName}) > (lower(${after[0]}), ${after[1]})`,
       ),

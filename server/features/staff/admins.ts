@@ -4,8 +4,9 @@ import type { Tx } from '../../platform/database/openDatabase';
 import { found, Refusal } from '../../platform/Refusal';
 import { lockLinks } from '../accounts/links';
 import { oneTimeLinks, users } from '../accounts/schema';
+import { hasRole } from '../accounts/users';
 
-const isAdmin = eq(users.role, 'admin');
+const isAdmin = hasRole('admin');
 
 /** Changes to who can sign in go one at a time, and none by an admin who was removed meanwhile. */
 export async function takeTurn(tx: Tx, admin: Caller): Promise<void> {

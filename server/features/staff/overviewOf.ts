@@ -1,4 +1,4 @@
-import { count, eq, min } from 'drizzle-orm';
+import { count, eq, isNotNull, min } from 'drizzle-orm';
 import type { Overview } from '../../../src/types/staff';
 import type { Db } from '../../platform/database/openDatabase';
 import { users } from '../accounts/schema';
@@ -8,10 +8,14 @@ import { tickets } from '../tickets/schema';
 export async function overviewOf(db: Db): Promise<Overview> {
   const [requests] = await db
     .select({ count: count(users.deletionRequestedAt), first: min(users.deletionRequestedAt) })
-    .from(users);
+    .from(users)
+    .where(isNotNull(users.deletionRequestedAt));
   return {
-    pendingTherapists: await db.$count(therapistProfiles, eq(therapistProfiles.status, 'pending')),
-    openTickets: await db.$count(tickets, eq(tickets.status, 'open')),
+    pendingTherapists: await db.$count(
+      therapistProfiles,
+      eq(therapistProfiles.status, 'pending').inlineParams(),
+    ),
+    openTickets: await db.$count(tickets, eq(tickets.status, 'open').inlineParams()),
     deletions: requests?.count ?? 0,
     firstDeletionRequestedAt: requests?.first ?? null,
   };

@@ -9,7 +9,8 @@ import { DEFAULT_LIMIT, readCursor, timeKey, toPage } from '../../platform/pagin
 import { enforce, found, Refusal } from '../../platform/Refusal';
 import { matchesSearch } from '../../platform/search';
 import { cancelComing } from '../bookings/cancel';
-import { asOf, isComing, selectBookings } from '../bookings/records';
+import { isComing } from '../bookings/conditions';
+import { asOf, selectBookings } from '../bookings/records';
 import { bookings } from '../bookings/schema';
 
 export async function listComing(

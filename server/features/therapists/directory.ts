@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { and, eq, ne, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { displayName } from '../../../src/types/accounts';
 import { id, type Page } from '../../../src/types/fields';
@@ -6,68 +6,87 @@ import type { ParsedInput } from '../../../src/types/route';
 import type { SearchQuery } from '../../../src/types/search';
 import type {
   PrivateProfile,
-  therapistRoutes,
   TherapistProfile,
+  therapistRoutes,
 } from '../../../src/types/therapists';
 import type { Db } from '../../platform/database/openDatabase';
+import { prepareSelect, type Given } from '../../platform/database/prepare';
 import { DEFAULT_LIMIT, LOWEST_ID, readCursor, toPage } from '../../platform/paging';
 import { matchesSearch } from '../../platform/search';
 import { users } from '../accounts/schema';
 import { isBookable, selectPrivateProfiles, selectPublicProfiles } from './profiles';
 import { therapistProfiles } from './schema';
 
-const { placeholder } = sql;
-
 export const byName = sql`lower(${users.displayName}), ${users.id}`;
 export const nameKey = z.tuple([displayName, id]);
 
-const isReviewed = sql`${therapistProfiles.status} <> 'pending'`;
 const reviewKey = z.tuple([z.boolean(), displayName, id]);
 
-type Search = (
-  query: ParsedInput<typeof therapistRoutes.findTherapists>['query'],
-) => Promise<Page<TherapistProfile>>;
+interface Wanted {
+  /** Null for any. */
+  therapyType: string | null;
+  supportArea: string | null;
+  afterName: string;
+  afterId: string;
+  limit: number;
+}
 
-export function prepareSearch(db: Db): Search {
-  const search = selectPublicProfiles(db)
+// Unlike `or`, `case` is not taken to match few rows, so the planner reads the names in order.
+const offers = (list: Column, wanted: Placeholder): SQL =>
+  sql`case when ${wanted}::text is null then true else ${wanted} = any(${list}) end`;
+
+const bookableTherapists = prepareSelect((db, wanted: Given<Wanted>) =>
+  selectPublicProfiles(db)
     .where(
       and(
         isBookable,
-        sql`${therapistProfiles.therapyTypes} @> ${placeholder('therapyTypes')}`,
-        sql`${therapistProfiles.supportAreas} @> ${placeholder('supportAreas')}`,
-        sql`(${byName}) > (lower(${placeholder('afterName')}), ${placeholder('afterId')})`,
+        offers(therapistProfiles.therapyTypes, wanted.therapyType),
+        offers(therapistProfiles.supportAreas, wanted.supportArea),
+        sql`(${byName}) > (lower(${wanted.afterName}), ${wanted.afterId})`,
       ),
     )
     .orderBy(byName)
-    .limit(placeholder('limit'))
-    .prepare('therapist_search');
+    .limit(wanted.limit),
+);
 
-  return async ({ therapyType, supportArea, cursor, limit = DEFAULT_LIMIT }) => {
-    const [afterName, afterId] = readCursor(cursor, nameKey) ?? ['', LOWEST_ID];
-    const rows = await search.execute({
-      therapyTypes: therapyType ? [therapyType] : [],
-      supportAreas: supportArea ? [supportArea] : [],
-      afterName,
-      afterId,
-      limit: limit + 1,
-    });
-    return toPage(rows, limit, (row) => [row.displayName, row.userId]);
-  };
+export async function findTherapists(
+  db: Db,
+  query: ParsedInput<typeof therapistRoutes.findTherapists>['query'],
+): Promise<Page<TherapistProfile>> {
+  const { therapyType, supportArea, cursor, limit = DEFAULT_LIMIT } = query;
+  const [afterName, afterId] = readCursor(cursor, nameKey) ?? ['', LOWEST_ID];
+  const rows = await bookableTherapists(db, {
+    therapyType: therapyType || null,
+    supportArea: supportArea || null,
+    afterName,
+    afterId,
+    limit: limit + 1,
+  });
+  return toPage(rows, limit, (row) => [row.displayName, row.userId]);
 }
 
+/** Those who wait come first. Each part is read apart, so that neither sorts the whole school. */
 export async function listForReview(
   db: Db,
   { search, cursor, limit = DEFAULT_LIMIT }: SearchQuery,
 ): Promise<Page<PrivateProfile>> {
-  const [reviewed, name, userId] = readCursor(cursor, reviewKey) ?? [false, '', LOWEST_ID];
-  const rows = await selectPrivateProfiles(db)
-    .where(
-      and(
-        sql`(${isReviewed}, ${byName}) > (${reviewed}, lower(${name}), ${userId})`,
-        matchesSearch(search, [users.displayName, users.email]),
-      ),
-    )
-    .orderBy(isReviewed, byName)
-    .limit(limit + 1);
+  const [fromReviewed = false, name, userId] = readCursor(cursor, reviewKey) ?? [];
+  const rows: PrivateProfile[] = [];
+  for (const reviewed of fromReviewed ? [true] : [false, true]) {
+    if (rows.length > limit) break;
+    const part = await selectPrivateProfiles(db)
+      .where(
+        and(
+          (reviewed ? ne : eq)(therapistProfiles.status, 'pending').inlineParams(),
+          userId && reviewed === fromReviewed
+            ? sql`(${byName}) > (lower(${name}), ${userId})`
+            : undefined,
+          matchesSearch(search, [users.displayName, users.email]),
+        ),
+      )
+      .orderBy(byName)
+      .limit(limit + 1 - rows.length);
+    rows.push(...part);
+  }
   return toPage(rows, limit, (row) => [row.status !== 'pending', row.displayName, row.userId]);
 }

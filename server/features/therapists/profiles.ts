@@ -1,8 +1,10 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 import type { PrivateProfile } from '../../../src/types/therapists';
 import type { Db, Tx } from '../../platform/database/openDatabase';
+import { prepareSelect, type Given } from '../../platform/database/prepare';
 import { found } from '../../platform/Refusal';
 import { users } from '../accounts/schema';
+import { hasRole } from '../accounts/users';
 import { photoUrl } from '../photos/photoUrl';
 import { therapistProfiles } from './schema';
 
@@ -27,15 +29,13 @@ const privateColumns = {
   statusReason: therapistProfiles.statusReason,
 };
 
-const account = eq(users.id, therapistProfiles.userId);
+/** Joins a profile to its user. Naming the role lets the index of names give a list its order. */
+export const account = sql`${eq(users.id, therapistProfiles.userId)} and ${hasRole('therapist')}`;
 
-export const isApproved = eq(therapistProfiles.status, 'approved');
+export const isApproved = eq(therapistProfiles.status, 'approved').inlineParams();
 
-/** Approved, and not waiting for their data to be deleted. */
-export const isBookable = sql`(${isApproved} and not exists (
-  select from ${users} leaving
-  where leaving.id = ${therapistProfiles.userId} and leaving.deletion_requested_at is not null
-))`;
+/** On a profile joined to its `account`: approved, and not waiting for their data to be deleted. */
+export const isBookable = sql`(${isApproved} and ${isNull(users.deletionRequestedAt)})`;
 
 export const selectPublicProfiles = (db: Db) =>
   db.select(publicColumns).from(therapistProfiles).innerJoin(users, account);
@@ -48,6 +48,14 @@ export async function privateProfileOf(db: Db | Tx, userId: string): Promise<Pri
   return found(rows, 'therapist');
 }
 
+const lockProfile = prepareSelect((db, { userId }: Given<{ userId: string }>) =>
+  db
+    .select()
+    .from(therapistProfiles)
+    .where(eq(therapistProfiles.userId, userId))
+    .for('no key update'),
+);
+
 /**
  * Makes bookings and changes to this therapist take turns. Without it, inserts from several
  * processes deadlock on the overlap constraint. Locks are always taken in one order: the therapist,
@@ -57,10 +65,5 @@ export async function lockTherapist(
   tx: Tx,
   userId: string,
 ): Promise<typeof therapistProfiles.$inferSelect> {
-  const rows = await tx
-    .select()
-    .from(therapistProfiles)
-    .where(eq(therapistProfiles.userId, userId))
-    .for('no key update');
-  return found(rows, 'therapist');
+  return found(await lockProfile(tx, { userId }), 'therapist');
 }

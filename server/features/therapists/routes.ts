@@ -3,7 +3,7 @@ import { sameQualifications } from '../../../src/rules/badge';
 import { therapistRoutes } from '../../../src/types/therapists';
 import type { Feature } from '../../platform/Feature';
 import { found } from '../../platform/Refusal';
-import { listForReview, prepareSearch } from './directory';
+import { findTherapists, listForReview } from './directory';
 import { isBookable, lockTherapist, privateProfileOf, selectPublicProfiles } from './profiles';
 import { reviewTherapist } from './reviewTherapist';
 import { therapistProfiles } from './schema';
@@ -11,8 +11,6 @@ import { therapistProfiles } from './schema';
 const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
 
 export const therapistsFeature: Feature = ({ db, clock, serve }) => {
-  const search = prepareSearch(db);
-
   serve(therapistRoutes.myProfile, ({ caller }) => privateProfileOf(db, caller.id));
 
   serve(therapistRoutes.saveProfile, ({ caller, body }) =>
@@ -34,7 +32,7 @@ export const therapistsFeature: Feature = ({ db, clock, serve }) => {
     }),
   );
 
-  serve(therapistRoutes.findTherapists, ({ query }) => search(query));
+  serve(therapistRoutes.findTherapists, ({ query }) => findTherapists(db, query));
 
   serve(therapistRoutes.therapist, async ({ params }) => {
     const wanted = and(eq(therapistProfiles.userId, params.id), isBookable);

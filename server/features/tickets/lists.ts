@@ -49,7 +49,7 @@ export async function ticketQueue(
 
   for (const status of ticketStatuses.slice(ticketStatuses.indexOf(from))) {
     if (rows.length > limit) break;
-    const where = and(eq(tickets.status, status), matches);
+    const where = and(eq(tickets.status, status).inlineParams(), matches);
     const first = status === 'open' ? 'oldest' : 'newest';
     const query = inOrder(db, where, first, status === from ? key : undefined);
     rows.push(...(await query.limit(limit + 1 - rows.length)));

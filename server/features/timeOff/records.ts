@@ -3,7 +3,8 @@ import { dateIn, overlap, timeOfDays, timeOfSession } from '../../../src/rules/s
 import type { TimeOffList } from '../../../src/types/timeOff';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { found } from '../../platform/Refusal';
-import { asOf, isComing, selectBookings } from '../bookings/records';
+import { isComing } from '../bookings/conditions';
+import { asOf, selectBookings } from '../bookings/records';
 import { bookings } from '../bookings/schema';
 import { therapistProfiles } from '../therapists/schema';
 import { timeOff } from './schema';

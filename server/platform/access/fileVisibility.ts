@@ -1,11 +1,8 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
-import { fileShares, files } from '../../features/files/schema';
+import { files, fileShares } from '../../features/files/schema';
 import { therapistProfiles } from '../../features/therapists/schema';
-import type { Caller } from './Caller';
-import { inCareOf } from './visibility';
-
-type Viewer = Pick<Caller, 'id' | 'audience'>;
+import { inCareOf, type Viewer } from './visibility';
 
 /** On `files`. A therapist needs both the child in their care and the file shared with them. */
 export function visibleFile(viewer: Viewer, now: number): SQL {

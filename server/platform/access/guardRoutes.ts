@@ -1,10 +1,12 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { Route } from '../../../src/types/route';
 import { signIns, tokenPairs, users } from '../../features/accounts/schema';
 import { therapistProfiles } from '../../features/therapists/schema';
-import { iso, type Clock } from '../clock';
+import type { Clock } from '../clock';
+import { instantAt } from '../columns';
 import type { Db } from '../database/openDatabase';
+import { prepareSelect, type Given } from '../database/prepare';
 import { Refusal } from '../Refusal';
 import { digest } from '../secrets';
 import type { Caller } from './Caller';
@@ -18,10 +20,9 @@ declare module 'fastify' {
   }
 }
 
-/** Admits to each route only the audiences in its `config.access`, before any body is read. */
-export function guardRoutes(api: FastifyInstance, db: Db, clock: Clock): void {
-  // Asked on every request, so that a sign-out or a rejection acts at once.
-  const tokenHolder = db
+// Asked on every request, so that a sign-out or a rejection acts at once.
+const tokenHolder = prepareSelect((db, { hash, now }: Given<{ hash: string; now: number }>) =>
+  db
     .select({
       id: users.id,
       role: users.role,
@@ -32,19 +33,14 @@ export function guardRoutes(api: FastifyInstance, db: Db, clock: Clock): void {
     .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
     .innerJoin(users, eq(users.id, signIns.userId))
     .leftJoin(therapistProfiles, eq(therapistProfiles.userId, users.id))
-    .where(
-      and(
-        eq(tokenPairs.accessHash, sql.placeholder('hash')),
-        gt(tokenPairs.accessExpiresAt, sql.placeholder('now')),
-      ),
-    )
-    .prepare('token_holder');
+    .where(and(eq(tokenPairs.accessHash, hash), gt(tokenPairs.accessExpiresAt, instantAt(now)))),
+);
 
+/** Admits to each route only the audiences in its `config.access`, before any body is read. */
+export function guardRoutes(api: FastifyInstance, db: Db, clock: Clock): void {
   async function identify(authorization = ''): Promise<Caller> {
     const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-    const [holder] = token
-      ? await tokenHolder.execute({ hash: digest(token), now: iso(clock()) })
-      : [];
+    const [holder] = token ? await tokenHolder(db, { hash: digest(token), now: clock() }) : [];
     if (!holder) throw new Refusal('unauthenticated', 'Please sign in again.');
     const { status, ...caller } = holder;
     const isApplicant = caller.role === 'therapist' && status !== 'approved';

@@ -1,3 +1,4 @@
 export type { Caller } from './Caller';
 export { guardRoutes } from './guardRoutes';
-export { visibleBooking, visibleChild, visibleNote } from './visibility';
+export { prepareForViewer } from './prepareForViewer';
+export { visibleBooking, visibleChild, visibleNote, type Viewer } from './visibility';

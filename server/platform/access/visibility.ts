@@ -1,18 +1,23 @@
-import { and, eq, gt, inArray, ne, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import { THERAPIST_ACCESS_AFTER } from '../../../src/rules/sessions';
+import { endsAfter } from '../../features/bookings/conditions';
 import { bookings } from '../../features/bookings/schema';
 import { children } from '../../features/children/schema';
-import { iso } from '../clock';
+import type { Now } from '../columns';
 import type { Caller } from './Caller';
 
 // Who sees what, as conditions for a query's `where`. An audience that is not named sees nothing.
 
-type Viewer = Pick<Caller, 'id' | 'audience'>;
+/** A caller, or in a prepared query any caller of one audience. */
+export interface Viewer {
+  id: string | Placeholder;
+  audience: Caller['audience'];
+}
 
 const nothing = sql`false`;
 
-export function inCareOf(therapistId: string | Column, childId: Column, now: number): SQL {
+export function inCareOf(therapistId: Viewer['id'] | Column, childId: Column, now: Now): SQL {
   const care = alias(bookings, 'care');
   const clients = new QueryBuilder({ casing: 'snake_case' })
     .select({ childId: care.childId })
@@ -21,28 +26,28 @@ export function inCareOf(therapistId: string | Column, childId: Column, now: num
       and(
         eq(care.therapistId, therapistId),
         ne(care.status, 'cancelled'),
-        gt(care.endAt, iso(now - THERAPIST_ACCESS_AFTER)),
+        endsAfter(care, now, THERAPIST_ACCESS_AFTER),
       ),
     );
   return inArray(childId, clients);
 }
 
-/** On `bookings`. A placeholder for the id lets a prepared query use it. */
-export function visibleBooking(viewer: { id: string | SQL; audience: Caller['audience'] }): SQL {
+/** On `bookings`. */
+export function visibleBooking(viewer: Viewer): SQL {
   if (viewer.audience === 'parent') return eq(bookings.parentId, viewer.id);
   if (viewer.audience === 'therapist') return eq(bookings.therapistId, viewer.id);
   return nothing;
 }
 
 /** On `children`: the profile, goals and progress. */
-export function visibleChild(viewer: Viewer, now: number): SQL {
+export function visibleChild(viewer: Viewer, now: Now): SQL {
   if (viewer.audience === 'parent') return eq(children.parentId, viewer.id);
   if (viewer.audience === 'therapist') return inCareOf(viewer.id, children.id, now);
   return nothing;
 }
 
 /** On the note's row of `bookings`. Therapists keep the notes that they wrote. */
-export function visibleNote(viewer: Viewer, now: number): SQL {
+export function visibleNote(viewer: Viewer, now: Now): SQL {
   if (viewer.audience !== 'therapist') return visibleBooking(viewer);
   return sql`(${visibleBooking(viewer)} or ${inCareOf(viewer.id, bookings.childId, now)})`;
 }

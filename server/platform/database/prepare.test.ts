@@ -1,0 +1,39 @@
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, test } from 'vitest';
+import { newDatabase } from '../../../test/servers/newDatabase';
+import { storedObjects } from '../../features/objects/schema';
+import { instantAt } from '../columns';
+import { openDatabase } from './openDatabase';
+import { prepareChange, prepareSelect, type Given } from './prepare';
+
+const { db, close } = await openDatabase({ databaseUrl: await newDatabase() });
+afterAll(close);
+
+const store = prepareChange((db, { id, now }: Given<{ id: string; now: number }>) =>
+  db.insert(storedObjects).values({ id, heldUntil: instantAt(now, 500).getSQL() }),
+);
+const read = prepareSelect((db, { id }: Given<{ id: string }>) =>
+  db.select().from(storedObjects).where(eq(storedObjects.id, id)),
+);
+
+test('each run has its own values, and gives the rows that Drizzle would', async () => {
+  const [first, second] = [randomUUID(), randomUUID()];
+  expect((await store(db, { id: first, now: 2000 })).rowCount).toBe(1);
+  await db.insert(storedObjects).values({ id: second });
+  expect(await read(db, { id: first })).toEqual([
+    { id: first, heldUntil: '1970-01-01T00:00:01.500Z' },
+  ]);
+  expect(await read(db, { id: second })).toEqual([{ id: second, heldUntil: null }]);
+});
+
+test('a run in a transaction is part of it', async () => {
+  const id = randomUUID();
+  const undone = db.transaction(async (tx) => {
+    await store(tx, { id, now: 0 });
+    expect(await read(tx, { id })).toHaveLength(1);
+    tx.rollback();
+  });
+  await expect(undone).rejects.toThrow('Rollback');
+  expect(await read(db, { id })).toEqual([]);
+});
