@@ -29,7 +29,8 @@ await runProgram(async () => {
 
   let seedTime: number | undefined;
   const clock = { now: () => seedTime ?? Date.now(), set: (time: number) => (seedTime = time) };
-  const app = buildApp({ db, clock: clock.now, settings });
+  // Without a data folder its files are temporary, and never mix with a real school's.
+  const app = buildApp({ db, clock: clock.now, settings: { ...settings, dataDir: undefined } });
   await serveWebApp(app, webRoot);
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const demo = await seedDemo({ app, db, clock }, isKnownZone(timeZone) ? timeZone : 'UTC');
