@@ -107,7 +107,7 @@ test('a term of twelve weeks, for a parent, a therapist and a secretary', async 
     await button(dana, /Today, 3:00 pm.*Mia/).click();
     await expect(button(dana, 'Cancel session')).toBeDisabled();
     await button(dana, 'Ask the school to cancel').click();
-    await fill(dana, { Subject: 'Mia is ill', Message: 'She has a fever.' });
+    await fill(dana, { Subject: 'Mia is ill' });
     await button(dana, 'Send').click();
     await expect(button(dana, /Mia is ill/)).toBeVisible();
     await expect(text(dana, /Sending|Waiting to send/)).toHaveCount(0);
@@ -149,6 +149,7 @@ test('a term of twelve weeks, for a parent, a therapist and a secretary', async 
     await button(dana, 'Confirm Tue 20 Apr, 4:00 pm').click();
     await button(dana, 'Done').click();
     await expect(button(dana, /Tue 20 Apr, 4:00 pm.*Leo.*Booked/)).toBeVisible();
+    await expect(button(dana, 'Book again')).toHaveCount(1);
   });
 
   await test.step('week 12: the term is on the chart, and next week is easy to scan', async () => {

@@ -7,16 +7,13 @@ import { allItems, List } from '../../components/List';
 import { NoMatches } from '../../components/NoMatches';
 import { Notice } from '../../components/Notice';
 import { SessionStatus } from '../../components/SessionStatus';
-import { Row, Stack } from '../../components/Stack';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { timeLabel, whenLabel } from '../../components/wording/times';
 import { useNow } from '../../store/hooks';
 import { useComingSessionsInfiniteQuery } from '../../store/staff';
 import { StaffCancelButton } from '../shared/StaffCancelButton';
 import { useFresh } from '../shared/useFresh';
-
-/** The button stands beside these words where there is room, and beneath them on a phone. */
-const words = { flexGrow: 1, flexShrink: 1, flexBasis: 260, gap: 2 } as const;
 
 export function ComingSessionsScreen() {
   const now = useNow();
@@ -30,22 +27,21 @@ export function ComingSessionsScreen() {
       keyOf={({ id }) => id}
       header={<SearchField label="Search by child, parent or therapist" onSearch={setSearch} />}
       renderItem={(session) => (
-        <Card>
-          <Row wrap>
-            <Stack style={words}>
-              <Text variant="strong">
-                {whenLabel(session.startAt, now)} to {timeLabel(session.endAt)}
-              </Text>
-              <Text>
-                {session.childName} with {session.therapistName}
-              </Text>
-              <Text variant="small" tone="muted">
-                Parent: {session.parentName}
-              </Text>
-              {session.status !== 'booked' && <SessionStatus session={session} now={now} />}
-            </Stack>
-            <StaffCancelButton session={session} now={now} onCancelled={setCancelled} />
-          </Row>
+        <Card
+          actions={<StaffCancelButton session={session} now={now} onCancelled={setCancelled} />}
+        >
+          <Stack style={{ gap: 2 }}>
+            <Text variant="strong">
+              {whenLabel(session.startAt, now)} to {timeLabel(session.endAt)}
+            </Text>
+            <Text>
+              {session.childName} with {session.therapistName}
+            </Text>
+            <Text variant="small" tone="muted">
+              Parent: {session.parentName}
+            </Text>
+            {session.status !== 'booked' && <SessionStatus session={session} now={now} />}
+          </Stack>
         </Card>
       )}
       footer={

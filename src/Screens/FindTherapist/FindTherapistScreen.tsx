@@ -8,6 +8,7 @@ import { Choices } from '../../components/form/Choices';
 import { Select } from '../../components/form/Select';
 import { LinkRow } from '../../components/LinkRow';
 import { allItems, List } from '../../components/List';
+import { useNarrow } from '../../components/theme';
 import { TherapistSummary } from '../../components/TherapistSummary';
 import { supportAreaOptions, therapyOptions } from '../../components/wording/therapies';
 import { useFindTherapistsInfiniteQuery } from '../../store/therapists';
@@ -15,7 +16,10 @@ import type { SupportArea, TherapistFilters, TherapyType } from '../../types/the
 import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
 
-const THERAPIES = [{ value: undefined, label: 'All therapies' }, ...therapyOptions];
+const therapyFilter = {
+  label: 'Type of therapy',
+  options: [{ value: '' as const, label: 'All therapies' }, ...therapyOptions],
+};
 const AREAS = [{ value: '' as const, label: 'All support areas' }, ...supportAreaOptions];
 
 export function FindTherapistScreen() {
@@ -23,6 +27,9 @@ export function FindTherapistScreen() {
   const [filters, setFilters] = useState<TherapistFilters>({});
   const { therapyType, supportArea } = filters;
   const filtered = Boolean(therapyType ?? supportArea);
+  const narrow = useNarrow();
+  const chooseTherapy = (chosen: TherapyType | '') =>
+    setFilters({ supportArea, therapyType: chosen || undefined });
 
   return (
     <List
@@ -31,12 +38,19 @@ export function FindTherapistScreen() {
       keyOf={(therapist) => therapist.userId}
       header={
         <>
-          <Choices<TherapyType | undefined>
-            label="Type of therapy"
-            options={THERAPIES}
-            selected={[therapyType]}
-            onPress={(chosen) => setFilters({ supportArea, therapyType: chosen })}
-          />
+          {narrow ? (
+            <Select<TherapyType | ''>
+              {...therapyFilter}
+              value={therapyType ?? ''}
+              onChange={chooseTherapy}
+            />
+          ) : (
+            <Choices<TherapyType | ''>
+              {...therapyFilter}
+              selected={[therapyType ?? '']}
+              onPress={chooseTherapy}
+            />
+          )}
           <Select<SupportArea | ''>
             label="Support area"
             options={AREAS}

@@ -26,7 +26,15 @@ export function ChildrenTab() {
       items={(data) => data.items}
       keyOf={(child) => child.id}
       renderItem={(child) => (
-        <Card>
+        <Card
+          actions={
+            <FilesLink
+              childId={child.id}
+              label="Files"
+              accessibilityLabel={`Files for ${child.name}`}
+            />
+          }
+        >
           <LinkRow
             picture={<Avatar name={child.name} photoUrl={child.photoUrl} />}
             onPress={() => navigator.navigate('EditChild', { id: child.id })}
@@ -37,11 +45,6 @@ export function ChildrenTab() {
               {counted(child.goals.filter((goal) => goal.active).length, 'goal')}
             </Text>
           </LinkRow>
-          <FilesLink
-            childId={child.id}
-            label="Files"
-            accessibilityLabel={`Files for ${child.name}`}
-          />
           <UploadSummary childId={child.id} />
         </Card>
       )}

@@ -13,11 +13,13 @@ import type { Booking } from '../../types/bookings';
 import { BookAgainButton } from '../shared/BookAgainButton';
 import { JoinButton } from '../shared/JoinButton';
 import { useOfflineReason } from '../shared/offline/useOfflineReason';
+import { pairOf } from '../shared/pairOf';
 import { PastSessionsLink } from '../shared/PastSessionsLink';
 import { SessionCard } from '../shared/SessionCard';
 import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
-import { BookAgainList, useUnbooked } from './BookAgainList';
+import { BookAgainList } from './BookAgainList';
+import { useUnbooked } from './useUnbooked';
 
 export function UpcomingTab() {
   const navigator = useNavigator();
@@ -36,7 +38,12 @@ export function UpcomingTab() {
 
   // An inactive Join on every card would leave room for only two sessions on a screen.
   function actionOf(booking: Booking) {
-    if (booking.status === 'cancelled') return <BookAgainButton booking={booking} />;
+    if (booking.status === 'cancelled') {
+      const rebooked = upcoming.some(
+        (other) => !isSettled(other) && pairOf(other) === pairOf(booking),
+      );
+      return !rebooked && <BookAgainButton booking={booking} />;
+    }
     const near = booking === next || localDate(booking.startAt) === localDate(now);
     return (near || canJoin(booking, now).allowed) && <JoinButton booking={booking} now={now} />;
   }
@@ -47,9 +54,7 @@ export function UpcomingTab() {
       items={() => upcoming}
       keyOf={(booking) => booking.id}
       renderItem={(booking) => (
-        <SessionCard booking={booking} now={now}>
-          {actionOf(booking)}
-        </SessionCard>
+        <SessionCard booking={booking} now={now} action={actionOf(booking)} />
       )}
       empty={unbooked.length ? <></> : <NoSessions />}
       after={

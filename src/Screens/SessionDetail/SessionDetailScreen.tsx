@@ -30,9 +30,9 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
           <Stack>
             <JoinButton booking={booking} now={now} />
             {isTherapist && <NoteButton booking={booking} now={now} />}
-            <BookAgainButton booking={booking} />
             <RescheduleButton booking={booking} now={now} />
             <CancelButton booking={booking} now={now} />
+            <BookAgainButton booking={booking} />
           </Stack>
           {booking.status === 'completed' && <Note bookingId={booking.id} now={now} />}
           {booking.childId && <Attachments booking={booking} childId={booking.childId} now={now} />}

@@ -12,6 +12,7 @@ import { Section } from '../../components/Section';
 import { SlotPicker } from '../../components/SlotPicker';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useShort } from '../../components/theme';
 import { TherapistFacts } from '../../components/TherapistFacts';
 import { TherapistSummary } from '../../components/TherapistSummary';
 import { therapyOptions } from '../../components/wording/therapies';
@@ -42,6 +43,7 @@ interface Props {
 
 export function BookingForm({ therapist, family, slots, wantedTherapy, last }: Props) {
   const navigator = useNavigator();
+  const short = useShort();
   const now = useNow();
   const offline = useOfflineReason('book');
   const { book, sending } = useBook();
@@ -87,14 +89,22 @@ export function BookingForm({ therapist, family, slots, wantedTherapy, last }: P
     <Button label="Add your child to book" onPress={() => navigator.navigate('AddChild')} />
   );
 
+  // On a short screen Confirm ends the page, so nothing may come between it and the times.
+  const about = (
+    <Card>
+      <TherapistFacts therapist={therapist} />
+    </Card>
+  );
+
   return (
     <Page footer={action}>
       <Row>
-        <Avatar name={displayName} photoUrl={therapist.photoUrl} size={72} />
+        <Avatar name={displayName} photoUrl={therapist.photoUrl} size={short ? 48 : 72} />
         <Stack grow style={{ gap: 2 }}>
           <TherapistSummary therapist={therapist} />
         </Stack>
       </Row>
+      {short && !last && about}
       {usual && startAt === usual.startAt && (
         <Notice kind={usual.exact ? 'info' : 'warning'} message={usual.message} />
       )}
@@ -126,9 +136,7 @@ export function BookingForm({ therapist, family, slots, wantedTherapy, last }: P
           {({ items }) => <SlotPicker slots={items} now={now} value={startAt} onChange={choose} />}
         </Loaded>
       </Section>
-      <Card>
-        <TherapistFacts therapist={therapist} />
-      </Card>
+      {!short && about}
     </Page>
   );
 }

@@ -2,6 +2,7 @@ import { dateParts, localDate, timeLabel } from '../../components/wording/times'
 import { DAY } from '../../rules/time';
 import type { Slot } from '../../types/availability';
 import type { Booking } from '../../types/bookings';
+import { pairOf } from '../shared/pairOf';
 
 const WEEK = 7 * DAY;
 
@@ -20,21 +21,21 @@ export interface UsualTime {
  */
 export function usualTime(last: Booking, slots: Slot[], coming: Booking[]): UsualTime {
   const weekday = weekdayOf(last.startAt);
+  const lastDay = localDate(last.startAt);
   const time = timeLabel(last.startAt);
   const bookedDays = coming
-    .filter(
-      ({ childId, therapistId }) => childId === last.childId && therapistId === last.therapistId,
-    )
-    .filter(({ status }) => status !== 'cancelled')
+    .filter((other) => pairOf(other) === pairOf(last) && other.status !== 'cancelled')
     .map(({ startAt }) => localDate(startAt));
   const open = slots
     .map(({ startAt }) => startAt)
-    .filter((start) => weekdayOf(start) === weekday && localDate(start) > localDate(last.startAt))
+    .filter((start) => weekdayOf(start) === weekday && localDate(start) > lastDay)
     .filter((start) => !bookedDays.includes(localDate(start)));
 
   const [first] = open;
   if (!first) {
-    const message = `No other ${weekday} is open yet. Choose another day, or look again later: times open 14 days ahead.`;
+    const repeated = bookedDays.some((day) => day > lastDay && dateParts(day).weekday === weekday);
+    const cause = repeated ? `A later ${weekday} is already booked` : `No other ${weekday} is open`;
+    const message = `${cause}. Choose another day, or come back later: times open 14 days ahead.`;
     return { message, exact: false };
   }
 

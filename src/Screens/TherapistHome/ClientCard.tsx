@@ -26,7 +26,7 @@ export function ClientCard({ client, photoUrl, now }: Props) {
   const written = session.status === 'completed';
 
   return (
-    <Card>
+    <Card actions={!written && <NoteButton booking={session} now={now} />}>
       <Row gap="xs">
         <Stack grow>
           <LinkRow
@@ -52,7 +52,6 @@ export function ClientCard({ client, photoUrl, now }: Props) {
           />
         )}
       </Row>
-      {!written && <NoteButton booking={session} now={now} />}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../store/bookings';
 import { useNow } from '../../store/hooks';
 import { useMyProfileQuery } from '../../store/therapists';
-import { JoinButton } from '../shared/JoinButton';
+import { hasJoin, JoinButton } from '../shared/JoinButton';
 import { UnsentDrafts, useDrafts } from '../shared/offline/UnsentDrafts';
 import { PastSessionsLink } from '../shared/PastSessionsLink';
 import { SessionCard } from '../shared/SessionCard';
@@ -28,9 +28,11 @@ function EntryRow({ entry, now }: { entry: Entry; now: number }) {
       );
     case 'session':
       return (
-        <SessionCard booking={entry.booking} now={now}>
-          <JoinButton booking={entry.booking} now={now} />
-        </SessionCard>
+        <SessionCard
+          booking={entry.booking}
+          now={now}
+          action={hasJoin(entry.booking, now) && <JoinButton booking={entry.booking} now={now} />}
+        />
       );
     case 'day':
       return <DayCard date={entry.key} sessions={entry.sessions} now={now} />;

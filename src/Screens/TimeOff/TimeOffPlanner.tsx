@@ -31,8 +31,16 @@ export function TimeOffPlanner({ planned, timezone, today }: Props) {
   const verdict = chosen && canTakeOff(chosen, others, today);
   const added = planned.find(({ id }) => id === adding.data?.id);
 
+  const news = [
+    added && `Time off added: ${daysLabel(added, now)}.`,
+    cancelling.isSuccess && 'Each family has been told.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
   function choose(days: DayRange | undefined): void {
     adding.reset();
+    cancelling.reset();
     setChosen(days && { ...days, id: uuid() });
   }
 
@@ -48,7 +56,7 @@ export function TimeOffPlanner({ planned, timezone, today }: Props) {
       footer={
         <>
           <Notice kind="error" message={(adding.error ?? cancelling.error)?.message} />
-          <Notice kind="success" message={added && `Time off added: ${daysLabel(added, now)}.`} />
+          <Notice kind="success" message={news} />
           <Button
             label={chosen ? `Take off ${daysLabel(chosen, now)}` : 'Add time off'}
             busy={adding.isLoading}

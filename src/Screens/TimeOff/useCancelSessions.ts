@@ -1,5 +1,4 @@
 import { useConfirm } from '../../components/ConfirmProvider';
-import { useToast } from '../../components/ToastProvider';
 import { counted } from '../../components/wording/counted';
 import { whenLabel } from '../../components/wording/times';
 import { useNow } from '../../store/hooks';
@@ -12,9 +11,8 @@ const MOST_NAMED = 6;
 /** Lists the sessions inside some time off, and cancels them if the therapist agrees. */
 export function useCancelSessions() {
   const confirm = useConfirm();
-  const toast = useToast();
   const now = useNow();
-  const [cancel, { error }] = useCancelForTimeOffMutation();
+  const [cancel, { error, isSuccess, reset }] = useCancelForTimeOffMutation();
 
   async function offer({ id, bookings }: TimeOff): Promise<void> {
     const sessions = counted(bookings.length, 'session');
@@ -28,8 +26,8 @@ export function useCancelSessions() {
       yes: `Yes, cancel ${sessions}`,
       no: 'Keep for now',
     });
-    if (sure && !(await cancel({ params: { id } })).error) toast('Each family has been told.');
+    if (sure) await cancel({ params: { id } });
   }
 
-  return { offer, error };
+  return { offer, error, isSuccess, reset };
 }

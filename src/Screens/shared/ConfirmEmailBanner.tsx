@@ -2,6 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { LinkRow } from '../../components/LinkRow';
+import { Pinned } from '../../components/Pinned';
 import { Text } from '../../components/Text';
 import { column, radius, space, useColors } from '../../components/theme';
 import { useNavigator } from './useNavigator';
@@ -19,20 +20,23 @@ export function ConfirmEmailBanner() {
   if (!useNeedsConfirming()) return null;
 
   return (
-    <View style={[column, { paddingHorizontal: space.lg, paddingBottom: space.sm }]}>
-      <View style={[box, { backgroundColor: fill }]}>
-        <LinkRow
-          picture={<Icon icon={Mail} color={ink} />}
-          onPress={() => navigator.navigate('ConfirmEmail')}
-        >
-          <Text variant="label" color={ink}>
-            Confirm your email address
-          </Text>
-          <Text variant="small" color={ink}>
-            So that the school can reach you.
-          </Text>
-        </LinkRow>
+    <Pinned>
+      {' '}
+      <View style={[column, { paddingHorizontal: space.lg, paddingBottom: space.sm }]}>
+        <View style={[box, { backgroundColor: fill }]}>
+          <LinkRow
+            picture={<Icon icon={Mail} color={ink} />}
+            onPress={() => navigator.navigate('ConfirmEmail')}
+          >
+            <Text variant="label" color={ink}>
+              Confirm your email address
+            </Text>
+            <Text variant="small" color={ink}>
+              So that the school can reach you.
+            </Text>
+          </LinkRow>
+        </View>
       </View>
-    </View>
+    </Pinned>
   );
 }

@@ -6,19 +6,24 @@ import type { Booking } from '../../types/bookings';
 import { useOfflineReason } from './offline/useOfflineReason';
 import { useNavigator } from './useNavigator';
 
+export const hasJoin = (booking: Booking, now: number): boolean =>
+  booking.status !== 'cancelled' && !isOver(booking, now);
+
 /** Shown until the session is over or cancelled, and active inside its join window. */
 export function JoinButton({ booking, now }: { booking: Booking; now: number }) {
   const navigator = useNavigator();
   const offline = useOfflineReason('join');
-  if (booking.status === 'cancelled' || isOver(booking, now)) return null;
+  if (!hasJoin(booking, now)) return null;
 
   const { opensAt } = joinWindow(booking);
+  // With sessions back to back, only the one that is beginning should stand out.
+  const ended = booking.status === 'completed' || now >= Date.parse(booking.endAt);
   const day = localDate(opensAt) === localDate(now) ? '' : ' on the day';
   return (
     <Button
       label="Join"
       icon={Video}
-      kind={booking.status === 'completed' ? 'secondary' : 'primary'}
+      kind={ended ? 'secondary' : 'primary'}
       disabledReason={
         canJoin(booking, now).allowed ? offline : `You can join from ${timeLabel(opensAt)}${day}`
       }

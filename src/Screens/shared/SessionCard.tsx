@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { therapyLooks, therapyName } from '../../components/wording/therapies';
 import { whenLabel } from '../../components/wording/times';
+import { canWriteNote, isSettled } from '../../rules/sessions';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
 import { NoteButton } from './NoteButton';
@@ -17,16 +18,26 @@ interface Props {
   booking: Booking;
   now: number;
   /** The one thing to do, such as Join. */
-  children?: ReactNode;
+  action?: ReactNode;
 }
 
-export function SessionCard({ booking, now, children }: Props) {
+export function SessionCard({ booking, now, action }: Props) {
   const navigator = useNavigator();
   const isTherapist = useUser()?.role === 'therapist';
+  const needsNote = isTherapist && !isSettled(booking) && canWriteNote(booking, now).allowed;
   const therapy = therapyName(booking.therapyType);
 
   return (
-    <Card>
+    <Card
+      actions={
+        (action || needsNote) && (
+          <>
+            {action}
+            {needsNote && <NoteButton booking={booking} now={now} />}
+          </>
+        )
+      }
+    >
       <LinkRow
         picture={<Tile {...therapyLooks[booking.therapyType]} />}
         onPress={() => navigator.navigate('SessionDetail', { id: booking.id })}
@@ -44,8 +55,6 @@ export function SessionCard({ booking, now, children }: Props) {
           <NoteDueTag session={booking} now={now} />
         </Row>
       </LinkRow>
-      {children}
-      {isTherapist && booking.status !== 'completed' && <NoteButton booking={booking} now={now} />}
     </Card>
   );
 }

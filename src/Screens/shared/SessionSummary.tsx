@@ -3,6 +3,7 @@ import { Fact } from '../../components/Fact';
 import { SessionStatus } from '../../components/SessionStatus';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useNarrow } from '../../components/theme';
 import { Tile } from '../../components/Tile';
 import { attendanceLabel } from '../../components/wording/attendance';
 import { therapyLooks, therapyName } from '../../components/wording/therapies';
@@ -24,10 +25,11 @@ function cancelledBy(booking: Booking): string | undefined {
 
 export function SessionSummary({ booking, now }: { booking: Booking; now: number }) {
   const isTherapist = useUser()?.role === 'therapist';
+  const narrow = useNarrow();
   return (
     <Card>
       <Row>
-        <Tile {...therapyLooks[booking.therapyType]} size={64} />
+        {!narrow && <Tile {...therapyLooks[booking.therapyType]} size={64} />}
         <Stack grow style={{ gap: 2 }}>
           <Text variant="heading">{longDateLabel(localDate(booking.startAt), now)}</Text>
           <Text>

@@ -5,6 +5,7 @@ import { Input } from '../../../components/form/Input';
 import { IconButton } from '../../../components/IconButton';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useNarrow } from '../../../components/theme';
 import type { HoursValues } from './hoursForm';
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function BlockFields({ control, index, name, onRemove }: Props) {
+  const narrow = useNarrow();
   const start = useController({ control, name: `blocks.${index}.startMinute` });
   const end = useController({ control, name: `blocks.${index}.endMinute` });
 
@@ -29,13 +31,13 @@ export function BlockFields({ control, index, name, onRemove }: Props) {
       autoCapitalize="none"
       autoCorrect={false}
       selectTextOnFocus
-      style={{ flex: 1 }}
+      style={narrow ? { width: '100%' } : { flex: 1 }}
     />
   );
 
   return (
     <Stack gap="xs">
-      <Row gap="sm">
+      <Row gap="sm" wrap={narrow}>
         {input(start, `${name} from`)}
         <Text style={{ flexShrink: 0 }}>to</Text>
         {input(end, `${name} until`)}

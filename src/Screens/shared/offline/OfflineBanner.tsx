@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 import { Notice } from '../../../components/Notice';
+import { Pinned } from '../../../components/Pinned';
 import { column, space } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useOnline, useUser } from '../../../store/hooks';
@@ -15,11 +16,14 @@ export function OfflineBanner() {
   useAnnouncement(message);
 
   return (
-    <View
-      role="status"
-      style={[column, { paddingHorizontal: space.lg, paddingBottom: message ? space.xs : 0 }]}
-    >
-      <Notice kind="warning" icon={WifiOff} message={message} />
-    </View>
+    <Pinned>
+      {' '}
+      <View
+        role="status"
+        style={[column, { paddingHorizontal: space.lg, paddingBottom: message ? space.xs : 0 }]}
+      >
+        <Notice kind="warning" icon={WifiOff} message={message} />
+      </View>
+    </Pinned>
   );
 }
