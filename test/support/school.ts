@@ -50,7 +50,10 @@ export function schoolOn(db: Db, { now, mail, push, ...options }: SchoolOptions 
     set: (to) => void (time = new Date(to).getTime()),
     advance: (milliseconds) => void (time += milliseconds),
   };
-  const runJobs = async (): Promise<void> => (await app.ready()).runJobs();
+  const runJobs = async (): Promise<void> => {
+    await app.ready();
+    await app.runJobs();
+  };
   const { mailbox, mailer } = createMailbox(runJobs);
   const { phones, pusher } = createPhones(runJobs);
   const providers = { ...(mail && { mailer }), ...(push && { pusher }), ...options.providers };
