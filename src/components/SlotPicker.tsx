@@ -60,11 +60,11 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
               state.pressed && pressed,
             ]}
           >
-            <Text variant="label" color={date === day ? colors.accent : colors.ink}>
-              {weekdayOf(date)}
-            </Text>
-            <Text variant="small" color={date === day ? colors.accent : colors.muted}>
-              {shortDateLabel(date)}
+            <Text variant="small" centered color={date === day ? colors.accent : colors.muted}>
+              <Text variant="label" color={date === day ? colors.accent : colors.ink}>
+                {weekdayOf(date)}
+              </Text>
+              {`\n${shortDateLabel(date)}`}
             </Text>
           </Pressable>
         ))}
