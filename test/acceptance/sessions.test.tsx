@@ -79,7 +79,7 @@ test('7. Note completes a session', async () => {
   await score('Take turns', 0);
   await press('Save note');
 
-  await screen.findByRole('button', { name: 'Edit note' });
+  await screen.findByRole('button', { name: 'Edit note for Ari' });
   expect(await bookingsOf(family)).toMatchObject([{ status: 'completed' }]);
 
   await openApp(family);
@@ -111,7 +111,7 @@ test('a note survives a missing summary and a lost reply, and is saved once', as
   network.fail('lostReply', { route: noteRoutes.saveNote, times: 1 });
   await press('Save note');
 
-  await screen.findByRole('button', { name: 'Edit note' });
+  await screen.findByRole('button', { name: 'Edit note for Ari' });
   const progress = await school.call(family, noteRoutes.progress, {
     params: { id: family.child.id },
   });
