@@ -156,8 +156,12 @@ test('a term of twelve weeks, for a parent, a therapist and a secretary', async 
     await liveUntil('2027-05-22 10:00');
     await Promise.all([dana.goto('/'), maya.goto('/')]);
     await openTab(dana, 'Progress');
+    await dana.getByRole('radio', { name: 'Leo' }).click();
     const chart = dana.getByRole('img', { name: /^Say the r sound/ });
     await expect(chart).toHaveAccessibleName(/18 May: 10 of 10/);
+    await button(dana, /^Notifications/).click();
+    await expect(button(dana, /Session note ready.*Thu 20 May/)).toBeVisible();
+    await expect(button(dana, /reminder/)).toHaveCount(0);
 
     await expect(button(maya, /11:00 am.*Leo/)).toBeInViewport();
     await openTab(maya, 'Clients');
