@@ -11,8 +11,13 @@ const UNUSED = [
   'classic/from-json-schema',
 ].map((part) => join('node_modules/zod/v4', `${part}.js`));
 
-// An inlined import can count as a `require`, which would add a second copy of each of these.
-const DUAL_PACKAGES = /^(@reduxjs\/toolkit|immer)(\/|$)/;
+/** Chooses between a package's two builds, as `import` or `require` would. */
+function wantsModuleBuild(name: string): boolean | undefined {
+  // An inlined import can count as a `require`, which would add a second copy of these.
+  if (/^(@reduxjs\/toolkit|immer)(\/|$)/.test(name)) return true;
+  // Its other build is one file in place of fifty, which is smaller and starts sooner.
+  if (name === 'axios') return false;
+}
 
 const defaults = getDefaultConfig(process.cwd());
 
@@ -21,7 +26,8 @@ const config: MetroConfig = {
   resolver: {
     ...defaults.resolver,
     resolveRequest(context, name, platform) {
-      const isESMImport = context.isESMImport || (platform === 'web' && DUAL_PACKAGES.test(name));
+      const wanted = platform === 'web' ? wantsModuleBuild(name) : undefined;
+      const isESMImport = wanted ?? context.isESMImport;
       const found = context.resolveRequest({ ...context, isESMImport }, name, platform);
       const unused =
         found.type === 'sourceFile' && UNUSED.some((end) => found.filePath.endsWith(end));
