@@ -10,7 +10,7 @@ import { links } from '../phone/standIns/linking';
 import { bookedSession, bookingsOf, expectErrorBeside } from '../phone/steps';
 
 const row = (name) => screen.findByRole('button', { name });
-const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 async function openReview() {
   await openApp(await school.admin());
