@@ -47,14 +47,20 @@ export function useOfflineSync(watchNetwork: WatchNetwork): void {
   const sync = useMemo(() => userId && createSync(), [userId]);
   const wasOffline = useRef(false);
 
-  useEffect(
-    () =>
-      watchNetwork((connected) => {
-        if (connected) void dispatch(probe);
-        else dispatch(connectionSeen(false));
-      }),
-    [dispatch, watchNetwork],
-  );
+  useEffect(() => {
+    let recheck: ReturnType<typeof setTimeout> | undefined;
+    const stop = watchNetwork((connected) => {
+      clearTimeout(recheck);
+      if (connected) return void dispatch(probe);
+      dispatch(connectionSeen(false));
+      // A reply that was already on its way would leave the app thinking that it is online.
+      recheck = setTimeout(() => dispatch(probe), SECOND);
+    });
+    return () => {
+      clearTimeout(recheck);
+      stop();
+    };
+  }, [dispatch, watchNetwork]);
 
   useEffect(() => {
     if (online && wasOffline.current) dispatch(api.util.invalidateTags([...tagTypes]));
