@@ -71,7 +71,18 @@ export default defineConfig(
     files: ['src/**/*.{ts,tsx}'],
     ignores: tests,
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.raw=/^'/])",
+          message: 'On phones, a string outside <Text> is an error.',
+        },
+      ],
+    },
   },
   {
     files: ['src/**/*.{ts,tsx}'],

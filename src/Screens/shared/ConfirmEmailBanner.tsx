@@ -21,7 +21,6 @@ export function ConfirmEmailBanner() {
 
   return (
     <Pinned>
-      {' '}
       <View style={[column, { paddingHorizontal: space.lg, paddingBottom: space.sm }]}>
         <View style={[box, { backgroundColor: fill }]}>
           <LinkRow

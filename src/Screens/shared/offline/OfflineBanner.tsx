@@ -17,7 +17,6 @@ export function OfflineBanner() {
 
   return (
     <Pinned>
-      {' '}
       <View
         role="status"
         style={[column, { paddingHorizontal: space.lg, paddingBottom: message ? space.xs : 0 }]}
