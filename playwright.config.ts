@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { findProgram } from './test/servers/findProgram';
 
 const findChromium = (): string =>
@@ -9,7 +10,7 @@ const findChromium = (): string =>
 
 export default defineConfig({
   testDir: 'test/e2e',
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   retries: 0,
   fullyParallel: true,
   forbidOnly: true,
