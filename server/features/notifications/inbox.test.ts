@@ -141,4 +141,7 @@ test('marking read covers one entry or all before it, and never a later one', as
   await school.call(therapist, routes.markRead, { params, body: { andEarlier: true } });
   expect(await readOnes()).toEqual([false, true, true]);
   expect([await unread(therapist), await unread(family)]).toEqual([1, 2]);
+
+  school.clock.advance(61 * MINUTE);
+  expect([await unread(therapist), await unread(family)]).toEqual([0, 0]);
 });

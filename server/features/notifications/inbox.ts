@@ -1,5 +1,6 @@
-import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, lte, notInArray, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
+import { REMINDER_SPENT_AFTER, reminderKinds } from '../../../src/rules/reminders';
 import type { Page } from '../../../src/types/fields';
 import type { Notification } from '../../../src/types/notifications';
 import { prepareForViewer, type Caller, type Viewer } from '../../platform/access';
@@ -20,6 +21,12 @@ const key = sql`(${notifications.at}, ${notifications.position})`;
 const inInbox = (viewer: Viewer, now: Now) =>
   and(eq(notifications.userId, viewer.id), lte(notifications.at, instantAt(now)));
 
+const isStillOfUse = (now: Now) =>
+  or(
+    notInArray(notifications.kind, reminderKinds),
+    gte(notifications.sessionAt, instantAt(now, REMINDER_SPENT_AFTER)),
+  );
+
 type InboxPage = Given<{ beforeTime: string; beforePosition: number; limit: number; now: number }>;
 
 const entriesOf = prepareForViewer(
@@ -36,7 +43,7 @@ const unreadOf = prepareForViewer((db, viewer, { now }: Given<{ now: number }>) 
   db
     .select({ at: notifications.at })
     .from(notifications)
-    .where(and(inInbox(viewer, now), isNull(notifications.readAt)))
+    .where(and(inInbox(viewer, now), isNull(notifications.readAt), isStillOfUse(now)))
     .limit(MOST_COUNTED),
 );
 

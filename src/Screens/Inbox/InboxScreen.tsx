@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useEffect, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { allItems, List } from '../../components/List';
-import { HOUR } from '../../rules/time';
+import { isSpentReminder } from '../../rules/reminders';
 import { useNow, useUser } from '../../store/hooks';
 import { useMarkReadMutation, useNotificationsInfiniteQuery } from '../../store/notifications';
 import type { Notification } from '../../types/notifications';
@@ -10,12 +10,6 @@ import { PushOffer } from '../shared/notifications/PushOffer';
 import { usePushAddress } from '../shared/notifications/usePushAddress';
 import { useFresh } from '../shared/useFresh';
 import { NotificationCard } from './NotificationCard';
-
-/** Once its session is over a reminder is of no use, and a term of them would bury the news. */
-function isSpentReminder({ kind, sessionAt }: Notification, now: number): boolean {
-  const isReminder = kind === 'reminder_24h' || kind === 'reminder_15m';
-  return isReminder && sessionAt !== undefined && now > Date.parse(sessionAt) + HOUR;
-}
 
 /** Seeing the list reads it. What was unread keeps its mark until the screen is left. */
 function useNewOnes(items: Notification[]): (item: Notification) => boolean {
