@@ -70,7 +70,9 @@ test('a dialog has a heading, and answers that name what they do', async () => {
 test('a chart is one picture whose label holds its scores', async () => {
   const start = '2027-03-02T09:00:00.000Z';
   const { family, therapist, booking } = await bookedSession(start, start);
-  await school.note(therapist, booking, { scores: [{ goalId: family.child.goals[0].id, score: 4 }] });
+  await school.note(therapist, booking, {
+    scores: [{ goalId: family.child.goals[0].id, score: 4 }],
+  });
   await openApp(family);
   await openTab('Progress');
 
