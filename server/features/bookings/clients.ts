@@ -17,12 +17,12 @@ const hasBegun = (now: Now) =>
 
 /** Each child whom the therapist may see, with the latest session that they have had, if any. */
 const latestSessions = prepareForViewer((db, viewer, { now }: Given<{ now: number }>) => {
-  // `is true` keeps the planner from reading the therapist's whole history for each child.
-  const withViewer = sql`(${visibleBooking(viewer)}) is true`;
+  // Inside `case` it is not taken to be rare, so the planner walks back from the child's last session.
+  const wasHeld = sql`case when ${and(visibleBooking(viewer), hasBegun(now))} then true end`;
   const latest = db
     .select({ id: bookings.id })
     .from(bookings)
-    .where(and(eq(bookings.childId, children.id), withViewer, hasBegun(now)))
+    .where(and(eq(bookings.childId, children.id), wasHeld))
     .orderBy(desc(bookings.startAt))
     .limit(1);
   return db
