@@ -1,10 +1,11 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, gt, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { Route } from '../../../src/types/route';
 import { signIns, tokenPairs, users } from '../../features/accounts/schema';
 import { therapistProfiles } from '../../features/therapists/schema';
 import type { Clock } from '../clock';
 import { instantAt } from '../columns';
+import { inBatches } from '../database/inBatches';
 import type { Db } from '../database/openDatabase';
 import { prepareSelect, type Given } from '../database/prepare';
 import { Refusal } from '../Refusal';
@@ -21,26 +22,34 @@ declare module 'fastify' {
 }
 
 // Asked on every request, so that a sign-out or a rejection acts at once.
-const tokenHolder = prepareSelect((db, { hash, now }: Given<{ hash: string; now: number }>) =>
-  db
-    .select({
-      id: users.id,
-      role: users.role,
-      signInId: signIns.id,
-      status: therapistProfiles.status,
-    })
-    .from(tokenPairs)
-    .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
-    .innerJoin(users, eq(users.id, signIns.userId))
-    .leftJoin(therapistProfiles, eq(therapistProfiles.userId, users.id))
-    .where(and(eq(tokenPairs.accessHash, hash), gt(tokenPairs.accessExpiresAt, instantAt(now)))),
+const tokenHolders = prepareSelect(
+  (db, { hashes, now }: Given<{ hashes: string[]; now: number }>) =>
+    db
+      .select({
+        hash: tokenPairs.accessHash,
+        id: users.id,
+        role: users.role,
+        signInId: signIns.id,
+        status: therapistProfiles.status,
+      })
+      .from(sql`unnest(${hashes}::text[]) as asked (hash)`)
+      .innerJoin(tokenPairs, sql`${tokenPairs.accessHash} = asked.hash`)
+      .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
+      .innerJoin(users, eq(users.id, signIns.userId))
+      .leftJoin(therapistProfiles, eq(therapistProfiles.userId, users.id))
+      .where(gt(tokenPairs.accessExpiresAt, instantAt(now))),
 );
 
 /** Admits to each route only the audiences in its `config.access`, before any body is read. */
 export function guardRoutes(api: FastifyInstance, db: Db, clock: Clock): void {
+  const holderOf = inBatches(async (hashes: string[]) => {
+    const holders = await tokenHolders(db, { hashes, now: clock() });
+    return new Map(holders.map(({ hash, ...holder }) => [hash, holder]));
+  });
+
   async function identify(authorization = ''): Promise<Caller> {
     const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-    const [holder] = token ? await tokenHolder(db, { hash: digest(token), now: clock() }) : [];
+    const holder = token && (await holderOf(digest(token)));
     if (!holder) throw new Refusal('unauthenticated', 'Please sign in again.');
     const { status, ...caller } = holder;
     const isApplicant = caller.role === 'therapist' && status !== 'approved';
