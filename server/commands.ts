@@ -105,7 +105,7 @@ export function explainFailure<T>(name: string, work: () => Promise<T>): Promise
   });
 }
 
-export function usage(): string {
+function usage(): string {
   const line = (words: string, summary: string) => `  ${words.padEnd(24)}${summary}`;
   return [
     'Usage:',

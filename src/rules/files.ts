@@ -25,7 +25,7 @@ export interface FileFormat {
   extensions: readonly [string, ...string[]];
 }
 
-export const fileFormats: readonly FileFormat[] = [
+const fileFormats: readonly FileFormat[] = [
   { mime: 'image/jpeg', kind: 'photo', extensions: ['jpg', 'jpeg', 'jfif'] },
   { mime: 'image/png', kind: 'photo', extensions: ['png'] },
   { mime: 'image/heic', kind: 'photo', extensions: ['heic'] },
@@ -61,7 +61,7 @@ export interface FileClaims {
   sizeBytes?: number | null;
 }
 
-export const guessFormat = ({ name, mime }: FileClaims): FileFormat | undefined =>
+const guessFormat = ({ name, mime }: FileClaims): FileFormat | undefined =>
   formatOf(mime) ?? fileFormats.find(({ extensions }) => extensions.includes(extensionOf(name)));
 
 /** A file with neither a type nor an extension could be anything, so the server must judge it. */

@@ -4,10 +4,10 @@ import type { Role } from '../types/route';
 import { DAY, HOUR, MINUTE } from './time';
 import { allowed, refused } from './verdict';
 
-export const JOIN_OPENS_BEFORE = 10 * MINUTE;
-export const JOIN_CLOSES_AFTER = 15 * MINUTE;
-export const NO_SHOW_AFTER = 15 * MINUTE;
-export const CHANGE_NOTICE = 24 * HOUR;
+const JOIN_OPENS_BEFORE = 10 * MINUTE;
+const JOIN_CLOSES_AFTER = 15 * MINUTE;
+const NO_SHOW_AFTER = 15 * MINUTE;
+const CHANGE_NOTICE = 24 * HOUR;
 export const THERAPIST_ACCESS_AFTER = 90 * DAY;
 
 export type Session = Pick<Booking, 'startAt' | 'endAt' | 'status'>;

@@ -11,12 +11,12 @@ export const email = z
   .max(254, EMAIL_HINT)
   .regex(/^[^\s@,;:<>()"\\\p{C}]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u, EMAIL_HINT);
 
-export const newPassword = z
+const newPassword = z
   .string('Choose a password.')
   .min(8, 'Use at least 8 characters.')
   .max(128, 'Use 128 characters or fewer.');
 
-export const currentPassword = z
+const currentPassword = z
   .string('Enter your password.')
   .min(1, 'Enter your password.')
   .max(128, 'Use 128 characters or fewer.');
@@ -26,7 +26,7 @@ export const CODE_MINUTES = 10;
 const CODE_HINT = 'Enter the six digits from the email.';
 
 /** A string, since a code may begin with zeros. A pasted one may hold spaces or a dash. */
-export const code = z
+const code = z
   .string(CODE_HINT)
   .max(40, CODE_HINT)
   .overwrite((typed) => typed.replace(/[\s\p{Pd}]/gu, ''))

@@ -3,7 +3,7 @@ import { token } from './accounts';
 import { byId, id } from './fields';
 import type { Routes } from './route';
 
-export const iceServer = z.object({
+const iceServer = z.object({
   urls: z.union([z.string(), z.array(z.string())]),
   username: z.string().optional(),
   credential: z.string().optional(),

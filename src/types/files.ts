@@ -5,13 +5,13 @@ import type { Routes } from './route';
 export const fileKinds = ['photo', 'video', 'document'] as const;
 export type FileKind = (typeof fileKinds)[number];
 
-export const MAX_FILE_NAME = 255;
-export const MAX_SHARES = 50;
+const MAX_FILE_NAME = 255;
+const MAX_SHARES = 50;
 
 const NAME_HINT = 'Give the file a name.';
 
 /** Kept exactly as it is given, so it is not trimmed. */
-export const fileName = z
+const fileName = z
   .string(NAME_HINT)
   .regex(/\S/, NAME_HINT)
   .max(MAX_FILE_NAME, `Shorten the file's name to ${MAX_FILE_NAME} characters or fewer.`)

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Routes } from './route';
 
-export const processorKinds = ['zegocloud', 'firebase', 'mail', 'storage', 'turn'] as const;
+const processorKinds = ['zegocloud', 'firebase', 'mail', 'storage', 'turn'] as const;
 
 /** An outside service that handles data for the school. */
 export const processor = z.object({

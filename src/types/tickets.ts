@@ -4,7 +4,7 @@ import { byId, id, instant, page, pageQuery, text } from './fields';
 import { anyoneSignedIn, roles, type Routes } from './route';
 import { searchQuery } from './search';
 
-export const MAX_SUBJECT = 120;
+const MAX_SUBJECT = 120;
 export const MAX_MESSAGE = 5000;
 export const MAX_MESSAGES = 200;
 
@@ -12,9 +12,9 @@ export const MAX_MESSAGES = 200;
 export const ticketStatuses = ['open', 'answered', 'closed'] as const;
 export type TicketStatus = (typeof ticketStatuses)[number];
 
-export const messageFields = z.object({ body: text(MAX_MESSAGE, 'Write your message.') });
+const messageFields = z.object({ body: text(MAX_MESSAGE, 'Write your message.') });
 
-export const ticketFields = messageFields.extend({
+const ticketFields = messageFields.extend({
   subject: text(MAX_SUBJECT, 'Say in a few words what this is about.'),
 });
 

@@ -3,7 +3,7 @@ import { Refusal } from '../../../platform/Refusal';
 import { countAttempt } from '../../accounts/attempts';
 import type { ObjectContext } from '../../objects/sweepObjects';
 
-export const MAX_UPLOADS_AT_ONCE = 10;
+const MAX_UPLOADS_AT_ONCE = 10;
 
 // Counted in memory, so that a crash cannot leave an account's places taken.
 const running = new Map<string, number>();
