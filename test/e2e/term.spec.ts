@@ -19,6 +19,19 @@ async function makeHardToUse(page: Page) {
   });
 }
 
+/**
+ * Closes the app and drops its saved copy. The next start would show that copy until the server
+ * answered, and a step could tap on a week that is long gone.
+ */
+async function putAway(page: Page) {
+  await page.goto('/api/health');
+  await page.evaluate(() => {
+    for (const key of Object.keys(sessionStorage)) {
+      if (key.includes('saved')) sessionStorage.removeItem(key);
+    }
+  });
+}
+
 async function saveNote(page: Page, summary: string, score: string) {
   await fill(page, { 'Session summary': summary });
   const scores = page.getByRole('radiogroup', { name: 'Score for Say the r sound' });
@@ -38,13 +51,18 @@ test('a term of twelve weeks, for a parent, a therapist and a secretary', async 
   const leo = { family: carters, weekday: 2, hour: 11 };
   const sister = await school.child(carters, { name: 'Mia' });
   const mia = { family: { ...carters, child: sister }, weekday: 4, hour: 11 };
-  const { therapist, liveUntil } = await startCaseload(school, [leo, mia]);
-  await liveUntil('2027-02-26 15:00', leo);
+  const caseload = await startCaseload(school, [leo, mia]);
+  await caseload.liveUntil('2027-02-26 15:00', leo);
 
   const smallPhone = { viewport: { width: 320, height: 640 }, timezoneId: 'Europe/London' };
   const dana = await openDevice(carters, smallPhone);
   await makeHardToUse(dana);
-  const maya = await openDevice(therapist);
+  const maya = await openDevice(caseload.therapist);
+
+  const liveUntil: typeof caseload.liveUntil = async (...until) => {
+    await Promise.all([dana, maya].map(putAway));
+    await caseload.liveUntil(...until);
+  };
 
   await test.step('before term, the parent books, and is asked for which child', async () => {
     await dana.goto('/');
@@ -86,7 +104,7 @@ test('a term of twelve weeks, for a parent, a therapist and a secretary', async 
     await liveUntil('2027-03-08 15:00');
     await liveUntil('2027-03-09 15:00', leo);
     await maya.goto('/clients');
-    await expect(button(maya, /Leo.*Note due/)).toBeInViewport();
+    await expect(button(maya, /Leo.*Today, 11:00 am.*Note due/)).toBeInViewport();
     await button(maya, 'Write note').click();
     await expect(text(maya, 'Last time: 3, on 2 Mar')).toBeVisible();
     await saveNote(maya, 'Leo said “red” twice.', '5');
