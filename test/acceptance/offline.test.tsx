@@ -6,7 +6,7 @@ import { noteRoutes } from '../../src/types/notes';
 import { notificationRoutes } from '../../src/types/notifications';
 import { fill, network, openApp, openTab, press, school, screen, see, waitFor } from '../phone';
 import { airplaneMode, storedText, untilStored } from '../phone/offline';
-import { storage } from '../phone/standIns/asyncStorage';
+import { failReads, storage } from '../phone/standIns/asyncStorage';
 import { bookedSession, expectTyped, openTherapist } from '../phone/steps';
 
 const PASSWORD = 'correct horse battery';
@@ -99,6 +99,23 @@ test('a draft survives the app being killed, an expired sign-in and a lost reply
   expect(goals.filter((goal) => goal.title === 'Whistle')).toHaveLength(1);
   const { items } = await school.call(family, notificationRoutes.notifications);
   expect(items.filter(({ kind }) => kind === 'note_posted')).toHaveLength(1);
+});
+
+test('drafts that could not be read are not written over', async () => {
+  const { therapist } = await heldSession();
+  await typeNote(therapist);
+
+  const mend = failReads(/drafts/);
+  await openApp();
+  await press('Write note');
+  mend();
+  await fill({ 'Session summary': 'Typed while the old draft was unread.' });
+  await see(/could not store the draft/);
+
+  await openApp();
+  await press(/Draft, not sent yet/);
+  await screen.findByLabelText('Session summary');
+  expectTyped({ 'Session summary': SUMMARY });
 });
 
 test('a draft that the server refuses keeps its text and shows the reason', async () => {

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { MINUTE } from '../../src/rules/time';
+import { ticketRoutes } from '../../src/types/tickets';
 import { PASSWORD } from '../support/school';
 import { expect, test } from './support/fixtures';
 
@@ -60,4 +62,25 @@ test('a kept sign-in is shared by tabs, with one refresh and one sign-out', asyn
   await tabs[0].getByRole('button', { name: 'Sign out' }).click();
   for (const tab of tabs) await expect(tab.getByLabel('Email', { exact: true })).toBeVisible();
   await expect.poll(() => keptText(tabs[0])).toBe('{}');
+});
+
+test('a draft from a kept sign-in leaves the device once a later sign-in has sent it', async ({
+  school,
+  openDevice,
+}) => {
+  const family = await school.family();
+  const body = { id: randomUUID(), subject: 'Left behind', body: 'Please call me.' };
+  const draft = { id: body.id, kind: 'ticket', title: body.subject, outgoing: { body } };
+  const entry = JSON.stringify({ drafts: JSON.stringify({ byId: { [draft.id]: draft } }) });
+  const page = await openDevice(family);
+  await page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [`persist:drafts:${family.user.id}`, entry],
+  );
+
+  await page.goto('/');
+  await expect
+    .poll(() => school.call(family, ticketRoutes.myTickets))
+    .toMatchObject({ items: [{ subject: body.subject }] });
+  await expect.poll(() => keptText(page)).toBe('{}');
 });

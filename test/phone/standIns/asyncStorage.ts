@@ -3,6 +3,20 @@ import storage from '@react-native-async-storage/async-storage/jest/async-storag
 
 export { storage };
 
-export const reset = () => storage.clear();
+let unreadable: RegExp | undefined;
 
-jest.doMock('@react-native-async-storage/async-storage', () => storage);
+/** Makes the entries with these names fail to load, until the function it gives is called. */
+export function failReads(names: RegExp) {
+  unreadable = names;
+  return () => (unreadable = undefined);
+}
+
+export function reset() {
+  unreadable = undefined;
+  return storage.clear();
+}
+
+const getItem = (name: string) =>
+  unreadable?.test(name) ? Promise.reject(new Error('Disk I/O error')) : storage.getItem(name);
+
+jest.doMock('@react-native-async-storage/async-storage', () => ({ ...storage, getItem }));
