@@ -6,14 +6,16 @@ import { users } from '../accounts/schema';
 import { isSessionOf } from '../bookings/conditions';
 import { bookings } from '../bookings/schema';
 import { children } from '../children/schema';
+import { files } from '../files/schema';
 import { notifications } from '../notifications/schema';
 import { lockTherapist } from '../therapists/profiles';
 
 /**
  * Removes the rows of a user who has asked for it. A therapist's sessions and notes belong to the
- * children's records, so they stay, without the therapist.
+ * children's records, so they stay, without the therapist. Returns the stored objects that were the
+ * user's and their children's.
  */
-export async function eraseUser(tx: Tx, userId: string): Promise<void> {
+export async function eraseUser(tx: Tx, userId: string): Promise<string[]> {
   // A withdrawal either comes before this lock or finds no account.
   const asked = await tx
     .select()
@@ -23,9 +25,9 @@ export async function eraseUser(tx: Tx, userId: string): Promise<void> {
   const user = found(asked, 'deletion request');
 
   // The usual order of locks, which the cascades below would not keep.
-  if (user.role === 'therapist') await lockTherapist(tx, userId);
-  await tx
-    .select({ id: children.id })
+  const profiles = user.role === 'therapist' ? [await lockTherapist(tx, userId)] : [];
+  const theirChildren = await tx
+    .select({ photoId: children.photoId })
     .from(children)
     .where(eq(children.parentId, userId))
     .for('no key update');
@@ -44,5 +46,13 @@ export async function eraseUser(tx: Tx, userId: string): Promise<void> {
     .where(and(eq(notifications.kind, 'session_cancelled'), inArray(notifications.bookingId, own)));
 
   await tx.delete(bookings).where(eq(bookings.parentId, userId));
+  const removed = await tx
+    .delete(files)
+    .where(eq(files.ownerId, userId))
+    .returning({ objectId: files.objectId });
   await removeAccount(tx, user);
+  return [
+    ...[...profiles, ...theirChildren].flatMap(({ photoId }) => photoId ?? []),
+    ...removed.map(({ objectId }) => objectId),
+  ];
 }

@@ -23,9 +23,9 @@ export const deletionFeature: Feature = (context) => {
   serve(deletionRoutes.deletions, ({ query }) => listRequests(db, query));
 
   serve(deletionRoutes.completeDeletion, async ({ params }) => {
-    await db.transaction((tx) => eraseUser(tx, params.userId));
+    const objectIds = await db.transaction((tx) => eraseUser(tx, params.userId));
     // The rows are gone, so the background sweep finishes this after a failure or a crash.
-    await sweepObjects(context).catch((error: unknown) => {
+    await sweepObjects(context, objectIds).catch((error: unknown) => {
       reportFault('removing stored files', error);
       throw new Refusal('unavailable', FILES_REMAIN);
     });
