@@ -1,4 +1,19 @@
-import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { index, type ExtraConfigColumn, type PgColumn } from 'drizzle-orm/pg-core';
+import type { Db } from './database/openDatabase';
+
+/** A trigram index says nothing about a shorter word. */
+const SHORTEST_INDEXED = 3;
+
+/** A word that more rows hold than this fills a page quickly when the list is read in order. */
+export const RARE = 200;
+
+/** A column with a `searchIndex`, and the list's own column that holds the id of its row. */
+export type Searched = [text: PgColumn, key: PgColumn];
+
+/** Without `fastupdate`, no search has to read through a backlog of new entries. */
+export const searchIndex = (name: string, column: ExtraConfigColumn) =>
+  index(name).using('gin', column.op('gin_trgm_ops')).with({ fastupdate: false });
 
 // ILIKE would leave letters such as É unmatched in a database made with the C locale.
 function inAnyCase(character: string): string {
@@ -6,13 +21,43 @@ function inAnyCase(character: string): string {
   return `(?:${[...forms].map((form) => form.replace(/[\\^$.*+?()[\]{}|]/, '\\$&')).join('|')})`;
 }
 
-/**
- * Rows that hold every word of `search` in one of `columns`, in any letter case. Every character is
- * plain text. With no search there is no condition.
- */
-export function matchesSearch(search: string | undefined, columns: SQLWrapper[]): SQL | undefined {
-  const patterns = (search?.match(/\S+/g) ?? []).map((word) => [...word].map(inAnyCase).join(''));
-  return and(
-    ...patterns.map((pattern) => or(...columns.map((column) => sql`(${column}) ~ ${pattern}`))),
+const patternOf = (word: string): string => [...word].map(inAnyCase).join('');
+
+/** Names the rows that hold `word`, if they are few, so that the list need not read the others. */
+async function narrowTo(db: Db, word: string, searched: Searched[]): Promise<SQL | undefined> {
+  if (word.length < SHORTEST_INDEXED) return undefined;
+  const holders = searched.map(([text]) =>
+    db
+      .select({ id: sql`id` })
+      .from(text.table)
+      .where(sql`${text} ~ ${patternOf(word)}`),
   );
+  const { rows } = await db.execute<{ id: string }>(
+    sql`${sql.join(holders, sql` union all `)} limit ${sql.raw(String(RARE + 1))}`,
+  );
+  if (rows.length > RARE) return undefined;
+  const ids = rows.map(({ id }) => id);
+  const keys = [...new Set(searched.map(([, key]) => key))];
+  const list = keys[0]!.table;
+  const isHolders = or(...keys.map((key) => inArray(key, ids)));
+  // As an array they are found first. The planner would rather read the list in order until it met them.
+  return sql`${list}.id = any(array(select id from ${list} where ${isHolders}))`;
+}
+
+/**
+ * Rows that hold every word of `search` in one of the `searched` columns, in any letter case. Every
+ * character is plain text. With no search there is no condition.
+ */
+export async function matchesSearch(
+  db: Db,
+  search: string | undefined,
+  searched: Searched[],
+): Promise<SQL | undefined> {
+  const words = search?.match(/\S+/g)?.sort((a, b) => b.length - a.length);
+  if (!words) return undefined;
+  const holdsAll = and(
+    ...words.map((word) => or(...searched.map(([text]) => sql`${text} ~ ${patternOf(word)}`))),
+  );
+  // Inside `case` it is not taken to be rare, so for a common word the list is read in order.
+  return and(await narrowTo(db, words[0]!, searched), sql`case when ${holdsAll} then true end`);
 }

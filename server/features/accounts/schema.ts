@@ -2,6 +2,7 @@ import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Role } from '../../../src/types/route';
 import { instant } from '../../platform/columns';
+import { searchIndex } from '../../platform/search';
 
 export const users = pgTable(
   'users',
@@ -19,6 +20,8 @@ export const users = pgTable(
   (table) => [
     index('users_by_name').on(sql`lower(${table.displayName})`, table.id),
     index('users_by_role_and_name').on(table.role, sql`lower(${table.displayName})`, table.id),
+    searchIndex('users_name_search', table.displayName),
+    searchIndex('users_email_search', table.email),
     index().on(table.deletionRequestedAt, table.id).where(isNotNull(table.deletionRequestedAt)),
   ],
 );

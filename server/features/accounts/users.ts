@@ -1,9 +1,11 @@
 import { eq, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { User } from '../../../src/types/accounts';
 import type { Role } from '../../../src/types/route';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { found, Refusal } from '../../platform/Refusal';
+import type { Searched } from '../../platform/search';
 import { therapistProfiles } from '../therapists/schema';
 import { users } from './schema';
 
@@ -19,6 +21,12 @@ export const userColumns = {
 
 /** The role is spelt out, so that a kept plan can allow for how few have it. */
 export const hasRole = (role: Role): SQL => eq(users.role, role).inlineParams();
+
+/** What a search of people looks in, for a list that holds their ids in `key`. */
+export const nameAndAddress = (key: PgColumn): Searched[] => [
+  [users.displayName, key],
+  [users.email, key],
+];
 
 export const findUser = async (db: Db | Tx, id: string): Promise<User> =>
   found(await db.select(userColumns).from(users).where(eq(users.id, id)), 'account');

@@ -6,6 +6,7 @@ import { prepareForViewer, visibleBooking, type Caller, type Viewer } from '../.
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import type { Given } from '../../platform/database/prepare';
 import { found } from '../../platform/Refusal';
+import type { Searched } from '../../platform/search';
 import { users } from '../accounts/schema';
 import { attendances } from '../calls/schema';
 import { children } from '../children/schema';
@@ -48,6 +49,13 @@ export const selectBookings = (db: Db | Tx) =>
     .leftJoin(therapists, eq(therapists.id, bookings.therapistId))
     .leftJoin(therapistProfiles, eq(therapistProfiles.userId, bookings.therapistId))
     .leftJoin(children, eq(children.id, bookings.childId));
+
+/** What a search of `selectBookings` looks in. */
+export const namesInBooking: Searched[] = [
+  [children.name, bookings.childId],
+  [parents.displayName, bookings.parentId],
+  [therapists.displayName, bookings.therapistId],
+];
 
 /** Those of `ids` that the caller may see, by the child's name. */
 export const bookingsAmong = prepareForViewer((db, viewer, { ids }: Given<{ ids: string[] }>) =>

@@ -1,5 +1,6 @@
 import { isNotNull } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { searchIndex } from '../../platform/search';
 import { users } from '../accounts/schema';
 import { storedObjects } from '../objects/schema';
 
@@ -18,6 +19,7 @@ export const children = pgTable(
   },
   (table) => [
     index().on(table.parentId),
+    searchIndex('children_name_search', table.name),
     index().on(table.photoId).where(isNotNull(table.photoId)),
   ],
 );

@@ -8,7 +8,7 @@ import { found } from '../../platform/Refusal';
 import { matchesSearch } from '../../platform/search';
 import { countAttempt } from '../accounts/attempts';
 import { users } from '../accounts/schema';
-import { findUser, userColumns } from '../accounts/users';
+import { findUser, nameAndAddress, userColumns } from '../accounts/users';
 import { cancelComing } from '../bookings/cancel';
 import { isSessionOf } from '../bookings/conditions';
 import { deletionRequested } from '../notifications/schoolEvents';
@@ -45,7 +45,7 @@ export async function listRequests(
     .where(
       and(
         isNotNull(users.deletionRequestedAt),
-        matchesSearch(search, [users.displayName, users.email]),
+        await matchesSearch(db, search, nameAndAddress(users.id)),
         after && sql`(${users.deletionRequestedAt}, ${users.id}) > (${after[0]}, ${after[1]})`,
       ),
     )

@@ -9,7 +9,7 @@ import { found, Refusal } from '../../platform/Refusal';
 import { matchesSearch } from '../../platform/search';
 import { passwordLinkFor } from '../accounts/links';
 import { emailCodes, oneTimeLinks, users } from '../accounts/schema';
-import { hasRole, userColumns } from '../accounts/users';
+import { hasRole, nameAndAddress, userColumns } from '../accounts/users';
 import { notify } from '../notifications/notify';
 import { byName, nameKey } from '../therapists/directory';
 
@@ -24,7 +24,7 @@ export async function listAccounts(
     .where(
       and(
         role && hasRole(role),
-        matchesSearch(search, [users.displayName, users.email]),
+        await matchesSearch(db, search, nameAndAddress(users.id)),
         after && sql`(${byName}) > (lower(${after[0]}), ${after[1]})`,
       ),
     )

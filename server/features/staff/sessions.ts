@@ -10,7 +10,7 @@ import { enforce, found, Refusal } from '../../platform/Refusal';
 import { matchesSearch } from '../../platform/search';
 import { cancelComing } from '../bookings/cancel';
 import { isComing } from '../bookings/conditions';
-import { asOf, selectBookings } from '../bookings/records';
+import { asOf, namesInBooking, selectBookings } from '../bookings/records';
 import { bookings } from '../bookings/schema';
 
 export async function listComing(
@@ -20,10 +20,10 @@ export async function listComing(
 ): Promise<Page<StaffSession>> {
   const after = readCursor(cursor, timeKey);
   const rows = await selectBookings(db)
-    .where(({ childName, parentName, therapistName }) =>
+    .where(
       and(
         isComing(now),
-        matchesSearch(search, [childName, parentName, therapistName]),
+        await matchesSearch(db, search, namesInBooking),
         after && sql`(${bookings.startAt}, ${bookings.id}) > (${after[0]}, ${after[1]})`,
       ),
     )

@@ -14,6 +14,7 @@ import { prepareSelect, type Given } from '../../platform/database/prepare';
 import { DEFAULT_LIMIT, LOWEST_ID, readCursor, toPage } from '../../platform/paging';
 import { matchesSearch } from '../../platform/search';
 import { users } from '../accounts/schema';
+import { nameAndAddress } from '../accounts/users';
 import { isBookable, selectPrivateProfiles, selectPublicProfiles } from './profiles';
 import { therapistProfiles } from './schema';
 
@@ -71,6 +72,7 @@ export async function listForReview(
   { search, cursor, limit = DEFAULT_LIMIT }: SearchQuery,
 ): Promise<Page<PrivateProfile>> {
   const [fromReviewed = false, name, userId] = readCursor(cursor, reviewKey) ?? [];
+  const matches = await matchesSearch(db, search, nameAndAddress(users.id));
   const rows: PrivateProfile[] = [];
   for (const reviewed of fromReviewed ? [true] : [false, true]) {
     if (rows.length > limit) break;
@@ -81,7 +83,7 @@ export async function listForReview(
           userId && reviewed === fromReviewed
             ? sql`(${byName}) > (lower(${name}), ${userId})`
             : undefined,
-          matchesSearch(search, [users.displayName, users.email]),
+          matches,
         ),
       )
       .orderBy(byName)

@@ -5,7 +5,7 @@ import { ticketStatuses, type TicketSummary } from '../../../src/types/tickets';
 import type { Db } from '../../platform/database/openDatabase';
 import { DEFAULT_LIMIT, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
 import { matchesSearch } from '../../platform/search';
-import { users } from '../accounts/schema';
+import { nameAndAddress } from '../accounts/users';
 import { selectTickets } from './records';
 import { tickets } from './schema';
 
@@ -44,7 +44,10 @@ export async function ticketQueue(
   { cursor, search, limit = DEFAULT_LIMIT }: PageQuery & { search?: string },
 ): Promise<Page<TicketSummary>> {
   const [from = 'open', key] = readCursor(cursor, queueKey) ?? [];
-  const matches = matchesSearch(search, [tickets.subject, users.displayName, users.email]);
+  const matches = await matchesSearch(db, search, [
+    [tickets.subject, tickets.id],
+    ...nameAndAddress(tickets.userId),
+  ]);
   const rows: TicketSummary[] = [];
 
   for (const status of ticketStatuses.slice(ticketStatuses.indexOf(from))) {

@@ -1,6 +1,7 @@
 import { bigserial, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { TicketStatus } from '../../../src/types/tickets';
 import { instant } from '../../platform/columns';
+import { searchIndex } from '../../platform/search';
 import { users } from '../accounts/schema';
 import { bookings } from '../bookings/schema';
 
@@ -21,6 +22,7 @@ export const tickets = pgTable(
     index().on(table.userId, table.statusAt, table.id),
     index().on(table.status, table.statusAt, table.id),
     index().on(table.bookingId),
+    searchIndex('tickets_subject_search', table.subject),
   ],
 );
 
