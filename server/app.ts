@@ -26,7 +26,7 @@ import type { PubSub } from './platform/database/PubSub';
 import type { Feature } from './platform/Feature';
 import { acceptJson } from './platform/http/acceptJson';
 import { limitBodyTime, UPLOAD_TIME_LIMIT } from './platform/http/limitBodyTime';
-import { limitChanges } from './platform/http/limitChanges';
+import { limitRequests } from './platform/http/limitRequests';
 import { securityHeaders } from './platform/http/securityHeaders';
 import { sendError } from './platform/http/sendError';
 import { serveOn } from './platform/http/serve';
@@ -106,7 +106,7 @@ export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): 
       });
       acceptJson(api);
       guardRoutes(api, db, clock);
-      limitChanges(api);
+      limitRequests(api);
       api.setNotFoundHandler(() => {
         throw notFound('page');
       });

@@ -4,7 +4,7 @@ import { schoolOn } from '../../../test/support/school';
 import { useSchool } from '../../../test/support/useSchool';
 import { limits } from '../../features/accounts/attempts';
 import { logRequests } from '../logging/logRequests';
-import { MAX_CHANGES_PER_MINUTE } from './limitChanges';
+import { MOST_PER_MINUTE } from './limitRequests';
 
 const { db, parent: newParent } = await useSchool();
 const PROXY = '192.0.2.1';
@@ -52,7 +52,7 @@ test('a runaway sender is stopped until the next minute, and nobody else is', as
   const parent = await newParent();
   const change = async (options) =>
     (await school.app.inject({ method: 'POST', url: '/api/auth/logout', ...options })).statusCode;
-  for (let sent = 1; sent < MAX_CHANGES_PER_MINUTE; sent++) await change();
+  for (let sent = 1; sent < MOST_PER_MINUTE.changes; sent++) await change();
 
   expect([await change(), await change()]).toEqual([422, 429]);
   expect(await change({ remoteAddress: '198.51.100.1' })).toBe(422);
@@ -60,6 +60,20 @@ test('a runaway sender is stopped until the next minute, and nobody else is', as
   await school.child(parent);
   vi.advanceTimersByTime(MINUTE);
   expect(await change()).toBe(422);
+});
+
+test('a client that reads without end waits a minute, and can still save', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  const { app } = serverWith();
+  const read = async (options) => (await app.inject({ url: '/api/school', ...options })).statusCode;
+  for (let sent = 1; sent < MOST_PER_MINUTE.reads; sent++) await read();
+
+  expect([await read(), await read()]).toEqual([200, 429]);
+  expect(await read({ remoteAddress: '198.51.100.1' })).toBe(200);
+  expect(await read({ method: 'POST', url: '/api/auth/logout' })).toBe(422);
+  vi.advanceTimersByTime(MINUTE);
+  expect(await read()).toBe(200);
 });
 
 test('the log has patterns, statuses and durations, and nothing that was sent', async () => {
