@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Stack } from './Stack';
-import { Text } from './Text';
+import { TitleWithHint } from './TitleWithHint';
 
 interface Props {
   title: string;
@@ -11,14 +11,7 @@ interface Props {
 export function Section({ title, hint, children }: Props) {
   return (
     <Stack>
-      <Stack gap="xs">
-        <Text variant="heading">{title}</Text>
-        {hint ? (
-          <Text variant="small" tone="muted">
-            {hint}
-          </Text>
-        ) : null}
-      </Stack>
+      <TitleWithHint variant="heading" title={title} hint={hint} />
       {children}
     </Stack>
   );

@@ -2,13 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { PasswordField } from '../../components/form/AccountFields';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { Text } from '../../components/Text';
 import { useChangePasswordMutation } from '../../store/accounts';
 import { accountRoutes } from '../../types/accounts';
+import { NewPasswordPage } from '../shared/NewPasswordPage';
 import { useNavigator } from '../shared/useNavigator';
 
 export function ChangePasswordScreen() {
@@ -31,24 +30,14 @@ export function ChangePasswordScreen() {
     );
   }
   return (
-    <Page footer={<SubmitButton label="Save password" submission={submission} />}>
-      <Text>Saving a new password signs you out on every other device.</Text>
+    <NewPasswordPage control={form.control} submission={submission}>
       <PasswordField
         control={form.control}
         name="currentPassword"
         label="Current password"
+        hint="If you have forgotten it, sign out and choose Forgot password."
         onSubmit={() => form.setFocus('password')}
       />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="New password"
-        isNew
-        onSubmit={submission.submit}
-      />
-      <Text variant="small" tone="muted">
-        If you have forgotten the current one, sign out and choose Forgot password.
-      </Text>
-    </Page>
+    </NewPasswordPage>
   );
 }

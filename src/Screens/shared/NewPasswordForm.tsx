@@ -1,11 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { PasswordField } from '../../components/form/AccountFields';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSubmit } from '../../components/form/useSubmit';
-import { Page } from '../../components/Page';
-import { Text } from '../../components/Text';
 import { accountRoutes } from '../../types/accounts';
+import { NewPasswordPage } from './NewPasswordPage';
 
 /** The page that replaces a forgotten password. */
 export function NewPasswordForm({ onSave }: { onSave: (password: string) => Promise<unknown> }) {
@@ -15,16 +12,5 @@ export function NewPasswordForm({ onSave }: { onSave: (password: string) => Prom
   });
   const submission = useSubmit(form, ({ password }) => onSave(password));
 
-  return (
-    <Page footer={<SubmitButton label="Save password" submission={submission} />}>
-      <Text>Saving a new password signs you out on every other device.</Text>
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="New password"
-        isNew
-        onSubmit={submission.submit}
-      />
-    </Page>
-  );
+  return <NewPasswordPage control={form.control} submission={submission} />;
 }

@@ -31,17 +31,14 @@ export function EmailField<Values extends FieldValues>({ onSubmit, ...bound }: P
 export function PasswordField<Values extends FieldValues>({
   label = 'Password',
   isNew,
+  hint = isNew ? 'At least 8 characters.' : undefined,
   onSubmit,
   ...bound
 }: Props<Values> & { isNew?: boolean }) {
   const { field, fieldState } = useController(bound);
   const [shown, setShown] = useState(false);
   return (
-    <Field
-      label={label}
-      hint={isNew ? 'At least 8 characters.' : undefined}
-      error={fieldState.error?.message}
-    >
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
       <View style={{ justifyContent: 'center' }}>
         <Input
           label={label}

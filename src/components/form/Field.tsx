@@ -4,6 +4,7 @@ import { Icon } from '../Icon';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { useColors, useNarrow } from '../theme';
+import { TitleWithHint } from '../TitleWithHint';
 import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldProps {
@@ -31,14 +32,7 @@ export function FieldError({ message }: { message: string | undefined }) {
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   return (
     <Stack gap="sm">
-      <Stack style={{ gap: 0 }}>
-        <Text variant="strong">{label}</Text>
-        {hint ? (
-          <Text variant="small" tone="muted">
-            {hint}
-          </Text>
-        ) : null}
-      </Stack>
+      <TitleWithHint variant="strong" title={label} hint={hint} />
       {children}
       <FieldError message={error} />
     </Stack>

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import type { Path } from 'react-hook-form';
+import { PasswordField } from '../../components/form/AccountFields';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import type { Bound } from '../../components/form/TextField';
+import type { Submission } from '../../components/form/useSubmit';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+
+interface Props<Values extends { password: string }> {
+  control: Bound<Values>['control'];
+  submission: Submission;
+  /** Whatever is asked before the new password. */
+  children?: ReactNode;
+}
+
+export function NewPasswordPage<Values extends { password: string }>({
+  control,
+  submission,
+  children,
+}: Props<Values>) {
+  return (
+    <Page footer={<SubmitButton label="Save password" submission={submission} />}>
+      <Text>Saving a new password signs you out on every other device.</Text>
+      {children}
+      <PasswordField
+        control={control}
+        name={'password' as Path<Values>}
+        label="New password"
+        isNew
+        onSubmit={submission.submit}
+      />
+    </Page>
+  );
+}

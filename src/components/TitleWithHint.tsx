@@ -1,0 +1,21 @@
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  variant: 'heading' | 'strong';
+  title: string;
+  hint?: string;
+}
+
+export function TitleWithHint({ variant, title, hint }: Props) {
+  return (
+    <Stack style={{ gap: 2 }}>
+      <Text variant={variant}>{title}</Text>
+      {hint ? (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
