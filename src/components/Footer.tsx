@@ -3,15 +3,16 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Pinned } from './Pinned';
 import { Stack } from './Stack';
-import { column, makeStyles, space } from './theme';
+import { column, makeStyles, space, useNarrow } from './theme';
 
 /** Holds a screen's main action under the thumb, clear of the home bar. */
 export function Footer({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const narrow = useNarrow();
   return (
     <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
-      <Stack gap="sm" style={styles.content}>
-        <Pinned most={1.5}>{children}</Pinned>
+      <Stack gap="sm" style={[styles.content, narrow && styles.tight]}>
+        <Pinned>{children}</Pinned>
       </Stack>
     </View>
   );
@@ -20,4 +21,5 @@ export function Footer({ children }: { children: ReactNode }) {
 const useStyles = makeStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.ground },
   content: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md },
+  tight: { paddingHorizontal: space.sm, paddingVertical: space.sm },
 }));

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { MOST_PINNED_SCALE } from './Pinned';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { column, makeStyles, space } from './theme';
+import { column, makeStyles, space, useNarrow } from './theme';
 import { useScreenFocus } from './useScreenFocus';
 
 interface Props {
@@ -16,6 +17,8 @@ interface Props {
 
 export function Header({ title, onBack, actions }: Props) {
   const styles = useStyles();
+  // Buttons leave a narrow line too short for one large word.
+  const crowded = useNarrow() && Boolean(actions);
   return (
     <View ref={useScreenFocus()} style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
       <Row gap="xs" style={[styles.row, { paddingLeft: onBack ? space.xs : space.lg }]}>
@@ -23,8 +26,8 @@ export function Header({ title, onBack, actions }: Props) {
         <Text
           variant="heading"
           aria-level={1}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
+          numberOfLines={crowded ? 2 : 3}
+          maxFontSizeMultiplier={crowded ? 1.2 : MOST_PINNED_SCALE}
           style={styles.title}
         >
           {title}

@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { pressOnSpace } from './form/pressOnSpace';
+import { MOST_PINNED_SCALE } from './Pinned';
 import { Text } from './Text';
 import { column, makeStyles, MIN_TARGET, pressed, space } from './theme';
 
@@ -29,7 +30,7 @@ export function TabBar({ tabs, selected, onSelect }: Props) {
           >
             <Text
               variant="strong"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MOST_PINNED_SCALE}
               tone={tab === selected ? 'accent' : 'muted'}
             >
               {tab}

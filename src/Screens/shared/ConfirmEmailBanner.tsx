@@ -4,7 +4,7 @@ import { Icon } from '../../components/Icon';
 import { LinkRow } from '../../components/LinkRow';
 import { Pinned } from '../../components/Pinned';
 import { Text } from '../../components/Text';
-import { column, radius, space, useColors } from '../../components/theme';
+import { column, radius, space, useColors, useNarrow } from '../../components/theme';
 import { useNavigator } from './useNavigator';
 import { useNeedsConfirming } from './useNeedsConfirming';
 
@@ -17,6 +17,7 @@ const box = {
 export function ConfirmEmailBanner() {
   const navigator = useNavigator();
   const { fill, ink } = useColors().tints.sky;
+  const narrow = useNarrow();
   if (!useNeedsConfirming()) return null;
 
   return (
@@ -28,11 +29,13 @@ export function ConfirmEmailBanner() {
             onPress={() => navigator.navigate('ConfirmEmail')}
           >
             <Text variant="label" color={ink}>
-              Confirm your email address
+              {narrow ? 'Confirm email' : 'Confirm your email address'}
             </Text>
-            <Text variant="small" color={ink}>
-              So that the school can reach you.
-            </Text>
+            {!narrow && (
+              <Text variant="small" color={ink}>
+                So that the school can reach you.
+              </Text>
+            )}
           </LinkRow>
         </View>
       </View>

@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { Pinned } from '../../../components/Pinned';
-import { column, space } from '../../../components/theme';
+import { column, space, useNarrow } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useOnline, useUser } from '../../../store/hooks';
 
@@ -10,9 +10,10 @@ export function OfflineBanner() {
   const online = useOnline();
   const role = useUser()?.role;
   const hasSavedData = role === 'parent' || role === 'therapist';
+  const narrow = useNarrow();
   const message = online
     ? undefined
-    : `You're offline.${hasSavedData ? ' Showing what is saved on this device.' : ''}`;
+    : `You're offline.${hasSavedData && !narrow ? ' Showing what is saved on this device.' : ''}`;
   useAnnouncement(message);
 
   return (
