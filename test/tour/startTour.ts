@@ -101,6 +101,7 @@ async function fill(school: School) {
       child: joinable.childId!,
       newChild: newFamily.child.id,
       parent: parent.user.id,
+      leaver: user.id,
       therapist: therapist.user.id,
       applicant: applicant.user.id,
       joinable: joinable.id,

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { ScreenName } from '../../src/types/navigation';
+import { pdf } from '../support/sampleFiles';
 import type { Visitor } from './startTour';
 
 /** The name of a button to press, or anything else to do. */
@@ -20,6 +21,22 @@ const failing = (visitor: Visitor, path: string): Stop => ({ ...at(visitor, path
 const type = (label: string, text: string) => (page: Page) =>
   page.getByRole('textbox', { name: label, exact: true }).fill(text);
 const see = (text: string | RegExp) => (page: Page) => page.getByText(text).first().waitFor();
+const draftTicket = type('Subject', 'No sound');
+const goOffline = async (page: Page) => {
+  await page.route('**/api/**', (route) => route.abort());
+  await page.getByRole('tab', { name: 'Children' }).click();
+  await page.getByText("You're offline").waitFor();
+};
+const choosePdf = async (page: Page) => {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: 'Choose documents' }).click(),
+  ]);
+  await chooser.setFiles({ name: 'Report.pdf', mimeType: 'application/pdf', buffer: pdf() });
+};
+const dropUploads = (page: Page) =>
+  page.route('**/api/children/*/files/*', (route) => route.abort());
+const failUpload = [dropUploads, 'Add a file', choosePdf, see(/^Not finished/)];
 const chooseChild = (page: Page) =>
   page.getByRole('combobox', { name: 'Who is it for?' }).selectOption({ label: 'Leo' });
 const chooseTime = (page: Page) =>
@@ -51,6 +68,7 @@ const states = {
     upcoming: at('parent', '/upcoming'),
     'upcoming-empty': at('newParent', '/upcoming'),
     'upcoming-error': failing('parent', '/upcoming'),
+    offline: at('parent', '/upcoming', goOffline),
     children: at('parent', '/children'),
     'children-empty': at('newParent', '/children'),
     progress: at('parent', '/progress'),
@@ -70,6 +88,8 @@ const states = {
     full: at('therapist', '/settings'),
     leaving: at('leaver', '/settings'),
     name: at('parent', '/settings', 'Change name'),
+    drafts: at('newParent', '/new-ticket', draftTicket, 'Back', 'Settings', 'Sign out', see('unsent draft')),
+    uploads: at('newFamily', '/children/:newChild/files', ...failUpload, 'Back', 'Settings', 'Sign out', see('unfinished upload')),
     deletion: at('parent', '/settings', 'Request data deletion'),
   },
   Inbox: { full: at('parent', '/notifications'), empty: at('newParent', '/notifications'), error: failing('parent', '/notifications') },
@@ -92,12 +112,14 @@ const states = {
   Files: {
     full: at('parent', '/children/:child/files'),
     empty: at('newFamily', '/children/:newChild/files'),
+    source: at('parent', '/children/:child/files', 'Add a file'),
+    upload: at('newFamily', '/children/:newChild/files', ...failUpload),
     share: at('parent', '/children/:child/files', /^Change sharing/),
     delete: at('parent', '/children/:child/files', 'Delete Drawing.png'),
   },
   FileViewer: { photo: at('parent', '/files/:photo'), document: at('therapist', '/files/:report'), error: at('therapist', '/files/:photo') },
   Support: { full: at('parent', '/support'), empty: at('newParent', '/support') },
-  NewTicket: { full: at('parent', '/new-ticket'), error: at('newParent', '/new-ticket', 'Send') },
+  NewTicket: { full: at('parent', '/new-ticket'), error: at('newParent', '/new-ticket', 'Send'), discard: at('newParent', '/new-ticket', draftTicket, 'Discard draft') },
   Ticket: { full: at('parent', '/tickets/:ticket'), staff: at('admin', '/tickets/:ticket') },
   SupportQueue: { full: at('admin', '/support-queue'), empty: at('newAdmin', '/support-queue') },
   TherapistProfile: { full: at('therapist', '/profile') },
@@ -109,11 +131,11 @@ const states = {
   ReviewTherapist: { full: at('admin', '/admin/therapists/:applicant'), reason: at('admin', '/admin/therapists/:therapist', 'Suspend') },
   ComingSessions: { full: at('admin', '/admin/sessions'), empty: at('newAdmin', '/admin/sessions'), cancel: at('admin', '/admin/sessions', /^Cancel/) },
   Accounts: { full: at('admin', '/admin/accounts'), empty: at('admin', '/admin/accounts', (page) => page.getByLabel(/^Search/).fill('zzz'), see('Nothing matches')) },
-  Account: { full: at('admin', '/admin/accounts/:parent'), password: at('admin', '/admin/accounts/:parent', 'Make a password link'), free: at('admin', '/admin/accounts/:parent', 'Free this address') },
+  Account: { full: at('admin', '/admin/accounts/:parent'), password: at('admin', '/admin/accounts/:parent', 'Make a password link'), link: at('admin', '/admin/accounts/:leaver', 'Make a password link', 'Make the link', see(/^Expires/)), free: at('admin', '/admin/accounts/:parent', 'Free this address') },
   Admins: { full: at('admin', '/admin/admins'), link: at('admin', '/admin/admins', 'Invite an admin', see('Invitation link')), remove: at('admin', '/admin/admins', 'Remove Jo Bennett') },
   Deletions: { full: at('admin', '/admin/deletions'), empty: at('newAdmin', '/admin/deletions'), complete: at('admin', '/admin/deletions', /^Complete deletion/) },
   // Last, since joining marks the session as started.
-  Call: { early: at('parent', '/sessions/:coming/call'), waiting: at('parent', '/sessions/:joinable/call', see(/^Waiting for/)) },
+  Call: { early: at('parent', '/sessions/:coming/call'), waiting: at('parent', '/sessions/:joinable/call', see(/^Waiting for/)), leave: at('parent', '/sessions/:joinable/call', 'Hang up') },
 } satisfies Record<ScreenName, Record<string, Stop>>;
 
 export const stops = Object.entries(states).flatMap(([screen, ofScreen]) =>
