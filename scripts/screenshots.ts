@@ -48,20 +48,27 @@ const wanted = [...stops, ...failingStops].filter(({ name }) =>
 
 const tour = await startTour();
 const browser = await chromium.launch(config.use?.launchOptions);
-const visit = await tourGuide(browser, tour);
-const limit = pLimit(3);
+const limit = pLimit(2);
+// Joining a call again ends the earlier visit.
+const oneCaller = pLimit(1);
 
 async function photograph(stop: (typeof stops)[number]): Promise<void> {
   try {
+    // A window each, since resizing one tab tears the picture of another in the same window.
+    const visit = await tourGuide(browser, tour);
     const page = await visit(stop);
     await (values.all ? saveAll : saveForReadme)(page, stop.name);
-    await page.close();
+    await page.context().close();
   } catch (error) {
     console.error(`${stop.name}: ${(error as Error).message}`);
     process.exitCode = 1;
   }
 }
 
-await Promise.all(wanted.map((stop) => limit(photograph, stop)));
+await Promise.all(
+  wanted.map((stop) =>
+    limit(() => (stop.name.startsWith('Call-') ? oneCaller(photograph, stop) : photograph(stop))),
+  ),
+);
 await browser.close();
 await tour.close();
