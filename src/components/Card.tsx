@@ -34,5 +34,5 @@ const useStyles = makeStyles((colors) => ({
   },
   tight: { padding: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
-  beside: { width: 240 },
+  beside: { width: 260 },
 }));

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
-import { MOST_PINNED_SCALE } from './Pinned';
+import { MOST_PINNED_SCALE, useCrowdedScale } from './Pinned';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { column, makeStyles, space, useNarrow } from './theme';
+import { column, makeStyles, space } from './theme';
 import { useScreenFocus } from './useScreenFocus';
 
 interface Props {
@@ -17,8 +17,7 @@ interface Props {
 
 export function Header({ title, onBack, actions }: Props) {
   const styles = useStyles();
-  // Buttons leave a narrow line too short for one large word.
-  const crowded = useNarrow() && Boolean(actions);
+  const crowdedScale = useCrowdedScale();
   return (
     <View ref={useScreenFocus()} style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
       <Row gap="xs" style={[styles.row, { paddingLeft: onBack ? space.xs : space.lg }]}>
@@ -26,8 +25,8 @@ export function Header({ title, onBack, actions }: Props) {
         <Text
           variant="heading"
           aria-level={1}
-          numberOfLines={crowded ? 2 : 3}
-          maxFontSizeMultiplier={crowded ? 1.2 : MOST_PINNED_SCALE}
+          numberOfLines={actions ? 2 : 3}
+          maxFontSizeMultiplier={actions ? crowdedScale : MOST_PINNED_SCALE}
           style={styles.title}
         >
           {title}

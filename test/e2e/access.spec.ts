@@ -53,3 +53,28 @@ for (const stop of stops) {
     await page.close();
   });
 }
+
+const stopNamed = (wanted: string) => stops.find(({ name }) => name === wanted)!;
+
+test('titles, tabs and footers grow to twice their size on a small phone', async ({ visit }) => {
+  const home = await visit(stopNamed('Home-upcoming'));
+  const sizeOf = (text: string) =>
+    home
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .evaluate((element) => getComputedStyle(element).fontSize);
+  await setDisplay(home, 'large');
+  expect([await sizeOf('Progress'), await sizeOf('Find a therapist')]).toEqual(['34px', '34px']);
+  await home.getByRole('button', { name: 'Settings' }).click();
+  expect(await sizeOf('Settings')).toBe('40px');
+  await home.close();
+});
+
+test('weekly hours show each time whole on a small phone', async ({ visit }) => {
+  const page = await visit(stopNamed('WeeklyHours-full'));
+  await setDisplay(page, 'small');
+  const noon = page.getByRole('textbox', { name: 'Monday until', exact: true });
+  await expect(noon).toHaveValue('12:00 pm');
+  await expect.poll(() => noon.evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
+  await page.close();
+});

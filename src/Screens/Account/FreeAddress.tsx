@@ -31,13 +31,14 @@ export function FreeAddress({ account }: { account: User }) {
     );
   }
   return (
-    <Card>
+    <Card
+      actions={<Button kind="danger" label="Free this address" busy={isLoading} onPress={ask} />}
+    >
       <Section
         title="Is this someone else's address?"
         hint="If it was typed by mistake, its real owner cannot sign up until you free it."
       >
         <Notice kind="error" message={error?.message} />
-        <Button kind="danger" label="Free this address" busy={isLoading} onPress={ask} />
       </Section>
     </Card>
   );

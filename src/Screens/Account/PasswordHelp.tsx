@@ -23,13 +23,12 @@ export function PasswordHelp({ account }: { account: User }) {
   }
 
   return (
-    <Card>
+    <Card actions={<Button label="Make a password link" busy={isLoading} onPress={ask} />}>
       <Section
         title="Locked out?"
         hint="A one-time link lets them choose a new password, and signs them out everywhere else. They are told that you made one."
       >
         <Notice kind="error" message={error?.message} />
-        <Button label="Make a password link" busy={isLoading} onPress={ask} />
       </Section>
       {link && (
         <LinkDialog

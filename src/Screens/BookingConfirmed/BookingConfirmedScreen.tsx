@@ -23,7 +23,7 @@ export function BookingConfirmedScreen({ route }: ScreenProps<'BookingConfirmed'
               icon={CalendarCheck}
               tint="leaf"
               title="You're booked"
-              message="Open Upcoming and tap Join, from 10 minutes before the start."
+              message="Open Upcoming and choose Join, from 10 minutes before the start."
             />
           )}
           <SessionSummary booking={booking} now={now} />

@@ -7,6 +7,7 @@ import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { useCrowdedScale } from '../../components/Pinned';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { leaf, makeStyles, pressed, space, useColors } from '../../components/theme';
@@ -69,7 +70,7 @@ function Control({ label, icon, look, disabled, onPress }: ControlProps) {
       <View style={[styles.face, styles[look]]}>
         <Icon icon={icon} size={26} color={look === 'on' ? colors.ink : colors.onAccent} />
       </View>
-      <Text variant="label" maxFontSizeMultiplier={1.2} centered>
+      <Text variant="label" maxFontSizeMultiplier={useCrowdedScale()} centered>
         {label}
       </Text>
     </Pressable>

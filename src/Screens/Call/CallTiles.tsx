@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { KeyboardAwareScroll } from '../../components/KeyboardAwareScroll';
+import { useCrowdedScale } from '../../components/Pinned';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles, radius, space, useColors, useNarrow } from '../../components/theme';
@@ -80,7 +81,12 @@ function Caption({ label, muted }: { label: string; muted: boolean }) {
   return (
     <Row gap="xs" style={useStyles().caption}>
       {muted && <Icon icon={MicOff} size={16} color={onAccent} />}
-      <Text variant="label" color={onAccent} maxFontSizeMultiplier={1.2} numberOfLines={1}>
+      <Text
+        variant="label"
+        color={onAccent}
+        maxFontSizeMultiplier={useCrowdedScale()}
+        numberOfLines={1}
+      >
         {label}
       </Text>
     </Row>

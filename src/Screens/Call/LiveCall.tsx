@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useCrowdedScale } from '../../components/Pinned';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { column, makeStyles, space } from '../../components/theme';
@@ -24,6 +25,7 @@ interface Props {
 
 export function LiveCall({ access, sendingAtStart, onSetDevice, onRetry, onEnd }: Props) {
   const styles = useStyles();
+  const mostScale = useCrowdedScale();
   const { state, call } = useCall(access, sendingAtStart);
   const hangUp = useHangUp(() => onEnd('left'));
 
@@ -38,11 +40,16 @@ export function LiveCall({ access, sendingAtStart, onSetDevice, onRetry, onEnd }
     <SafeAreaView style={styles.screen}>
       <Stack gap="sm" grow style={styles.content}>
         <Row wrap gap="lg" style={styles.heading}>
-          <Text variant="heading" aria-level={1} maxFontSizeMultiplier={1.2} numberOfLines={1}>
+          <Text
+            variant="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={mostScale}
+            numberOfLines={1}
+          >
             {access.peerName}
           </Text>
           {access.childName ? (
-            <Text variant="small" tone="muted" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+            <Text variant="small" tone="muted" maxFontSizeMultiplier={mostScale} numberOfLines={1}>
               Session for {access.childName}
             </Text>
           ) : null}

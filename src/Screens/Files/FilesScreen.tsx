@@ -16,7 +16,7 @@ import { FileLink } from '../shared/files/FileLink';
 import { UploadCard, useUploads } from '../shared/files/UploadCard';
 import { UploadSummary } from '../shared/files/UploadSummary';
 import { useFresh } from '../shared/useFresh';
-import { OwnerControls } from './OwnerControls';
+import { OwnFileCard } from './OwnFileCard';
 
 const parentsEmpty = {
   title: 'No files yet',
@@ -54,12 +54,15 @@ export function FilesScreen({ route }: ScreenProps<'Files'>) {
           ))}
         </>
       }
-      renderItem={(file) => (
-        <Card>
-          <FileLink file={file} now={now} />
-          {isParent && <OwnerControls file={file} therapists={therapists?.items ?? []} />}
-        </Card>
-      )}
+      renderItem={(file) =>
+        isParent ? (
+          <OwnFileCard file={file} therapists={therapists?.items ?? []} now={now} />
+        ) : (
+          <Card>
+            <FileLink file={file} now={now} />
+          </Card>
+        )
+      }
       empty={
         uploads.length ? (
           <></>

@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { allItems, List } from '../../components/List';
+import { useNarrow } from '../../components/theme';
 import { localDate } from '../../components/wording/times';
 import { canJoin, isOver, isSettled } from '../../rules/sessions';
 import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../store/bookings';
@@ -24,6 +25,7 @@ import { useUnbooked } from './useUnbooked';
 export function UpcomingTab() {
   const navigator = useNavigator();
   const now = useNow();
+  const narrow = useNarrow();
   const offline = useOfflineReason('book');
   const user = useUser();
   const bookings = useFresh(useBookingsInfiniteQuery(CURRENT_SESSIONS));
@@ -63,14 +65,17 @@ export function UpcomingTab() {
           <PastSessionsLink />
         </>
       }
+      // Disabled and with its reason, it would take the room of the saved sessions.
       footer={
-        <Button
-          kind={joinable || unbooked.length ? 'secondary' : 'primary'}
-          icon={Search}
-          label="Find a therapist"
-          disabledReason={offline}
-          onPress={() => navigator.navigate('FindTherapist')}
-        />
+        !(offline && narrow) && (
+          <Button
+            kind={joinable || unbooked.length ? 'secondary' : 'primary'}
+            icon={Search}
+            label="Find a therapist"
+            disabledReason={offline}
+            onPress={() => navigator.navigate('FindTherapist')}
+          />
+        )
       }
     />
   );

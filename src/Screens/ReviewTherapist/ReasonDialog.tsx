@@ -45,7 +45,7 @@ export function ReasonDialog({ therapist, status, onClose }: Props) {
         />
       )}
       <TextField control={form.control} name="reason" label="Reason" hint={hint} multiline />
-      <SubmitButton label={`${verb} therapist`} submission={submission} />
+      <SubmitButton kind="danger" label={`${verb} therapist`} submission={submission} />
       <Button kind="quiet" label="Go back" onPress={onClose} />
     </Dialog>
   );

@@ -2,7 +2,6 @@ import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { NoteCard } from '../../components/progress/NoteCard';
 import { Section } from '../../components/Section';
-import { Stack } from '../../components/Stack';
 import { useBookingQuery } from '../../store/bookings';
 import { useNow, useUser } from '../../store/hooks';
 import { useNoteQuery } from '../../store/notes';
@@ -26,14 +25,19 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
     <Loaded query={useFresh(useBookingQuery({ params: route.params }))}>
       {(booking) => (
         <Page>
-          <SessionSummary booking={booking} now={now} />
-          <Stack>
-            <JoinButton booking={booking} now={now} />
-            {isTherapist && <NoteButton booking={booking} now={now} />}
-            <RescheduleButton booking={booking} now={now} />
-            <CancelButton booking={booking} now={now} />
-            <BookAgainButton booking={booking} />
-          </Stack>
+          <SessionSummary
+            booking={booking}
+            now={now}
+            actions={
+              <>
+                <JoinButton booking={booking} now={now} />
+                {isTherapist && <NoteButton booking={booking} now={now} />}
+                <RescheduleButton booking={booking} now={now} />
+                <BookAgainButton booking={booking} />
+                <CancelButton booking={booking} now={now} />
+              </>
+            }
+          />
           {booking.status === 'completed' && <Note bookingId={booking.id} now={now} />}
           {booking.childId && <Attachments booking={booking} childId={booking.childId} now={now} />}
           {isTherapist && booking.childId && <ClientProfile childId={booking.childId} now={now} />}

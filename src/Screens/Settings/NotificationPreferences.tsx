@@ -1,6 +1,6 @@
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Choices } from '../../components/form/Choices';
-import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { pushService } from '../../services/push';
@@ -14,8 +14,26 @@ const labels = { push: 'Phone alerts', email: 'Email' };
 const IN_APP = 'Reminders, new notes and changes to sessions always show under the bell on Home.';
 
 export function NotificationPreferences() {
+  const query = usePreferencesQuery();
+  if (query.currentData) return <ChannelChoices saved={query.currentData} />;
+  // The card keeps its place, so that a failure does not push the other settings out of sight.
   return (
-    <Loaded query={usePreferencesQuery()}>{(saved) => <ChannelChoices saved={saved} />}</Loaded>
+    <Card
+      actions={
+        query.error && (
+          <Button
+            kind="secondary"
+            label="Try again"
+            busy={query.isFetching}
+            onPress={query.refetch}
+          />
+        )
+      }
+    >
+      <Section title="Notifications" hint={IN_APP}>
+        <Notice kind="warning" message={query.error && 'Your notification choices did not load.'} />
+      </Section>
+    </Card>
   );
 }
 

@@ -70,7 +70,7 @@ export function TimeOffPlanner({ planned, timezone, today }: Props) {
     >
       <Section
         title="Choose the days"
-        hint={`Tap the first day, then the last. Nobody can book them. Whole days, in ${zoneLabel(timezone)}.`}
+        hint={`Pick the first day, then the last. Nobody can book them. Whole days, in ${zoneLabel(timezone)}.`}
       >
         <DayRangePicker
           limits={{ firstDay: today, lastDay: latestDayOff(today) }}

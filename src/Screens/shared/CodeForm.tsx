@@ -7,7 +7,7 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { Stack } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { accountRoutes, CODE_MINUTES } from '../../types/accounts';
 import type { ApiFailure } from '../../types/errors';
@@ -66,8 +66,10 @@ export function CodeForm({ intro, help, submitLabel, onCode, onResend, onChangeA
           {help}
         </Text>
         {resent && <Notice {...resent} />}
-        <Button kind="secondary" label="Send a new code" busy={resending} onPress={resend} />
-        <Button kind="quiet" label="Change the address" onPress={onChangeAddress} />
+        <Row wrap gap="sm">
+          <Button kind="secondary" label="Send a new code" busy={resending} onPress={resend} />
+          <Button kind="quiet" label="Change the address" onPress={onChangeAddress} />
+        </Row>
       </Stack>
     </Page>
   );

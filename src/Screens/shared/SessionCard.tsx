@@ -39,7 +39,7 @@ export function SessionCard({ booking, now, action }: Props) {
       }
     >
       <LinkRow
-        picture={<Tile {...therapyLooks[booking.therapyType]} />}
+        picture={<Tile {...therapyLooks[booking.therapyType]} size={48} />}
         onPress={() => navigator.navigate('SessionDetail', { id: booking.id })}
       >
         <Text variant="heading">{whenLabel(booking.startAt, now)}</Text>

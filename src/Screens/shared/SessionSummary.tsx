@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { SessionStatus } from '../../components/SessionStatus';
@@ -23,11 +24,17 @@ function cancelledBy(booking: Booking): string | undefined {
   return booking.cancelledBy === booking.therapistId ? booking.therapistName : 'The school';
 }
 
-export function SessionSummary({ booking, now }: { booking: Booking; now: number }) {
+interface Props {
+  booking: Booking;
+  now: number;
+  actions?: ReactNode;
+}
+
+export function SessionSummary({ booking, now, actions }: Props) {
   const isTherapist = useUser()?.role === 'therapist';
   const narrow = useNarrow();
   return (
-    <Card>
+    <Card actions={actions}>
       <Row>
         {!narrow && <Tile {...therapyLooks[booking.therapyType]} size={64} />}
         <Stack grow style={{ gap: 2 }}>

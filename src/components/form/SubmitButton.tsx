@@ -3,11 +3,17 @@ import { Notice } from '../Notice';
 import { Stack } from '../Stack';
 import type { Submission } from './useSubmit';
 
-export function SubmitButton({ label, submission }: { label: string; submission: Submission }) {
+interface Props {
+  label: string;
+  kind?: 'danger';
+  submission: Submission;
+}
+
+export function SubmitButton({ submission, ...button }: Props) {
   return (
     <Stack gap="sm">
       <Notice kind="error" message={submission.problem} />
-      <Button label={label} busy={submission.busy} onPress={submission.submit} />
+      <Button {...button} busy={submission.busy} onPress={submission.submit} />
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import { Input } from '../../../components/form/Input';
 import { IconButton } from '../../../components/IconButton';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useNarrow } from '../../../components/theme';
+import { space, useNarrow } from '../../../components/theme';
 import type { HoursValues } from './hoursForm';
 
 interface Props {
@@ -15,6 +15,9 @@ interface Props {
   name: string;
   onRemove: () => void;
 }
+
+// With the usual padding, a small phone would cut "12:00 pm" short.
+const sharesLine = { flex: 1, paddingHorizontal: 2, textAlign: 'center' } as const;
 
 export function BlockFields({ control, index, name, onRemove }: Props) {
   const narrow = useNarrow();
@@ -31,13 +34,13 @@ export function BlockFields({ control, index, name, onRemove }: Props) {
       autoCapitalize="none"
       autoCorrect={false}
       selectTextOnFocus
-      style={narrow ? { width: '100%' } : { flex: 1 }}
+      style={narrow ? { width: '100%' } : sharesLine}
     />
   );
 
   return (
     <Stack gap="xs">
-      <Row gap="sm" wrap={narrow}>
+      <Row gap="xs" wrap={narrow} style={!narrow && { marginRight: -space.md }}>
         {input(start, `${name} from`)}
         <Text style={{ flexShrink: 0 }}>to</Text>
         {input(end, `${name} until`)}

@@ -13,7 +13,7 @@ export function OfflineBanner() {
   const narrow = useNarrow();
   const message = online
     ? undefined
-    : `You're offline.${hasSavedData && !narrow ? ' Showing what is saved on this device.' : ''}`;
+    : `You're offline.${hasSavedData && !narrow ? ' You can only see what is saved on this device.' : ''}`;
   useAnnouncement(message);
 
   return (

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -11,15 +12,17 @@ import { Tag } from '../../components/Tag';
 import { audienceLabel } from '../../components/wording/files';
 import { useDeleteFileMutation } from '../../store/files';
 import type { ChildTherapist, FileItem } from '../../types/files';
+import { FileLink } from '../shared/files/FileLink';
 import { ShareDialog } from './ShareDialog';
 
 interface Props {
   file: FileItem;
   therapists: ChildTherapist[];
+  now: number;
 }
 
 /** Says who can see a file, and lets its owner change that or delete it. */
-export function OwnerControls({ file, therapists }: Props) {
+export function OwnFileCard({ file, therapists, now }: Props) {
   const confirm = useConfirm();
   const [remove, removal] = useDeleteFileMutation();
   const [sharing, setSharing] = useState(false);
@@ -37,25 +40,29 @@ export function OwnerControls({ file, therapists }: Props) {
   }
 
   return (
-    <>
+    <Card
+      actions={
+        <Row gap="sm">
+          <Stack grow>
+            <Button
+              kind="secondary"
+              label={action}
+              accessibilityLabel={`${action}: ${file.name}`}
+              onPress={() => setSharing(true)}
+            />
+          </Stack>
+          <IconButton icon={Trash} label={`Delete ${file.name}`} onPress={deleteFile} />
+        </Row>
+      }
+    >
+      <FileLink file={file} now={now} />
       <Tag
         icon={isShared ? UsersRound : Lock}
         tint={isShared ? 'plum' : 'sand'}
         label={audienceLabel(file, therapists)}
       />
-      <Row gap="sm">
-        <Stack grow>
-          <Button
-            kind="secondary"
-            label={action}
-            accessibilityLabel={`${action}: ${file.name}`}
-            onPress={() => setSharing(true)}
-          />
-        </Stack>
-        <IconButton icon={Trash} label={`Delete ${file.name}`} onPress={deleteFile} />
-      </Row>
       <Notice kind="error" message={removal.error?.message} />
       {sharing && <ShareDialog file={file} onClose={() => setSharing(false)} />}
-    </>
+    </Card>
   );
 }
