@@ -16,7 +16,9 @@ export function Card({ children, actions }: Props) {
   if (!actions) return <Stack style={card}>{children}</Stack>;
   return (
     <Stack style={[card, wide && styles.row]}>
-      <Stack grow={wide}>{children}</Stack>
+      <Stack grow={wide} style={wide && styles.atTop}>
+        {children}
+      </Stack>
       <Stack gap="sm" style={wide && styles.beside}>
         {actions}
       </Stack>
@@ -34,5 +36,6 @@ const useStyles = makeStyles((colors) => ({
   },
   tight: { padding: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
+  atTop: { alignSelf: 'flex-start' },
   beside: { width: 260 },
 }));

@@ -67,8 +67,12 @@ export function CodeForm({ intro, help, submitLabel, onCode, onResend, onChangeA
         </Text>
         {resent && <Notice {...resent} />}
         <Row wrap gap="sm">
-          <Button kind="secondary" label="Send a new code" busy={resending} onPress={resend} />
-          <Button kind="quiet" label="Change the address" onPress={onChangeAddress} />
+          <Stack style={{ flexGrow: 1 }}>
+            <Button kind="secondary" label="Send a new code" busy={resending} onPress={resend} />
+          </Stack>
+          <Stack style={{ flexGrow: 1 }}>
+            <Button kind="quiet" label="Change the address" onPress={onChangeAddress} />
+          </Stack>
         </Row>
       </Stack>
     </Page>
