@@ -36,14 +36,14 @@ export const {
 } = api
   .injectEndpoints({
     endpoints: (build) => ({
-      login: write(build, accountRoutes.login, []),
-      register: write(build, accountRoutes.register, []),
-      setup: write(build, accountRoutes.setup, []),
-      resetPassword: write(build, accountRoutes.resetPassword, []),
-      requestCode: write(build, accountRoutes.requestCode, []),
-      verifyCode: write(build, accountRoutes.verifyCode, []),
-      requestConfirmation: write(build, accountRoutes.requestConfirmation, []),
-      changePassword: write(build, accountRoutes.changePassword, []),
+      login: write(build, () => accountRoutes.login, []),
+      register: write(build, () => accountRoutes.register, []),
+      setup: write(build, () => accountRoutes.setup, []),
+      resetPassword: write(build, () => accountRoutes.resetPassword, []),
+      requestCode: write(build, () => accountRoutes.requestCode, []),
+      verifyCode: write(build, () => accountRoutes.verifyCode, []),
+      requestConfirmation: write(build, () => accountRoutes.requestConfirmation, []),
+      changePassword: write(build, () => accountRoutes.changePassword, []),
       replaceForgottenPassword: build.mutation<unknown, { signed: Signed; password: string }>({
         queryFn: ({ signed, password }, { extra }) =>
           (extra as StoreExtra).client.sendWith(signed, {
@@ -51,15 +51,15 @@ export const {
             body: { password },
           }),
       }),
-      me: read(build, accountRoutes.me, ['Account']),
-      changeName: write(build, accountRoutes.changeName, [
+      me: read(build, () => accountRoutes.me, ['Account']),
+      changeName: write(build, () => accountRoutes.changeName, [
         'Account',
         'Bookings',
         'Notes',
         'Therapists',
       ]),
-      confirmEmail: write(build, accountRoutes.confirmEmail, ['Account']),
-      correctEmail: write(build, accountRoutes.correctEmail, ['Account']),
+      confirmEmail: write(build, () => accountRoutes.confirmEmail, ['Account']),
+      correctEmail: write(build, () => accountRoutes.correctEmail, ['Account']),
     }),
   })
   .enhanceEndpoints({

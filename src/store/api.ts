@@ -1,4 +1,5 @@
 import { createApi, type BaseQueryFn, type EndpointBuilder } from '@reduxjs/toolkit/query/react';
+import { firstPaint } from '../services/firstPaint';
 import type { ApiFailure } from '../types/errors';
 import type { Route, RouteInput, RouteReply } from '../types/route';
 import type { Client } from './client';
@@ -27,11 +28,21 @@ export const tagTypes = [
 ] as const;
 export type Tag = (typeof tagTypes)[number];
 
-/** A write names what it `changes`, which comes back as the `baseQueryMeta` of its action. */
-const baseQuery: BaseQueryFn<ApiRequest & { changes?: Tag[] }, unknown, ApiFailure> = async (
-  { changes, ...request },
-  { extra },
-) => ({ ...(await (extra as StoreExtra).client.send(request)), meta: changes });
+interface Call extends Omit<ApiRequest, 'route'> {
+  /** A function, so that a browser builds the route's schemas only once the route is called. */
+  route: () => Route;
+  /** What a write changes. It comes back as the `baseQueryMeta` of its action. */
+  changes?: Tag[];
+}
+
+const baseQuery: BaseQueryFn<Call, unknown, ApiFailure> = async (
+  { route, changes, ...input },
+  { extra, type },
+) => {
+  if (type === 'query') await firstPaint();
+  const result = await (extra as StoreExtra).client.send({ route: route(), ...input });
+  return { ...result, meta: changes };
+};
 
 /** Each feature adds its endpoints with `injectEndpoints` and the three helpers below. */
 export const api = createApi({
@@ -44,13 +55,13 @@ export const api = createApi({
 type Builder = EndpointBuilder<typeof baseQuery, Tag, 'api'>;
 type Argument<R extends Route> = keyof RouteInput<R> extends never ? void : RouteInput<R>;
 
-export const read = <R extends Route>(build: Builder, route: R, providesTags: Tag[]) =>
+export const read = <R extends Route>(build: Builder, route: () => R, providesTags: Tag[]) =>
   build.query<RouteReply<R>, Argument<R>>({
     query: (input) => ({ route, ...(input as object) }),
     providesTags,
   });
 
-export const readPages = <R extends Route>(build: Builder, route: R, providesTags: Tag[]) =>
+export const readPages = <R extends Route>(build: Builder, route: () => R, providesTags: Tag[]) =>
   build.infiniteQuery<RouteReply<R>, RouteInput<R>, string | null>({
     infiniteQueryOptions: {
       initialPageParam: null,
@@ -64,7 +75,7 @@ export const readPages = <R extends Route>(build: Builder, route: R, providesTag
   });
 
 /** A refusal also refreshes `tags`, since it often means that what we showed was out of date. */
-export const write = <R extends Route>(build: Builder, route: R, tags: Tag[]) =>
+export const write = <R extends Route>(build: Builder, route: () => R, tags: Tag[]) =>
   build.mutation<RouteReply<R>, Argument<R>>({
     query: (input) => ({ route, changes: tags, ...(input as object) }),
     invalidatesTags: (_, error) => (error?.code === 'offline' ? [] : tags),

@@ -8,12 +8,16 @@ export const PAST_SESSIONS = { query: { view: 'past', limit: 30 } } as const;
 
 export const bookingsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    bookings: readPages(build, bookingRoutes.bookings, ['Bookings']),
-    booking: read(build, bookingRoutes.booking, ['Bookings']),
-    book: write(build, bookingRoutes.book, ['Bookings', 'Slots']),
-    cancelBooking: write(build, bookingRoutes.cancelBooking, ['Bookings', 'Slots', 'Children']),
-    reschedule: write(build, bookingRoutes.reschedule, ['Bookings', 'Slots']),
-    clients: read(build, bookingRoutes.clients, ['Bookings']),
+    bookings: readPages(build, () => bookingRoutes.bookings, ['Bookings']),
+    booking: read(build, () => bookingRoutes.booking, ['Bookings']),
+    book: write(build, () => bookingRoutes.book, ['Bookings', 'Slots']),
+    cancelBooking: write(build, () => bookingRoutes.cancelBooking, [
+      'Bookings',
+      'Slots',
+      'Children',
+    ]),
+    reschedule: write(build, () => bookingRoutes.reschedule, ['Bookings', 'Slots']),
+    clients: read(build, () => bookingRoutes.clients, ['Bookings']),
   }),
 });
 

@@ -9,10 +9,10 @@ export const {
   useCallProviderQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    callProvider: read(build, callRoutes.callProvider, []),
-    joinAgain: write(build, callRoutes.joinAgain, []),
-    join: write(build, callRoutes.join, ['Bookings']),
-    callTicket: write(build, callRoutes.callTicket, []),
-    joinWithTicket: write(build, callRoutes.joinWithTicket, []),
+    callProvider: read(build, () => callRoutes.callProvider, []),
+    joinAgain: write(build, () => callRoutes.joinAgain, []),
+    join: write(build, () => callRoutes.join, ['Bookings']),
+    callTicket: write(build, () => callRoutes.callTicket, []),
+    joinWithTicket: write(build, () => callRoutes.joinWithTicket, []),
   }),
 });

@@ -4,11 +4,11 @@ import { withSaved } from './offline/withSaved';
 
 export const childrenApi = api.injectEndpoints({
   endpoints: (build) => ({
-    children: read(build, childRoutes.children, ['Children']),
-    child: read(build, childRoutes.child, ['Children']),
-    addChild: write(build, childRoutes.addChild, ['Children']),
-    editChild: write(build, childRoutes.editChild, ['Children', 'Bookings', 'Notes']),
-    deleteChild: write(build, childRoutes.deleteChild, ['Children', 'Bookings']),
+    children: read(build, () => childRoutes.children, ['Children']),
+    child: read(build, () => childRoutes.child, ['Children']),
+    addChild: write(build, () => childRoutes.addChild, ['Children']),
+    editChild: write(build, () => childRoutes.editChild, ['Children', 'Bookings', 'Notes']),
+    deleteChild: write(build, () => childRoutes.deleteChild, ['Children', 'Bookings']),
   }),
 });
 

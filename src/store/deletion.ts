@@ -10,15 +10,15 @@ export const {
 } = api
   .injectEndpoints({
     endpoints: (build) => ({
-      requestDeletion: write(build, deletionRoutes.requestDeletion, [
+      requestDeletion: write(build, () => deletionRoutes.requestDeletion, [
         'Account',
         'Bookings',
         'Notifications',
         'Slots',
       ]),
-      withdrawDeletion: write(build, deletionRoutes.withdrawDeletion, ['Account']),
-      deletions: readPages(build, deletionRoutes.deletions, ['Deletions']),
-      completeDeletion: write(build, deletionRoutes.completeDeletion, [
+      withdrawDeletion: write(build, () => deletionRoutes.withdrawDeletion, ['Account']),
+      deletions: readPages(build, () => deletionRoutes.deletions, ['Deletions']),
+      completeDeletion: write(build, () => deletionRoutes.completeDeletion, [
         'Account',
         'Bookings',
         'Deletions',

@@ -18,11 +18,11 @@ export const {
   useChangePhotoMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    files: readPages(build, fileRoutes.files, ['Files']),
-    file: read(build, fileRoutes.file, ['Files']),
-    childTherapists: read(build, fileRoutes.childTherapists, ['Bookings']),
-    shareFile: write(build, fileRoutes.shareFile, ['Files']),
-    deleteFile: write(build, fileRoutes.deleteFile, ['Files']),
+    files: readPages(build, () => fileRoutes.files, ['Files']),
+    file: read(build, () => fileRoutes.file, ['Files']),
+    childTherapists: read(build, () => fileRoutes.childTherapists, ['Bookings']),
+    shareFile: write(build, () => fileRoutes.shareFile, ['Files']),
+    deleteFile: write(build, () => fileRoutes.deleteFile, ['Files']),
     changePhoto: build.mutation<unknown, PhotoChange>({
       queryFn({ childId, photo }, { extra }) {
         const { client, transfers } = extra as StoreExtra;

@@ -9,8 +9,8 @@ export const NOTES_PER_PAGE = 25;
 // Notes are sent as drafts: see `sendDraft`.
 export const notesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    note: read(build, noteRoutes.note, ['Notes']),
-    progress: readPages(build, noteRoutes.progress, ['Notes']),
+    note: read(build, () => noteRoutes.note, ['Notes']),
+    progress: readPages(build, () => noteRoutes.progress, ['Notes']),
   }),
 });
 

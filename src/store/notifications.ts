@@ -10,12 +10,12 @@ export const {
   useRegisterDeviceMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    notifications: readPages(build, routes.notifications, ['Notifications']),
-    unread: read(build, routes.unread, ['Notifications']),
-    markRead: write(build, routes.markRead, ['Notifications']),
-    preferences: read(build, routes.preferences, ['Notifications']),
-    savePreferences: write(build, routes.savePreferences, ['Notifications']),
-    registerDevice: write(build, routes.registerDevice, []),
+    notifications: readPages(build, () => routes.notifications, ['Notifications']),
+    unread: read(build, () => routes.unread, ['Notifications']),
+    markRead: write(build, () => routes.markRead, ['Notifications']),
+    preferences: read(build, () => routes.preferences, ['Notifications']),
+    savePreferences: write(build, () => routes.savePreferences, ['Notifications']),
+    registerDevice: write(build, () => routes.registerDevice, []),
   }),
 });
 

@@ -13,14 +13,14 @@ export const {
   useRemoveAdminMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    overview: read(build, staffRoutes.overview, ['Therapists', 'Tickets', 'Deletions']),
-    comingSessions: readPages(build, staffRoutes.comingSessions, ['Bookings']),
-    cancelForFamily: write(build, staffRoutes.cancelForFamily, ['Bookings', 'Tickets']),
-    accounts: readPages(build, staffRoutes.accounts, ['Account', 'Admins']),
-    account: read(build, staffRoutes.account, ['Account']),
-    makePasswordLink: write(build, staffRoutes.makePasswordLink, []),
-    freeAddress: write(build, staffRoutes.freeAddress, ['Account']),
-    inviteAdmin: write(build, staffRoutes.inviteAdmin, []),
-    removeAdmin: write(build, staffRoutes.removeAdmin, ['Admins']),
+    overview: read(build, () => staffRoutes.overview, ['Therapists', 'Tickets', 'Deletions']),
+    comingSessions: readPages(build, () => staffRoutes.comingSessions, ['Bookings']),
+    cancelForFamily: write(build, () => staffRoutes.cancelForFamily, ['Bookings', 'Tickets']),
+    accounts: readPages(build, () => staffRoutes.accounts, ['Account', 'Admins']),
+    account: read(build, () => staffRoutes.account, ['Account']),
+    makePasswordLink: write(build, () => staffRoutes.makePasswordLink, []),
+    freeAddress: write(build, () => staffRoutes.freeAddress, ['Account']),
+    inviteAdmin: write(build, () => staffRoutes.inviteAdmin, []),
+    removeAdmin: write(build, () => staffRoutes.removeAdmin, ['Admins']),
   }),
 });

@@ -9,9 +9,9 @@ export const {
   useCloseTicketMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    myTickets: readPages(build, routes.myTickets, ['Tickets']),
-    ticketQueue: readPages(build, routes.ticketQueue, ['Tickets']),
-    ticket: read(build, routes.getTicket, ['Tickets', 'Bookings']),
-    closeTicket: write(build, routes.closeTicket, ['Tickets']),
+    myTickets: readPages(build, () => routes.myTickets, ['Tickets']),
+    ticketQueue: readPages(build, () => routes.ticketQueue, ['Tickets']),
+    ticket: read(build, () => routes.getTicket, ['Tickets', 'Bookings']),
+    closeTicket: write(build, () => routes.closeTicket, ['Tickets']),
   }),
 });

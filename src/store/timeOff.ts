@@ -8,9 +8,9 @@ export const {
   useRemoveTimeOffMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    myTimeOff: read(build, timeOffRoutes.myTimeOff, ['TimeOff', 'Bookings']),
-    addTimeOff: write(build, timeOffRoutes.addTimeOff, ['TimeOff', 'Slots']),
-    cancelForTimeOff: write(build, timeOffRoutes.cancelForTimeOff, ['Bookings', 'Children']),
-    removeTimeOff: write(build, timeOffRoutes.removeTimeOff, ['TimeOff', 'Slots']),
+    myTimeOff: read(build, () => timeOffRoutes.myTimeOff, ['TimeOff', 'Bookings']),
+    addTimeOff: write(build, () => timeOffRoutes.addTimeOff, ['TimeOff', 'Slots']),
+    cancelForTimeOff: write(build, () => timeOffRoutes.cancelForTimeOff, ['Bookings', 'Children']),
+    removeTimeOff: write(build, () => timeOffRoutes.removeTimeOff, ['TimeOff', 'Slots']),
   }),
 });

@@ -3,12 +3,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Music from 'lucide-react-native/icons/music';
-import {
-  supportAreas,
-  therapyTypes,
-  type SupportArea,
-  type TherapyType,
-} from '../../types/therapists';
+import type { SupportArea, TherapyType } from '../../types/therapists';
 import type { TagLook } from '../Tag';
 
 export const therapyLooks: Record<TherapyType, Required<TagLook>> = {
@@ -21,10 +16,10 @@ export const therapyLooks: Record<TherapyType, Required<TagLook>> = {
 
 export const therapyName = (type: TherapyType): string => `${therapyLooks[type].label} therapy`;
 
-export const therapyOptions = therapyTypes.map((value) => ({
-  value,
-  label: therapyLooks[value].label,
-  icon: therapyLooks[value].icon,
+export const therapyOptions = Object.entries(therapyLooks).map(([value, { label, icon }]) => ({
+  value: value as TherapyType,
+  label,
+  icon,
 }));
 
 export const supportAreaLabels: Record<SupportArea, string> = {
@@ -34,7 +29,7 @@ export const supportAreaLabels: Record<SupportArea, string> = {
   healthcare: 'General child healthcare',
 };
 
-export const supportAreaOptions = supportAreas.map((value) => ({
-  value,
-  label: supportAreaLabels[value],
+export const supportAreaOptions = Object.entries(supportAreaLabels).map(([value, label]) => ({
+  value: value as SupportArea,
+  label,
 }));

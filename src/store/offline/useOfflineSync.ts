@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
 import { HOUR, MINUTE, SECOND } from '../../rules/time';
+import { firstPaint } from '../../services/firstPaint';
 import type { WatchNetwork } from '../../types/device';
 import { healthRoutes } from '../../types/health';
 import { api, tagTypes } from '../api';
@@ -27,6 +28,7 @@ function createSync(): Thunk {
     wanted = true;
     if (running) return;
     running = true;
+    await firstPaint();
     while (wanted && getState().connection.online) {
       wanted = false;
       const all = Date.now() - allNotesAt > HOUR;
