@@ -23,6 +23,8 @@ interface Props {
   onChangeAddress: () => void;
 }
 
+const sharesLine = { flexGrow: 1, flexShrink: 1 };
+
 /** The page on which a mailed code is entered. */
 export function CodeForm({ intro, help, submitLabel, onCode, onResend, onChangeAddress }: Props) {
   const [resent, setResent] = useState<{ kind: 'success' | 'error'; message: string }>();
@@ -67,10 +69,10 @@ export function CodeForm({ intro, help, submitLabel, onCode, onResend, onChangeA
         </Text>
         {resent && <Notice {...resent} />}
         <Row wrap gap="sm">
-          <Stack style={{ flexGrow: 1 }}>
+          <Stack style={sharesLine}>
             <Button kind="secondary" label="Send a new code" busy={resending} onPress={resend} />
           </Stack>
-          <Stack style={{ flexGrow: 1 }}>
+          <Stack style={sharesLine}>
             <Button kind="quiet" label="Change the address" onPress={onChangeAddress} />
           </Stack>
         </Row>
