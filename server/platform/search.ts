@@ -1,4 +1,4 @@
-import { and, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, or, sql, type SQL } from 'drizzle-orm';
 import { index, type ExtraConfigColumn, type PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from './database/openDatabase';
 
@@ -36,10 +36,10 @@ async function narrowTo(db: Db, word: string, searched: Searched[]): Promise<SQL
     sql`${sql.join(holders, sql` union all `)} limit ${sql.raw(String(RARE + 1))}`,
   );
   if (rows.length > RARE) return undefined;
-  const ids = rows.map(({ id }) => id);
+  const ids = sql.param(rows.map(({ id }) => id));
   const keys = [...new Set(searched.map(([, key]) => key))];
   const list = keys[0]!.table;
-  const isHolders = or(...keys.map((key) => inArray(key, ids)));
+  const isHolders = or(...keys.map((key) => sql`${key} = any(${ids})`));
   // As an array they are found first. The planner would rather read the list in order until it met them.
   return sql`${list}.id = any(array(select id from ${list} where ${isHolders}))`;
 }
