@@ -1,4 +1,5 @@
 import pg, { type PoolClient, type PoolConfig, type QueryConfig, type QueryResult } from 'pg';
+import { parse as parseArray } from 'postgres-array';
 import { DatabaseUnavailable } from './DatabaseUnavailable';
 import { nameStatement } from './nameStatement';
 
@@ -6,6 +7,10 @@ import { nameStatement } from './nameStatement';
 pg.types.setTypeParser(pg.types.builtins.INT8, (text) =>
   Number.isSafeInteger(Number(text)) ? Number(text) : text,
 );
+
+// The driver has an older release of this parser, which takes five times as long.
+const TEXT_ARRAY: number = 1009;
+pg.types.setTypeParser(TEXT_ARRAY, parseArray);
 
 /** SQLSTATEs: a lost link, full disk, shutdown, I/O error, standby, timeouts and a deadlock. */
 const OUTAGE = /^(08(?!P01)|53|57|58|25006|25P03|55P03|40P01)/;

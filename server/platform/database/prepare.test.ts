@@ -1,4 +1,5 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { newDatabase } from '../../../test/servers/newDatabase';
@@ -36,4 +37,15 @@ test('a run in a transaction is part of it', async () => {
   });
   await expect(undone).rejects.toThrow('Rollback');
   expect(await read(db, { id })).toEqual([]);
+});
+
+test('a list of texts comes back as it was given', async () => {
+  const text = fc.string({ unit: fc.constantFrom(...'a ,{}"\\é\n', 'NULL') });
+  await fc.assert(
+    fc.asyncProperty(fc.array(text), async (list) => {
+      const { rows } = await db.execute(sql`select ${sql.param(list)}::text[] as list`);
+      expect(rows).toEqual([{ list }]);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });
