@@ -126,6 +126,27 @@ test.each([
   expect(host.paired()).not.toBe(before[1]);
 });
 
+test.each([
+  ['one', 'two'],
+  ['two', 'one'],
+])('when process %s hears again before %s, the new offer arrives at once', async (...order) => {
+  const { parent, host, ...processes } = await meet();
+  const [offerer, answerer] = parent.paired().offers ? [parent, host] : [host, parent];
+  offerer.send = (message) => {
+    offerer.heard.push(message);
+    if (message.type === 'paired') setTimeout(() => offerer.say(message.pairing));
+  };
+  for (const name of order) processes[name].link.deaf = true;
+  for (const name of order) {
+    processes[name].link.hearAgain();
+    await vi.advanceTimersByTimeAsync(10);
+  }
+  const lastTwo = () => answerer.heard.slice(-2).map(({ type }) => type);
+  expect(lastTwo()).toEqual(['paired', 'signal']);
+  await pass(2);
+  expect(lastTwo()).toEqual(['paired', 'signal']);
+});
+
 test('a gap does not disturb a call within one process', async () => {
   const { enter, link } = startProcess();
   const [, host] = [enter('parent'), enter('host')];

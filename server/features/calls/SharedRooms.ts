@@ -89,7 +89,10 @@ export class SharedRooms implements Rooms {
   private notice(presence: Presence): void {
     const known = this.find(presence);
     if (known?.presence.id !== presence.id) return this.place({ presence, silentBeats: 0 });
+    const hadGap = known.presence.round !== presence.round;
     Object.assign(known, { presence, silentBeats: 0 });
+    // Its process may have missed a round of ours, and would then drop the offer that follows.
+    if (hadGap) this.announce(this.inRoom(presence.bookingId));
     this.tellDevices(presence.bookingId);
   }
 
