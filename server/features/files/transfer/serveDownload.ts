@@ -6,6 +6,8 @@ import type { Caller } from '../../../platform/access';
 import type { FeatureContext } from '../../../platform/Feature';
 import { notFound, Refusal } from '../../../platform/Refusal';
 import type { ByteRange } from '../../../providers/storage/Storage';
+import { enforceSignIn } from './enforceSignIn';
+import { watchDownloads } from './watchDownloads';
 
 export interface Download {
   key: string;
@@ -25,16 +27,25 @@ function rangeOf(header: string | undefined, size: number): ByteRange | 'outside
   return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
 
-/** `find` decides on every request whether the caller may have the bytes. */
+/** `find` decides on every request, and again while it is answered, whether the caller may have the bytes. */
 export function serveDownload(
-  { api, providers }: FeatureContext,
+  context: FeatureContext,
   route: Route & { access: readonly Audience[]; params: typeof byId },
   find: (caller: Caller, id: string) => Promise<Download>,
 ): void {
+  const { api, db, providers } = context;
+  const watch = watchDownloads(context);
+
   api.get(route.path, { config: { access: route.access } }, async (request, reply) => {
     const params = route.params.safeParse(request.params).data;
-    if (!params || !request.caller) throw notFound('page');
-    const { key, mime, name, sizeBytes } = await find(request.caller, params.id);
+    const { caller } = request;
+    if (!params || !caller) throw notFound('page');
+    const { key, mime, name, sizeBytes } = await find(caller, params.id);
+    const enforceAccess = async (): Promise<void> => {
+      await enforceSignIn(db, caller);
+      // A profile photo that was replaced is found under another key.
+      if ((await find(caller, params.id)).key !== key) throw notFound('file');
+    };
 
     const range = sizeBytes ? rangeOf(request.headers.range, sizeBytes) : undefined;
     if (range === 'outside') {
@@ -60,6 +71,6 @@ export function serveDownload(
         'content-security-policy': "sandbox; default-src 'none'; frame-ancestors 'none'",
         'cross-origin-resource-policy': 'same-origin',
       })
-      .send(bytes);
+      .send(watch(bytes, reply.raw, enforceAccess));
   });
 }
