@@ -17,9 +17,13 @@ export const MAX_FAMILY_FILES = 2000;
 export const MAX_FAMILY_GB = 10;
 
 export const DOCX = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
+export const WEBM = 'video/webm';
+export const MATROSKA = 'video/x-matroska';
 
 export interface FileFormat {
   mime: string;
+  /** Another name for the type. */
+  alias?: string;
   kind: FileKind;
   /** The usual one first. */
   extensions: readonly [string, ...string[]];
@@ -32,25 +36,33 @@ const fileFormats: readonly FileFormat[] = [
   { mime: 'image/heif', kind: 'photo', extensions: ['heif'] },
   { mime: 'image/webp', kind: 'photo', extensions: ['webp'] },
   { mime: 'image/gif', kind: 'photo', extensions: ['gif'] },
+  { mime: 'image/avif', kind: 'photo', extensions: ['avif'] },
+  { mime: 'image/tiff', kind: 'photo', extensions: ['tif', 'tiff'] },
   { mime: 'video/mp4', kind: 'video', extensions: ['mp4'] },
   { mime: 'video/quicktime', kind: 'video', extensions: ['mov'] },
   { mime: 'video/x-m4v', kind: 'video', extensions: ['m4v'] },
   { mime: 'video/3gpp', kind: 'video', extensions: ['3gp'] },
+  { mime: WEBM, kind: 'video', extensions: ['webm'] },
+  // Chrome records H.264 in this container, and sites save that as `.webm`.
+  { mime: MATROSKA, alias: 'video/matroska', kind: 'video', extensions: ['mkv', 'webm'] },
   { mime: 'application/pdf', kind: 'document', extensions: ['pdf'] },
   { mime: 'application/msword', kind: 'document', extensions: ['doc'] },
   { mime: DOCX, kind: 'document', extensions: ['docx'] },
 ];
 
-const PHOTOS = 'a photo (JPEG, PNG, HEIC, WebP or GIF)';
+const PHOTOS = 'a photo (JPEG, PNG, HEIC, WebP, AVIF, TIFF or GIF)';
 
 export const PHOTO_KINDS_HINT = `That kind of file cannot be used here. Choose ${PHOTOS}.`;
-export const FILE_KINDS_HINT = `That kind of file cannot be added. Choose ${PHOTOS}, a video (MP4, MOV or 3GP) or a document (PDF, DOC or DOCX).`;
+export const FILE_KINDS_HINT = `That kind of file cannot be added. Choose ${PHOTOS}, a video (MP4, MOV, WebM or 3GP) or a document (PDF, DOC or DOCX).`;
 export const PHOTO_SIZE_HINT = `That photo is too large. Photos can be up to ${OTHER_MB} MB.`;
 export const FILE_SIZE_HINT = `That file is too large. Videos can be up to ${VIDEO_MB} MB, and photos and documents up to ${OTHER_MB} MB.`;
 export const EMPTY_FILE_HINT = 'That file is empty. Check that it opens, then choose it again.';
 
-export const formatOf = (mime: string | null | undefined): FileFormat | undefined =>
-  fileFormats.find((format) => format.mime === mime);
+export function formatOf(mime: string | null | undefined): FileFormat | undefined {
+  // A browser's recording has a type such as `video/webm;codecs=vp8`.
+  const type = mime?.split(';')[0] ?? '';
+  return fileFormats.find((format) => format.mime === type || format.alias === type);
+}
 
 const extensionOf = (name: string): string => /\.([^.]+)$/.exec(name)?.[1]?.toLowerCase() ?? '';
 

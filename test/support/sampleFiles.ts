@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { DOCX } from '../../src/rules/files';
 import { box, words } from './sampleVideos';
 
-export { FRAME, LOCATION, video } from './sampleVideos';
+export { FRAME, LOCATION, video, webm } from './sampleVideos';
 
 export const plain = (width: number, height: number, background = 'blue') =>
   sharp({ create: { width, height, channels: 3, background }, limitInputPixels: false });
@@ -109,6 +109,32 @@ export function pdf(padding = 0): Buffer {
 }
 
 const littleWords = (...values: number[]) => words(...values).swap32();
+
+/**
+ * A scanner's uncompressed TIFF. Each page is 64 by 40, with a black top left quarter on a `shade`
+ * of grey, or on white at one bit. `tags` adds to its tags or replaces them.
+ */
+export function tiff(...pages: { shade?: number; tags?: Record<number, number> }[]): Buffer {
+  let bytes = Buffer.concat([Buffer.from('MM\0*'), words(8)]);
+  for (const [index, { shade = 255, tags = {} }] of pages.entries()) {
+    const rowLength = 8 * (tags[258] ?? 8);
+    const pixels = Buffer.alloc(40 * rowLength, shade);
+    for (let row = 0; row < 20; row++) pixels.fill(0, row * rowLength, (row + 0.5) * rowLength);
+    const usual = { 256: 64, 257: 40, 258: 8, 259: 1, 262: 1, 278: 40, 282: 200, 283: 200 };
+    const all = { ...usual, 273: 0, 279: pixels.length, ...tags };
+    const fractionsAt = bytes.length + 6 + 12 * Object.keys(all).length;
+    all[273] = fractionsAt + 16;
+    const entries = Object.entries(all).flatMap(([tag, value]) =>
+      ['282', '283'].includes(tag)
+        ? [shorts(+tag, 5), words(1, fractionsAt + 8 * (+tag - 282))]
+        : [shorts(+tag, 4), words(1, value)],
+    );
+    const next = index === pages.length - 1 ? 0 : all[273] + pixels.length;
+    const ending = words(next, all[282], 1, all[283], 1);
+    bytes = Buffer.concat([bytes, shorts(entries.length / 2), ...entries, ending, pixels]);
+  }
+  return bytes;
+}
 
 export function zip(name = 'notes.txt', text = 'Notes'): Buffer {
   const [title, content] = [Buffer.from(name), Buffer.from(text)];

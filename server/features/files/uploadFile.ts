@@ -1,4 +1,5 @@
 import { count, eq, sum } from 'drizzle-orm';
+import { rename, rm } from 'node:fs/promises';
 import {
   FILE_KINDS_HINT,
   FILE_SIZE_HINT,
@@ -16,8 +17,10 @@ import { users } from '../accounts/schema';
 import { childFor, lockChild } from '../children/records';
 import { thumbnailKey, type ObjectContext } from '../objects/sweepObjects';
 import { withNewObject } from '../objects/withNewObject';
+import { bindPages } from './media/bindPages';
 import { checkDocument } from './media/checkDocument';
-import { cleanPicture } from './media/pictures';
+import type { PictureSource } from './media/convertPicture';
+import { cleanPicture, pagesOf } from './media/pictures';
 import { removeVideoLocation } from './media/removeVideoLocation';
 import { fileFor, type FileRow } from './records';
 import { files } from './schema';
@@ -49,15 +52,37 @@ async function enforceRoom(db: Db | Tx, ownerId: string, addedBytes: number): Pr
   }
 }
 
-async function store(storage: Storage, key: string, upload: Received): Promise<Stored> {
-  const { path, kind, mime, sizeBytes } = upload;
-  if (kind === 'photo') {
-    const picture = await cleanPicture(path, mime);
-    await storage.put(key, picture.bytes);
-    await storage.put(thumbnailKey(key), picture.thumbnail);
-    return { kind, mime: picture.mime, sizeBytes: picture.bytes.length };
+async function storePhoto(storage: Storage, key: string, source: PictureSource): Promise<Stored> {
+  const { mime, bytes, thumbnail } = await cleanPicture(source);
+  await storage.put(key, bytes);
+  await storage.put(thumbnailKey(key), thumbnail);
+  return { kind: 'photo', mime, sizeBytes: bytes.length };
+}
+
+/** No picture format with pages can be shown on every platform, so they are kept as a PDF. */
+async function storePages(storage: Storage, key: string, pages: PictureSource[]): Promise<Stored> {
+  const draft = await storage.spoolPath(`${key}-pages`);
+  try {
+    const sizeBytes = await bindPages(pages, draft);
+    await rename(draft, await storage.spoolPath(key));
+    await storage.putSpooled(key);
+    return { kind: 'document', mime: 'application/pdf', sizeBytes };
+  } finally {
+    await rm(draft, { force: true });
   }
-  if (kind === 'video') await removeVideoLocation(path);
+}
+
+async function store(
+  storage: Storage,
+  key: string,
+  { path, kind, mime, sizeBytes }: Received,
+  accountId: string,
+): Promise<Stored> {
+  if (kind === 'photo') {
+    const pages = await pagesOf({ path, mime, accountId });
+    return pages.length > 1 ? storePages(storage, key, pages) : storePhoto(storage, key, pages[0]!);
+  }
+  if (kind === 'video') await removeVideoLocation(path, mime);
   else await checkDocument(path, mime);
   await storage.putSpooled(key);
   return { kind, mime, sizeBytes };
@@ -73,7 +98,8 @@ export async function uploadFile(context: ObjectContext, call: UploadCall): Prom
 
   async function write(objectId: string): Promise<Stored> {
     const path = await providers.storage.spoolPath(objectId);
-    return store(providers.storage, objectId, await receiveUpload(request.raw, path, anyFile));
+    const upload = await receiveUpload(request.raw, path, anyFile);
+    return store(providers.storage, objectId, upload, caller.id);
   }
 
   async function refer(tx: Tx, objectId: string, stored: Stored): Promise<FileItem> {

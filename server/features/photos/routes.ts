@@ -72,7 +72,8 @@ export const photosFeature: Feature = (context) => {
     async function write(objectId: string): Promise<void> {
       const path = await providers.storage.spoolPath(objectId);
       const { mime } = await receiveUpload(request.raw, path, photosOnly);
-      await providers.storage.put(objectId, await makePortrait(path, mime));
+      const portrait = await makePortrait({ path, mime, accountId: caller.id });
+      await providers.storage.put(objectId, portrait);
     }
     const { url, replaced } = await admitUpload(context, caller, () =>
       withNewObject(context, write, setPhoto),

@@ -1,11 +1,12 @@
 import type { FilePicker, FileSource } from '../../types/deviceFiles';
 import { holdBlob } from './browserBlobs';
 
-// Some desktops do not count HEIC as an image.
-const PHOTOS = 'image/*,.heic,.heif';
+// Some desktops do not count these as images and videos.
+const PHOTOS = 'image/*,.heic,.heif,.avif,.tif,.tiff';
+const VIDEOS = 'video/*,.webm,.mkv';
 
 const accepts: Record<FileSource, string> = {
-  gallery: `${PHOTOS},video/*`,
+  gallery: `${PHOTOS},${VIDEOS}`,
   photoCamera: 'image/*',
   videoCamera: 'video/*',
   documents: `.pdf,.doc,.docx,${PHOTOS}`,

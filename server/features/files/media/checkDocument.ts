@@ -1,7 +1,8 @@
-import { open, type FileHandle } from 'node:fs/promises';
+import type { FileHandle } from 'node:fs/promises';
 import { DOCX } from '../../../../src/rules/files';
-import { asDamaged, damaged } from './damaged';
+import { damaged } from './damaged';
 import { readAt } from './readAt';
+import { withFile } from './withFile';
 
 type WholenessTest = (file: FileHandle, size: number) => Promise<boolean>;
 
@@ -41,11 +42,6 @@ const wholenessTests: Record<string, WholenessTest> = {
 
 /** Refuses a document whose end is missing. Documents are otherwise kept byte for byte. */
 export async function checkDocument(path: string, mime: string): Promise<void> {
-  const file = await open(path);
-  try {
-    const { size } = await file.stat();
-    if (!(await wholenessTests[mime]?.(file, size).catch(asDamaged))) throw damaged();
-  } finally {
-    await file.close();
-  }
+  const isWhole = wholenessTests[mime];
+  if (!isWhole || !(await withFile(path, 'r', isWhole))) throw damaged();
 }

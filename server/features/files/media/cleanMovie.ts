@@ -1,8 +1,8 @@
-import { FILE_KINDS_HINT } from '../../../../src/rules/files';
 import { Refusal } from '../../../platform/Refusal';
 import { blank, boxesIn, findBody, type Box } from './boxes';
-import { damaged } from './damaged';
-import { trackChunks, type Span } from './trackChunks';
+import { damaged, noPicture } from './damaged';
+import { trackChunks } from './trackChunks';
+import type { Span } from './wipe';
 
 const MAX_TRACKS = 32;
 
@@ -46,7 +46,7 @@ export function cleanMovie(movie: Buffer, fileSize: number): Span[] {
   const tracks = boxesIn(movie).filter(({ type }) => type === 'trak');
   if (tracks.length > MAX_TRACKS) throw damaged();
   const pictures = tracks.filter((track) => handlerOf(track) === 'vide');
-  if (pictures.length === 0) throw new Refusal('unsupported_type', FILE_KINDS_HINT);
+  if (pictures.length === 0) throw noPicture();
 
   const dropped = tracks.filter((track) => !PLAYED.includes(handlerOf(track)));
   if (dropped.length > 0 && findBody(movie, 'mvex')) {

@@ -1,3 +1,4 @@
+import { FILE_KINDS_HINT } from '../../../../src/rules/files';
 import { Refusal } from '../../../platform/Refusal';
 
 export const damaged = (): Refusal =>
@@ -5,6 +6,9 @@ export const damaged = (): Refusal =>
     'invalid',
     'That file is damaged or incomplete. Check that it opens, then try again.',
   );
+
+/** For a video file that holds only sound. */
+export const noPicture = (): Refusal => new Refusal('unsupported_type', FILE_KINDS_HINT);
 
 /** For what a parser throws. A failure of the system is not the file's fault, and is passed on. */
 export function asDamaged(error: unknown): never {

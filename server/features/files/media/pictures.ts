@@ -1,52 +1,21 @@
-import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { Refusal } from '../../../platform/Refusal';
-import { asDamaged } from './damaged';
-import { decodeHeic } from './decodeHeic';
-
-const MEGAPIXEL = 1_000_000;
-/** An ordinary JPEG is decoded a strip at a time. Other pictures may have to be held whole. */
-const MAX_STREAMED_MEGAPIXELS = 250;
-const MAX_HELD_MEGAPIXELS = 65;
-const MAX_SIDE = 30_000;
-const KEPT_MEGAPIXELS = 25;
+import { convertPicture, type PictureSource } from './convertPicture';
+import { KEPT_PIXELS } from './pictureLimits';
+import { tiffPages } from './tiffPages';
 
 const THUMBNAIL_SIDE = 320;
 const PORTRAIT_SIDE = 512;
 
-const inTurn = pLimit(2);
-
-// The cache would hold children's pictures in memory, and their files open after removal.
-sharp.cache(false);
-
-const tooManyPixels = (): Refusal =>
-  new Refusal(
-    'too_large',
-    `That picture has too many pixels. An ordinary JPEG can have up to ${MAX_STREAMED_MEGAPIXELS} megapixels and other pictures up to ${MAX_HELD_MEGAPIXELS}, with no side over ${MAX_SIDE.toLocaleString('en')} pixels.`,
-  );
-
-function fitsInMemory({ format, isProgressive, depth, width, height }: Metadata): boolean {
-  const isStreamed = format === 'jpeg' && !isProgressive;
-  const megapixels = isStreamed ? MAX_STREAMED_MEGAPIXELS : MAX_HELD_MEGAPIXELS;
-  const weight = depth === 'uchar' ? 1 : 2;
-  return width * height * weight <= megapixels * MEGAPIXEL && Math.max(width, height) <= MAX_SIDE;
+export interface Picture {
+  mime: string;
+  bytes: Buffer;
 }
 
-/** Upright. Whatever sharp writes from it carries no metadata. */
-async function openPicture(path: string, mime: string): Promise<Sharp> {
-  if (mime === 'image/heic' || mime === 'image/heif') {
-    const pixels = await decodeHeic(path, MAX_HELD_MEGAPIXELS * MEGAPIXEL);
-    if (!pixels) throw tooManyPixels();
-    return sharp(pixels.data, { raw: { width: pixels.width, height: pixels.height, channels: 4 } });
-  }
-  // Some phones' JPEGs draw warnings and are sound. The pixels are counted below, from the header.
-  const picture = sharp(path, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const metadata = await picture.metadata();
-  if (!fitsInMemory(metadata)) throw tooManyPixels();
-  if ((metadata.pages ?? 1) > 1) {
-    throw new Refusal('unsupported_type', 'That picture moves. Choose a still one, or a video.');
-  }
-  return picture;
+/** Only a TIFF can have more than one. */
+export async function pagesOf(source: PictureSource): Promise<PictureSource[]> {
+  if (source.mime !== 'image/tiff') return [source];
+  return (await tiffPages(source.path)).map((page) => ({ ...source, page }));
 }
 
 const onWhite = (picture: Sharp): Sharp => picture.flatten({ background: 'white' });
@@ -54,29 +23,39 @@ const onWhite = (picture: Sharp): Sharp => picture.flatten({ background: 'white'
 const square = (picture: Sharp, side: number): Promise<Buffer> =>
   onWhite(picture).resize(side, side).jpeg().toBuffer();
 
-export interface CleanPicture {
-  mime: string;
-  bytes: Buffer;
-  thumbnail: Buffer;
+/** Writes the pixels afresh as a JPEG or a PNG, which leaves everything else behind. */
+async function rewrite(picture: Sharp, header: Metadata, stretch = 1): Promise<Picture> {
+  const upright = (await picture.metadata()).autoOrient;
+  const width = upright.width * Math.max(1, 1 / stretch);
+  const height = upright.height * Math.max(1, stretch);
+  const scale = Math.min(1, Math.sqrt(KEPT_PIXELS / (width * height)));
+  picture.resize(Math.floor(width * scale), Math.floor(height * scale), { fit: 'fill' });
+
+  // A black-and-white scan would be blurred as a JPEG, and several times as large.
+  const isLineArt = header.format === 'tiff' && header.bitsPerSample === 1 && !header.isPalette;
+  if (isLineArt) picture.toColourspace('b-w');
+  if (isLineArt || header.format === 'png' || header.format === 'gif') {
+    return { mime: 'image/png', bytes: await picture.png().toBuffer() };
+  }
+  const encoded = onWhite(picture).jpeg({ quality: 90, optimiseCoding: false });
+  return { mime: 'image/jpeg', bytes: await encoded.toBuffer() };
 }
 
-/** Writes the pixels afresh as a JPEG or a PNG, which leaves everything else behind. */
-export function cleanPicture(path: string, mime: string): Promise<CleanPicture> {
-  return inTurn(async () => {
-    const picture = await openPicture(path, mime);
-    const { width, height } = (await picture.metadata()).autoOrient;
-    const scale = Math.sqrt((KEPT_MEGAPIXELS * MEGAPIXEL) / (width * height));
-    if (scale < 1) picture.resize(Math.floor(width * scale));
-    const isDrawing = mime === 'image/png' || mime === 'image/gif';
-    const encoded = isDrawing
-      ? picture.png()
-      : onWhite(picture).jpeg({ quality: 90, optimiseCoding: false });
-    const bytes = await encoded.toBuffer();
-    const thumbnail = await square(sharp(bytes), THUMBNAIL_SIDE);
-    return { mime: isDrawing ? 'image/png' : 'image/jpeg', bytes, thumbnail };
-  }).catch(asDamaged);
-}
+export const cleanPage = (source: PictureSource): Promise<Picture> =>
+  convertPicture(source, (picture, header) => rewrite(picture, header, source.page?.stretch));
+
+export const cleanPicture = (source: PictureSource): Promise<Picture & { thumbnail: Buffer }> =>
+  convertPicture(source, async (picture, header) => {
+    const clean = await rewrite(picture, header, source.page?.stretch);
+    return { ...clean, thumbnail: await square(sharp(clean.bytes), THUMBNAIL_SIDE) };
+  });
 
 /** A small square JPEG for a profile. */
-export const makePortrait = (path: string, mime: string): Promise<Buffer> =>
-  inTurn(async () => square(await openPicture(path, mime), PORTRAIT_SIDE)).catch(asDamaged);
+export async function makePortrait(source: PictureSource): Promise<Buffer> {
+  const pages = await pagesOf(source);
+  if (pages.length > 1) {
+    const cause = `That scan has ${pages.length} pages.`;
+    throw new Refusal('unsupported_type', `${cause} Choose a single picture.`);
+  }
+  return convertPicture(pages[0]!, (picture) => square(picture, PORTRAIT_SIDE));
+}

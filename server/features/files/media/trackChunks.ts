@@ -1,12 +1,8 @@
 import { findBody } from './boxes';
 import { damaged } from './damaged';
+import type { Span } from './wipe';
 
 const MAX_CHUNKS = 200_000;
-
-export interface Span {
-  position: number;
-  length: number;
-}
 
 /** Where a track's samples lie in the file. A table that is cut short throws a RangeError. */
 export function trackChunks(track: Buffer): Span[] {

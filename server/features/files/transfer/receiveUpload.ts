@@ -1,14 +1,12 @@
-import { detectCfbf } from '@file-type/cfbf';
-import { FileTypeParser } from 'file-type/node';
 import { createWriteStream } from 'node:fs';
 import type { IncomingMessage } from 'node:http';
 import { finished, Transform } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { EMPTY_FILE_HINT, formatOf, maxBytes, MEGABYTE } from '../../../../src/rules/files';
+import { EMPTY_FILE_HINT, maxBytes, MEGABYTE } from '../../../../src/rules/files';
 import { MINUTE } from '../../../../src/rules/time';
 import type { FileKind } from '../../../../src/types/files';
 import { Refusal } from '../../../platform/Refusal';
-import { asDamaged } from '../media/damaged';
+import { detectFormat } from '../media/detectFormat';
 
 export const STALL_LIMIT = 2 * MINUTE;
 
@@ -58,8 +56,7 @@ export async function receiveUpload(
   const sizeBytes = await spool(body, path, accepted);
   if (sizeBytes === 0) throw new Refusal('invalid', EMPTY_FILE_HINT);
 
-  const parser = new FileTypeParser({ customDetectors: [detectCfbf] });
-  const format = formatOf((await parser.fromFile(path).catch(asDamaged))?.mime);
+  const format = await detectFormat(path);
   if (!format || !accepted.kinds.includes(format.kind)) {
     throw new Refusal('unsupported_type', accepted.kindHint);
   }
