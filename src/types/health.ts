@@ -5,7 +5,7 @@ export const healthRoutes = {
   health: {
     method: 'GET',
     path: '/health',
-    summary: 'Whether the server and its database answer',
+    summary: 'Whether the database answers and the disk has room',
     access: 'public',
     reply: z.object({ status: z.literal('ok') }),
   },

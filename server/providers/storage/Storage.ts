@@ -19,6 +19,8 @@ export interface Storage {
   remove(keys: string[]): Promise<void>;
   /** Removes what was spooled on this machine and has lain untouched for `age` milliseconds. */
   removeAbandoned(age: number): Promise<void>;
+  /** Throws if this machine's disk can take no more uploads. */
+  checkDisk(): Promise<void>;
   list(): Promise<string[]>;
   close(): Promise<void>;
 }

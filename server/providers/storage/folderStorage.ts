@@ -1,5 +1,6 @@
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { checkWritable } from '../../platform/disk';
 import type { Storage } from './Storage';
 
 const SPOOLED = '.part';
@@ -63,6 +64,11 @@ export function folderStorage(folder: string): Storage {
         // A file's time is the machine's, whatever clock the server was given.
         if (file && Date.now() - file.mtimeMs > age) await rm(join(folder, name), { force: true });
       }
+    },
+
+    async checkDisk() {
+      await makeFolder();
+      await checkWritable(folder);
     },
 
     async list() {

@@ -23,6 +23,7 @@ export function s3Storage(settings: S3Settings, spool: Storage): Storage {
   return {
     spoolPath: spool.spoolPath,
     removeAbandoned: spool.removeAbandoned,
+    checkDisk: spool.checkDisk,
 
     async putSpooled(key) {
       const path = await spool.spoolPath(key);
