@@ -48,5 +48,6 @@ async function openMigrated(dataDir?: string): Promise<Connections> {
     await embedded.close();
     throw error;
   }
+  await embedded.catchUp();
   return embedded;
 }
