@@ -5,15 +5,16 @@ import { availabilityFeature } from './features/availability/routes';
 import { bookingsFeature } from './features/bookings/routes';
 import { callsFeature } from './features/calls/routes';
 import { childrenFeature } from './features/children/routes';
-import { filesFeature } from './features/files/routes';
 import { deletionFeature } from './features/deletion/routes';
+import { filesFeature } from './features/files/routes';
 import { healthFeature } from './features/health/routes';
+import { keepHouse } from './features/housekeeping/keepHouse';
 import { notesFeature } from './features/notes/routes';
 import { notificationsFeature } from './features/notifications/routes';
-import { openApiFeature } from './features/openapi/routes';
-import { schoolFeature } from './features/school/routes';
 import { keepStorageClean } from './features/objects/keepStorageClean';
+import { openApiFeature } from './features/openapi/routes';
 import { photosFeature } from './features/photos/routes';
+import { schoolFeature } from './features/school/routes';
 import { staffFeature } from './features/staff/routes';
 import { therapistsFeature } from './features/therapists/routes';
 import { ticketsFeature } from './features/tickets/routes';
@@ -54,6 +55,7 @@ const features: Feature[] = [
   notificationsFeature,
   deletionFeature,
   staffFeature,
+  keepHouse,
 ];
 
 const BODY_LIMIT = 256 * 1024;

@@ -1,5 +1,6 @@
 import { and, or, sql, type SQL } from 'drizzle-orm';
 import { index, type ExtraConfigColumn, type PgColumn } from 'drizzle-orm/pg-core';
+import { OVERLOOKED, searchWords, LOOKALIKES } from '../../src/rules/search';
 import type { Db } from './database/openDatabase';
 
 /** A trigram index says nothing about a shorter word. */
@@ -11,9 +12,18 @@ export const RARE = 200;
 /** A column with a `searchIndex`, and the list's own column that holds the id of its row. */
 export type Searched = [text: PgColumn, key: PgColumn];
 
+/**
+ * The database's side of `searchWords`. Its values are spelt out, so that it matches the index. ASCII
+ * has nothing to fold, and trying would make a search several times slower.
+ */
+const folded = (text: PgColumn): SQL =>
+  sql`(case when octet_length(${text}) = length(${text}) then ${text} else translate(regexp_replace(normalize(${text}, NFKD), ${OVERLOOKED}, '', 'g'), ${LOOKALIKES.from}, ${LOOKALIKES.to}) end)`.inlineParams();
+
 /** Without `fastupdate`, no search has to read through a backlog of new entries. */
 export const searchIndex = (name: string, column: ExtraConfigColumn) =>
-  index(name).using('gin', column.op('gin_trgm_ops')).with({ fastupdate: false });
+  index(name)
+    .using('gin', sql`${folded(column)} gin_trgm_ops`)
+    .with({ fastupdate: false });
 
 // ILIKE would leave letters such as É unmatched in a database made with the C locale.
 function inAnyCase(character: string): string {
@@ -23,6 +33,8 @@ function inAnyCase(character: string): string {
 
 const patternOf = (word: string): string => [...word].map(inAnyCase).join('');
 
+const holds = (text: PgColumn, word: string): SQL => sql`${folded(text)} ~ ${patternOf(word)}`;
+
 /** Names the rows that hold `word`, if they are few, so that the list need not read the others. */
 async function narrowTo(db: Db, word: string, searched: Searched[]): Promise<SQL | undefined> {
   if (word.length < SHORTEST_INDEXED) return undefined;
@@ -30,7 +42,7 @@ async function narrowTo(db: Db, word: string, searched: Searched[]): Promise<SQL
     db
       .select({ id: sql`id` })
       .from(text.table)
-      .where(sql`${text} ~ ${patternOf(word)}`),
+      .where(holds(text, word)),
   );
   const { rows } = await db.execute<{ id: string }>(
     sql`${sql.join(holders, sql` union all `)} limit ${sql.raw(String(RARE + 1))}`,
@@ -45,19 +57,17 @@ async function narrowTo(db: Db, word: string, searched: Searched[]): Promise<SQL
 }
 
 /**
- * Rows that hold every word of `search` in one of the `searched` columns, in any letter case. Every
- * character is plain text. With no search there is no condition.
+ * Rows that hold every word of `search` in one of the `searched` columns, whatever their case and
+ * accents. Every character is plain text. With no search there is no condition.
  */
 export async function matchesSearch(
   db: Db,
   search: string | undefined,
   searched: Searched[],
 ): Promise<SQL | undefined> {
-  const words = search?.match(/\S+/g)?.sort((a, b) => b.length - a.length);
-  if (!words) return undefined;
-  const holdsAll = and(
-    ...words.map((word) => or(...searched.map(([text]) => sql`${text} ~ ${patternOf(word)}`))),
-  );
+  const words = searchWords(search ?? '').sort((a, b) => b.length - a.length);
+  if (words.length === 0) return undefined;
+  const holdsAll = and(...words.map((word) => or(...searched.map(([text]) => holds(text, word)))));
   // Inside `case` it is not taken to be rare, so for a common word the list is read in order.
   return and(await narrowTo(db, words[0]!, searched), sql`case when ${holdsAll} then true end`);
 }

@@ -24,10 +24,14 @@ const moments = fc
       fc.integer({ min: -3000, max: 200 }),
     ),
     nudge: fc.integer({ min: -1, max: 1 }),
+    joined: fc.constantFrom([true, false], [false, true], [true, true]),
   })
-  .map(({ start, minutes, status, minutesIn, nudge }) => ({
+  .map(({ start, minutes, status, minutesIn, nudge, joined }) => ({
     session: {
       status,
+      outcome: status === 'completed' ? 'held' : null,
+      parentJoined: status === 'in_call' && joined[0],
+      therapistJoined: status === 'in_call' && joined[1],
       startAt: new Date(start).toISOString(),
       endAt: new Date(start + minutes * MINUTE).toISOString(),
     },
@@ -46,21 +50,23 @@ test('a session that is not cancelled opens 10 minutes early and closes 15 minut
   });
 });
 
-test('a therapist can cancel whatever is unfinished; a parent needs 24 hours too', () => {
-  always(({ session, elapsed, now }) => {
-    const isOpen = !['completed', 'cancelled'].includes(session.status);
+test('a therapist can cancel whatever was not held; a parent needs 24 hours too', () => {
+  always(({ session, elapsed, length, now }) => {
+    const attended = session.parentJoined && session.therapistJoined && elapsed >= length;
+    const isOpen = !['completed', 'cancelled'].includes(session.status) && !attended;
     expect(canCancel(session, 'therapist', now).allowed).toBe(isOpen);
     expect(canCancel(session, 'parent', now).allowed).toBe(isOpen && elapsed <= -24 * HOUR);
     expect(isShortNotice(session.startAt, now)).toBe(elapsed > -24 * HOUR);
   });
 });
 
-test('a note needs a session that has begun, and once allowed stays allowed', () => {
+test('a note needs a session that has begun, for 90 days', () => {
   always(({ session, elapsed, now }) => {
-    const hasBegun = elapsed >= 0 || session.status !== 'booked';
+    const hasBegun = elapsed >= 0 || (session.parentJoined && session.therapistJoined);
     const { allowed } = canWriteNote(session, now);
     expect(allowed).toBe(hasBegun && session.status !== 'cancelled');
     if (allowed) expect(canWriteNote(session, now + DAY).allowed).toBe(true);
+    expect(canWriteNote(session, now + 94 * DAY).allowed).toBe(false);
   });
 });
 

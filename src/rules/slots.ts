@@ -16,6 +16,8 @@ export interface Schedule {
   /** Weekly hours that share one zone and do not overlap, in any order. */
   blocks: readonly AvailabilityBlock[];
   sessionMinutes: number;
+  /** The length of a session that is being moved. Starts still step by `sessionMinutes`. */
+  movedMinutes?: number;
   /** Times that are taken, in any order. */
   busy?: readonly TimeRange[];
   /** Days in the blocks' zone that offer nothing, in any order. */
@@ -46,9 +48,12 @@ export function timeOfDays({ firstDay, lastDay }: DayRange, timezone: string): T
 export const dateIn = (timezone: string, instant: number): string =>
   moment.tz(instant, timezone).format('YYYY-MM-DD');
 
+export const lengthOf = ({ sessionMinutes, movedMinutes }: Schedule): number =>
+  (movedMinutes ?? sessionMinutes) * MINUTE;
+
 /** The open times, in order. */
 export function openSlots(schedule: Schedule): Slot[] {
-  const length = schedule.sessionMinutes * MINUTE;
+  const length = lengthOf(schedule);
   const toIso = isoFormatter();
   return openStarts(schedule).map((start) => ({
     startAt: toIso(start),
@@ -68,11 +73,13 @@ function zoneNamed(name: string): MomentZone {
 
 const THURSDAY = 4; // The weekday of 1 January 1970.
 
-function openStarts({ blocks, sessionMinutes, busy = [], timeOff = [], now }: Schedule): number[] {
+function openStarts(schedule: Schedule): number[] {
+  const { blocks, sessionMinutes, busy = [], timeOff = [], now } = schedule;
   if (!blocks[0]) return [];
   const { timezone } = blocks[0];
 
-  const length = sessionMinutes * MINUTE;
+  const length = lengthOf(schedule);
+  const step = sessionMinutes * MINUTE;
   const earliest = now + BOOKING_NOTICE;
   const horizon = now + BOOKING_HORIZON;
   // No zone is a whole day from UTC, so a day's margin covers every local date in the window.
@@ -91,7 +98,7 @@ function openStarts({ blocks, sessionMinutes, busy = [], timeOff = [], now }: Sc
       if (block.weekday !== weekday) continue;
       const opens = instantOf(day * DAY + block.startMinute * MINUTE);
       const closes = instantOf(day * DAY + block.endMinute * MINUTE);
-      for (let start = opens; start + length <= closes && start < horizon; start += length) {
+      for (let start = opens; start + length <= closes && start < horizon; start += step) {
         if (start < earliest) continue;
         while (nextTaken < taken.length && taken[nextTaken]!.end <= start) nextTaken++;
         if (nextTaken === taken.length || taken[nextTaken]!.start >= start + length) {

@@ -1,3 +1,5 @@
+import { plainDigits } from '../types/typedText';
+
 type Reading = { minute: number } | { problem: string };
 
 const PATTERN = /^(\d{1,2})(?:[:.h]?(\d{2}))?h?(?:([ap])\.?m?\.?)?$/;
@@ -5,7 +7,7 @@ const NAMES: Record<string, string> = { noon: '12pm', midday: '12pm', midnight: 
 
 /** Reads "9am", "9.30 pm" or "14:00" as minutes after midnight. It never guesses am or pm. */
 export function readTypedTime(typed: string, uses24Hours: boolean): Reading {
-  const plain = typed.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+  const plain = plainDigits(typed).normalize('NFKC').toLowerCase().replace(/\s/g, '');
   const [, digits, minutes = '0', half] = PATTERN.exec(NAMES[plain] ?? plain) ?? [];
   const hour = Number(digits);
   const minute = ((half ? hour % 12 : hour) + (half === 'p' ? 12 : 0)) * 60 + Number(minutes);

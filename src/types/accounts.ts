@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { id, instant, text } from './fields';
 import { anyoneSignedIn, roles, type Routes } from './route';
+import { plainDigits, withoutInvisibles } from './typedText';
 
 const EMAIL_HINT = 'Enter an email address, such as name@example.com.';
 
 export const email = z
   .string(EMAIL_HINT)
+  .overwrite(withoutInvisibles)
   .trim()
   .toLowerCase()
   .max(254, EMAIL_HINT)
@@ -29,7 +31,7 @@ const CODE_HINT = 'Enter the six digits from the email.';
 const code = z
   .string(CODE_HINT)
   .max(40, CODE_HINT)
-  .overwrite((typed) => typed.replace(/[\s\p{Pd}]/gu, ''))
+  .overwrite((typed) => plainDigits(typed).replace(/[\s\p{Pd}]/gu, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_HINT);
 
 export const displayName = text(80, 'Enter your name.');
@@ -41,15 +43,31 @@ export const user = z.object({
   email: z.string(),
   displayName: z.string(),
   emailConfirmedAt: instant.nullable(),
+  /** An address that takes the place of `email` once its code is entered. */
+  pendingEmail: z.string().nullable(),
   deletionRequestedAt: instant.nullable(),
+  /** Since when staff have stopped this parent from booking. */
+  suspendedAt: instant.nullable(),
   createdAt: instant,
 });
 export type User = z.infer<typeof user>;
 
-export const signed = z.object({ accessToken: z.string(), refreshToken: z.string(), user });
+export const signed = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  /** Can end the sign-in and do nothing else, so a device may keep it until it is back online. */
+  signInId: id,
+  user,
+});
 export type Signed = z.infer<typeof signed>;
 
 const newAccount = z.object({ email, password: newPassword, displayName });
+
+export const linkDetails = z.object({
+  /** Whose password it sets. Null for a link that creates an admin. */
+  account: user.pick({ id: true, displayName: true, email: true }).nullable(),
+});
+export type LinkDetails = z.infer<typeof linkDetails>;
 
 export const accountRoutes = {
   setup: {
@@ -94,7 +112,20 @@ export const accountRoutes = {
     path: '/auth/logout',
     summary: 'End a sign-in',
     access: 'public',
-    body: z.object({ refreshToken: token }),
+    body: z
+      .object({ refreshToken: token.optional(), signInId: id.optional() })
+      .refine((body) => body.refreshToken ?? body.signInId, {
+        path: ['refreshToken'],
+        error: 'The token is missing.',
+      }),
+  },
+  checkLink: {
+    method: 'POST',
+    path: '/auth/link',
+    summary: 'Whether a one-time link still works, and whose account it opens',
+    access: 'public',
+    body: z.object({ token }),
+    reply: linkDetails,
   },
   resetPassword: {
     method: 'POST',
@@ -158,10 +189,10 @@ export const accountRoutes = {
     body: z.object({ code }),
     reply: user,
   },
-  correctEmail: {
+  changeEmail: {
     method: 'PUT',
     path: '/me/email',
-    summary: 'Correct an address that is not confirmed',
+    summary: 'Change the address; a confirmed one stays until the new one is confirmed',
     access: anyoneSignedIn,
     body: z.object({ email, password: currentPassword }),
     reply: user,

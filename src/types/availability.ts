@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { byId, id, instant, listOf, page, text } from './fields';
+import { byId, fromRevision, id, instant, listOf, page, revision, text } from './fields';
 import type { Routes } from './route';
 
 const minuteOfDay = z
@@ -39,7 +39,8 @@ export const weeklyHours = listOf(availabilityBlock, 100).superRefine((blocks, c
 export const slot = z.object({ startAt: instant, endAt: instant });
 export type Slot = z.infer<typeof slot>;
 
-const savedHours = page(availabilityBlock.extend({ id, therapistId: id }));
+const savedHours = page(availabilityBlock.extend({ id, therapistId: id })).extend({ revision });
+export type SavedHours = z.infer<typeof savedHours>;
 
 export const availabilityRoutes = {
   myAvailability: {
@@ -54,7 +55,7 @@ export const availabilityRoutes = {
     path: '/me/availability',
     summary: 'Replace the weekly hours; bookings stay as they are',
     access: ['therapist', 'applicant'],
-    body: z.object({ blocks: weeklyHours }),
+    body: z.object({ blocks: weeklyHours, ...fromRevision }),
     reply: savedHours,
   },
   slots: {
@@ -63,8 +64,12 @@ export const availabilityRoutes = {
     summary: "A therapist's open times in the next 14 days, whole and in order",
     access: ['parent', 'therapist'],
     params: byId,
-    /** `moving`: a session of the caller's, whose own time then counts as open. */
-    query: z.object({ moving: id.optional() }),
+    query: z.object({
+      /** A session of the caller's. The times are then those that it can be moved to. */
+      moving: id.optional(),
+      /** Leaves out the times at which this child has another session. */
+      childId: id.optional(),
+    }),
     reply: page(slot),
   },
 } as const satisfies Routes;

@@ -1,12 +1,32 @@
 import * as z from 'zod';
-import { byId, id, instant, page, pageQuery } from './fields';
+import { byId, fromRevision, id, instant, page, pageQuery, revision } from './fields';
 import type { Routes } from './route';
 import { therapyType } from './therapists';
 
 export const MAX_COMING_BOOKINGS = 30;
+export const MAX_FAMILY_BOOKINGS = 50;
+export const BOOKING_SUSPENDED =
+  'The school has paused booking for your account. Please write to the school from Support.';
 
 export const bookingStatuses = ['booked', 'in_call', 'completed', 'cancelled', 'no_show'] as const;
 export type BookingStatus = (typeof bookingStatuses)[number];
+
+export const missedOutcomes = [
+  'child_absent',
+  'therapist_absent',
+  'technical_failure',
+  'school_closed',
+] as const;
+export type MissedOutcome = (typeof missedOutcomes)[number];
+export const outcome = z.enum(['held', ...missedOutcomes], 'Choose what happened.');
+export type Outcome = z.infer<typeof outcome>;
+
+export const MAX_MINUTES = 240;
+const MINUTES_HINT = `Give a whole number of minutes from 1 to ${MAX_MINUTES}.`;
+export const heldMinutes = z.int(MINUTES_HINT).min(1, MINUTES_HINT).max(MAX_MINUTES, MINUTES_HINT);
+
+const outcomeInput = z.object({ outcome, minutes: heldMinutes.nullish(), ...fromRevision });
+export type OutcomeInput = z.infer<typeof outcomeInput>;
 
 export const booking = z.object({
   id,
@@ -28,8 +48,30 @@ export const booking = z.object({
   therapistTimezone: z.string().nullable(),
   parentJoined: z.boolean(),
   therapistJoined: z.boolean(),
+  /** Whether anyone is in the call now. The status stays `in_call` after they have left. */
+  callActive: z.boolean(),
+  /** Null until it is known. For a cancelled session, whose absence it was. */
+  outcome: outcome.nullable(),
+  /** How long a held session lasted. */
+  minutes: z.int().nullable(),
+  revision,
 });
 export type Booking = z.infer<typeof booking>;
+
+/** When a session is, and what became of it. It holds nothing about the therapy. */
+export const sessionState = booking.pick({
+  id: true,
+  startAt: true,
+  endAt: true,
+  status: true,
+  parentJoined: true,
+  therapistJoined: true,
+  callActive: true,
+  outcome: true,
+  minutes: true,
+  revision: true,
+});
+export type Session = z.infer<typeof sessionState>;
 
 const bookingRequest = z.object({
   id,
@@ -53,7 +95,7 @@ export type BookingFilters = z.infer<typeof bookingFilters>;
 export const client = z.object({
   childId: id,
   childName: z.string(),
-  /** The earliest session that still lacks its note, or else the latest one held. */
+  /** The earliest session that still lacks its note, or else the latest, or else the next. */
   session: booking,
   notesDue: z.int(),
 });
@@ -102,10 +144,20 @@ export const bookingRoutes = {
     body: z.object({ startAt: instant }),
     reply: booking,
   },
+  setOutcome: {
+    method: 'PUT',
+    path: '/bookings/:id/outcome',
+    summary: 'Record what became of a session, or correct its minutes',
+    access: ['therapist', 'admin'],
+    params: byId,
+    body: outcomeInput,
+    // Staff are not told the type of therapy, which is a health detail.
+    reply: booking.partial({ therapyType: true }),
+  },
   clients: {
     method: 'GET',
     path: '/clients',
-    summary: 'Children whom the therapist may see and has had a session with, by name',
+    summary: 'Children whom the therapist may see, by name',
     access: ['therapist'],
     reply: page(client),
   },

@@ -1,14 +1,34 @@
 import * as z from 'zod';
-import { byId, calendarDate, id, listOf, optionalText, page, text } from './fields';
+import {
+  byId,
+  calendarDate,
+  fromRevision,
+  id,
+  listOf,
+  optionalText,
+  page,
+  revision,
+  text,
+} from './fields';
 import type { Routes } from './route';
 
 export const MAX_CHILDREN = 20;
 export const MAX_ACTIVE_GOALS = 10;
+/** Retired ones included. */
+export const MAX_GOALS = 500;
 export const GOAL_LIMIT_HINT = `Keep to ${MAX_ACTIVE_GOALS} goals at a time.`;
 
-export const goalTitle = text(120, 'Describe the goal, or remove it.');
+export const goalTitle = text(500, 'Describe the goal, or remove it.');
 
-export const goal = z.object({ id, childId: id, title: z.string(), active: z.boolean() });
+export const goal = z.object({
+  id,
+  childId: id,
+  title: z.string(),
+  active: z.boolean(),
+  /** Whether any note has scored it. */
+  scored: z.boolean(),
+  revision,
+});
 export type Goal = z.infer<typeof goal>;
 
 export const child = z.object({
@@ -21,6 +41,10 @@ export const child = z.object({
   photoUrl: z.string().nullable(),
   /** Archived goals too, in the order they were added. */
   goals: z.array(goal),
+  /** Of the profile and the goals together. */
+  revision,
+  /** Goes up whenever one of the child's notes is written or corrected. */
+  notesRevision: revision,
 });
 export type Child = z.infer<typeof child>;
 
@@ -69,14 +93,38 @@ export const childRoutes = {
     summary: 'Change the fields that are given',
     access: ['parent'],
     params: byId,
-    body: childInput.partial(),
+    body: childInput.partial().extend(fromRevision),
     reply: child,
   },
   deleteChild: {
     method: 'DELETE',
     path: '/children/:id',
-    summary: "Cancel the child's coming sessions and remove their record",
+    summary:
+      "Cancel the child's coming sessions and erase their record, through staff if they have had a session",
     access: ['parent'],
     params: byId,
+  },
+  addGoal: {
+    method: 'POST',
+    path: '/children/:id/goals',
+    summary: 'Add a goal, retiring the one that it `replaces`, whose revision `baseRevision` is',
+    access: ['parent', 'therapist'],
+    params: byId,
+    body: z.object({ id, title: goalTitle, replaces: id.optional(), ...fromRevision }),
+    reply: goal,
+    status: 201,
+  },
+  editGoal: {
+    method: 'PATCH',
+    path: '/goals/:id',
+    summary: "Correct a goal's words, retire it or bring it back",
+    access: ['parent', 'therapist'],
+    params: byId,
+    body: z.object({
+      title: goalTitle.optional(),
+      active: z.boolean('Give true or false.').optional(),
+      ...fromRevision,
+    }),
+    reply: goal,
   },
 } as const satisfies Routes;

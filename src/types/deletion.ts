@@ -1,13 +1,25 @@
 import * as z from 'zod';
 import { user } from './accounts';
-import { id, page } from './fields';
-import type { Routes } from './route';
+import { byId, id, instant, listOf, page } from './fields';
+import { anyoneSignedIn, type Routes } from './route';
 import { searchQuery } from './search';
 
 export const DELETION_DAYS = 30;
 
 export const BOOKING_PAUSED =
   'You have asked us to delete your data. To book, withdraw that request in Settings.';
+
+export const childDeletion = z.object({
+  /** The child's. */
+  id,
+  name: z.string(),
+  parentName: z.string(),
+  parentEmail: z.string(),
+  deletionRequestedAt: instant,
+});
+export type ChildDeletion = z.infer<typeof childDeletion>;
+
+export const MAX_ASKED_ABOUT = 200;
 
 const mayAsk = ['parent', 'therapist', 'applicant'] as const;
 
@@ -40,5 +52,43 @@ export const deletionRoutes = {
     summary: 'Remove every row and stored file of a user who has asked for it',
     access: ['admin'],
     params: z.object({ userId: id }),
+  },
+  myChildDeletions: {
+    method: 'GET',
+    path: '/me/child-deletions',
+    summary: "The parent's deleted children whom the school has not erased yet",
+    access: ['parent'],
+    reply: page(childDeletion),
+  },
+  undoChildDeletion: {
+    method: 'DELETE',
+    path: '/children/:id/deletion',
+    summary: 'Bring back a deleted child who has not been erased yet',
+    access: ['parent'],
+    params: byId,
+  },
+  childDeletions: {
+    method: 'GET',
+    path: '/admin/child-deletions',
+    summary: 'Deleted children who wait to be erased, oldest request first',
+    access: ['admin'],
+    query: searchQuery,
+    reply: page(childDeletion),
+  },
+  completeChildDeletion: {
+    method: 'POST',
+    path: '/admin/child-deletions/:id/complete',
+    summary: 'Remove every row and stored file of a deleted child',
+    access: ['admin'],
+    params: byId,
+  },
+  findErased: {
+    method: 'POST',
+    path: '/me/erased',
+    summary:
+      'Which of these sessions and tickets the caller no longer has, so that a device can wipe its drafts',
+    access: anyoneSignedIn,
+    body: z.object({ ids: listOf(id, MAX_ASKED_ABOUT) }),
+    reply: z.object({ ids: z.array(id) }),
   },
 } as const satisfies Routes;

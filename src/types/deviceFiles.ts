@@ -46,8 +46,8 @@ export interface FileShelf {
   handOverLabel: string;
   /** Removes a download or a picker's copy, and never the user's own file. */
   discard(uri: string): Promise<void>;
-  /** Removes them all. */
-  wipe(): Promise<void>;
+  /** Removes them all, or only the downloads while uploads still need the pickers' copies. */
+  wipe(what: 'all' | 'downloads'): Promise<void>;
 }
 
 export interface ViewerProps {

@@ -11,6 +11,7 @@ export const errorStatus = {
   email_taken: 409,
   slot_taken: 409,
   conflict: 409,
+  stale: 409,
   too_large: 413,
   unsupported_type: 415,
   bad_range: 416,

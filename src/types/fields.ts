@@ -25,6 +25,11 @@ export const text = (max: number, whenEmpty: string) => optionalText(max).min(1,
 export const listOf = <Item extends z.ZodType>(item: Item, max: number) =>
   z.array(item, 'Give a list.').max(max, `List ${max} or fewer.`);
 
+/** Counts a record's changes. One that does not exist yet is at 0. */
+export const revision = z.int('Give a whole number.').min(0, 'Give a whole number.');
+/** For a change: the revision that it started from. It is refused if the record has moved on. */
+export const fromRevision = { baseRevision: revision.optional() };
+
 export const byId = z.object({ id });
 
 export const pageQuery = z.object({

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { byId, id, instant, page, pageQuery, listOf } from './fields';
+import { byId, fromRevision, id, instant, listOf, page, pageQuery, revision } from './fields';
 import type { Routes } from './route';
 
 export const fileKinds = ['photo', 'video', 'document'] as const;
@@ -34,6 +34,7 @@ export const fileItem = z.object({
   /** A therapist finds only their own id here. */
   sharedWith: z.array(id),
   uploadedAt: instant,
+  revision,
 });
 export type FileItem = z.infer<typeof fileItem>;
 
@@ -55,6 +56,13 @@ export const fileRoutes = {
     query: z.object({ name: fileName }),
     reply: fileItem,
     status: 201,
+  },
+  cancelUpload: {
+    method: 'DELETE',
+    path: '/children/:id/files/:fileId',
+    summary: 'Make sure that an upload is not kept, whether or not it has arrived',
+    access: ['parent'],
+    params: byId.extend({ fileId: id }),
   },
   files: {
     method: 'GET',
@@ -87,7 +95,7 @@ export const fileRoutes = {
     summary: 'Set who the file is shared with',
     access: ['parent'],
     params: byId,
-    body: z.object({ sharedWith: listOf(id, MAX_SHARES) }),
+    body: z.object({ sharedWith: listOf(id, MAX_SHARES), ...fromRevision }),
     reply: fileItem,
   },
   deleteFile: {

@@ -9,6 +9,7 @@ export type ScreenParams = {
   CodeSignIn: undefined;
   ForgotPassword: undefined;
   ConfirmEmail: undefined;
+  ChangeEmail: undefined;
   ChangePassword: undefined;
   Setup: { token?: string } | undefined;
   ResetPassword: { token?: string } | undefined;
@@ -26,6 +27,7 @@ export type ScreenParams = {
   TherapistDetail: { id: string; therapyType?: TherapyType; again?: string };
   BookingConfirmed: { id: string };
   SessionDetail: { id: string };
+  NoteHistory: { id: string };
   Reschedule: { id: string };
   PastSessions: undefined;
   Call: { id: string };

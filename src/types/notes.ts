@@ -1,6 +1,17 @@
 import * as z from 'zod';
 import { goal, goalTitle, MAX_ACTIVE_GOALS } from './children';
-import { byId, id, instant, listOf, optionalText, pageQuery, text } from './fields';
+import {
+  byId,
+  fromRevision,
+  id,
+  instant,
+  listOf,
+  optionalText,
+  page,
+  pageQuery,
+  revision,
+  text,
+} from './fields';
 import type { Routes } from './route';
 import { therapyType } from './therapists';
 
@@ -11,12 +22,17 @@ const score = z.int(SCORE_HINT).min(0, SCORE_HINT).max(MAX_SCORE, SCORE_HINT);
 export const noteInput = z.object({
   summary: text(10_000, 'Write a short summary of the session.'),
   homeActivities: optionalText(10_000).default(''),
-  /** A goal that is left out, or scored null, was not worked on. */
-  scores: listOf(z.object({ goalId: id, score: score.nullable() }), 50).default([]),
+  /** A goal that is left out, or scored null, was not worked on. `goalTitle` is what was seen. */
+  scores: listOf(
+    z.object({ goalId: id, goalTitle: goalTitle.optional(), score: score.nullable() }),
+    50,
+  ).default([]),
   /** Goals to add first. The app makes their ids, so that `scores` can name them. */
   newGoals: listOf(z.object({ id, title: goalTitle }), MAX_ACTIVE_GOALS).default([]),
 });
 export type NoteInput = z.infer<typeof noteInput>;
+
+export const MAX_NOTE_REVISIONS = 200;
 
 export const sessionNote = z.object({
   id,
@@ -28,9 +44,16 @@ export const sessionNote = z.object({
   sessionAt: instant,
   therapistName: z.string(),
   therapyType,
+  /** Each has the words that its goal had when it was scored. */
   scores: z.array(z.object({ goalId: id, goalTitle: z.string(), score })),
+  revision,
 });
 export type SessionNote = z.infer<typeof sessionNote>;
+
+export const noteVersion = sessionNote
+  .pick({ revision: true, summary: true, homeActivities: true, scores: true })
+  .extend({ savedAt: instant });
+export type NoteVersion = z.infer<typeof noteVersion>;
 
 export const goalScore = z.object({
   id,
@@ -40,10 +63,18 @@ export const goalScore = z.object({
   /** The session's start, so that a late or edited note keeps its place on the chart. */
   recordedAt: instant,
 });
-export type GoalScore = z.infer<typeof goalScore>;
+
+const chartPoint = z.object({ at: instant, score });
+export type ChartPoint = z.infer<typeof chartPoint>;
+/** Every score that a goal has had, oldest first. */
+const chart = z.object({ goalId: id, points: z.array(chartPoint) });
+export type Chart = z.infer<typeof chart>;
 
 export const progress = z.object({
   goals: z.array(goal),
+  /** On the first page only. They are whole, however few notes the page holds. */
+  charts: z.array(chart).optional(),
+  notesRevision: revision,
   /** The scores of `notes`, oldest first. */
   scores: z.array(goalScore),
   /** Latest first. */
@@ -59,7 +90,7 @@ export const noteRoutes = {
     summary: "Save or edit a session's note, which completes the session",
     access: ['therapist'],
     params: byId,
-    body: noteInput,
+    body: noteInput.extend(fromRevision),
     reply: sessionNote,
   },
   note: {
@@ -69,6 +100,14 @@ export const noteRoutes = {
     access: ['parent', 'therapist'],
     params: byId,
     reply: sessionNote,
+  },
+  noteHistory: {
+    method: 'GET',
+    path: '/bookings/:id/note/history',
+    summary: "A note's earlier versions, latest first",
+    access: ['parent', 'therapist'],
+    params: byId,
+    reply: page(noteVersion),
   },
   progress: {
     method: 'GET',

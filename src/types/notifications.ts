@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { booking } from './bookings';
-import { byId, id, instant, page, pageQuery } from './fields';
+import { byId, id, instant, listOf, page, pageQuery } from './fields';
 import { anyoneSignedIn, type Routes } from './route';
 
 export const notificationKinds = [
@@ -10,11 +10,21 @@ export const notificationKinds = [
   'reminder_24h',
   'reminder_15m',
   'note_posted',
+  'note_corrected',
   'ticket_answered',
   'password_link_made',
   'address_freed',
   'ticket_waiting',
   'deletion_requested',
+  'therapist_applied',
+  'badge_needs_check',
+  'therapist_approved',
+  'therapist_rejected',
+  'therapist_suspended',
+  'badge_given',
+  'badge_removed',
+  'booking_suspended',
+  'booking_restored',
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
@@ -33,6 +43,10 @@ export const notification = pushData.extend({
   read: z.boolean(),
   /** Still there when the session itself has been deleted. */
   sessionAt: instant.optional(),
+  /** The start that a moved session had before. */
+  movedFrom: instant.optional(),
+  /** For staff: whose application or badge is waiting. */
+  therapist: z.object({ id, name: z.string() }).optional(),
   /** With the start that it had at the time. Left out once the caller may not see the session. */
   session: booking
     .pick({ startAt: true, therapyType: true, childName: true, therapistName: true })
@@ -59,7 +73,8 @@ export const notificationRoutes = {
   notifications: {
     method: 'GET',
     path: '/notifications',
-    summary: "The caller's notifications that are due, latest first",
+    summary:
+      "The caller's notifications that are due, latest first, without reminders of past sessions",
     access: anyoneSignedIn,
     query: pageQuery,
     reply: page(notification),
@@ -78,6 +93,13 @@ export const notificationRoutes = {
     access: anyoneSignedIn,
     params: byId,
     body: z.object({ andEarlier: z.boolean().default(false) }),
+  },
+  markSeen: {
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark just these notifications as read',
+    access: anyoneSignedIn,
+    body: z.object({ ids: listOf(id, 200) }),
   },
   preferences: {
     method: 'GET',

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { email, user } from './accounts';
-import { booking } from './bookings';
+import { booking, sessionState } from './bookings';
 import { byId, instant, page } from './fields';
 import { roles, type Routes } from './route';
 import { searchQuery } from './search';
@@ -18,15 +18,9 @@ export const overview = z.object({
 export type Overview = z.infer<typeof overview>;
 
 /** Times and names only: even the type of therapy is a health detail. */
-export const staffSession = booking.pick({
-  id: true,
-  startAt: true,
-  endAt: true,
-  status: true,
-  childName: true,
-  parentName: true,
-  therapistName: true,
-});
+export const staffSession = sessionState.extend(
+  booking.pick({ childName: true, parentName: true, therapistName: true }).shape,
+);
 export type StaffSession = z.infer<typeof staffSession>;
 
 export const oneTimeLink = z.object({
@@ -61,7 +55,7 @@ export const staffRoutes = {
   cancelForFamily: {
     method: 'POST',
     path: '/admin/bookings/:id/cancel',
-    summary: 'Cancel a session that has not ended, at any notice, and tell both sides',
+    summary: 'Cancel a session that was not held, at any notice, and tell both sides',
     access: ['admin'],
     params: byId,
     reply: staffSession,
@@ -99,6 +93,22 @@ export const staffRoutes = {
     params: byId,
     // Named, so that an address which the user has corrected meanwhile is left alone.
     body: z.object({ email }),
+    reply: user,
+  },
+  suspendParent: {
+    method: 'PUT',
+    path: '/admin/accounts/:id/suspension',
+    summary: 'Stop a parent from booking, and cancel their coming sessions',
+    access: ['admin'],
+    params: byId,
+    reply: user,
+  },
+  reinstateParent: {
+    method: 'DELETE',
+    path: '/admin/accounts/:id/suspension',
+    summary: 'Let a suspended parent book again',
+    access: ['admin'],
+    params: byId,
     reply: user,
   },
   inviteAdmin: {

@@ -1,5 +1,15 @@
 import * as z from 'zod';
-import { byId, id, listOf, optionalText, page, pageQuery, text } from './fields';
+import {
+  byId,
+  fromRevision,
+  id,
+  listOf,
+  optionalText,
+  page,
+  pageQuery,
+  revision,
+  text,
+} from './fields';
 import type { Routes } from './route';
 import { searchQuery } from './search';
 
@@ -52,6 +62,8 @@ export const therapistProfile = z.object({
   verified: z.boolean(),
   /** The zone of the weekly hours, once there are some. */
   timezone: z.string().nullable(),
+  /** Of the name, the profile and the school's decisions. */
+  revision,
 });
 export type TherapistProfile = z.infer<typeof therapistProfile>;
 
@@ -79,6 +91,7 @@ const review = z
     reason: statusReason.optional(),
     /** The qualifications that the admin saw. If they have changed since, nothing is saved. */
     seenQualifications: profileInput.shape.qualifications.optional(),
+    ...fromRevision,
   })
   .refine(({ status, verified }) => status !== undefined || verified !== undefined, {
     path: ['status'],
@@ -99,7 +112,7 @@ export const therapistRoutes = {
     path: '/me/profile',
     summary: 'Save the profile; a rejected therapist applies again by this',
     access: ['therapist', 'applicant'],
-    body: profileInput,
+    body: profileInput.extend(fromRevision),
     reply: privateProfile,
   },
   findTherapists: {

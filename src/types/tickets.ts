@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { booking } from './bookings';
-import { byId, id, instant, page, pageQuery, text } from './fields';
+import { booking, sessionState } from './bookings';
+import { byId, fromRevision, id, instant, page, pageQuery, revision, text } from './fields';
 import { anyoneSignedIn, roles, type Routes } from './route';
 import { searchQuery } from './search';
 
@@ -49,17 +49,14 @@ export const ticketSummary = z.object({
   /** When it took this status. A further message does not lose an open ticket its place. */
   statusAt: instant,
   createdAt: instant,
+  /** Of the subject, the status and the messages. */
+  revision,
 });
 export type TicketSummary = z.infer<typeof ticketSummary>;
 
-export const ticketSession = booking.pick({
-  id: true,
-  startAt: true,
-  endAt: true,
-  status: true,
-  childName: true,
-  therapistName: true,
-});
+export const ticketSession = sessionState.extend(
+  booking.pick({ childName: true, therapistName: true }).shape,
+);
 export type TicketSession = z.infer<typeof ticketSession>;
 
 export const supportTicket = ticketSummary.extend({
@@ -87,7 +84,7 @@ export const ticketRoutes = {
     path: '/tickets',
     summary: "The caller's tickets, the latest to change status first",
     access: askers,
-    query: pageQuery,
+    query: pageQuery.extend({ bookingId: id.optional() }),
     reply: page(ticketSummary),
   },
   getTicket: {
@@ -114,6 +111,7 @@ export const ticketRoutes = {
     summary: 'Close a ticket',
     access: anyoneSignedIn,
     params: byId,
+    body: z.object(fromRevision),
     reply: supportTicket,
   },
   ticketQueue: {

@@ -139,7 +139,7 @@ test('each notification is sent once, and cancelling while reminders go out is s
     const due = (await db.select().from(notifications)).filter(({ at }) => at <= iso(now));
     const useful = due.filter(({ expiresAt }) => expiresAt > iso(now));
     expect(useful.length).toBeGreaterThanOrEqual(40);
-    expect(due.filter((row) => row.emailTries !== 1 || row.pushTries !== 1)).toEqual([]);
+    expect(useful.filter((row) => row.emailTries !== 1 || row.pushTries !== 1)).toEqual([]);
     expect(readdirSync(MAIL_DIR)).toHaveLength(mailBefore + useful.length);
 
     await db.update(notifications).set({ pushDueAt: iso(now), emailDueAt: iso(now) });

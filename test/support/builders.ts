@@ -1,12 +1,14 @@
-import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { eq, or } from 'drizzle-orm';
 import { createSetupLink } from '../../server/features/accounts/links';
 import { users } from '../../server/features/accounts/schema';
+import { notifications } from '../../server/features/notifications/schema';
 import { iso, type Clock } from '../../server/platform/clock';
 import type { Db } from '../../server/platform/database/openDatabase';
 import { accountRoutes, type Signed } from '../../src/types/accounts';
 import { availabilityRoutes, type AvailabilityBlock } from '../../src/types/availability';
 import { bookingRoutes, type Booking } from '../../src/types/bookings';
+import { callRoutes } from '../../src/types/calls';
 import { childRoutes, type Child, type ChildInput } from '../../src/types/children';
 import { noteRoutes, type NoteInput } from '../../src/types/notes';
 import { staffRoutes } from '../../src/types/staff';
@@ -118,9 +120,14 @@ export function createBuilders({ call }: Client, db: Db, clock: Clock) {
     return call(await admin(), therapistRoutes.reviewTherapist, input);
   }
 
+  /** Approved long ago: the notices of the application are gone from everyone's inbox. */
   async function therapist(options: TherapistOptions = {}): Promise<Signed> {
     const signed = await applicant(options);
     await review(signed, 'approved');
+    const { id } = signed.user;
+    await db
+      .delete(notifications)
+      .where(or(eq(notifications.userId, id), eq(notifications.therapistId, id)));
     return signed;
   }
 
@@ -136,6 +143,12 @@ export function createBuilders({ call }: Client, db: Db, clock: Clock) {
     if (!startAt) throw new Error('The therapist has no open time.');
     const body = { id: randomUUID(), childId: of.child.id, therapistId, therapyType, startAt };
     return call(of, bookingRoutes.book, { body });
+  }
+
+  /** The clock must be inside the session's join window. */
+  async function join(session: Pick<Booking, 'id'>, ...people: Signed[]) {
+    for (const person of people)
+      await call(person, callRoutes.join, { params: { id: session.id } });
   }
 
   /** The clock must have reached the session's start. */
@@ -155,6 +168,7 @@ export function createBuilders({ call }: Client, db: Db, clock: Clock) {
     therapist,
     review,
     booking,
+    join,
     note,
   };
 }

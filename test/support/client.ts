@@ -33,7 +33,7 @@ export function createClient(app: FastifyInstance, db: Db, clock: Clock): Client
 
   function tokenOf({ user }: Signed): Promise<string> {
     const known = tokens.get(user.id);
-    if (known && clock() - known.issuedAt < 10 * MINUTE) return known.token;
+    if (known && Math.abs(clock() - known.issuedAt) < 10 * MINUTE) return known.token;
     const issuedAt = clock();
     const token = db
       .transaction((tx) => startSignIn(tx, user, issuedAt))

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { HOUR, MINUTE } from '../../../src/rules/time';
 import { accountRoutes as routes } from '../../../src/types/accounts';
 import { PASSWORD } from '../../../test/support/school';
@@ -28,9 +28,9 @@ test('only ten of thirty simultaneous guesses are judged, and the block lifts', 
   expect(guesses.sort()).toEqual([...Array(10).fill(401), ...Array(20).fill(429)]);
 
   const body = { email, password: PASSWORD };
-  expect((await school.send(null, routes.login, { body })).body.message).toContain('15 minutes');
+  expect(await post(routes.login, '192.0.2.99', body)).toBe(429);
   school.clock.advance(15 * MINUTE);
-  expect((await school.send(null, routes.login, { body })).status).toBe(200);
+  expect(await post(routes.login, '192.0.2.99', body)).toBe(200);
 });
 
 test('sign-ins that succeed do not count', async () => {
@@ -82,4 +82,64 @@ test('a device that refreshes without end is slowed, and stays signed in', async
   expect((await refresh()).status).toBe(429);
   school.clock.advance(15 * MINUTE);
   expect((await refresh()).status).toBe(200);
+});
+
+describe("a stranger's guesses", () => {
+  /** Signs in from `address`, and gives the cookie that marks the device. */
+  async function deviceOf({ email }, address) {
+    const payload = { email, password: PASSWORD };
+    const reply = await school.app.inject({
+      method: 'POST',
+      url: '/api/auth/login',
+      remoteAddress: address,
+      payload,
+    });
+    return { cookie: `device=${reply.cookies[0].value}` };
+  }
+
+  async function guess({ email }, address, times = 10) {
+    for (let n = 0; n < times; n++)
+      await post(routes.login, address, { email, password: `guess ${n}` });
+  }
+
+  const signIn = ({ email }, address, device?) =>
+    post(routes.login, address, { email, password: PASSWORD }, device);
+
+  test("bar neither the owner's address nor their device, wherever it is", async () => {
+    const { user } = await school.parent();
+    const device = await deviceOf(user, '198.51.100.1');
+    await guess(user, '198.51.100.2');
+    expect(await signIn(user, '198.51.100.2')).toBe(429);
+    expect(await signIn(user, '198.51.100.1')).toBe(200);
+
+    await guess(user, '198.51.100.1');
+    expect(await signIn(user, '198.51.100.1')).toBe(429);
+    expect(await signIn(user, '198.51.100.1', device)).toBe(200);
+    expect(await signIn(user, '198.51.100.3', device)).toBe(200);
+  });
+
+  test('at others behind the same router do not bar a known device', async () => {
+    const [{ user }, other] = [await school.parent(), await school.parent()];
+    const device = await deviceOf(user, '198.51.100.4');
+    await useUp('signInByAddress', '198.51.100.5');
+    expect(await signIn(other.user, '198.51.100.5', device)).toBe(429);
+    expect(await signIn(user, '198.51.100.5', device)).toBe(200);
+  });
+
+  test('that were refused do not count against their address', async () => {
+    const [{ user }, other] = [await school.parent(), await school.parent()];
+    await useUp('signInByAddress', '198.51.100.6', limits.signInByAddress.max - 11);
+    await guess(user, '198.51.100.6', 20);
+    expect(await signIn(other.user, '198.51.100.6')).toBe(200);
+  });
+});
+
+test('giving the right password to change it is not counted as a guess', async () => {
+  const parent = await school.parent();
+  const body = { currentPassword: PASSWORD, password: PASSWORD };
+  for (let n = 0; n < 12; n++) {
+    expect((await school.send(parent.accessToken, routes.changePassword, { body })).status).toBe(
+      204,
+    );
+  }
 });

@@ -1,49 +1,66 @@
-import { and, eq, gt, ne, type SQL } from 'drizzle-orm';
+import { and, eq, gt, ne } from 'drizzle-orm';
 import type { User } from '../../../src/types/accounts';
 import type { Caller } from '../../platform/access';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
-import { found, invalidField } from '../../platform/Refusal';
+import { invalidField } from '../../platform/Refusal';
 import { clearAttempts, countAttempt } from './attempts';
 import { limitSubject } from './codeRequests';
-import { hashPassword } from './passwords';
-import { provePassword } from './provePassword';
-import { emailCodes, signIns, users } from './schema';
-import { userColumns } from './users';
+import { lockLinks } from './links';
+import { hashNewPassword } from './passwords';
+import { isOwnPassword, wrongPassword } from './provePassword';
+import { emailCodes, knownSources, oneTimeLinks, signIns } from './schema';
+import { fromAnywhere, rememberSource, type Source } from './sources';
+import { changeUser } from './users';
 
-/** Also ends the user's codes, and every sign-in of theirs but `keptSignIn`. */
+/** Ends all that could open the account without its password. Call `lockLinks` first. */
+export async function endLinksAndCodes(tx: Tx, userId: string): Promise<void> {
+  await tx.delete(oneTimeLinks).where(eq(oneTimeLinks.userId, userId));
+  await tx.delete(emailCodes).where(eq(emailCodes.userId, userId));
+}
+
+/** Also ends the user's links and codes, and every sign-in of theirs but `keptSignIn`. */
 export async function replacePassword(
   tx: Tx,
-  whose: SQL,
+  userId: string,
   passwordHash: string,
   keptSignIn?: string,
 ): Promise<User> {
-  const changed = await tx.update(users).set({ passwordHash }).where(whose).returning(userColumns);
-  const user = found(changed, 'account');
+  await lockLinks(tx);
+  // Whoever knew the old password may have begun a change of address.
+  const user = await changeUser(tx, userId, { passwordHash, pendingEmail: null });
   const notKept = keptSignIn ? ne(signIns.id, keptSignIn) : undefined;
-  await tx.delete(signIns).where(and(eq(signIns.userId, user.id), notKept));
-  await tx
-    .delete(emailCodes)
-    .where(and(eq(emailCodes.userId, user.id), eq(emailCodes.purpose, 'sign_in')));
-  await clearAttempts(tx, 'signInByAccount', user.email);
-  await clearAttempts(tx, 'guessByEmail', limitSubject({ email: user.email, purpose: 'sign_in' }));
+  await tx.delete(signIns).where(and(eq(signIns.userId, userId), notKept));
+  await tx.delete(knownSources).where(eq(knownSources.userId, userId));
+  await endLinksAndCodes(tx, userId);
+  await clearAttempts(tx, 'signInByAccount', fromAnywhere(user.email));
+  await clearAttempts(
+    tx,
+    'guessByEmail',
+    fromAnywhere(limitSubject({ email: user.email, purpose: 'sign_in' })),
+  );
   return user;
 }
 
 export async function changePassword(
   db: Db,
   caller: Caller,
-  { currentPassword, password }: { currentPassword?: string; password: string },
+  {
+    currentPassword,
+    password,
+    source,
+  }: { currentPassword?: string; password: string; source: Source },
   now: number,
 ): Promise<void> {
-  const field = 'currentPassword';
-  if (currentPassword)
-    await provePassword(db, caller.id, { field, password: currentPassword }, now);
-  else await countAttempt(db, 'passwordByAccount', caller.id, now);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashNewPassword(password);
+  if (!currentPassword) await countAttempt(db, 'accountChangeByAccount', caller.id, now);
+  // After a lost reply the new password is the current one, and sending it again must succeed.
+  else if (!(await isOwnPassword(db, caller.id, [currentPassword, password], now))) {
+    throw wrongPassword('currentPassword');
+  }
 
   await db.transaction(async (tx) => {
-    await replacePassword(tx, eq(users.id, caller.id), passwordHash, caller.signInId);
+    await replacePassword(tx, caller.id, passwordHash, caller.signInId);
     // Judged under the user's lock: a reset elsewhere may have just ended this sign-in.
     const beganWithCode = currentPassword ? undefined : gt(signIns.mayResetUntil, iso(now));
     const [entitled] = await tx
@@ -51,7 +68,13 @@ export async function changePassword(
       .set({ mayResetUntil: null })
       .where(and(eq(signIns.id, caller.signInId), beganWithCode))
       .returning({ id: signIns.id });
-    if (!entitled)
-      throw invalidField(field, 'Give your current password, or sign in with a new code.');
+    if (!entitled) {
+      throw invalidField(
+        'currentPassword',
+        'Give your current password, or sign in with a new code.',
+      );
+    }
+
+    await rememberSource(tx, caller.id, source, now);
   });
 }

@@ -5,6 +5,10 @@ import type { CodeTarget } from './codeRequests';
 const wording = {
   sign_in: { subject: 'Your sign-in code', use: 'sign in' },
   confirm: { subject: 'Confirm your email address', use: 'confirm your email address' },
+  new_address: {
+    subject: 'Confirm your new email address',
+    use: 'move your account to this address',
+  },
 };
 
 /** Names nobody, since the address may be a stranger's. */
@@ -18,3 +22,11 @@ export function codeMail({ email, purpose }: CodeTarget, code: string): Mail {
   ];
   return { to: email, subject, text: `${paragraphs.join('\n\n')}\n` };
 }
+
+export const oldAddressMail = (email: string): Mail => ({
+  to: email,
+  subject: 'Your email address was changed',
+  text:
+    'Your Online Kids Therapy account has moved to another email address.\n\n' +
+    'If you did not do this, tell the school at once.\n',
+});

@@ -4,10 +4,11 @@ import type { User } from '../../../src/types/accounts';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { digest } from '../../platform/secrets';
-import { clearAttempts, countAttempt, forgiveAttempt } from './attempts';
 import { CODE_LIFE, limitSubject, type CodeTarget } from './codeRequests';
+import { lockLinks } from './links';
 import { newCode } from './newCode';
 import { emailCodes, users } from './schema';
+import { countTry, type Source } from './sources';
 import { userColumns } from './users';
 
 const MAX_WRONG_TRIES = 5;
@@ -29,8 +30,7 @@ export async function issueCode(
 
 interface Guess extends CodeTarget {
   code: string;
-  /** The network address that it came from. */
-  address: string;
+  source: Source;
 }
 
 /**
@@ -43,22 +43,32 @@ export async function spendCode<Reward>(
   now: number,
   reward: (tx: Tx, owner: User) => Promise<Reward>,
 ): Promise<Reward | undefined> {
-  await countAttempt(db, 'guessByAddress', guess.address, now);
-  await countAttempt(db, 'guessByEmail', limitSubject(guess), now);
+  const { email, source, userId } = guess;
+  const forgive = await countTry(
+    db,
+    {
+      email,
+      source,
+      subject: limitSubject(guess),
+      byAccount: ['guessByEmail'],
+      byAddress: 'guessByAddress',
+    },
+    now,
+  );
+  const whose = userId
+    ? and(eq(users.id, userId), eq(users.pendingEmail, email))
+    : eq(users.email, email);
 
   return db.transaction(async (tx) => {
+    if (guess.purpose === 'new_address') await lockLinks(tx);
     // The user's row makes guesses, and changes of address or password, take turns.
-    const [owner] = await tx
-      .select(userColumns)
-      .from(users)
-      .where(eq(users.email, guess.email))
-      .for('no key update');
+    const [owner] = await tx.select(userColumns).from(users).where(whose).for('no key update');
     const live = await tx
       .select()
       .from(emailCodes)
       .where(
         and(
-          eq(emailCodes.email, guess.email),
+          eq(emailCodes.email, email),
           eq(emailCodes.purpose, guess.purpose),
           gt(emailCodes.expiresAt, iso(now)),
           lt(emailCodes.wrongTries, MAX_WRONG_TRIES),
@@ -77,8 +87,7 @@ export async function spendCode<Reward>(
       return undefined;
     }
     await tx.delete(emailCodes).where(eq(emailCodes.id, right.id));
-    await forgiveAttempt(tx, 'guessByAddress', guess.address);
-    await clearAttempts(tx, 'guessByEmail', limitSubject(guess));
+    await forgive(tx);
     return reward(tx, owner);
   });
 }

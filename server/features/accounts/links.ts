@@ -1,11 +1,13 @@
 import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { DAY } from '../../../src/rules/time';
+import type { LinkDetails } from '../../../src/types/accounts';
+import { withoutInvisibles } from '../../../src/types/typedText';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { Refusal } from '../../platform/Refusal';
 import { digest, newSecret } from '../../platform/secrets';
 import { oneTimeLinks, users } from './schema';
-import { hasRole } from './users';
+import { findUser, hasRole } from './users';
 
 export const LINK_LIFE = DAY;
 
@@ -52,7 +54,7 @@ export async function createPasswordLink(
   const [user] = await db
     .select({ id: users.id })
     .from(users)
-    .where(eq(users.email, email.trim().toLowerCase()));
+    .where(eq(users.email, withoutInvisibles(email).trim().toLowerCase()));
   return user ? passwordLinkFor(db, user.id, now) : null;
 }
 
@@ -68,6 +70,20 @@ function spentWith({ purpose, userId, tokenHash }: Link): SQL {
   return eq(oneTimeLinks.userId, userId);
 }
 
+async function workingLink(db: Db | Tx, token: string, now: number): Promise<Link> {
+  const [link] = await db
+    .select()
+    .from(oneTimeLinks)
+    .where(and(eq(oneTimeLinks.tokenHash, digest(token)), gt(oneTimeLinks.expiresAt, iso(now))));
+  if (!link || (!link.userId && (await hasAdmin(db)))) throw spentLink();
+  return link;
+}
+
+export async function describeLink(db: Db, token: string, now: number): Promise<LinkDetails> {
+  const { purpose, userId } = await workingLink(db, token, now);
+  return { account: purpose === 'password' && userId ? await findUser(db, userId) : null };
+}
+
 export async function spendLink(
   tx: Tx,
   purpose: Link['purpose'],
@@ -75,18 +91,8 @@ export async function spendLink(
   now: number,
 ): Promise<Link> {
   await lockLinks(tx);
-  const samePurpose = eq(oneTimeLinks.purpose, purpose);
-  const [link] = await tx
-    .select()
-    .from(oneTimeLinks)
-    .where(
-      and(
-        samePurpose,
-        eq(oneTimeLinks.tokenHash, digest(token)),
-        gt(oneTimeLinks.expiresAt, iso(now)),
-      ),
-    );
-  if (!link || (!link.userId && (await hasAdmin(tx)))) throw spentLink();
-  await tx.delete(oneTimeLinks).where(and(samePurpose, spentWith(link)));
+  const link = await workingLink(tx, token, now);
+  if (link.purpose !== purpose) throw spentLink();
+  await tx.delete(oneTimeLinks).where(and(eq(oneTimeLinks.purpose, purpose), spentWith(link)));
   return link;
 }

@@ -2,10 +2,10 @@ import { and, eq } from 'drizzle-orm';
 import type { Signed } from '../../../src/types/accounts';
 import type { Db } from '../../platform/database/openDatabase';
 import { Refusal } from '../../platform/Refusal';
-import { clearAttempts, countAttempt, forgiveAttempt } from './attempts';
 import { passwordMatches } from './passwords';
 import { users } from './schema';
 import { startSignIn } from './signIns';
+import { countTry, type Source } from './sources';
 import { userColumns } from './users';
 
 const wrongCredentials = (): Refusal =>
@@ -13,11 +13,14 @@ const wrongCredentials = (): Refusal =>
 
 export async function logIn(
   db: Db,
-  { email, password, address }: { email: string; password: string; address: string },
+  { email, password, source }: { email: string; password: string; source: Source },
   now: number,
 ): Promise<Signed> {
-  await countAttempt(db, 'signInByAddress', address, now);
-  await countAttempt(db, 'signInByAccount', email, now);
+  const forgive = await countTry(
+    db,
+    { email, source, subject: email, byAccount: ['signInByAccount'], byAddress: 'signInByAddress' },
+    now,
+  );
   const [account] = await db.select().from(users).where(eq(users.email, email));
   const matches = await passwordMatches(account?.passwordHash, password);
   if (!account || !matches) throw wrongCredentials();
@@ -30,8 +33,7 @@ export async function logIn(
       .where(and(eq(users.id, account.id), eq(users.passwordHash, account.passwordHash)))
       .for('share');
     if (!user) throw wrongCredentials();
-    await forgiveAttempt(tx, 'signInByAddress', address);
-    await clearAttempts(tx, 'signInByAccount', email);
-    return startSignIn(tx, user, now);
+    await forgive(tx);
+    return startSignIn(tx, user, now, { source });
   });
 }

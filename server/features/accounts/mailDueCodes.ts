@@ -3,8 +3,8 @@ import { MINUTE } from '../../../src/rules/time';
 import { iso, type Clock } from '../../platform/clock';
 import type { Db } from '../../platform/database/openDatabase';
 import { reportFault } from '../../platform/reportFault';
-import type { Mailer } from '../../providers/mail/Mailer';
-import { codeMail } from './codeMail';
+import type { Mail, Mailer } from '../../providers/mail/Mailer';
+import { codeMail, oldAddressMail } from './codeMail';
 import { issueCode } from './codes';
 import { codeRequests, emailCodes, users } from './schema';
 
@@ -29,6 +29,16 @@ function claimDue(db: Db, now: number): Promise<CodeRequest[]> {
     .returning();
 }
 
+async function deliver(mailer: Mailer, mail: Mail): Promise<boolean> {
+  try {
+    await mailer.send(mail);
+    return true;
+  } catch (error) {
+    reportFault('the mailing of a code', error);
+    return false;
+  }
+}
+
 /** Says whether the request is done with, which it also is when nobody may have the code. */
 async function mailCode(
   db: Db,
@@ -36,23 +46,20 @@ async function mailCode(
   request: CodeRequest,
   now: number,
 ): Promise<boolean> {
-  const { email, purpose } = request;
-  const mayReceive = (purpose === 'confirm' ? isNull : isNotNull)(users.emailConfirmedAt);
-  const [owner] = await db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.email, email), mayReceive));
+  const { email, purpose, userId } = request;
+  if (purpose === 'old_address') return deliver(mailer, oldAddressMail(email));
+
+  const isConfirmed = (purpose === 'confirm' ? isNull : isNotNull)(users.emailConfirmedAt);
+  const mayReceive = userId
+    ? and(eq(users.id, userId), eq(users.pendingEmail, email))
+    : and(eq(users.email, email), isConfirmed);
+  const [owner] = await db.select({ id: users.id }).from(users).where(mayReceive);
   if (!owner) return true;
 
   const { id, code } = await issueCode(db, { email, purpose, userId: owner.id }, now);
-  try {
-    await mailer.send(codeMail(request, code));
-    return true;
-  } catch (error) {
-    reportFault('the mailing of a code', error);
-    await db.delete(emailCodes).where(eq(emailCodes.id, id));
-    return false;
-  }
+  const sent = await deliver(mailer, codeMail({ email, purpose }, code));
+  if (!sent) await db.delete(emailCodes).where(eq(emailCodes.id, id));
+  return sent;
 }
 
 export async function mailDueCodes(db: Db, mailer: Mailer, clock: Clock): Promise<void> {

@@ -4,11 +4,12 @@ import type { Tx } from '../../platform/database/openDatabase';
 import { forgetSubjects } from './attempts';
 import { limitSubject } from './codeRequests';
 import { codePurposes, codeRequests, signIns, users } from './schema';
+import { fromAnywhere } from './sources';
 
 /** Foreign keys take most of what names the user. This also takes what has only an address or a hash. */
 export async function removeAccount(
   tx: Tx,
-  { id, email }: Pick<User, 'id' | 'email'>,
+  { id, email, pendingEmail }: Pick<User, 'id' | 'email' | 'pendingEmail'>,
 ): Promise<void> {
   const ended = await tx
     .delete(signIns)
@@ -16,10 +17,13 @@ export async function removeAccount(
     .returning({ id: signIns.id });
   await tx.delete(users).where(eq(users.id, id));
   await tx.delete(codeRequests).where(eq(codeRequests.email, email));
+  const ofCodes = [email, pendingEmail ?? email].flatMap((address) =>
+    codePurposes.map((purpose) => limitSubject({ email: address, purpose })),
+  );
   await forgetSubjects(tx, [
     id,
-    email,
-    ...codePurposes.map((purpose) => limitSubject({ email, purpose })),
+    ...ofCodes,
+    ...[email, ...ofCodes].flatMap(fromAnywhere),
     ...ended.map((signIn) => signIn.id),
   ]);
 }

@@ -1,11 +1,36 @@
-import { and, lte } from 'drizzle-orm';
+import { and, gt, lte } from 'drizzle-orm';
+import { DAY } from '../../../src/rules/time';
 import { iso } from '../../platform/clock';
 import type { Db } from '../../platform/database/openDatabase';
-import { attempts, codeRequests, emailCodes, oneTimeLinks, signIns, tokenPairs } from './schema';
+import {
+  attempts,
+  codeRequests,
+  emailCodes,
+  knownSources,
+  oneTimeLinks,
+  signIns,
+  tokenPairs,
+} from './schema';
 
-export async function removeExpired(db: Db, now: number): Promise<void> {
+/** Losing these to a wrong clock does no harm. */
+export async function removeShortLived(db: Db, now: number): Promise<void> {
+  for (const table of [attempts, codeRequests, emailCodes]) {
+    await db.delete(table).where(lte(table.expiresAt, iso(now)));
+  }
+  // None of these lasts two days, unless it was made while the clock was ahead.
+  const tooFar = iso(now + 2 * DAY);
+  for (const table of [oneTimeLinks, emailCodes]) {
+    await db.delete(table).where(gt(table.expiresAt, tooFar));
+  }
+  await db
+    .update(tokenPairs)
+    .set({ accessExpiresAt: iso(now) })
+    .where(gt(tokenPairs.accessExpiresAt, tooFar));
+}
+
+export async function removeExpiredSignIns(db: Db, now: number): Promise<void> {
   const time = iso(now);
-  for (const table of [signIns, oneTimeLinks, attempts, codeRequests, emailCodes]) {
+  for (const table of [signIns, oneTimeLinks, knownSources]) {
     await db.delete(table).where(lte(table.expiresAt, time));
   }
   await db

@@ -1,81 +1,88 @@
-import { sql } from 'drizzle-orm';
-import { HOUR } from '../../../src/rules/time';
+import type { FastifyReply } from 'fastify';
 import { accountRoutes, type Signed, type User } from '../../../src/types/accounts';
 import type { Tx } from '../../platform/database/openDatabase';
 import type { Feature } from '../../platform/Feature';
 import { countAttempt, forgiveAttempt } from './attempts';
+import { changeEmail } from './changeEmail';
+import { changeName } from './changeName';
 import { changePassword, replacePassword } from './changePassword';
 import { offerConfirmation } from './codeRequests';
-import { correctEmail } from './correctEmail';
-import { spendLink } from './links';
+import { describeLink, spendLink } from './links';
 import { logIn } from './logIn';
-import { hashPassword } from './passwords';
-import { removeExpired } from './removeExpired';
-import { users } from './schema';
+import { hashNewPassword } from './passwords';
 import { serveCodes } from './serveCodes';
 import { endSignIn, refreshSignIn, startSignIn } from './signIns';
-import { changeName, createUser, findUser } from './users';
+import { sourceOf } from './sources';
+import { createUser, findUser } from './users';
 
 export const accountsFeature: Feature = (context) => {
-  const { db, clock, providers, serve, every } = context;
-  every(HOUR, 'the removal of expired sign-ins', () => removeExpired(db, clock()));
+  const { db, clock, providers, serve } = context;
   serveCodes(context);
 
-  async function welcome(tx: Tx, user: User): Promise<Signed> {
+  async function welcome(tx: Tx, user: User, reply: FastifyReply): Promise<Signed> {
     if (providers.mailer) await offerConfirmation(tx, user.email, clock());
-    return startSignIn(tx, user, clock());
+    return startSignIn(tx, user, clock(), { source: sourceOf(reply) });
   }
 
-  serve(accountRoutes.setup, async ({ body: { token, password, ...details }, request }) => {
+  serve(accountRoutes.setup, async ({ body: { token, password, ...details }, request, reply }) => {
     await countAttempt(db, 'linkByAddress', request.ip, clock());
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await hashNewPassword(password);
     return db.transaction(async (tx) => {
       await spendLink(tx, 'setup', token, clock());
       const admin = await createUser(tx, { ...details, role: 'admin', passwordHash }, clock());
       await forgiveAttempt(tx, 'linkByAddress', request.ip);
-      return welcome(tx, admin);
+      return welcome(tx, admin, reply);
     });
   });
 
-  serve(accountRoutes.register, async ({ body: { password, ...details }, request }) => {
+  serve(accountRoutes.register, async ({ body: { password, ...details }, request, reply }) => {
     await countAttempt(db, 'signUpByAddress', request.ip, clock());
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await hashNewPassword(password);
     return db.transaction(async (tx) => {
       const user = await createUser(tx, { ...details, passwordHash }, clock());
-      return welcome(tx, user);
+      return welcome(tx, user, reply);
     });
   });
 
-  serve(accountRoutes.login, ({ body, request }) =>
-    logIn(db, { ...body, address: request.ip }, clock()),
+  serve(accountRoutes.login, ({ body, reply }) =>
+    logIn(db, { ...body, source: sourceOf(reply) }, clock()),
   );
 
-  serve(accountRoutes.refresh, ({ body }) => refreshSignIn(db, body, clock()));
+  serve(accountRoutes.refresh, ({ body, reply }) =>
+    refreshSignIn(db, { ...body, source: sourceOf(reply) }, clock()),
+  );
 
-  serve(accountRoutes.logout, ({ body }) => endSignIn(db, body.refreshToken));
+  serve(accountRoutes.logout, ({ body }) => endSignIn(db, body));
 
-  serve(accountRoutes.resetPassword, async ({ body, request }) => {
+  serve(accountRoutes.checkLink, async ({ body, request }) => {
     await countAttempt(db, 'linkByAddress', request.ip, clock());
-    const passwordHash = await hashPassword(body.password);
+    const details = await describeLink(db, body.token, clock());
+    await forgiveAttempt(db, 'linkByAddress', request.ip);
+    return details;
+  });
+
+  serve(accountRoutes.resetPassword, async ({ body, request, reply }) => {
+    await countAttempt(db, 'linkByAddress', request.ip, clock());
+    const passwordHash = await hashNewPassword(body.password);
     return db.transaction(async (tx) => {
       const { userId } = await spendLink(tx, 'password', body.token, clock());
-      const user = await replacePassword(tx, sql`${users.id} = ${userId}`, passwordHash);
+      const user = await replacePassword(tx, userId!, passwordHash);
       await forgiveAttempt(tx, 'linkByAddress', request.ip);
-      return startSignIn(tx, user, clock());
+      return startSignIn(tx, user, clock(), { source: sourceOf(reply) });
     });
   });
 
-  serve(accountRoutes.changePassword, ({ caller, body }) =>
-    changePassword(db, caller, body, clock()),
+  serve(accountRoutes.changePassword, ({ caller, body, reply }) =>
+    changePassword(db, caller, { ...body, source: sourceOf(reply) }, clock()),
   );
 
-  serve(accountRoutes.correctEmail, ({ caller, body }) =>
-    correctEmail(db, caller, { ...body, canMail: Boolean(providers.mailer) }, clock()),
+  serve(accountRoutes.changeEmail, ({ caller, body }) =>
+    changeEmail(db, caller, { ...body, canMail: Boolean(providers.mailer) }, clock()),
   );
 
   serve(accountRoutes.me, ({ caller }) => findUser(db, caller.id));
 
   serve(accountRoutes.changeName, ({ caller, body }) =>
-    changeName(db, caller.id, body.displayName),
+    db.transaction((tx) => changeName(tx, caller.id, body.displayName, clock())),
   );
 };

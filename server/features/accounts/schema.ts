@@ -1,5 +1,5 @@
 import { isNotNull, sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { Role } from '../../../src/types/route';
 import { instant } from '../../platform/columns';
 import { searchIndex } from '../../platform/search';
@@ -15,6 +15,8 @@ export const users = pgTable(
     deletionRequestedAt: instant(),
     /** Until then the address may be a typing mistake, and gets no mail but its confirmation. */
     emailConfirmedAt: instant(),
+    pendingEmail: text(),
+    suspendedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -62,6 +64,19 @@ export const oneTimeLinks = pgTable('one_time_links', {
   expiresAt: instant().notNull(),
 });
 
+/** The devices and network addresses from which a user has signed in. */
+export const knownSources = pgTable(
+  'known_sources',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    sourceHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.sourceHash] })],
+);
+
 export const attempts = pgTable('attempts', {
   keyHash: text().primaryKey(),
   count: integer().notNull(),
@@ -69,14 +84,17 @@ export const attempts = pgTable('attempts', {
 });
 
 /** What an address was sent a code for. */
-export const codePurposes = ['sign_in', 'confirm'] as const;
+export const codePurposes = ['sign_in', 'confirm', 'new_address'] as const;
 export type CodePurpose = (typeof codePurposes)[number];
 
 /** A code that is still to be mailed. It is made only on sending, so it is never stored as it is. */
 export const codeRequests = pgTable('code_requests', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull(),
-  purpose: text().$type<CodePurpose>().notNull(),
+  /** `old_address` has no code: it tells an address that the account has left it. */
+  purpose: text().$type<CodePurpose | 'old_address'>().notNull(),
+  /** For a new address, which does not name its account yet. */
+  userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
   dueAt: instant().notNull(),
   expiresAt: instant().notNull(),
 });
@@ -88,7 +106,7 @@ export const emailCodes = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    /** Where it was sent. It counts only while this is the user's address. */
+    /** Where it was sent. It counts only while this is the user's address, or their pending one. */
     email: text().notNull(),
     purpose: text().$type<CodePurpose>().notNull(),
     codeHash: text().notNull(),

@@ -1,59 +1,81 @@
-import { eq } from 'drizzle-orm';
 import { SECOND } from '../../../src/rules/time';
-import { accountRoutes } from '../../../src/types/accounts';
+import { accountRoutes, type User } from '../../../src/types/accounts';
 import { iso } from '../../platform/clock';
 import type { FeatureContext } from '../../platform/Feature';
 import { invalidField, Refusal } from '../../platform/Refusal';
-import { countAttempt } from './attempts';
-import { requestCode } from './codeRequests';
+import { countAttempts } from './attempts';
+import { moveToAddress } from './changeEmail';
+import { codeLimits, codeTallies, limitSubject, queueCode, type CodeTarget } from './codeRequests';
 import { spendCode } from './codes';
 import { mailDueCodes } from './mailDueCodes';
-import { users } from './schema';
 import { startSignIn } from './signIns';
-import { findUser } from './users';
+import { countTry, sourceOf } from './sources';
+import { changeUser, findUser } from './users';
 
 const WRONG_CODE = 'That code is wrong or no longer works. Check it, or ask for a new one.';
+
+/** The address that a signed-in user has yet to confirm, if any. */
+function toConfirm({ id, email, emailConfirmedAt, pendingEmail }: User): CodeTarget | undefined {
+  if (pendingEmail) return { email: pendingEmail, purpose: 'new_address', userId: id };
+  return emailConfirmedAt ? undefined : { email, purpose: 'confirm' };
+}
 
 export function serveCodes({ db, clock, providers, serve, every }: FeatureContext): void {
   const { mailer } = providers;
   if (mailer) every(SECOND / 2, 'the mailing of codes', () => mailDueCodes(db, mailer, clock));
 
-  async function admitRequest(address: string): Promise<void> {
+  function enforceMail(): void {
     if (!mailer) throw new Refusal('unavailable', 'The school has not set up email.');
-    await countAttempt(db, 'codeByAddress', address, clock());
   }
 
-  serve(accountRoutes.requestCode, async ({ body: { email }, request }) => {
-    await admitRequest(request.ip);
-    await requestCode(db, { email, purpose: 'sign_in' }, clock());
+  serve(accountRoutes.requestCode, async ({ body: { email }, reply }) => {
+    enforceMail();
+    const target = { email, purpose: 'sign_in' } as const;
+    const subject = limitSubject(target);
+    await countTry(
+      db,
+      {
+        email,
+        source: sourceOf(reply),
+        subject,
+        byAccount: codeLimits,
+        byAddress: 'codeByAddress',
+      },
+      clock(),
+    );
+    await queueCode(db, target, clock());
   });
 
-  serve(accountRoutes.verifyCode, async ({ body, request }) => {
-    const guess = { ...body, purpose: 'sign_in', address: request.ip } as const;
+  serve(accountRoutes.verifyCode, async ({ body, reply }) => {
+    const source = sourceOf(reply);
+    const guess = { ...body, purpose: 'sign_in', source } as const;
     const signed = await spendCode(db, guess, clock(), (tx, user) =>
-      startSignIn(tx, user, clock(), { byCode: true }),
+      startSignIn(tx, user, clock(), { byCode: true, source }),
     );
     if (!signed) throw new Refusal('wrong_credentials', WRONG_CODE, { code: WRONG_CODE });
     return signed;
   });
 
   serve(accountRoutes.requestConfirmation, async ({ caller, request }) => {
-    await admitRequest(request.ip);
-    const { email, emailConfirmedAt } = await findUser(db, caller.id);
-    if (emailConfirmedAt) throw new Refusal('not_allowed', 'Your address is already confirmed.');
-    await requestCode(db, { email, purpose: 'confirm' }, clock());
+    enforceMail();
+    const target = toConfirm(await findUser(db, caller.id));
+    if (!target) throw new Refusal('not_allowed', 'Your address is already confirmed.');
+    await countAttempts(db, [['codeByAddress', request.ip], ...codeTallies(target)], clock());
+    await queueCode(db, target, clock());
   });
 
-  serve(accountRoutes.confirmEmail, async ({ caller, body, request }) => {
+  serve(accountRoutes.confirmEmail, async ({ caller, body, reply }) => {
     const user = await findUser(db, caller.id);
+    const target = toConfirm(user);
     // The reply to the first try may have been lost.
-    if (user.emailConfirmedAt) return user;
+    if (!target) return user;
 
-    const guess = { ...body, email: user.email, purpose: 'confirm', address: request.ip } as const;
-    const confirmed = await spendCode(db, guess, clock(), async (tx, owner) => {
-      const emailConfirmedAt = iso(clock());
-      await tx.update(users).set({ emailConfirmedAt }).where(eq(users.id, owner.id));
-      return { ...owner, emailConfirmedAt };
+    const guess = { ...body, ...target, source: sourceOf(reply) };
+    const confirmed = await spendCode(db, guess, clock(), (tx, owner) => {
+      const address = { email: target.email, emailConfirmedAt: iso(clock()) };
+      return target.userId
+        ? moveToAddress(tx, owner, address, clock())
+        : changeUser(tx, owner.id, address);
     });
     if (!confirmed) throw invalidField('code', WRONG_CODE);
     return confirmed;

@@ -3,6 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '../../../src/rules/time';
 import { accountRoutes as routes } from '../../../src/types/accounts';
 import { PASSWORD } from '../../../test/support/school';
 import { useSchool } from '../../../test/support/useSchool';
+import { DOUBT_LASTS } from '../housekeeping/trustedTime';
 import { attempts, signIns, tokenPairs, users } from './schema';
 
 const school = await useSchool();
@@ -115,6 +116,8 @@ describe('tokens', () => {
   test('expired rows are removed', async () => {
     await school.parent();
     school.clock.advance(1000 * DAY + HOUR);
+    await school.runJobs();
+    school.clock.advance(DOUBT_LASTS);
     await school.runJobs();
     for (const table of [signIns, tokenPairs, attempts])
       expect(await school.db.$count(table)).toBe(0);

@@ -8,7 +8,8 @@ import { Refusal } from '../../platform/Refusal';
 import { digest, newSecret } from '../../platform/secrets';
 import { countAttempt } from './attempts';
 import { signIns, tokenPairs, users } from './schema';
-import { userColumns } from './users';
+import { rememberSource, type Source } from './sources';
+import { holdUsers, userColumns } from './users';
 
 const ACCESS_LIFE = 15 * MINUTE;
 const REFRESH_LIFE = 60 * DAY;
@@ -25,15 +26,16 @@ async function issueTokens(tx: Tx, signInId: string, user: User, now: number): P
     accessExpiresAt: iso(now + ACCESS_LIFE),
     refreshExpiresAt: iso(now + REFRESH_LIFE),
   });
-  return { accessToken, refreshToken, user };
+  return { accessToken, refreshToken, signInId, user };
 }
 
 export async function startSignIn(
   tx: Tx,
   user: User,
   now: number,
-  { byCode = false } = {},
+  { byCode, source }: { byCode?: boolean; source?: Source } = {},
 ): Promise<Signed> {
+  if (source) await rememberSource(tx, user.id, source, now);
   const id = randomUUID();
   await tx.insert(signIns).values({
     id,
@@ -53,18 +55,23 @@ async function refusalFor(tx: Tx, userId: string | undefined): Promise<Refusal> 
 /** A used token lasts one more minute from its first use, in case the reply was lost. */
 export function refreshSignIn(
   db: Db,
-  { refreshToken, userId }: { refreshToken: string; userId?: string },
+  { refreshToken, userId, source }: { refreshToken: string; userId?: string; source: Source },
   now: number,
 ): Promise<Signed> {
   const thisPair = eq(tokenPairs.refreshHash, digest(refreshToken));
   return db.transaction(async (tx) => {
-    const [signIn] = await tx
-      .select({ id: signIns.id, user: userColumns })
-      .from(tokenPairs)
-      .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
-      .innerJoin(users, eq(users.id, signIns.userId))
-      .where(and(thisPair, gt(tokenPairs.refreshExpiresAt, iso(now))))
-      .for('no key update', { of: signIns });
+    const select = () =>
+      tx
+        .select({ id: signIns.id, user: userColumns })
+        .from(tokenPairs)
+        .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
+        .innerJoin(users, eq(users.id, signIns.userId))
+        .where(and(thisPair, gt(tokenPairs.refreshExpiresAt, iso(now))));
+    await holdUsers(
+      tx,
+      (await select()).map(({ user }) => user.id),
+    );
+    const [signIn] = await select().for('no key update', { of: signIns });
     if (!signIn) throw await refusalFor(tx, userId);
     await countAttempt(tx, 'refreshBySignIn', signIn.id, now);
 
@@ -78,14 +85,18 @@ export function refreshSignIn(
       .update(signIns)
       .set({ expiresAt: iso(now + REFRESH_LIFE) })
       .where(eq(signIns.id, signIn.id));
+    await rememberSource(tx, signIn.user.id, source, now);
     return issueTokens(tx, signIn.id, signIn.user, now);
   });
 }
 
-export async function endSignIn(db: Db, refreshToken: string): Promise<void> {
+export async function endSignIn(
+  db: Db,
+  { refreshToken = '', signInId }: { refreshToken?: string; signInId?: string },
+): Promise<void> {
   const owner = db
     .select({ id: tokenPairs.signInId })
     .from(tokenPairs)
     .where(eq(tokenPairs.refreshHash, digest(refreshToken)));
-  await db.delete(signIns).where(inArray(signIns.id, owner));
+  await db.delete(signIns).where(signInId ? eq(signIns.id, signInId) : inArray(signIns.id, owner));
 }

@@ -1,4 +1,4 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { User } from '../../../src/types/accounts';
 import type { Role } from '../../../src/types/route';
@@ -15,7 +15,9 @@ export const userColumns = {
   email: users.email,
   displayName: users.displayName,
   emailConfirmedAt: users.emailConfirmedAt,
+  pendingEmail: users.pendingEmail,
   deletionRequestedAt: users.deletionRequestedAt,
+  suspendedAt: users.suspendedAt,
   createdAt: users.createdAt,
 };
 
@@ -31,9 +33,32 @@ export const nameAndAddress = (key: PgColumn): Searched[] => [
 export const findUser = async (db: Db | Tx, id: string): Promise<User> =>
   found(await db.select(userColumns).from(users).where(eq(users.id, id)), 'account');
 
-export async function changeName(db: Db, id: string, displayName: string): Promise<User> {
-  const change = db.update(users).set({ displayName }).where(eq(users.id, id));
-  return found(await change.returning(userColumns), 'account');
+/** Makes changes to this account take turns. It is the first of the locks. */
+export const lockUser = async (tx: Tx, id: string): Promise<User> =>
+  found(
+    await tx.select(userColumns).from(users).where(eq(users.id, id)).for('no key update'),
+    'account',
+  );
+
+/** Before writing rows that name these users: an erasure then comes wholly before or wholly after. */
+export async function holdUsers(tx: Tx, ids: string[]): Promise<void> {
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, ids))
+    .orderBy(users.id)
+    .for('share');
+}
+
+export async function changeUser(
+  db: Db | Tx,
+  id: string,
+  change: Partial<typeof users.$inferInsert>,
+): Promise<User> {
+  return found(
+    await db.update(users).set(change).where(eq(users.id, id)).returning(userColumns),
+    'account',
+  );
 }
 
 type NewUser = Pick<typeof users.$inferInsert, 'role' | 'email' | 'displayName' | 'passwordHash'>;

@@ -1,6 +1,8 @@
-import { and, eq, sql } from 'drizzle-orm';
-import type { Schedule } from '../../../src/rules/slots';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { bookedMinutes } from '../../../src/rules/sessions';
+import { timeOfSession, type Schedule, type TimeRange } from '../../../src/rules/slots';
 import { DAY, SECOND } from '../../../src/rules/time';
+import type { Session } from '../../../src/types/bookings';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { prepareSelect, type Given } from '../../platform/database/prepare';
@@ -62,22 +64,23 @@ const readSchedule = prepareSelect((db, asked: Asked) => {
 });
 
 /**
- * All that the slot rule needs to know about an approved therapist. The booking whose id is `moving`
- * is left out, so that it does not block its own move.
+ * All that the slot rule needs to know about an approved therapist. A session that is `moving`
+ * keeps its length, and does not block its own move.
  */
 export async function scheduleOf(
   db: Db | Tx,
   therapistId: string,
   now: number,
-  moving?: string,
-): Promise<Required<Schedule>> {
+  moving?: Session,
+): Promise<Schedule & { busy: TimeRange[] }> {
   // No zone's date is behind UTC's yesterday.
   const yesterday = iso(now - DAY).slice(0, 10);
-  const values = { therapistId, now, yesterday, moving: moving ?? null };
+  const values = { therapistId, now, yesterday, moving: moving?.id ?? null };
   const row = found(await readSchedule(db, values), 'therapist');
   return {
     now,
     sessionMinutes: row.sessionMinutes,
+    movedMinutes: moving && bookedMinutes(moving),
     blocks: (row.hours ?? []).map(([weekday, startMinute, endMinute]) => ({
       weekday,
       startMinute,
@@ -87,4 +90,31 @@ export async function scheduleOf(
     busy: (row.taken ?? []).map(([start, end]) => ({ start: start * SECOND, end: end * SECOND })),
     timeOff: (row.daysOff ?? []).map(([firstDay, lastDay]) => ({ firstDay, lastDay })),
   };
+}
+
+const sessionsOfChild = prepareSelect(
+  (db, { childId, now, moving }: Given<{ childId: string; now: number; moving: string | null }>) =>
+    db
+      .select({ startAt: bookings.startAt, endAt: bookings.endAt })
+      .from(bookings)
+      .where(
+        and(
+          eq(bookings.childId, childId),
+          sql`${bookings.id} is distinct from ${moving}`,
+          ne(bookings.status, 'cancelled'),
+          endsAfter(bookings, now),
+        ),
+      ),
+);
+
+/** When the child's coming sessions are, with any therapist, apart from one that is `moving`. */
+export async function timesOfChild(
+  db: Db | Tx,
+  childId: string,
+  now: number,
+  moving?: Session,
+): Promise<TimeRange[]> {
+  return (await sessionsOfChild(db, { childId, now, moving: moving?.id ?? null })).map(
+    timeOfSession,
+  );
 }

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { accountRoutes } from '../../../src/types/accounts';
 import { availabilityRoutes } from '../../../src/types/availability';
-import { bookingRoutes as routes, MAX_COMING_BOOKINGS } from '../../../src/types/bookings';
+import { MAX_COMING_BOOKINGS, bookingRoutes as routes } from '../../../src/types/bookings';
 import { therapistRoutes } from '../../../src/types/therapists';
 import { everyDay, sampleProfile } from '../../../test/support/builders';
 import { PASSWORD } from '../../../test/support/school';
 import { useSchool } from '../../../test/support/useSchool';
+import { therapistProfiles } from '../therapists/schema';
 import { bookings } from './schema';
 
 const school = await useSchool();
@@ -131,7 +133,7 @@ test('the database itself refuses an overlap for a therapist or a child', async 
   );
 });
 
-test('a therapist who has saved no profile cannot be booked for any therapy', async () => {
+test('a therapist who has saved no profile cannot be approved, or booked if they once were', async () => {
   const account = {
     email: 'blank@example.com',
     password: PASSWORD,
@@ -142,8 +144,17 @@ test('a therapist who has saved no profile cannot be booked for any therapy', as
   await school.call(therapist, availabilityRoutes.saveAvailability, {
     body: { blocks: everyDay() },
   });
-  await school.review(therapist, 'approved');
-  await expect(school.booking(await school.family(), therapist)).rejects.toThrow(
-    /422.*therapyType/,
+  await expect(school.review(therapist, 'approved')).rejects.toThrow(
+    /422.*not filled in a profile/,
+  );
+
+  await school.db
+    .update(therapistProfiles)
+    .set({ status: 'approved' })
+    .where(eq(therapistProfiles.userId, therapist.user.id));
+  const family = await school.family();
+  await expect(school.booking(family, therapist)).rejects.toThrow(/404/);
+  expect(JSON.stringify(await school.call(family, therapistRoutes.findTherapists))).not.toContain(
+    therapist.user.id,
   );
 });

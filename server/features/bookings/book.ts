@@ -1,16 +1,23 @@
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Slot } from '../../../src/types/availability';
-import type { Booking, BookingRequest } from '../../../src/types/bookings';
+import {
+  BOOKING_SUSPENDED,
+  MAX_FAMILY_BOOKINGS,
+  type Booking,
+  type BookingRequest,
+} from '../../../src/types/bookings';
 import { BOOKING_PAUSED } from '../../../src/types/deletion';
 import type { Caller } from '../../platform/access';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
 import { prepareChange, prepareSelect, type Given } from '../../platform/database/prepare';
-import { notFound, Refusal } from '../../platform/Refusal';
+import { invalidField, Refusal } from '../../platform/Refusal';
+import { countAttempt } from '../accounts/attempts';
 import { users } from '../accounts/schema';
 import { lockChild } from '../children/records';
 import { sessionBooked } from '../notifications/sessionEvents';
 import { lockTherapist } from '../therapists/profiles';
+import { isComing } from './conditions';
 import { openTime } from './openTime';
 import { bookingFor } from './records';
 import { bookings } from './schema';
@@ -25,9 +32,14 @@ const bookingWithId = prepareSelect((db, { id }: Given<{ id: string }>) =>
   db.select().from(bookings).where(eq(bookings.id, id)),
 );
 
+/** A deletion request or a suspension that comes now waits, and then cancels the booking. */
 const lockPeople = prepareSelect((db, { parentId, therapistId }: Given<People>) =>
   db
-    .select({ id: users.id, requestedAt: users.deletionRequestedAt })
+    .select({
+      id: users.id,
+      leavingSince: users.deletionRequestedAt,
+      suspendedAt: users.suspendedAt,
+    })
     .from(users)
     .where(inArray(users.id, [parentId, therapistId]))
     .orderBy(users.id)
@@ -55,10 +67,21 @@ async function isResent(tx: Tx, caller: Caller, request: BookingRequest): Promis
   return true;
 }
 
-/** Who of these has asked for deletion. A request that comes now waits, then cancels the booking. */
-async function lockLeavers(tx: Tx, ids: People): Promise<string[]> {
-  const people = await lockPeople(tx, ids);
-  return people.filter(({ requestedAt }) => requestedAt).map(({ id }) => id);
+const comingOfFamily = prepareSelect(
+  (db, { parentId, now }: Given<{ parentId: string; now: number }>) =>
+    db
+      .select({ id: bookings.id })
+      .from(bookings)
+      .where(and(eq(bookings.parentId, parentId), isComing(now))),
+);
+
+async function enforceFamilyLimits(tx: Tx, parentId: string, now: number): Promise<void> {
+  // The count's row also makes a family's bookings take turns, so the limit cannot be raced.
+  await countAttempt(tx, 'bookingByAccount', parentId, now);
+  if ((await comingOfFamily(tx, { parentId, now })).length >= MAX_FAMILY_BOOKINGS) {
+    const message = `A family can have up to ${MAX_FAMILY_BOOKINGS} sessions booked at a time.`;
+    throw new Refusal('not_allowed', message);
+  }
 }
 
 export async function book(
@@ -67,15 +90,19 @@ export async function book(
   request: BookingRequest,
   now: number,
 ): Promise<Booking> {
-  const leavers = await lockLeavers(tx, { parentId: caller.id, therapistId: request.therapistId });
+  const people = await lockPeople(tx, { parentId: caller.id, therapistId: request.therapistId });
   // This lock comes before the check, so that a resend waits for the original and then finds it.
   const therapist = await lockTherapist(tx, request.therapistId);
-  if (await isResent(tx, caller, request)) return bookingFor(tx, caller, request.id);
-  if (leavers.includes(caller.id)) throw new Refusal('not_allowed', BOOKING_PAUSED);
-  if (leavers.includes(request.therapistId)) throw notFound('therapist');
-
+  if (await isResent(tx, caller, request)) return bookingFor(tx, caller, request.id, now);
+  const parent = people.find(({ id }) => id === caller.id);
+  if (parent?.leavingSince) throw new Refusal('not_allowed', BOOKING_PAUSED);
+  if (parent?.suspendedAt) throw new Refusal('not_allowed', BOOKING_SUSPENDED);
+  await enforceFamilyLimits(tx, caller.id, now);
   await lockChild(tx, caller, request.childId, now);
-  const time = await openTime(tx, caller, therapist, request, now);
+  const time = await openTime(tx, caller, request, now);
+  if (!therapist.therapyTypes.includes(request.therapyType)) {
+    throw invalidField('therapyType', 'This therapist does not offer that therapy.');
+  }
   const { rowCount } = await insertBooking(tx, {
     ...request,
     ...time,
@@ -83,7 +110,7 @@ export async function book(
     createdAt: iso(now),
   });
   if (!rowCount) throw idInUse();
-  const booking = await bookingFor(tx, caller, request.id);
+  const booking = await bookingFor(tx, caller, request.id, now);
   await sessionBooked(tx, booking, caller.id, now);
   return booking;
 }

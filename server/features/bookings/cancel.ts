@@ -1,43 +1,57 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import { canCancel } from '../../../src/rules/sessions';
-import type { Booking } from '../../../src/types/bookings';
+import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { canCancel, outcomeFits } from '../../../src/rules/sessions';
+import type { Booking, Outcome } from '../../../src/types/bookings';
 import type { Caller } from '../../platform/access';
 import type { Tx } from '../../platform/database/openDatabase';
 import { enforce } from '../../platform/Refusal';
+import { next } from '../../platform/revisions';
 import { sessionsCancelled } from '../notifications/sessionEvents';
 import { isComing } from './conditions';
-import { lockBooking } from './records';
+import { changeBooking, lockBooking } from './records';
 import { bookings } from './schema';
 
+type Absence = Extract<Outcome, 'child_absent' | 'therapist_absent'>;
+
 export async function cancel(tx: Tx, caller: Caller, id: string, now: number): Promise<Booking> {
-  const booking = await lockBooking(tx, caller, id);
-  const isResent = booking.status === 'cancelled' && booking.cancelledBy === caller.id;
-  if (isResent) return booking;
+  const booking = await lockBooking(tx, caller, id, now);
+  const isDone = booking.cancelledBy === caller.id || caller.role === 'admin';
+  if (booking.status === 'cancelled' && isDone) return booking;
 
   enforce(canCancel(booking, caller.role, now));
-  const change = { status: 'cancelled', cancelledBy: caller.id } as const;
-  await tx.update(bookings).set(change).where(eq(bookings.id, id));
+  // Staff cancel for the family.
+  const isFamilys = caller.role !== 'therapist' && outcomeFits(booking, 'child_absent').allowed;
+  const outcome = booking.outcome ?? (isFamilys ? 'child_absent' : 'therapist_absent');
+  const cancelled = await changeBooking(tx, booking, {
+    status: 'cancelled',
+    cancelledBy: caller.id,
+    outcome,
+  });
   await sessionsCancelled(tx, [booking], caller.id, now);
-  return { ...booking, ...change };
+  return cancelled;
 }
 
-/** Cancels the sessions among `which` that have not ended, whatever the 24-hour rule says. */
+/** Cancels the sessions among `which` that are neither over nor held, whatever the 24-hour rule says. */
 export async function cancelComing(
   tx: Tx,
   which: SQL,
-  cancelledBy: string,
+  { by, absence }: { by: string; absence: Absence },
   now: number,
 ): Promise<void> {
   const coming = tx
     .select({ id: bookings.id })
     .from(bookings)
-    .where(and(which, isComing(now)))
+    .where(and(which, isComing(now), sql`${bookings.outcome} is distinct from 'held'`))
     .orderBy(bookings.id)
     .for('no key update');
   const cancelled = await tx
     .update(bookings)
-    .set({ status: 'cancelled', cancelledBy })
+    .set({
+      status: 'cancelled',
+      cancelledBy: by,
+      outcome: sql`coalesce(${bookings.outcome}, ${absence})`,
+      revision: next(bookings.revision),
+    })
     .where(inArray(bookings.id, coming))
     .returning();
-  await sessionsCancelled(tx, cancelled, cancelledBy, now);
+  await sessionsCancelled(tx, cancelled, by, now);
 }

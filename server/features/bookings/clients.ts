@@ -1,7 +1,7 @@
-import { and, desc, eq, lte, ne, or, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Client } from '../../../src/types/bookings';
 import { prepareForViewer, visibleBooking, visibleChild, type Caller } from '../../platform/access';
-import { instantAt, type Now } from '../../platform/columns';
+import { instantAt } from '../../platform/columns';
 import type { Db } from '../../platform/database/openDatabase';
 import type { Given } from '../../platform/database/prepare';
 import { children } from '../children/schema';
@@ -9,24 +9,20 @@ import { lacksNote } from './conditions';
 import { asOf, bookingsAmong } from './records';
 import { bookings } from './schema';
 
-const hasBegun = (now: Now) =>
-  and(
-    ne(bookings.status, 'cancelled'),
-    or(lte(bookings.startAt, instantAt(now)), ne(bookings.status, 'booked')),
-  );
-
-/** Each child whom the therapist may see, with the latest session that they have had, if any. */
-const latestSessions = prepareForViewer((db, viewer, { now }: Given<{ now: number }>) => {
-  // Inside `case` it is not taken to be rare, so the planner walks back from the child's last session.
-  const wasHeld = sql`case when ${and(visibleBooking(viewer), hasBegun(now))} then true end`;
-  const latest = db
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(and(eq(bookings.childId, children.id), wasHeld))
-    .orderBy(desc(bookings.startAt))
-    .limit(1);
+/** Each child whom the therapist may see, with their latest session together, or else their first. */
+const clientsOf = prepareForViewer((db, viewer, { now }: Given<{ now: number }>) => {
+  // Inside `case` it is not taken to be rare, so the planner walks the child's sessions from now.
+  const isOurs = sql`case when ${and(visibleBooking(viewer), ne(bookings.status, 'cancelled'))} then true end`;
+  const nearest = (side: typeof lte, order: typeof desc) =>
+    db
+      .select({ id: bookings.id })
+      .from(bookings)
+      .where(and(eq(bookings.childId, children.id), side(bookings.startAt, instantAt(now)), isOurs))
+      .orderBy(order(bookings.startAt))
+      .limit(1);
+  const sessionId = sql<string | null>`coalesce(${nearest(lte, desc)}, ${nearest(gt, asc)})`;
   return db
-    .select({ childId: children.id, latestId: sql<string | null>`${latest}` })
+    .select({ childId: children.id, sessionId })
     .from(children)
     .where(visibleChild(viewer, now));
 });
@@ -35,16 +31,17 @@ const sessionsLackingNotes = prepareForViewer((db, viewer, { now }: Given<{ now:
   db
     .select({ id: bookings.id, childId: bookings.childId })
     .from(bookings)
-    .where(and(visibleBooking(viewer), hasBegun(now), lacksNote(now)))
+    .where(and(visibleBooking(viewer), lte(bookings.startAt, instantAt(now)), lacksNote(now)))
     .orderBy(bookings.startAt),
 );
 
 export async function listClients(db: Db, caller: Caller, now: number): Promise<Client[]> {
-  const inCare = await latestSessions(db, caller, { now });
+  const inCare = await clientsOf(db, caller, { now });
   const due = await sessionsLackingNotes(db, caller, { now });
   const dueFor = (childId: string) => due.filter((session) => session.childId === childId);
-  const ids = inCare.flatMap(({ childId, latestId }) => dueFor(childId)[0]?.id ?? latestId ?? []);
-  return (await bookingsAmong(db, caller, { ids })).flatMap((session) => {
+  const ids = inCare.flatMap(({ childId, sessionId }) => dueFor(childId)[0]?.id ?? sessionId ?? []);
+
+  return (await bookingsAmong(db, caller, { ids, now })).flatMap((session) => {
     const { childId, childName } = session;
     if (childId === null || childName === null) return [];
     return { childId, childName, session: asOf(session, now), notesDue: dueFor(childId).length };

@@ -19,8 +19,9 @@ export const endsAfter = (
 export const isComing = (now: Now, earlier = 0): SQL =>
   sql`(${isUnsettled(bookings.status)} and ${endsAfter(bookings, now, earlier)})`;
 
-/** Sessions without a note that are recent enough to be given one. */
-export const lacksNote = (now: Now): SQL => isComing(now, THERAPIST_ACCESS_AFTER);
+/** Sessions that have neither a note nor another outcome, and can still be given a note. */
+export const lacksNote = (now: Now): SQL =>
+  sql`(${isComing(now, THERAPIST_ACCESS_AFTER)} and coalesce(${bookings.outcome}, 'held') = 'held')`;
 
 export const isSessionOf = (userId: string): SQL =>
   sql`(${eq(bookings.parentId, userId)} or ${eq(bookings.therapistId, userId)})`;

@@ -3,6 +3,7 @@ import { DAY } from '../../../src/rules/time';
 import type { Booking, BookingFilters } from '../../../src/types/bookings';
 import type { Page } from '../../../src/types/fields';
 import { prepareForViewer, visibleBooking, type Caller } from '../../platform/access';
+import { notDeleted } from '../../platform/access/visibility';
 import { iso } from '../../platform/clock';
 import type { Now } from '../../platform/columns';
 import type { Db } from '../../platform/database/openDatabase';
@@ -30,7 +31,7 @@ interface PageValues {
 const preparePage = (order: 'soonest' | 'latest', only?: (now: Now) => SQL | undefined) =>
   prepareForViewer((db, viewer, { childId, fromTime, fromId, limit, now }: Given<PageValues>) => {
     const [direction, follows] = order === 'soonest' ? [asc, sql`>`] : [desc, sql`<`];
-    return selectBookings(db)
+    return selectBookings(db, now)
       .where(
         and(
           visibleBooking(viewer),
@@ -48,7 +49,9 @@ const pages = {
   all: soonestFirst,
   current: soonestFirst,
   past: preparePage('latest'),
-  note_due: preparePage('soonest', (now) => and(hasEnded(now), lacksNote(now))),
+  note_due: preparePage('soonest', (now) =>
+    and(hasEnded(now), lacksNote(now), notDeleted(bookings.childId)),
+  ),
 };
 
 export async function listBookings(

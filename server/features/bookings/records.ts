@@ -3,6 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { statusAt } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
 import { prepareForViewer, visibleBooking, type Caller, type Viewer } from '../../platform/access';
+import { instantAt, type Now } from '../../platform/columns';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import type { Given } from '../../platform/database/prepare';
 import { found } from '../../platform/Refusal';
@@ -21,6 +22,11 @@ const hasJoined = (userId: Column) => sql<boolean>`exists (
   where ${attendances.bookingId} = ${bookings.id} and ${attendances.userId} = ${userId}
 )`;
 
+const anyoneInCall = (now: Now) => sql<boolean>`(${bookings.status} = 'in_call' and exists (
+  select from ${attendances}
+  where ${attendances.bookingId} = ${bookings.id} and ${attendances.presentUntil} > ${instantAt(now)}
+))`;
+
 /** The name from a left join on a booking's therapist, whose account may have been deleted. */
 export const therapistNameOr = (name: Column) => sql<string>`coalesce(${name}, 'Former therapist')`;
 
@@ -34,16 +40,16 @@ const bookingColumns = {
   therapistJoined: hasJoined(bookings.therapistId),
 };
 
-/** `no_show` is never stored: every reply works it out from the clock, so it is never late. */
+/** Every reply works out from the clock that nobody came, so that it is never late. */
 export const asOf = (booking: Booking, now: number): Booking => ({
   ...booking,
   status: statusAt(booking, now),
 });
 
 /** Bookings as the API gives them, with everyone's names. */
-export const selectBookings = (db: Db | Tx) =>
+export const selectBookings = (db: Db | Tx, now: Now) =>
   db
-    .select(bookingColumns)
+    .select({ ...bookingColumns, callActive: anyoneInCall(now) })
     .from(bookings)
     .innerJoin(parents, eq(parents.id, bookings.parentId))
     .leftJoin(therapists, eq(therapists.id, bookings.therapistId))
@@ -58,25 +64,58 @@ export const namesInBooking: Searched[] = [
 ];
 
 /** Those of `ids` that the caller may see, by the child's name. */
-export const bookingsAmong = prepareForViewer((db, viewer, { ids }: Given<{ ids: string[] }>) =>
-  selectBookings(db)
-    .where(and(sql`${bookings.id} = any(${ids})`, visibleBooking(viewer)))
-    .orderBy(sql`lower(${children.name})`, children.id),
+export const bookingsAmong = prepareForViewer(
+  (db, viewer, { ids, now }: Given<{ ids: string[]; now: number }>) =>
+    selectBookings(db, now)
+      .where(and(sql`${bookings.id} = any(${ids})`, visibleBooking(viewer)))
+      .orderBy(sql`lower(${children.name})`, children.id),
 );
 
-const selectOwn = (db: Db, viewer: Viewer, { id }: Given<{ id: string }>) =>
-  selectBookings(db).where(and(eq(bookings.id, id), visibleBooking(viewer)));
+type OneBooking = Given<{ id: string; now: number }>;
 
-const readOwn = prepareForViewer(selectOwn);
-const lockOwn = prepareForViewer((db, viewer, given: Given<{ id: string }>) =>
-  selectOwn(db, viewer, given).for('no key update', { of: bookings }),
+/** Staff's routes look after any session's time and outcome, and leave out the rest. */
+const selectOne = (db: Db, viewer: Viewer, { id, now }: OneBooking) =>
+  selectBookings(db, now).where(
+    and(eq(bookings.id, id), viewer.audience === 'admin' ? undefined : visibleBooking(viewer)),
+  );
+
+const readOne = prepareForViewer(selectOne);
+const lockOne = prepareForViewer((db, viewer, given: OneBooking) =>
+  selectOne(db, viewer, given).for('no key update', { of: bookings }),
 );
 
-export async function bookingFor(db: Db | Tx, caller: Caller, id: string): Promise<Booking> {
-  return found(await readOwn(db, caller, { id }), 'session');
+export async function bookingFor(
+  db: Db | Tx,
+  caller: Caller,
+  id: string,
+  now: number,
+): Promise<Booking> {
+  return found(await readOne(db, caller, { id, now }), 'session');
 }
 
 /** Holds the booking until the transaction ends, so that its status can be judged and changed. */
-export async function lockBooking(tx: Tx, caller: Caller, id: string): Promise<Booking> {
-  return found(await lockOwn(tx, caller, { id }), 'session');
+export async function lockBooking(
+  tx: Tx,
+  caller: Caller,
+  id: string,
+  now: number,
+): Promise<Booking> {
+  await lockOne(tx, caller, { id, now });
+  // A statement that waited for the lock does not see who joined meanwhile.
+  return bookingFor(tx, caller, id, now);
+}
+
+/** For a booking that is locked. */
+export async function changeBooking(
+  tx: Tx,
+  booking: Booking,
+  change: Partial<
+    Pick<Booking, 'startAt' | 'endAt' | 'status' | 'cancelledBy' | 'outcome' | 'minutes'> & {
+      minutesCorrected: boolean;
+    }
+  >,
+): Promise<Booking> {
+  const revised = { ...change, revision: booking.revision + 1 };
+  await tx.update(bookings).set(revised).where(eq(bookings.id, booking.id));
+  return { ...booking, ...revised };
 }

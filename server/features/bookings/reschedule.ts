@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { canReschedule } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
 import type { Caller } from '../../platform/access';
@@ -8,8 +7,7 @@ import { lockChild } from '../children/records';
 import { sessionMoved } from '../notifications/sessionEvents';
 import { lockTherapist } from '../therapists/profiles';
 import { openTime } from './openTime';
-import { bookingFor, lockBooking } from './records';
-import { bookings } from './schema';
+import { bookingFor, changeBooking, lockBooking } from './records';
 
 export async function reschedule(
   tx: Tx,
@@ -17,25 +15,23 @@ export async function reschedule(
   { id, startAt }: Pick<Booking, 'id' | 'startAt'>,
   now: number,
 ): Promise<Booking> {
-  const { therapistId } = await bookingFor(tx, caller, id);
+  const { therapistId } = await bookingFor(tx, caller, id, now);
   if (!therapistId) throw notFound('therapist');
   // Every move holds this lock, so a resend waits for the original and then reads its result.
-  const therapist = await lockTherapist(tx, therapistId);
-  const booking = await bookingFor(tx, caller, id);
+  await lockTherapist(tx, therapistId);
+  const booking = await bookingFor(tx, caller, id, now);
   const isResent = Date.parse(booking.startAt) === Date.parse(startAt);
   if (isResent && booking.status !== 'cancelled') return booking;
 
   enforce(canReschedule(booking, now));
-  const { childId, therapyType } = booking;
+  const { childId } = booking;
   if (!childId) throw notFound('child');
   await lockChild(tx, caller, childId, now);
   // Judged again under the lock, which may only be taken after the child's.
-  enforce(canReschedule(await lockBooking(tx, caller, id), now));
+  enforce(canReschedule(await lockBooking(tx, caller, id, now), now));
 
-  const request = { id, childId, therapistId, therapyType, startAt };
-  const time = await openTime(tx, caller, therapist, request, now);
-  await tx.update(bookings).set(time).where(eq(bookings.id, id));
-  const moved = { ...booking, ...time };
-  await sessionMoved(tx, moved, caller.id, now);
+  const time = await openTime(tx, caller, { childId, therapistId, startAt }, now, booking);
+  const moved = await changeBooking(tx, booking, time);
+  await sessionMoved(tx, moved, booking.startAt, caller.id, now);
   return moved;
 }

@@ -5,6 +5,7 @@ import { book } from './book';
 import { cancel } from './cancel';
 import { listClients } from './clients';
 import { listBookings } from './list';
+import { setOutcome } from './outcome';
 import { asOf, bookingFor } from './records';
 import { reschedule } from './reschedule';
 
@@ -16,7 +17,7 @@ export const bookingsFeature: Feature = ({ db, clock, serve }) => {
   serve(bookingRoutes.bookings, ({ caller, query }) => listBookings(db, caller, query, clock()));
 
   serve(bookingRoutes.booking, async ({ caller, params }) =>
-    asOf(await bookingFor(db, caller, params.id), clock()),
+    asOf(await bookingFor(db, caller, params.id, clock()), clock()),
   );
 
   serve(bookingRoutes.cancelBooking, ({ caller, params }) =>
@@ -27,6 +28,11 @@ export const bookingsFeature: Feature = ({ db, clock, serve }) => {
     await countAttempt(db, 'moveByAccount', caller.id, clock());
     const move = { id: params.id, startAt: body.startAt };
     return asOf(await db.transaction((tx) => reschedule(tx, caller, move, clock())), clock());
+  });
+
+  serve(bookingRoutes.setOutcome, async ({ caller, params, body }) => {
+    const booking = await db.transaction((tx) => setOutcome(tx, caller, params.id, body, clock()));
+    return caller.role === 'admin' ? { ...booking, therapyType: undefined } : booking;
   });
 
   serve(bookingRoutes.clients, async ({ caller }) => ({

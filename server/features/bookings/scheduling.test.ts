@@ -46,7 +46,7 @@ describe('rescheduling', () => {
     expect(await starts(family, therapist, { moving: session.id })).toContain(at('10:30'));
 
     const { body } = await move(family, session, at('10:30'));
-    expect(body).toEqual({ ...session, startAt: at('10:30'), endAt: at('11:30') });
+    expect(body).toEqual({ ...session, startAt: at('10:30'), endAt: at('11:30'), revision: 2 });
     expect(await read(therapist, session)).toEqual(body);
   });
 

@@ -1,8 +1,9 @@
 import { isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import type { BookingStatus } from '../../../src/types/bookings';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { BookingStatus, Outcome } from '../../../src/types/bookings';
 import type { TherapyType } from '../../../src/types/therapists';
 import { instant } from '../../platform/columns';
+import { revisionColumn } from '../../platform/revisions';
 import { users } from '../accounts/schema';
 import { children } from '../children/schema';
 
@@ -26,6 +27,11 @@ export const bookings = pgTable(
     endAt: instant().notNull(),
     status: text().$type<BookingStatus>().notNull().default('booked'),
     cancelledBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    outcome: text().$type<Outcome>(),
+    minutes: integer(),
+    /** Someone typed the minutes, so the call no longer adds to them. */
+    minutesCorrected: boolean().notNull().default(false),
+    revision: revisionColumn(),
     roomId: uuid().notNull().defaultRandom(),
     createdAt: instant().notNull(),
   },

@@ -28,7 +28,13 @@ describe('cancelling', () => {
     } = await sessionsOn(3);
     school.clock.set(Date.parse(session.startAt) - 24 * HOUR);
     const reply = await cancel(family, session);
-    expect(reply.body).toEqual({ ...session, status: 'cancelled', cancelledBy: family.user.id });
+    expect(reply.body).toEqual({
+      ...session,
+      status: 'cancelled',
+      cancelledBy: family.user.id,
+      outcome: 'child_absent',
+      revision: 2,
+    });
     expect(await cancel(family, session)).toEqual(reply);
     expect((await cancel(therapist, session)).status).toBe(422);
   });
@@ -98,14 +104,14 @@ describe('lists', () => {
     expect([status, Object.keys(body.fields)]).toEqual([422, ['cursor']]);
   });
 
-  test('a client shows the earliest session without a note, and then the latest held', async () => {
+  test('a client shows the first session, then the earliest without a note, then the latest', async () => {
     const {
       therapist,
       sessions: [cancelled, first, second],
     } = await sessionsOn(2, 3, 4, 9);
     const clients = async () => (await school.call(therapist, routes.clients)).items;
     await cancel(therapist, cancelled);
-    expect(await clients()).toEqual([]);
+    expect(await clients()).toMatchObject([{ session: { id: first.id }, notesDue: 0 }]);
 
     school.clock.set(second.endAt);
     expect(await clients()).toMatchObject([

@@ -2,6 +2,7 @@ import { canJoin } from '../../../src/rules/sessions';
 import type { ServerEnding } from '../../../src/types/signalling';
 import type { Clock } from '../../platform/clock';
 import type { Db } from '../../platform/database/openDatabase';
+import { recordStay } from './attendance';
 import type { Admission } from './attendSocket';
 import { selectParticipant, visitOf, type Claim, type Participant } from './participants';
 import { findToken } from './passes';
@@ -26,6 +27,7 @@ export async function admit(
   return {
     bookingId: claim.bookingId,
     visit: visitOf(verdict, token),
+    stay: recordStay(db, clock, { bookingId: claim.bookingId, userId: verdict.userId }),
     async recheck() {
       const latest = await judge(db, claim, clock());
       return typeof latest === 'string' ? latest : null;

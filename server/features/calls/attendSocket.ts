@@ -10,6 +10,7 @@ import {
 } from '../../../src/types/signalling';
 import { digest } from '../../platform/secrets';
 import type { Visit } from '../../providers/video/grants';
+import type { Stay } from './attendance';
 import type { Rooms, Seat } from './Rooms';
 
 export const MAX_MESSAGE_BYTES = 64 * 1024;
@@ -24,6 +25,7 @@ const INTERNAL_ERROR = 1011;
 export interface Admission {
   bookingId: string;
   visit: Visit;
+  stay: Stay;
   /** Why this person must leave now, if they must. */
   recheck(): Promise<ServerEnding | null>;
 }
@@ -50,6 +52,7 @@ export function attendSocket(
   { rooms, admit, newRoomToken, onError }: Door,
 ): void {
   let seat: Seat | undefined;
+  let stay: Stay | undefined;
   let renew: (() => Promise<void>) | undefined;
   let greeted = false;
   let answeredPing = true;
@@ -62,6 +65,7 @@ export function attendSocket(
   function release(forGood: boolean): void {
     clearTimeout(helloTimeout);
     intervals.forEach(clearInterval);
+    stay?.end();
     if (seat) rooms.leave(seat, forGood);
   }
 
@@ -84,6 +88,7 @@ export function attendSocket(
   const send: Seat['send'] = (message) => {
     if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
     else socket.send(JSON.stringify(message));
+    stay?.follow(message);
   };
 
   function beat(): void {
@@ -111,6 +116,7 @@ export function attendSocket(
       };
     }
     seat = { bookingId, userId: visit.userId, joinId: digest(token), resuming, send, end };
+    stay = admission.stay;
     rooms.enter(seat);
   }
 

@@ -1,15 +1,16 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { canJoin, joinWindow } from '../../../src/rules/sessions';
 import { HOUR, SECOND } from '../../../src/rules/time';
 import type { CallPlace } from '../../../src/types/calls';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
 import { enforce, found } from '../../platform/Refusal';
+import { next } from '../../platform/revisions';
 import type { Visit } from '../../providers/video/grants';
 import { bookings } from '../bookings/schema';
+import { recordJoin } from './attendance';
 import { selectParticipant, visitOf, type Claim } from './participants';
 import { issuePass } from './passes';
-import { attendances } from './schema';
 
 const TICKET_LIFE = 60 * SECOND;
 
@@ -36,17 +37,20 @@ export async function joinCall(
 ): Promise<{ place: CallPlace; visit: Visit }> {
   const { bookingId } = claim;
   const session = await lockJoinable(tx, claim, now);
-  await tx
-    .update(bookings)
-    .set({ status: 'in_call' })
-    .where(and(eq(bookings.id, bookingId), inArray(bookings.status, ['booked', 'no_show'])));
-  await tx
-    .insert(attendances)
-    .values({ bookingId, userId: session.userId, joinedAt: iso(now) })
-    .onConflictDoNothing();
+  const isParent = session.userId === session.parentId;
+  // Whoever was recorded as absent has come after all.
+  const absence = isParent ? 'child_absent' : 'therapist_absent';
+  const cameLate = session.outcome === absence && now < Date.parse(session.endAt);
+  if (cameLate || session.status === 'booked' || session.status === 'no_show') {
+    const outcome = cameLate ? null : session.outcome;
+    await tx
+      .update(bookings)
+      .set({ status: 'in_call', outcome, revision: next(bookings.revision) })
+      .where(eq(bookings.id, bookingId));
+  }
+  await recordJoin(tx, { bookingId, userId: session.userId }, now);
 
   const expiresAt = iso(joinWindow(session).closesAt + TOKEN_GRACE);
-  const isParent = session.userId === session.parentId;
   const token = await issuePass(tx, { ...claim, kind: 'token', expiresAt });
   const place: CallPlace = {
     bookingId,

@@ -29,6 +29,7 @@ export function selectParticipant(db: Db | Tx, { bookingId, signInId }: Claim, n
       startAt: bookings.startAt,
       endAt: bookings.endAt,
       status: bookings.status,
+      outcome: bookings.outcome,
       roomId: bookings.roomId,
       parentName: parents.displayName,
       therapistName: therapists.displayName,

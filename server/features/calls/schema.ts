@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/columns';
 import { signIns, users } from '../accounts/schema';
 import { bookings } from '../bookings/schema';
@@ -14,6 +14,10 @@ export const attendances = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     joinedAt: instant().notNull(),
+    /** Kept a little ahead while they are in the call, so that it lapses if their process dies. */
+    presentUntil: instant(),
+    /** For how long they have been in the call with the other side. */
+    secondsTogether: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.bookingId, table.userId] }), index().on(table.userId)],
 );

@@ -68,6 +68,31 @@ async function enter(who, { at = session, ...options } = {}) {
   return { ...device, greeting: await device.next() };
 }
 
+const sessionNow = () => school.call(therapist, bookingRoutes.booking, session);
+
+test('a call is active only while someone is in it', async () => {
+  const host = await enter(therapist);
+  expect(await sessionNow()).toMatchObject({ status: 'in_call', callActive: true });
+  host.socket.close(HANG_UP_CODE);
+  await expect
+    .poll(sessionNow, { timeout: 30_000 })
+    .toMatchObject({ callActive: false, therapistJoined: true });
+});
+
+test("a note's minutes are the time that both sides were connected, also after it was saved", async () => {
+  const parent = await enter(family);
+  school.clock.advance(7 * MINUTE);
+  const host = await enter(therapist);
+  await parent.next();
+  await school.note(therapist, booking);
+  school.clock.advance(41 * MINUTE);
+  parent.socket.close(HANG_UP_CODE);
+  expect(await host.next()).toEqual({ type: 'peerLeft' });
+  await expect
+    .poll(sessionNow, { timeout: 30_000 })
+    .toMatchObject({ outcome: 'held', minutes: 41 });
+});
+
 async function meet(parentOptions) {
   const parent = await enter(family, parentOptions);
   const host = await enter(therapist);

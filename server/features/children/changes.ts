@@ -1,23 +1,15 @@
-import { and, eq, lte, ne, or } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import { checkBirthDate } from '../../../src/rules/birthDate';
-import {
-  MAX_CHILDREN,
-  type Child,
-  type ChildInput,
-  type childRoutes,
-} from '../../../src/types/children';
+import { MAX_CHILDREN, type Child, type childRoutes } from '../../../src/types/children';
 import type { ParsedInput } from '../../../src/types/route';
 import type { Caller } from '../../platform/access';
-import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
 import { invalidField, Refusal } from '../../platform/Refusal';
-import { users } from '../accounts/schema';
-import { cancelComing } from '../bookings/cancel';
-import { bookings } from '../bookings/schema';
-import { files } from '../files/schema';
-import { replaceGoals } from './goals';
-import { childFor, lockChild } from './records';
-import { children } from './schema';
+import { alreadyHas, needsSaving } from '../../platform/revisions';
+import { lockUser } from '../accounts/users';
+import { changesToReach, goalsOf, saveGoals } from './goals';
+import { childFor, isScored, lockChild } from './records';
+import { children, goals } from './schema';
 
 function enforceBirthDate(dateOfBirth: string, now: number): void {
   const verdict = checkBirthDate(dateOfBirth, now);
@@ -31,7 +23,7 @@ export async function addChild(
   now: number,
 ): Promise<Child> {
   // A parent's additions take turns, so that neither the limit nor a resend can be raced.
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, caller.id)).for('no key update');
+  await lockUser(tx, caller.id);
   const siblings = await tx
     .select({ id: children.id })
     .from(children)
@@ -39,7 +31,7 @@ export async function addChild(
   const isResent = siblings.some((sibling) => sibling.id === id);
   if (id && isResent) return editChild(tx, caller, id, details, now);
 
-  const { goals = [], ...profile } = details;
+  const { goals: wanted = [], ...profile } = details;
   enforceBirthDate(profile.dateOfBirth, now);
   if (siblings.length >= MAX_CHILDREN) {
     throw new Refusal('not_allowed', `An account can hold up to ${MAX_CHILDREN} children.`);
@@ -50,7 +42,7 @@ export async function addChild(
     .onConflictDoNothing()
     .returning({ id: children.id });
   if (!added) throw new Refusal('conflict', 'That id is already in use. Start a new profile.');
-  await replaceGoals(tx, added.id, goals);
+  await saveGoals(tx, added.id, [], changesToReach([], wanted));
   return childFor(tx, caller, added.id, now);
 }
 
@@ -58,40 +50,26 @@ export async function editChild(
   tx: Tx,
   caller: Caller,
   id: string,
-  { goals, ...profile }: Partial<ChildInput>,
+  { goals: wanted, baseRevision, ...profile }: ParsedInput<typeof childRoutes.editChild>['body'],
   now: number,
 ): Promise<Child> {
   const saved = await lockChild(tx, caller, id, now);
-  const { dateOfBirth = saved.dateOfBirth } = profile;
-  // Only a changed date is checked, so that a pupil who has turned 18 can still be edited.
-  if (dateOfBirth !== saved.dateOfBirth) enforceBirthDate(dateOfBirth, now);
-  await tx
-    .update(children)
-    .set({ ...profile, dateOfBirth })
-    .where(eq(children.id, id));
-  if (goals) await replaceGoals(tx, id, goals);
-  return childFor(tx, caller, id, now);
-}
+  const savedGoals = await goalsOf(tx, id);
+  const changes = wanted ? changesToReach(savedGoals, wanted) : [];
+  const unchanged = alreadyHas(saved, profile) && changes.length === 0;
 
-/**
- * Coming sessions stay, cancelled and without the child, so that their therapists see the change.
- * Returns the stored objects that were the child's.
- */
-export async function deleteChild(
-  tx: Tx,
-  caller: Caller,
-  id: string,
-  now: number,
-): Promise<(string | null)[]> {
-  const { photoId } = await lockChild(tx, caller, id, now);
-  const theirs = eq(bookings.childId, id);
-  await cancelComing(tx, theirs, caller.id, now);
-  const isHistory = or(lte(bookings.endAt, iso(now)), ne(bookings.status, 'cancelled'));
-  await tx.delete(bookings).where(and(theirs, isHistory));
-  const removed = await tx
-    .delete(files)
-    .where(eq(files.childId, id))
-    .returning({ objectId: files.objectId });
-  await tx.delete(children).where(eq(children.id, id));
-  return [photoId, ...removed.map((file) => file.objectId)];
+  if (needsSaving({ what: 'profile', revision: saved.revision, baseRevision, unchanged })) {
+    const { dateOfBirth = saved.dateOfBirth } = profile;
+    // Only a changed date is checked, so that a pupil who has turned 18 can still be edited.
+    if (dateOfBirth !== saved.dateOfBirth) enforceBirthDate(dateOfBirth, now);
+    await tx
+      .update(children)
+      .set({ ...profile, revision: saved.revision + 1 })
+      .where(eq(children.id, id));
+    await saveGoals(tx, id, savedGoals, changes);
+    const dropped = changes.filter((goal) => !goal.active).map((goal) => goal.id);
+    if (dropped.length > 0)
+      await tx.delete(goals).where(and(inArray(goals.id, dropped), not(isScored)));
+  }
+  return childFor(tx, caller, id, now);
 }

@@ -1,52 +1,135 @@
-import { and, eq, inArray, notExists } from 'drizzle-orm';
-import type { ChildInput, Goal } from '../../../src/types/children';
+import { randomUUID } from 'node:crypto';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { sameGoal } from '../../../src/rules/goals';
+import {
+  GOAL_LIMIT_HINT,
+  MAX_ACTIVE_GOALS,
+  MAX_GOALS,
+  type ChildInput,
+  type Goal,
+} from '../../../src/types/children';
 import type { Tx } from '../../platform/database/openDatabase';
-import { invalidField } from '../../platform/Refusal';
-import { goalScores } from '../notes/schema';
-import { goals } from './schema';
+import { invalidField, Refusal } from '../../platform/Refusal';
+import { next } from '../../platform/revisions';
+import { isScored } from './records';
+import { children, goals } from './schema';
 
-type GoalInput = ChildInput['goals'][number];
+/** A goal as it is to be. `path` names the field to blame if it cannot be. */
+export interface GoalChange extends Pick<Goal, 'id' | 'title' | 'active'> {
+  path: string;
+}
 
 export const goalsOf = (tx: Tx, childId: string): Promise<Goal[]> =>
-  tx.select().from(goals).where(eq(goals.childId, childId)).orderBy(goals.position);
+  tx
+    // Nested, or Drizzle would leave the table names out of a query on one table.
+    .select({ ...getTableColumns(goals), scored: sql<boolean>`${isScored}` })
+    .from(goals)
+    .where(eq(goals.childId, childId))
+    .orderBy(goals.position);
 
-/** `path` names the field to blame when the goal's id is already in use. */
-export async function addGoal(
+/** Judges only what changes, so that two old goals with the same words block nothing else. */
+function enforceGoalRules(saved: Goal[], changes: GoalChange[]): void {
+  const untouched = saved.filter(({ id }) => !changes.some((change) => change.id === id));
+  if (untouched.length + changes.length > MAX_GOALS) {
+    throw new Refusal(
+      'not_allowed',
+      `A child can have up to ${MAX_GOALS} goals, with the retired ones.`,
+    );
+  }
+  const titles = untouched.filter((goal) => goal.active).map((goal) => goal.title);
+  for (const { title, path } of changes.filter((change) => change.active)) {
+    if (titles.some((other) => sameGoal(other, title))) {
+      throw invalidField(path, 'There is already a goal with these words.');
+    }
+    if (titles.push(title) > MAX_ACTIVE_GOALS) throw invalidField(path, GOAL_LIMIT_HINT);
+  }
+}
+
+/** Every change to goals goes through here, under the child's lock. `saved` are all of theirs. */
+export async function saveGoals(
   tx: Tx,
   childId: string,
-  goal: GoalInput,
-  path: string,
+  saved: Goal[],
+  changes: GoalChange[],
 ): Promise<void> {
-  const [added] = await tx
-    .insert(goals)
-    .values({ ...goal, childId })
-    .onConflictDoNothing()
-    .returning({ id: goals.id });
-  if (!added) throw invalidField(path, 'This goal could not be saved. Remove it and add it again.');
+  enforceGoalRules(saved, changes);
+  for (const { path, id, ...words } of changes) {
+    if (saved.some((goal) => goal.id === id)) {
+      await tx
+        .update(goals)
+        .set({ ...words, revision: next(goals.revision) })
+        .where(eq(goals.id, id));
+      continue;
+    }
+    const added = await tx
+      .insert(goals)
+      .values({ ...words, id, childId })
+      .onConflictDoNothing()
+      .returning({ id: goals.id });
+    if (added.length === 0)
+      throw invalidField(path, 'This goal could not be saved. Remove it and add it again.');
+  }
 }
 
-/** Makes `wanted` the active goals. The others are archived if they have scores, else deleted. */
-export async function replaceGoals(tx: Tx, childId: string, wanted: GoalInput[]): Promise<void> {
-  const unclaimed = new Set(await goalsOf(tx, childId));
-  const namedIds = new Set(wanted.map((goal) => goal.id));
+const reviseChild = (tx: Tx, id: string) =>
+  tx
+    .update(children)
+    .set({ revision: next(children.revision) })
+    .where(eq(children.id, id));
 
+/** For a change to goals alone, which a profile form that is open elsewhere must notice. */
+export async function reviseGoals(
+  tx: Tx,
+  childId: string,
+  saved: Goal[],
+  changes: GoalChange[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  await saveGoals(tx, childId, saved, changes);
+  await reviseChild(tx, childId);
+}
+
+/** From its first score on, rewording a goal needs a question, which an open form has yet to learn. */
+export async function noteFirstScores(tx: Tx, childId: string, scored: Goal[]): Promise<void> {
+  if (scored.length === 0) return;
+  const ids = scored.map(({ id }) => id);
+  await tx
+    .update(goals)
+    .set({ revision: next(goals.revision) })
+    .where(inArray(goals.id, ids));
+  await reviseChild(tx, childId);
+}
+
+/** What it takes to make `wanted` the active goals. */
+export function changesToReach(saved: Goal[], wanted: ChildInput['goals']): GoalChange[] {
+  const unclaimed = new Set(saved);
+  const namedIds = new Set(wanted.map((goal) => goal.id));
+  const changes: GoalChange[] = [];
   for (const [index, goal] of wanted.entries()) {
     // Without an id, the same title means the same goal, so a resend does not split its history.
-    const saved = [...unclaimed].find(({ id, title }) =>
+    const same = [...unclaimed].find(({ id, title }) =>
       goal.id ? id === goal.id : title === goal.title && !namedIds.has(id),
     );
-    if (saved) {
-      unclaimed.delete(saved);
-      await tx.update(goals).set({ title: goal.title, active: true }).where(eq(goals.id, saved.id));
-    } else {
-      await addGoal(tx, childId, goal, `goals.${index}.title`);
+    const path = `goals.${index}.title`;
+    if (goal.id && wanted.findIndex(({ id }) => id === goal.id) < index) {
+      throw invalidField(path, 'List each goal once.');
     }
+    if (same) unclaimed.delete(same);
+    if (same?.active && same.title === goal.title) continue;
+    changes.push({
+      id: same?.id ?? goal.id ?? randomUUID(),
+      title: goal.title,
+      active: true,
+      path,
+    });
   }
-
-  const droppedIds = [...unclaimed].map((goal) => goal.id);
-  if (droppedIds.length === 0) return;
-  const isDropped = inArray(goals.id, droppedIds);
-  const itsScores = tx.select().from(goalScores).where(eq(goalScores.goalId, goals.id));
-  await tx.delete(goals).where(and(isDropped, notExists(itsScores)));
-  await tx.update(goals).set({ active: false }).where(isDropped);
+  const dropped = [...unclaimed].filter((goal) => goal.active);
+  return [...changes, ...dropped.map(retire)];
 }
+
+export const retire = ({ id, title }: Goal): GoalChange => ({
+  id,
+  title,
+  active: false,
+  path: 'goals',
+});

@@ -4,14 +4,21 @@ import { prepareForViewer, visibleChild, type Caller, type Viewer } from '../../
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import type { Given } from '../../platform/database/prepare';
 import { found } from '../../platform/Refusal';
+import { goalScores } from '../notes/schema';
 import { photoUrl } from '../photos/photoUrl';
 import { children, goals } from './schema';
 
 type OneChild = Given<{ id: string; now: number }>;
 
+/** On `goals`. */
+export const isScored = sql<boolean>`exists (
+  select from ${goalScores} where ${goalScores.goalId} = ${goals.id}
+)`;
+
 const itsGoals = sql`(
   select coalesce(json_agg(json_build_object(
-    'id', ${goals.id}, 'childId', ${goals.childId}, 'title', ${goals.title}, 'active', ${goals.active}
+    'id', ${goals.id}, 'childId', ${goals.childId}, 'title', ${goals.title}, 'active', ${goals.active},
+    'scored', ${isScored}, 'revision', ${goals.revision}
   ) order by ${goals.position}), '[]')
   from ${goals} where ${goals.childId} = ${children.id}
 )`;

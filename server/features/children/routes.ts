@@ -1,12 +1,10 @@
 import { childRoutes } from '../../../src/types/children';
 import type { Feature } from '../../platform/Feature';
-import { sweepNow } from '../objects/sweepObjects';
-import { addChild, deleteChild, editChild } from './changes';
+import { addChild, editChild } from './changes';
+import { addGoal, editGoal } from './oneGoal';
 import { childFor, childrenFor } from './records';
 
-export const childrenFeature: Feature = (context) => {
-  const { db, clock, serve } = context;
-
+export const childrenFeature: Feature = ({ db, clock, serve }) => {
   serve(childRoutes.addChild, ({ caller, body }) =>
     db.transaction((tx) => addChild(tx, caller, body, clock())),
   );
@@ -21,8 +19,11 @@ export const childrenFeature: Feature = (context) => {
     db.transaction((tx) => editChild(tx, caller, params.id, body, clock())),
   );
 
-  serve(childRoutes.deleteChild, async ({ caller, params }) => {
-    const objectIds = await db.transaction((tx) => deleteChild(tx, caller, params.id, clock()));
-    await sweepNow(context, objectIds);
-  });
+  serve(childRoutes.addGoal, (call) =>
+    db.transaction((tx) => addGoal(tx, call.caller, call, clock())),
+  );
+
+  serve(childRoutes.editGoal, (call) =>
+    db.transaction((tx) => editGoal(tx, call.caller, call, clock())),
+  );
 };

@@ -1,5 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../platform/columns';
+import { revisionColumn } from '../../platform/revisions';
 import { searchIndex } from '../../platform/search';
 import { users } from '../accounts/schema';
 import { storedObjects } from '../objects/schema';
@@ -16,9 +18,14 @@ export const children = pgTable(
     conditions: text().array().notNull().default([]),
     notes: text().notNull().default(''),
     photoId: uuid().references(() => storedObjects.id),
+    revision: revisionColumn(),
+    notesRevision: revisionColumn(),
+    /** From then on nobody sees the child, who waits for staff to erase them. */
+    deletionRequestedAt: instant(),
   },
   (table) => [
     index().on(table.parentId),
+    index().on(table.deletionRequestedAt, table.id).where(isNotNull(table.deletionRequestedAt)),
     searchIndex('children_name_search', table.name),
     index().on(table.photoId).where(isNotNull(table.photoId)),
   ],
@@ -33,6 +40,7 @@ export const goals = pgTable(
       .references(() => children.id, { onDelete: 'cascade' }),
     title: text().notNull(),
     active: boolean().notNull().default(true),
+    revision: revisionColumn(),
     position: integer().generatedAlwaysAsIdentity(),
   },
   (table) => [index().on(table.childId, table.position)],

@@ -8,6 +8,7 @@ import { accountRoutes } from '../../../src/types/accounts';
 import { availabilityRoutes } from '../../../src/types/availability';
 import { bookingRoutes } from '../../../src/types/bookings';
 import { callRoutes } from '../../../src/types/calls';
+import { childRoutes } from '../../../src/types/children';
 import { BOOKING_PAUSED, deletionRoutes as routes } from '../../../src/types/deletion';
 import { fileRoutes, photoRoutes } from '../../../src/types/files';
 import { noteRoutes } from '../../../src/types/notes';
@@ -177,6 +178,10 @@ async function busyFamily(mark, therapist, hour) {
   await call(family, photoRoutes.saveChildPhoto, { ...of(family.child), body: await sample.png() });
   const ticket = await useAccount(family, mark, session.id);
   const [goal] = family.child.goals;
+  await call(family, fileRoutes.cancelUpload, {
+    params: { id: family.child.id, fileId: randomUUID() },
+  });
+  await school.note(therapist, session, { summary: `First ${mark}` });
   const note = await school.note(therapist, session, {
     summary: mark,
     homeActivities: mark,
@@ -194,9 +199,9 @@ const holding = (entries, traces) =>
 const tablesOf = (entries) => new Set(entries.map((entry) => entry.split(' ')[0]));
 const hashesOf = ({ user: { id, email } }) =>
   [
-    `signInByAccount ${email}`,
-    `guessByEmail sign_in ${email}`,
-    `codeByEmailDaily sign_in ${email}`,
+    `signInByAccount known address ${email}`,
+    `guessByEmail known address sign_in ${email}`,
+    `codeByEmailDaily known address sign_in ${email}`,
     `uploadByAccount ${id}`,
     `ticketByAccount ${id}`,
     `deletionByAccount ${id}`,
@@ -216,7 +221,9 @@ describe('completing', () => {
       expect.arrayContaining(
         `users sign_ins one_time_links code_requests email_codes children goals bookings attendances
         call_passes session_notes goal_scores notifications notification_preferences device_tokens
-        files file_shares file tickets ticket_messages`.split(/\s+/),
+        note_versions known_sources cancelled_uploads files file_shares file tickets ticket_messages`.split(
+          /\s+/,
+        ),
       ),
     );
 
@@ -274,6 +281,19 @@ describe('completing', () => {
     });
     expect(attached.items).toEqual([]);
     expect((await send(family, callRoutes.join, of(family.session))).status).toBe(404);
+  });
+
+  test("leaves no trace of one child, and the rest of the family's account", async () => {
+    const family = await busyFamily('fernsby', await school.therapist(), 13);
+    await call(family, childRoutes.deleteChild, of(family.child));
+    await call(admin, routes.completeChildDeletion, of(family.child));
+
+    const left = await stored();
+    expect(
+      holding(left, [family.child.id, family.session.id, family.file.id, 'Child fernsby']),
+    ).toEqual([]);
+    expect([...tablesOf(holding(left, ['fernsby']))].join()).not.toMatch(/file|note|goal|child/);
+    expect((await call(family, ticketRoutes.myTickets)).items).toHaveLength(1);
   });
 
   async function interruptedBy(remove) {

@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { Tx } from '../../platform/database/openDatabase';
 import { found } from '../../platform/Refusal';
+import { lockLinks } from '../accounts/links';
 import { removeAccount } from '../accounts/removeAccount';
 import { users } from '../accounts/schema';
 import { isSessionOf } from '../bookings/conditions';
@@ -9,6 +10,7 @@ import { children } from '../children/schema';
 import { files } from '../files/schema';
 import { notifications } from '../notifications/schema';
 import { lockTherapist } from '../therapists/profiles';
+import { eraseFiles, lockSessions } from './erasing';
 
 /**
  * Removes the rows of a user who has asked for it. A therapist's sessions and notes belong to the
@@ -16,6 +18,7 @@ import { lockTherapist } from '../therapists/profiles';
  * user's and their children's.
  */
 export async function eraseUser(tx: Tx, userId: string): Promise<string[]> {
+  await lockLinks(tx);
   // A withdrawal either comes before this lock or finds no account.
   const asked = await tx
     .select()
@@ -31,12 +34,7 @@ export async function eraseUser(tx: Tx, userId: string): Promise<string[]> {
     .from(children)
     .where(eq(children.parentId, userId))
     .for('no key update');
-  await tx
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(isSessionOf(userId))
-    .orderBy(bookings.id)
-    .for('no key update');
+  await lockSessions(tx, isSessionOf(userId));
 
   // A therapist must still learn that the time is free. All that stays of the session is when it was.
   const own = tx.select({ id: bookings.id }).from(bookings).where(eq(bookings.parentId, userId));
@@ -46,13 +44,7 @@ export async function eraseUser(tx: Tx, userId: string): Promise<string[]> {
     .where(and(eq(notifications.kind, 'session_cancelled'), inArray(notifications.bookingId, own)));
 
   await tx.delete(bookings).where(eq(bookings.parentId, userId));
-  const removed = await tx
-    .delete(files)
-    .where(eq(files.ownerId, userId))
-    .returning({ objectId: files.objectId });
+  const objectIds = await eraseFiles(tx, eq(files.ownerId, userId));
   await removeAccount(tx, user);
-  return [
-    ...[...profiles, ...theirChildren].flatMap(({ photoId }) => photoId ?? []),
-    ...removed.map(({ objectId }) => objectId),
-  ];
+  return [...[...profiles, ...theirChildren].flatMap(({ photoId }) => photoId ?? []), ...objectIds];
 }

@@ -4,7 +4,6 @@ import type { Page } from '../../../src/types/fields';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { DEFAULT_LIMIT, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
-import { found } from '../../platform/Refusal';
 import { matchesSearch } from '../../platform/search';
 import { countAttempt } from '../accounts/attempts';
 import { users } from '../accounts/schema';
@@ -24,14 +23,10 @@ export async function requestDeletion(tx: Tx, userId: string, now: number): Prom
   if (!user) return findUser(tx, userId);
 
   await countAttempt(tx, 'deletionByAccount', userId, now);
-  await cancelComing(tx, isSessionOf(userId), userId, now);
+  const absence = user.role === 'parent' ? 'child_absent' : 'therapist_absent';
+  await cancelComing(tx, isSessionOf(userId), { by: userId, absence }, now);
   await deletionRequested(tx, now);
   return user;
-}
-
-export async function withdrawDeletion(tx: Tx, userId: string): Promise<User> {
-  const change = tx.update(users).set({ deletionRequestedAt: null }).where(eq(users.id, userId));
-  return found(await change.returning(userColumns), 'account');
 }
 
 export async function listRequests(

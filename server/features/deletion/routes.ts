@@ -1,13 +1,18 @@
+import { childRoutes } from '../../../src/types/children';
 import { deletionRoutes } from '../../../src/types/deletion';
+import type { Tx } from '../../platform/database/openDatabase';
 import type { Feature } from '../../platform/Feature';
 import { Refusal } from '../../platform/Refusal';
 import { reportFault } from '../../platform/reportFault';
-import { sweepObjects } from '../objects/sweepObjects';
+import { changeUser } from '../accounts/users';
+import { sweepNow, sweepObjects } from '../objects/sweepObjects';
+import { deleteChild, eraseChild, listChildDeletions, undoChildDeletion } from './childDeletion';
 import { eraseUser } from './eraseUser';
-import { listRequests, requestDeletion, withdrawDeletion } from './requests';
+import { findErased } from './findErased';
+import { listRequests, requestDeletion } from './requests';
 
 const FILES_REMAIN =
-  'The account is deleted, but some files could not be removed yet. The server will keep trying.';
+  'The record is deleted, but some files could not be removed yet. The server will keep trying.';
 
 export const deletionFeature: Feature = (context) => {
   const { db, clock, serve } = context;
@@ -17,17 +22,46 @@ export const deletionFeature: Feature = (context) => {
   );
 
   serve(deletionRoutes.withdrawDeletion, ({ caller }) =>
-    db.transaction((tx) => withdrawDeletion(tx, caller.id)),
+    changeUser(db, caller.id, { deletionRequestedAt: null }),
   );
 
   serve(deletionRoutes.deletions, ({ query }) => listRequests(db, query));
 
-  serve(deletionRoutes.completeDeletion, async ({ params }) => {
-    const objectIds = await db.transaction((tx) => eraseUser(tx, params.userId));
+  async function complete(erase: (tx: Tx) => Promise<string[]>): Promise<void> {
+    const objectIds = await db.transaction(erase);
     // The rows are gone, so the background sweep finishes this after a failure or a crash.
     await sweepObjects(context, objectIds).catch((error: unknown) => {
       reportFault('removing stored files', error);
       throw new Refusal('unavailable', FILES_REMAIN);
     });
+  }
+
+  serve(deletionRoutes.completeDeletion, ({ params }) =>
+    complete((tx) => eraseUser(tx, params.userId)),
+  );
+
+  serve(childRoutes.deleteChild, async ({ caller, params }) => {
+    await sweepNow(
+      context,
+      await db.transaction((tx) => deleteChild(tx, caller, params.id, clock())),
+    );
   });
+
+  serve(deletionRoutes.myChildDeletions, ({ caller }) =>
+    listChildDeletions(db, { parentId: caller.id }),
+  );
+
+  serve(deletionRoutes.undoChildDeletion, ({ caller, params }) =>
+    db.transaction((tx) => undoChildDeletion(tx, caller, params.id)),
+  );
+
+  serve(deletionRoutes.childDeletions, ({ query }) => listChildDeletions(db, query));
+
+  serve(deletionRoutes.completeChildDeletion, ({ params }) =>
+    complete((tx) => eraseChild(tx, params.id, clock())),
+  );
+
+  serve(deletionRoutes.findErased, async ({ caller, body }) => ({
+    ids: await findErased(db, caller, body.ids),
+  }));
 };

@@ -1,6 +1,3 @@
-import contentDisposition from 'content-disposition';
-import { eq, sql } from 'drizzle-orm';
-import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, readdir, rm, stat, writeFile } from 'node:fs/promises';
@@ -8,11 +5,15 @@ import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
+import contentDisposition from 'content-disposition';
+import { eq, sql } from 'drizzle-orm';
+import fc from 'fast-check';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { checkFile, DOCX, MEGABYTE } from '../../../src/rules/files';
 import { DAY } from '../../../src/rules/time';
 import { childRoutes } from '../../../src/types/children';
+import { deletionRoutes } from '../../../src/types/deletion';
 import { fileRoutes, photoRoutes } from '../../../src/types/files';
 import { therapistRoutes } from '../../../src/types/therapists';
 import { newBucket } from '../../../test/servers/newBucket';
@@ -41,7 +42,11 @@ beforeEach(async () => {
   school.clock.set(MONDAY_MORNING);
   family = await school.family();
 });
-afterEach(() => school.send(family, childRoutes.deleteChild, { params: { id: family.child.id } }));
+afterEach(async () => {
+  const params = { id: family.child.id };
+  await school.send(family, childRoutes.deleteChild, { params });
+  await school.send(await school.admin(), deletionRoutes.completeChildDeletion, { params });
+});
 afterAll(async () => {
   school.app.server.closeAllConnections();
   await school.close();

@@ -6,6 +6,7 @@ import type { Feature } from '../../platform/Feature';
 import { found, notFound } from '../../platform/Refusal';
 import { childFor } from '../children/records';
 import { sweepNow, thumbnailKey } from '../objects/sweepObjects';
+import { cancelUpload } from './cancelUpload';
 import { fileFor, listFiles, selectFile } from './records';
 import { files } from './schema';
 import { shareFile, therapistsOf } from './sharing';
@@ -20,6 +21,13 @@ export const filesFeature: Feature = (context) => {
     serveUpload(fileRoutes.uploadFile, (call) => uploadFile(context, call));
   });
 
+  serve(fileRoutes.cancelUpload, async ({ caller, params }) => {
+    await sweepNow(
+      context,
+      await db.transaction((tx) => cancelUpload(tx, caller, params, clock())),
+    );
+  });
+
   serve(fileRoutes.files, ({ caller, params, query }) =>
     listFiles(db, caller, params.id, query, clock()),
   );
@@ -32,7 +40,7 @@ export const filesFeature: Feature = (context) => {
   serve(fileRoutes.file, ({ caller, params }) => fileFor(db, caller, params.id, clock()));
 
   serve(fileRoutes.shareFile, ({ caller, params, body }) =>
-    db.transaction((tx) => shareFile(tx, caller, params.id, body.sharedWith, clock())),
+    db.transaction((tx) => shareFile(tx, caller, params.id, body, clock())),
   );
 
   serve(fileRoutes.deleteFile, async ({ caller, params }) => {

@@ -1,6 +1,7 @@
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { FileKind } from '../../../src/types/files';
 import { instant } from '../../platform/columns';
+import { revisionColumn } from '../../platform/revisions';
 import { users } from '../accounts/schema';
 import { children } from '../children/schema';
 import { storedObjects } from '../objects/schema';
@@ -23,6 +24,7 @@ export const files = pgTable(
     mime: text().notNull(),
     sizeBytes: integer().notNull(),
     uploadedAt: instant().notNull(),
+    revision: revisionColumn(),
   },
   (table) => [
     index().on(table.childId, table.uploadedAt, table.id),
@@ -45,4 +47,17 @@ export const fileShares = pgTable(
     primaryKey({ name: 'file_shares_pk', columns: [table.fileId, table.therapistId] }),
     index().on(table.therapistId),
   ],
+);
+
+/** An upload that was cancelled may still be on its way. It is turned away when it arrives. */
+export const cancelledUploads = pgTable(
+  'cancelled_uploads',
+  {
+    childId: uuid()
+      .notNull()
+      .references(() => children.id, { onDelete: 'cascade' }),
+    fileId: uuid().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.childId, table.fileId] })],
 );

@@ -1,10 +1,13 @@
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
-import type { ChildTherapist, FileItem } from '../../../src/types/files';
+import { and, eq, inArray, notInArray, or, sql } from 'drizzle-orm';
+import { fileRoutes, type ChildTherapist, type FileItem } from '../../../src/types/files';
+import type { ParsedInput } from '../../../src/types/route';
 import type { Caller } from '../../platform/access';
 import { inCareOf } from '../../platform/access/visibility';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { found, invalidField } from '../../platform/Refusal';
+import { alreadyHas, needsSaving } from '../../platform/revisions';
 import { users } from '../accounts/schema';
+import { holdUsers } from '../accounts/users';
 import { bookings } from '../bookings/schema';
 import { children } from '../children/schema';
 import { isApproved } from '../therapists/profiles';
@@ -39,20 +42,28 @@ export async function shareFile(
   tx: Tx,
   caller: Caller,
   fileId: string,
-  sharedWith: string[],
+  { sharedWith, baseRevision }: ParsedInput<typeof fileRoutes.shareFile>['body'],
   now: number,
 ): Promise<FileItem> {
-  const { childId } = found(await selectFile(tx, caller, fileId, now).for('no key update'), 'file');
+  await holdUsers(tx, [caller.id, ...sharedWith]);
+  found(await selectFile(tx, caller, fileId, now).for('no key update'), 'file');
+  const file = await fileFor(tx, caller, fileId, now);
+  const { childId, revision } = file;
+  const wanted = [...new Set(sharedWith)].sort();
+  const unchanged = alreadyHas(file, { sharedWith: wanted });
+  if (!needsSaving({ what: "file's sharing", revision, baseRevision, unchanged })) return file;
   const current = (await therapistsOf(tx, childId, now)).filter((therapist) => therapist.current);
-  const before = await tx.delete(fileShares).where(eq(fileShares.fileId, fileId)).returning();
-  const eligible = new Set([
-    ...current.map((therapist) => therapist.userId),
-    ...before.map((share) => share.therapistId),
-  ]);
+  const eligible = new Set([...current.map((therapist) => therapist.userId), ...file.sharedWith]);
   if (!sharedWith.every((id) => eligible.has(id))) {
     throw invalidField('sharedWith', "A file can be shared only with this child's therapists.");
   }
-  const shares = [...new Set(sharedWith)].map((therapistId) => ({ fileId, therapistId }));
-  if (shares.length > 0) await tx.insert(fileShares).values(shares);
+  const dropped = notInArray(fileShares.therapistId, wanted);
+  await tx.delete(fileShares).where(and(eq(fileShares.fileId, fileId), dropped));
+  const shares = wanted.map((therapistId) => ({ fileId, therapistId }));
+  if (shares.length > 0) await tx.insert(fileShares).values(shares).onConflictDoNothing();
+  await tx
+    .update(files)
+    .set({ revision: revision + 1 })
+    .where(eq(files.id, fileId));
   return fileFor(tx, caller, fileId, now);
 }

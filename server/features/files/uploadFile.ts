@@ -1,5 +1,5 @@
-import { count, eq, sum } from 'drizzle-orm';
 import { rename, rm } from 'node:fs/promises';
+import { count, eq, sum } from 'drizzle-orm';
 import {
   FILE_KINDS_HINT,
   FILE_SIZE_HINT,
@@ -13,10 +13,11 @@ import type { Db, Tx } from '../../platform/database/openDatabase';
 import type { Call } from '../../platform/http/serve';
 import { Refusal } from '../../platform/Refusal';
 import type { Storage } from '../../providers/storage/Storage';
-import { users } from '../accounts/schema';
+import { lockUser } from '../accounts/users';
 import { childFor, lockChild } from '../children/records';
 import { thumbnailKey, type ObjectContext } from '../objects/sweepObjects';
 import { withNewObject } from '../objects/withNewObject';
+import { refuseIfCancelled } from './cancelUpload';
 import { bindPages } from './media/bindPages';
 import { checkDocument } from './media/checkDocument';
 import type { PictureSource } from './media/convertPicture';
@@ -105,8 +106,9 @@ export async function uploadFile(context: ObjectContext, call: UploadCall): Prom
   async function refer(tx: Tx, objectId: string, stored: Stored): Promise<FileItem> {
     const ownerId = caller.id;
     // A family's uploads take turns here, so that neither the limits nor a resend can be raced.
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, ownerId)).for('no key update');
+    await lockUser(tx, ownerId);
     await lockChild(tx, caller, childId, clock());
+    await refuseIfCancelled(tx, params);
     if (!(await isResent(tx, call))) {
       await enforceRoom(tx, ownerId, stored.sizeBytes);
       const details = { ...stored, name: query.name, uploadedAt: iso(clock()) };

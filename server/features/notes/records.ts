@@ -1,6 +1,7 @@
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
-import type { Progress, SessionNote } from '../../../src/types/notes';
+import type { Chart, NoteVersion, Progress, SessionNote } from '../../../src/types/notes';
 import { prepareForViewer, visibleNote, type Caller } from '../../platform/access';
+import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { prepareSelect, type Given } from '../../platform/database/prepare';
 import { HIGHEST_ID, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
@@ -10,12 +11,12 @@ import { therapistNameOr } from '../bookings/records';
 import { bookings } from '../bookings/schema';
 import { childFor } from '../children/records';
 import { goals } from '../children/schema';
-import { goalScores, sessionNotes } from './schema';
+import { goalScores, noteVersions, sessionNotes } from './schema';
 
 const scores = sql<{ id: string; goalId: string; goalTitle: string; score: number }[]>`(
   select coalesce(json_agg(json_build_object(
     'id', ${goalScores.id}, 'goalId', ${goals.id},
-    'goalTitle', ${goals.title}, 'score', ${goalScores.score}
+    'goalTitle', ${goalScores.goalTitle}, 'score', ${goalScores.score}
   ) order by ${goals.position}), '[]')
   from ${goalScores} join ${goals} on ${goals.id} = ${goalScores.goalId}
   where ${goalScores.noteId} = ${sessionNotes.id}
@@ -60,6 +61,40 @@ const notesOfChild = prepareSelect(
       .limit(limit),
 );
 
+const scoresOfChild = prepareSelect((db, { childId }: Given<{ childId: string }>) =>
+  db
+    .select({
+      goalId: goalScores.goalId,
+      // As JSON, since a row for each of a thousand scores costs far more.
+      points: sql<[milliseconds: number, score: number][]>`json_agg(
+        json_build_array(date_part('epoch', ${bookings.startAt}) * 1000, ${goalScores.score})
+        order by ${bookings.startAt}
+      )`,
+    })
+    .from(bookings)
+    .innerJoin(sessionNotes, eq(sessionNotes.bookingId, bookings.id))
+    .innerJoin(goalScores, eq(goalScores.noteId, sessionNotes.id))
+    .where(eq(bookings.childId, childId))
+    .groupBy(goalScores.goalId)
+    .orderBy(goalScores.goalId),
+);
+
+async function chartsOf(db: Db, childId: string): Promise<Chart[]> {
+  return (await scoresOfChild(db, { childId })).map(({ goalId, points }) => ({
+    goalId,
+    points: points.map(([time, score]) => ({ at: iso(time), score })),
+  }));
+}
+
+export async function findNote(
+  db: Db | Tx,
+  caller: Caller,
+  bookingId: string,
+  now: number,
+): Promise<SessionNote | undefined> {
+  return (await noteOfSession(db, caller, { bookingId, now }))[0];
+}
+
 export async function noteFor(
   db: Db | Tx,
   caller: Caller,
@@ -67,6 +102,20 @@ export async function noteFor(
   now: number,
 ): Promise<SessionNote> {
   return found(await noteOfSession(db, caller, { bookingId, now }), 'note');
+}
+
+export async function historyOf(
+  db: Db,
+  caller: Caller,
+  bookingId: string,
+  now: number,
+): Promise<NoteVersion[]> {
+  const { id } = await noteFor(db, caller, bookingId, now);
+  return db
+    .select()
+    .from(noteVersions)
+    .where(eq(noteVersions.noteId, id))
+    .orderBy(desc(noteVersions.revision));
 }
 
 export async function progressFor(
@@ -98,5 +147,13 @@ export async function progressFor(
       recordedAt: note.sessionAt,
     })),
   );
-  return { goals: child.goals, scores: points, notes, nextCursor };
+  const charts = cursor ? undefined : await chartsOf(db, childId);
+  return {
+    goals: child.goals,
+    notesRevision: child.notesRevision,
+    charts,
+    scores: points,
+    notes,
+    nextCursor,
+  };
 }

@@ -1,6 +1,6 @@
 import { noteRoutes } from '../../../src/types/notes';
 import type { Feature } from '../../platform/Feature';
-import { noteFor, progressFor } from './records';
+import { historyOf, noteFor, progressFor } from './records';
 import { saveNote } from './saveNote';
 
 export const notesFeature: Feature = ({ db, clock, serve }) => {
@@ -9,6 +9,10 @@ export const notesFeature: Feature = ({ db, clock, serve }) => {
   );
 
   serve(noteRoutes.note, ({ caller, params }) => noteFor(db, caller, params.id, clock()));
+
+  serve(noteRoutes.noteHistory, async ({ caller, params }) => ({
+    items: await historyOf(db, caller, params.id, clock()),
+  }));
 
   serve(noteRoutes.progress, ({ caller, params, query }) =>
     progressFor(db, caller, params.id, query, clock()),

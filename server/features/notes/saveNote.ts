@@ -1,108 +1,170 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, notInArray, sql } from 'drizzle-orm';
-import { canWriteNote, THERAPIST_ACCESS_AFTER } from '../../../src/rules/sessions';
-import { GOAL_LIMIT_HINT, MAX_ACTIVE_GOALS } from '../../../src/types/children';
-import type { NoteInput, SessionNote } from '../../../src/types/notes';
+import { mayBeAnother } from '../../../src/rules/goals';
+import { canWriteNote } from '../../../src/rules/sessions';
+import type { Booking } from '../../../src/types/bookings';
+import type { Goal } from '../../../src/types/children';
+import { MAX_NOTE_REVISIONS, type NoteInput, type SessionNote } from '../../../src/types/notes';
 import type { Caller } from '../../platform/access';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
 import { enforce, invalidField, notFound, Refusal } from '../../platform/Refusal';
-import { bookingFor, lockBooking } from '../bookings/records';
-import { bookings } from '../bookings/schema';
-import { addGoal, goalsOf } from '../children/goals';
+import { alreadyHas, needsSaving, next } from '../../platform/revisions';
+import { minutesHeld } from '../bookings/outcome';
+import { bookingFor, changeBooking, lockBooking } from '../bookings/records';
+import { goalsOf, noteFirstScores, reviseGoals, type GoalChange } from '../children/goals';
 import { lockChild } from '../children/records';
-import { notePosted } from '../notifications/sessionEvents';
-import { noteFor } from './records';
-import { goalScores, sessionNotes } from './schema';
+import { children } from '../children/schema';
+import { noteSaved } from '../notifications/sessionEvents';
+import { findNote, noteFor } from './records';
+import { goalScores, noteVersions, sessionNotes } from './schema';
 
-/** Returns the ids of all the child's goals, the new ones included. */
-async function addNewGoals(tx: Tx, childId: string, input: NoteInput): Promise<Set<string>> {
-  const saved = await goalsOf(tx, childId);
-  const ids = new Set(saved.map((goal) => goal.id));
-  let active = saved.filter((goal) => goal.active).length;
-  for (const [index, goal] of input.newGoals.entries()) {
-    if (ids.has(goal.id)) continue;
-    const path = `newGoals.${index}.title`;
-    if (++active > MAX_ACTIVE_GOALS) throw invalidField(path, GOAL_LIMIT_HINT);
-    await addGoal(tx, childId, goal, path);
-    ids.add(goal.id);
-  }
-  return ids;
+type Score = SessionNote['scores'][number];
+
+/** One that an earlier send added takes a correction of its words, until someone else changes it. */
+const newGoalsIn = ({ newGoals }: NoteInput, saved: Goal[]): GoalChange[] =>
+  newGoals
+    .map((goal, index) => ({ ...goal, active: true, path: `newGoals.${index}.title` }))
+    .filter(
+      ({ id, title }) =>
+        !saved.some((goal) => goal.id === id && (goal.title === title || goal.revision > 1)),
+    );
+
+function sameContent(note: SessionNote, { summary, homeActivities, scores }: NoteInput): boolean {
+  const given = scores.filter(({ score }) => score !== null);
+  return (
+    alreadyHas(note, { summary, homeActivities }) &&
+    given.length === note.scores.length &&
+    note.scores.every((saved) =>
+      given.some(({ goalId, score }) => alreadyHas(saved, { goalId, score })),
+    )
+  );
 }
 
-function scoresByGoal(input: NoteInput, goalIds: Set<string>): Map<string, number> {
-  const scores = new Map<string, number>();
-  for (const [index, { goalId, score }] of input.scores.entries()) {
+function scoresIn(input: NoteInput, goals: Pick<Goal, 'id' | 'title' | 'scored'>[]): Score[] {
+  const scores: Score[] = [];
+  for (const [index, { goalId, goalTitle, score }] of input.scores.entries()) {
     if (score === null) continue;
     const path = `scores.${index}.score`;
-    if (!goalIds.has(goalId)) {
+    const goal = goals.find(({ id }) => id === goalId);
+    if (!goal) {
       throw invalidField(path, "This goal is no longer on the child's profile. Clear its score.");
     }
-    if (scores.has(goalId)) throw invalidField(path, 'Give each goal one score.');
-    scores.set(goalId, score);
+    if (scores.some((other) => other.goalId === goalId)) {
+      throw invalidField(path, `Give “${goal.title}” one score.`);
+    }
+    if (goalTitle && mayBeAnother(goal, goalTitle)) {
+      throw invalidField(path, `This goal now reads “${goal.title}”. Choose its score again.`);
+    }
+    scores.push({ goalId, goalTitle: goalTitle ?? goal.title, score });
   }
   return scores;
 }
 
-/** Returns whether any score changed. */
+/** A goal that the note already scores keeps its words, unless this very save has `reworded` it. */
 async function replaceScores(
   tx: Tx,
   noteId: string,
-  scores: Map<string, number>,
-): Promise<boolean> {
-  const removed = await tx
+  scores: Score[],
+  reworded: string[],
+): Promise<void> {
+  const goalIds = scores.map(({ goalId }) => goalId).filter((id) => !reworded.includes(id));
+  await tx
     .delete(goalScores)
-    .where(and(eq(goalScores.noteId, noteId), notInArray(goalScores.goalId, [...scores.keys()])))
-    .returning();
-  if (scores.size === 0) return removed.length > 0;
-  const written = await tx
+    .where(and(eq(goalScores.noteId, noteId), notInArray(goalScores.goalId, goalIds)));
+  if (scores.length === 0) return;
+  await tx
     .insert(goalScores)
-    .values([...scores].map(([goalId, score]) => ({ noteId, goalId, score })))
+    .values(scores.map((score) => ({ ...score, noteId })))
     .onConflictDoUpdate({
       target: [goalScores.noteId, goalScores.goalId],
       set: { score: sql`excluded.score` },
-      setWhere: sql`${goalScores.score} <> excluded.score`,
-    })
-    .returning();
-  return removed.length + written.length > 0;
+    });
+}
+
+async function addNote(
+  tx: Tx,
+  booking: Booking,
+  { summary, homeActivities }: NoteInput,
+  now: number,
+): Promise<string> {
+  const id = randomUUID();
+  await tx
+    .insert(sessionNotes)
+    .values({ id, bookingId: booking.id, summary, homeActivities, createdAt: iso(now) });
+  const minutes = booking.minutes ?? (await minutesHeld(tx, booking));
+  await changeBooking(tx, booking, { status: 'completed', outcome: 'held', minutes });
+  return id;
+}
+
+async function correctNote(
+  tx: Tx,
+  saved: SessionNote,
+  { summary, homeActivities }: NoteInput,
+  now: number,
+): Promise<string> {
+  if (saved.revision >= MAX_NOTE_REVISIONS) {
+    throw new Refusal('not_allowed', `A note can be saved up to ${MAX_NOTE_REVISIONS} times.`);
+  }
+  await tx
+    .insert(noteVersions)
+    .values({ ...saved, noteId: saved.id, savedAt: saved.editedAt ?? saved.createdAt });
+  await tx
+    .update(sessionNotes)
+    .set({ summary, homeActivities, editedAt: iso(now), revision: saved.revision + 1 })
+    .where(eq(sessionNotes.id, saved.id));
+  return saved.id;
 }
 
 export async function saveNote(
   tx: Tx,
   caller: Caller,
   bookingId: string,
-  input: NoteInput,
+  { baseRevision, ...input }: NoteInput & { baseRevision?: number },
   now: number,
 ): Promise<SessionNote> {
-  const booking = await bookingFor(tx, caller, bookingId);
-  enforce(canWriteNote(booking, now));
-  if (now >= Date.parse(booking.endAt) + THERAPIST_ACCESS_AFTER) {
-    throw new Refusal('not_allowed', 'A note can be written up to 90 days after its session.');
-  }
-  if (!booking.childId) throw notFound('child');
-  await lockChild(tx, caller, booking.childId, now);
+  const unlocked = await bookingFor(tx, caller, bookingId, now);
+  enforce(canWriteNote(unlocked, now));
+  const { childId } = unlocked;
+  if (!childId) throw notFound('child');
+  await lockChild(tx, caller, childId, now);
   // Judged again under the lock, which may only be taken after the child's.
-  enforce(canWriteNote(await lockBooking(tx, caller, bookingId), now));
+  const booking = await lockBooking(tx, caller, bookingId, now);
+  enforce(canWriteNote(booking, now));
 
-  const scores = scoresByGoal(input, await addNewGoals(tx, booking.childId, input));
-  const { summary, homeActivities } = input;
-  const thisNote = eq(sessionNotes.bookingId, bookingId);
-  const [saved] = await tx.select().from(sessionNotes).where(thisNote);
+  const saved = await findNote(tx, caller, bookingId, now);
+  const goals = await goalsOf(tx, childId);
+  const newGoals = newGoalsIn(input, goals);
+  const reworded = newGoals
+    .map(({ id }) => id)
+    .filter((id) => saved?.scores.some(({ goalId }) => goalId === id));
+  const unchanged = saved !== undefined && sameContent(saved, input) && reworded.length === 0;
+  const changed = needsSaving({
+    what: 'note',
+    revision: saved?.revision ?? 0,
+    baseRevision,
+    unchanged,
+  });
+  await reviseGoals(tx, childId, goals, newGoals);
 
-  if (saved) {
-    const scoresChanged = await replaceScores(tx, saved.id, scores);
-    if (scoresChanged || saved.summary !== summary || saved.homeActivities !== homeActivities) {
-      const edit = { summary, homeActivities, editedAt: iso(now) };
-      await tx.update(sessionNotes).set(edit).where(thisNote);
-    }
-  } else {
-    const id = randomUUID();
+  if (changed) {
+    const scores = scoresIn(input, [
+      ...newGoals.map((goal) => ({ ...goal, scored: false })),
+      ...goals,
+    ]);
+    const noteId = await (saved
+      ? correctNote(tx, saved, input, now)
+      : addNote(tx, booking, input, now));
+    await replaceScores(tx, noteId, scores, reworded);
+    const firstScored = goals.filter(
+      ({ id, scored }) => !scored && scores.some(({ goalId }) => goalId === id),
+    );
+    await noteFirstScores(tx, childId, firstScored);
     await tx
-      .insert(sessionNotes)
-      .values({ id, bookingId, summary, homeActivities, createdAt: iso(now) });
-    await replaceScores(tx, id, scores);
-    await tx.update(bookings).set({ status: 'completed' }).where(eq(bookings.id, bookingId));
-    await notePosted(tx, booking, now);
+      .update(children)
+      .set({ notesRevision: next(children.notesRevision) })
+      .where(eq(children.id, childId));
+    await noteSaved(tx, booking, saved ? 'note_corrected' : 'note_posted', now);
   }
   return noteFor(tx, caller, bookingId, now);
 }

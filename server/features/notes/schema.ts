@@ -1,5 +1,16 @@
-import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { NoteVersion } from '../../../src/types/notes';
 import { instant } from '../../platform/columns';
+import { revisionColumn } from '../../platform/revisions';
 import { bookings } from '../bookings/schema';
 import { goals } from '../children/schema';
 
@@ -13,7 +24,24 @@ export const sessionNotes = pgTable('session_notes', {
   homeActivities: text().notNull(),
   createdAt: instant().notNull(),
   editedAt: instant(),
+  revision: revisionColumn(),
 });
+
+/** What a note said before each correction. */
+export const noteVersions = pgTable(
+  'note_versions',
+  {
+    noteId: uuid()
+      .notNull()
+      .references(() => sessionNotes.id, { onDelete: 'cascade' }),
+    revision: integer().notNull(),
+    summary: text().notNull(),
+    homeActivities: text().notNull(),
+    scores: jsonb().$type<NoteVersion['scores']>().notNull(),
+    savedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.noteId, table.revision] })],
+);
 
 export const goalScores = pgTable(
   'goal_scores',
@@ -25,6 +53,8 @@ export const goalScores = pgTable(
     goalId: uuid()
       .notNull()
       .references(() => goals.id, { onDelete: 'cascade' }),
+    /** The goal's words when it was scored, which a later rewording does not change. */
+    goalTitle: text().notNull(),
     score: integer().notNull(),
   },
   (table) => [

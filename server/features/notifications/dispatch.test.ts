@@ -6,7 +6,9 @@ import { bookingRoutes } from '../../../src/types/bookings';
 import { deletionRoutes } from '../../../src/types/deletion';
 import { notificationKinds, notificationRoutes as routes } from '../../../src/types/notifications';
 import { staffRoutes } from '../../../src/types/staff';
+import { therapistRoutes } from '../../../src/types/therapists';
 import { ticketRoutes } from '../../../src/types/tickets';
+import { sampleProfile } from '../../../test/support/builders';
 import { fcmError, startFirebaseServer } from '../../../test/support/firebaseServer';
 import { MONDAY_MORNING, PASSWORD, schoolOn, startSchool } from '../../../test/support/school';
 import { bookings } from '../bookings/schema';
@@ -86,13 +88,27 @@ test('every kind goes by push and by mail, with no name or health detail', async
   const { id, email } = leaver.user;
   await school.call(admin, staffRoutes.freeAddress, { params: { id }, body: { email } });
   await school.call(leaver, deletionRoutes.requestDeletion);
+  await school.note(therapist, booking, { summary: 'Stammered much less.' });
+  for (const route of [staffRoutes.suspendParent, staffRoutes.reinstateParent]) {
+    await school.call(admin, route, { params: { id: family.user.id } });
+  }
+  const review = (body) =>
+    school.call(admin, therapistRoutes.reviewTherapist, {
+      params: { id: therapist.user.id },
+      body,
+    });
+  for (const verified of [true, false, true]) await review({ verified });
+  await school.call(therapist, accountRoutes.changeName, { body: { displayName: 'Maya Reed' } });
+  for (const status of ['suspended', 'approved', 'rejected'])
+    await review({ status, reason: 'Stammer' });
+  await school.call(therapist, therapistRoutes.saveProfile, { body: sampleProfile });
 
   const mails = [];
   for (const person of [family, therapist, admin]) mails.push(...(await mailsTo(person)));
   const pushes = phones.flatMap(pushesTo);
   expect(new Set(pushes.map(({ data }) => data.kind))).toEqual(new Set(notificationKinds));
   // A freed address was never confirmed, so that one gets no mail.
-  expect([pushes.length, mails.length]).toEqual([14, 13]);
+  expect([pushes.length, mails.length]).toEqual([25, 24]);
   expect(pushesTo(parentPhone).map(({ data }) => data.ticketId)).toContain(ticket.id);
   expect(Object.keys(pushes[0].data)).toEqual(['id', 'kind', 'bookingId']);
   expect(JSON.stringify([pushes, mails])).not.toMatch(/Ari|Dana|Maya|[Ss]peech|Stammer/);

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { HOUR, MINUTE, SECOND } from '../../../src/rules/time';
 import type { Channel } from '../../../src/types/notifications';
 import { iso, type Clock } from '../../platform/clock';
@@ -31,13 +31,16 @@ const FIRST_RETRY = 30 * SECOND;
 const columnsOf = (channel: Channel) =>
   ({ dueAt: `${channel}DueAt`, tries: `${channel}Tries` }) as const;
 
-/** One statement, so no lock is held while the network is used. */
+/**
+ * One statement, so no lock is held while the network is used. What has expired is left as it is,
+ * since the clock may be wrong.
+ */
 function claim(db: Db, { channel, batch }: Sender, now: number): Promise<Due[]> {
   const { dueAt, tries } = columnsOf(channel);
   const due = db
     .select({ id: notifications.id })
     .from(notifications)
-    .where(lte(notifications[dueAt], iso(now)))
+    .where(and(lte(notifications[dueAt], iso(now)), gt(notifications.expiresAt, iso(now))))
     .orderBy(notifications[dueAt])
     .limit(batch)
     .for('update', { skipLocked: true });
@@ -91,6 +94,20 @@ async function settle(
   }
 }
 
+/** Takes what expired unsent out of the queue. */
+export async function giveUpExpired(db: Db, now: number): Promise<void> {
+  const isQueued = or(isNotNull(notifications.pushDueAt), isNotNull(notifications.emailDueAt));
+  const expired = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(and(isQueued, lte(notifications.expiresAt, iso(now))))
+    .for('update', { skipLocked: true });
+  await db
+    .update(notifications)
+    .set({ pushDueAt: null, emailDueAt: null })
+    .where(inArray(notifications.id, expired));
+}
+
 /** Sends all that is due on one channel. Any number of processes may do so at once. */
 export async function dispatch(
   db: Db,
@@ -103,8 +120,7 @@ export async function dispatch(
     const now = clock();
     const rows = await claim(db, sender, now);
     if (rows.length === 0) break;
-    const useful = rows.filter((row) => Date.parse(row.expiresAt) > now);
-    const failures = await sender.send(useful, now);
+    const failures = await sender.send(rows, now);
     await settle(db, sender.channel, rows, failures, clock());
     for (const { reason } of failures) reasons.add(reason);
     // The embedded database never yields by itself, and requests must be served meanwhile.

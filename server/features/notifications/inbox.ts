@@ -1,8 +1,23 @@
-import { and, desc, eq, gte, isNull, lte, notInArray, or, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  isNull,
+  lt,
+  lte,
+  not,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import * as z from 'zod';
-import { REMINDER_SPENT_AFTER, reminderKinds } from '../../../src/rules/reminders';
+import { DAY, HOUR } from '../../../src/rules/time';
 import type { Page } from '../../../src/types/fields';
-import type { Notification } from '../../../src/types/notifications';
+import type { Notification, NotificationKind } from '../../../src/types/notifications';
 import { prepareForViewer, type Caller, type Viewer } from '../../platform/access';
 import { iso } from '../../platform/clock';
 import { instantAt, type Now } from '../../platform/columns';
@@ -10,10 +25,16 @@ import type { Db } from '../../platform/database/openDatabase';
 import type { Given } from '../../platform/database/prepare';
 import { DEFAULT_LIMIT, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
 import { found } from '../../platform/Refusal';
+import { users } from '../accounts/schema';
 import { bookingsAmong } from '../bookings/records';
 import { notifications } from './schema';
 
 const MOST_COUNTED = 100;
+const KEPT_FOR = 180 * DAY;
+
+const reminderKinds: NotificationKind[] = ['reminder_24h', 'reminder_15m'];
+/** This long after its session starts, a reminder is neither listed nor counted as unread. */
+const REMINDER_SPENT_AFTER = HOUR;
 
 const inboxKey = z.tuple([timeKey.def.items[0], z.int()]);
 const key = sql`(${notifications.at}, ${notifications.position})`;
@@ -32,9 +53,16 @@ type InboxPage = Given<{ beforeTime: string; beforePosition: number; limit: numb
 const entriesOf = prepareForViewer(
   (db, viewer, { beforeTime, beforePosition, limit, now }: InboxPage) =>
     db
-      .select()
+      .select({ ...getTableColumns(notifications), therapistName: users.displayName })
       .from(notifications)
-      .where(and(inInbox(viewer, now), sql`${key} < (${beforeTime}, ${beforePosition})`))
+      .leftJoin(users, eq(users.id, notifications.therapistId))
+      .where(
+        and(
+          inInbox(viewer, now),
+          isStillOfUse(now),
+          sql`${key} < (${beforeTime}, ${beforePosition})`,
+        ),
+      )
       .orderBy(desc(notifications.at), desc(notifications.position))
       .limit(limit),
 );
@@ -58,10 +86,11 @@ export async function listInbox(
   const { items, nextCursor } = toPage(rows, limit, (row) => [row.at, row.position]);
 
   const ids = items.flatMap(({ bookingId }) => bookingId ?? []);
-  const sessions = await bookingsAmong(db, caller, { ids });
+  const sessions = await bookingsAmong(db, caller, { ids, now });
 
   const entry = (row: (typeof rows)[number]) => {
-    const { id, kind, at, readAt, bookingId, ticketId, sessionAt } = row;
+    const { id, kind, at, readAt, bookingId, ticketId, sessionAt, therapistId, therapistName } =
+      row;
     const session = sessions.find((one) => one.id === bookingId);
     return {
       id,
@@ -71,6 +100,9 @@ export async function listInbox(
       bookingId: bookingId ?? undefined,
       ticketId: ticketId ?? undefined,
       sessionAt: sessionAt ?? undefined,
+      movedFrom: row.movedFrom ?? undefined,
+      therapist:
+        therapistId && therapistName ? { id: therapistId, name: therapistName } : undefined,
       session: session && {
         startAt: sessionAt ?? session.startAt,
         therapyType: session.therapyType,
@@ -86,6 +118,16 @@ export async function countUnread(db: Db, caller: Caller, now: number): Promise<
   return (await unreadOf(db, caller, { now })).length;
 }
 
+async function setRead(db: Db, caller: Caller, which: SQL, now: number): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ readAt: iso(now) })
+    .where(and(inInbox(caller, now), isNull(notifications.readAt), which));
+}
+
+export const markSeen = (db: Db, caller: Caller, ids: string[], now: number): Promise<void> =>
+  setRead(db, caller, inArray(notifications.id, ids), now);
+
 export async function markRead(
   db: Db,
   caller: Caller,
@@ -99,9 +141,15 @@ export async function markRead(
     .from(notifications)
     .where(and(thisOne, inInbox(caller, now)));
   const { at, position } = found(rows, 'notification');
-  const which = andEarlier ? sql`${key} <= (${at}, ${position})` : thisOne;
-  await db
-    .update(notifications)
-    .set({ readAt: iso(now) })
-    .where(and(inInbox(caller, now), isNull(notifications.readAt), which));
+  await setRead(db, caller, andEarlier ? sql`${key} <= (${at}, ${position})` : thisOne, now);
+}
+
+/** Skips rows that are in use, so that it never waits while it holds others. */
+export async function pruneInbox(db: Db, now: number): Promise<void> {
+  const old = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(or(lt(notifications.at, iso(now - KEPT_FOR)), not(isStillOfUse(now)!)))
+    .for('update', { skipLocked: true });
+  await db.delete(notifications).where(inArray(notifications.id, old));
 }

@@ -9,6 +9,8 @@ interface Kind {
   usefulFor: number;
 }
 
+const news = (title: string, body: string): Kind => ({ title, body, usefulFor: 7 * DAY });
+
 export const kinds: Record<NotificationKind, Kind> = {
   session_booked: {
     title: 'A session was booked',
@@ -40,6 +42,28 @@ export const kinds: Record<NotificationKind, Kind> = {
     body: 'Open the app to read it.',
     usefulFor: 7 * DAY,
   },
+  note_corrected: news('A session note was corrected', 'Open the app to read it.'),
+  therapist_applied: news('A therapist has applied', 'Open the app to review their profile.'),
+  badge_needs_check: news(
+    'A verified badge needs checking again',
+    'Open the app to see what the therapist has changed.',
+  ),
+  therapist_approved: news(
+    'The school has approved your profile',
+    'Families can book your weekly hours.',
+  ),
+  therapist_rejected: news('The school has not approved your profile', 'Open the app to read why.'),
+  therapist_suspended: news('The school has suspended your account', 'Open the app to read more.'),
+  badge_given: news('You have the verified badge', 'Families see it on your profile.'),
+  badge_removed: news(
+    'Your verified badge was removed',
+    'Open the app to ask the school about it.',
+  ),
+  booking_suspended: news(
+    'The school has paused booking for your account',
+    'Open the app to write to the school.',
+  ),
+  booking_restored: news('You can book sessions again', 'Open the app to choose a time.'),
   ticket_answered: {
     title: 'The school has replied',
     body: 'Open the app to read the reply.',

@@ -13,18 +13,22 @@ export interface Notice {
   at: number;
   bookingId?: string;
   sessionAt?: string;
+  movedFrom?: string;
   ticketId?: string;
+  therapistId?: string;
 }
 
 // As JSON, any number of rows make one statement with one plan.
 const insertAll = prepareChange(
   (_db, { rows }: Given<{ rows: string }>) => sql`
     insert into ${notifications}
-      (user_id, kind, booking_id, ticket_id, session_at, at, push_due_at, email_due_at, expires_at)
-    select "userId", kind, "bookingId", "ticketId", "sessionAt", at, at, at, "expiresAt"
+      (user_id, kind, booking_id, ticket_id, therapist_id, session_at, moved_from,
+        at, push_due_at, email_due_at, expires_at)
+    select "userId", kind, "bookingId", "ticketId", "therapistId", "sessionAt", "movedFrom",
+      at, at, at, "expiresAt"
     from json_to_recordset(${rows}) as notice (
-      "userId" uuid, kind text, "bookingId" uuid, "ticketId" uuid,
-      "sessionAt" timestamptz, at timestamptz, "expiresAt" timestamptz
+      "userId" uuid, kind text, "bookingId" uuid, "ticketId" uuid, "therapistId" uuid,
+      "sessionAt" timestamptz, "movedFrom" timestamptz, at timestamptz, "expiresAt" timestamptz
     )
     on conflict do nothing`,
 );

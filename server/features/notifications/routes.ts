@@ -3,7 +3,7 @@ import { notificationRoutes as routes } from '../../../src/types/notifications';
 import type { Feature } from '../../platform/Feature';
 import { dispatch } from './dispatch';
 import { emailSender } from './emailSender';
-import { countUnread, listInbox, markRead } from './inbox';
+import { countUnread, listInbox, markRead, markSeen } from './inbox';
 import { preferencesOf, savePreferences } from './preferences';
 import { pushSender } from './pushSender';
 import { registerDevice } from './registerDevice';
@@ -22,6 +22,8 @@ export const notificationsFeature: Feature = (context) => {
   serve(routes.markRead, ({ caller, params, body }) =>
     markRead(db, caller, params.id, body.andEarlier, clock()),
   );
+
+  serve(routes.markSeen, ({ caller, body }) => markSeen(db, caller, body.ids, clock()));
 
   serve(routes.preferences, ({ caller }) => preferencesOf(db, caller.id));
 

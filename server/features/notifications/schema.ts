@@ -28,8 +28,11 @@ export const notifications = pgTable(
     kind: text().$type<NotificationKind>().notNull(),
     bookingId: uuid().references(() => bookings.id, { onDelete: 'cascade' }),
     ticketId: uuid().references(() => tickets.id, { onDelete: 'cascade' }),
+    /** Whose application or badge is waiting. */
+    therapistId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     /** The session's start when this was written, which a later move does not change. */
     sessionAt: instant(),
+    movedFrom: instant(),
     at: instant().notNull(),
     readAt: instant(),
     /** Nothing is sent from then on. */
@@ -46,6 +49,7 @@ export const notifications = pgTable(
     index().on(table.userId, table.at, table.position),
     index('notifications_unread').on(table.userId, table.at).where(isNull(table.readAt)),
     index().on(table.bookingId),
+    index().on(table.therapistId).where(isNotNull(table.therapistId)),
     index().on(table.ticketId).where(isNotNull(table.ticketId)),
     index().on(table.pushDueAt).where(isNotNull(table.pushDueAt)),
     index().on(table.emailDueAt).where(isNotNull(table.emailDueAt)),

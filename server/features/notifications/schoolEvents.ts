@@ -32,3 +32,10 @@ export const ticketWaiting = (tx: Tx, ticket: Pick<Ticket, 'id'>, now: number): 
 /** It does not say whose, so that nothing of theirs is left in an admin's inbox afterwards. */
 export const deletionRequested = (tx: Tx, now: number): Promise<void> =>
   tellStaff(tx, { kind: 'deletion_requested', at: now });
+
+export const therapistWaiting = (
+  tx: Tx,
+  therapistId: string,
+  kind: 'therapist_applied' | 'badge_needs_check',
+  now: number,
+): Promise<void> => tellStaff(tx, { kind, therapistId, at: now });

@@ -53,11 +53,15 @@ export function sessionBooked(tx: Tx, session: Session, by: string, now: number)
 export async function sessionMoved(
   tx: Tx,
   session: Session,
+  movedFrom: string,
   by: string,
   now: number,
 ): Promise<void> {
   await removeReminders(tx, [session]);
-  const news = notices(session, 'session_moved', now, by);
+  const news = notices(session, 'session_moved', now, by).map((notice) => ({
+    ...notice,
+    movedFrom,
+  }));
   await notify(tx, [...news, ...comingReminders(session, now)]);
 }
 
@@ -73,8 +77,12 @@ export async function sessionsCancelled(
   await notify(tx, news);
 }
 
-export const notePosted = (tx: Tx, session: Session, now: number): Promise<void> =>
-  notify(tx, notices(session, 'note_posted', now, session.therapistId));
+export const noteSaved = (
+  tx: Tx,
+  session: Session,
+  kind: 'note_posted' | 'note_corrected',
+  now: number,
+): Promise<void> => notify(tx, notices(session, kind, now, session.therapistId));
 
 /** Coming sessions that were stored without reminders, as release 0.1.0 did, get them here. */
 export async function addMissingReminders(tx: Tx, now: number): Promise<void> {

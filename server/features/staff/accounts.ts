@@ -5,11 +5,11 @@ import type { Page } from '../../../src/types/fields';
 import { NO_ADDRESS, type AccountsQuery } from '../../../src/types/staff';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { DEFAULT_LIMIT, readCursor, toPage } from '../../platform/paging';
-import { found, Refusal } from '../../platform/Refusal';
+import { Refusal } from '../../platform/Refusal';
 import { matchesSearch } from '../../platform/search';
 import { passwordLinkFor } from '../accounts/links';
 import { emailCodes, oneTimeLinks, users } from '../accounts/schema';
-import { hasRole, nameAndAddress, userColumns } from '../accounts/users';
+import { hasRole, lockUser, nameAndAddress, userColumns } from '../accounts/users';
 import { notify } from '../notifications/notify';
 import { byName, nameKey } from '../therapists/directory';
 
@@ -33,15 +33,6 @@ export async function listAccounts(
   return toPage(rows, limit, (row) => [row.displayName, row.id]);
 }
 
-async function lockAccount(tx: Tx, id: string): Promise<User> {
-  const rows = await tx
-    .select(userColumns)
-    .from(users)
-    .where(eq(users.id, id))
-    .for('no key update');
-  return found(rows, 'account');
-}
-
 async function endPasswordLinks(tx: Tx, userId: string): Promise<void> {
   await tx
     .delete(oneTimeLinks)
@@ -50,7 +41,7 @@ async function endPasswordLinks(tx: Tx, userId: string): Promise<void> {
 
 /** Only the newest works, so a link that went astray is ended by making another. */
 export async function makePasswordLink(tx: Tx, userId: string, now: number): Promise<string> {
-  await lockAccount(tx, userId);
+  await lockUser(tx, userId);
   await endPasswordLinks(tx, userId);
   await notify(tx, [{ userId, kind: 'password_link_made', at: now }]);
   return passwordLinkFor(tx, userId, now);
@@ -63,7 +54,7 @@ export async function freeAddress(
   address: string,
   now: number,
 ): Promise<User> {
-  const user = await lockAccount(tx, userId);
+  const user = await lockUser(tx, userId);
   if (user.email !== address)
     throw new Refusal('conflict', 'This account has another address now.');
   if (user.emailConfirmedAt) {

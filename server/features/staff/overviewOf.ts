@@ -2,21 +2,25 @@ import { count, eq, isNotNull, min } from 'drizzle-orm';
 import type { Overview } from '../../../src/types/staff';
 import type { Db } from '../../platform/database/openDatabase';
 import { users } from '../accounts/schema';
+import { children } from '../children/schema';
 import { therapistProfiles } from '../therapists/schema';
 import { tickets } from '../tickets/schema';
 
+const deletionsIn = (db: Db, table: typeof users | typeof children) =>
+  db
+    .select({ count: count(), first: min(table.deletionRequestedAt) })
+    .from(table)
+    .where(isNotNull(table.deletionRequestedAt));
+
 export async function overviewOf(db: Db): Promise<Overview> {
-  const [requests] = await db
-    .select({ count: count(users.deletionRequestedAt), first: min(users.deletionRequestedAt) })
-    .from(users)
-    .where(isNotNull(users.deletionRequestedAt));
+  const queues = [...(await deletionsIn(db, users)), ...(await deletionsIn(db, children))];
   return {
     pendingTherapists: await db.$count(
       therapistProfiles,
       eq(therapistProfiles.status, 'pending').inlineParams(),
     ),
     openTickets: await db.$count(tickets, eq(tickets.status, 'open').inlineParams()),
-    deletions: requests?.count ?? 0,
-    firstDeletionRequestedAt: requests?.first ?? null,
+    deletions: queues.reduce((total, queue) => total + queue.count, 0),
+    firstDeletionRequestedAt: queues.flatMap(({ first }) => first ?? []).sort()[0] ?? null,
   };
 }

@@ -5,10 +5,12 @@ import type { Tx } from '../../platform/database/openDatabase';
 import type { Feature } from '../../platform/Feature';
 import { createInvitation, LINK_LIFE } from '../accounts/links';
 import { findUser } from '../accounts/users';
+import { cancel } from '../bookings/cancel';
 import { freeAddress, listAccounts, makePasswordLink } from './accounts';
 import { removeAdmin, takeTurn } from './admins';
 import { overviewOf } from './overviewOf';
-import { cancelForFamily, listComing } from './sessions';
+import { listComing } from './sessions';
+import { reinstateParent, suspendParent } from './suspension';
 
 export const staffFeature: Feature = ({ db, clock, settings, serve }) => {
   const inTurn = <Result>(admin: Caller, work: (tx: Tx) => Promise<Result>): Promise<Result> =>
@@ -31,7 +33,7 @@ export const staffFeature: Feature = ({ db, clock, settings, serve }) => {
   serve(staffRoutes.comingSessions, ({ query }) => listComing(db, query, clock()));
 
   serve(staffRoutes.cancelForFamily, ({ caller, params }) =>
-    db.transaction((tx) => cancelForFamily(tx, caller, params.id, clock())),
+    db.transaction((tx) => cancel(tx, caller, params.id, clock())),
   );
 
   serve(staffRoutes.accounts, ({ query }) => listAccounts(db, query));
@@ -44,6 +46,14 @@ export const staffFeature: Feature = ({ db, clock, settings, serve }) => {
 
   serve(staffRoutes.freeAddress, ({ caller, params, body }) =>
     inTurn(caller, (tx) => freeAddress(tx, params.id, body.email, clock())),
+  );
+
+  serve(staffRoutes.suspendParent, ({ caller, params }) =>
+    db.transaction((tx) => suspendParent(tx, caller, params.id, clock())),
+  );
+
+  serve(staffRoutes.reinstateParent, ({ params }) =>
+    db.transaction((tx) => reinstateParent(tx, params.id, clock())),
   );
 
   serve(staffRoutes.inviteAdmin, ({ caller }) =>

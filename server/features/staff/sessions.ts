@@ -1,14 +1,10 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { canCancel } from '../../../src/rules/sessions';
+import { and, sql } from 'drizzle-orm';
 import type { Page } from '../../../src/types/fields';
 import type { SearchQuery } from '../../../src/types/search';
 import { staffSession, type StaffSession } from '../../../src/types/staff';
-import type { Caller } from '../../platform/access';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db } from '../../platform/database/openDatabase';
 import { DEFAULT_LIMIT, readCursor, timeKey, toPage } from '../../platform/paging';
-import { enforce, found, Refusal } from '../../platform/Refusal';
 import { matchesSearch } from '../../platform/search';
-import { cancelComing } from '../bookings/cancel';
 import { isComing } from '../bookings/conditions';
 import { asOf, namesInBooking, selectBookings } from '../bookings/records';
 import { bookings } from '../bookings/schema';
@@ -19,7 +15,7 @@ export async function listComing(
   now: number,
 ): Promise<Page<StaffSession>> {
   const after = readCursor(cursor, timeKey);
-  const rows = await selectBookings(db)
+  const rows = await selectBookings(db, now)
     .where(
       and(
         isComing(now),
@@ -31,22 +27,4 @@ export async function listComing(
     .limit(limit + 1);
   const sessions = rows.map((row) => staffSession.parse(asOf(row, now)));
   return toPage(sessions, limit, (session) => [session.startAt, session.id]);
-}
-
-export async function cancelForFamily(
-  tx: Tx,
-  admin: Caller,
-  id: string,
-  now: number,
-): Promise<StaffSession> {
-  const thisOne = eq(bookings.id, id);
-  const rows = await selectBookings(tx).where(thisOne).for('no key update', { of: bookings });
-  const booking = found(rows, 'session');
-  if (booking.status !== 'cancelled') {
-    enforce(canCancel(booking, admin.role, now));
-    if (Date.parse(booking.endAt) <= now)
-      throw new Refusal('not_allowed', 'This session has ended.');
-    await cancelComing(tx, thisOne, admin.id, now);
-  }
-  return staffSession.parse({ ...booking, status: 'cancelled' });
 }

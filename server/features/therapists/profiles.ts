@@ -21,6 +21,7 @@ const publicColumns = {
   status: therapistProfiles.status,
   verified: therapistProfiles.verified,
   timezone: therapistProfiles.timezone,
+  revision: therapistProfiles.revision,
 };
 
 const privateColumns = {
@@ -34,8 +35,8 @@ export const account = sql`${eq(users.id, therapistProfiles.userId)} and ${hasRo
 
 export const isApproved = eq(therapistProfiles.status, 'approved').inlineParams();
 
-/** On a profile joined to its `account`: approved, and not waiting for their data to be deleted. */
-export const isBookable = sql`(${isApproved} and ${isNull(users.deletionRequestedAt)})`;
+/** On a profile joined to its `account`: approved, with a therapy, and not waiting to be deleted. */
+export const isBookable = sql`(${isApproved} and ${therapistProfiles.therapyTypes} <> '{}' and ${isNull(users.deletionRequestedAt)})`;
 
 export const selectPublicProfiles = (db: Db) =>
   db.select(publicColumns).from(therapistProfiles).innerJoin(users, account);
@@ -47,6 +48,8 @@ export async function privateProfileOf(db: Db | Tx, userId: string): Promise<Pri
   const rows = await selectPrivateProfiles(db).where(eq(therapistProfiles.userId, userId));
   return found(rows, 'therapist');
 }
+
+export type ProfileRow = typeof therapistProfiles.$inferSelect;
 
 const lockProfile = prepareSelect((db, { userId }: Given<{ userId: string }>) =>
   db
@@ -61,9 +64,18 @@ const lockProfile = prepareSelect((db, { userId }: Given<{ userId: string }>) =>
  * processes deadlock on the overlap constraint. Locks are always taken in one order: the therapist,
  * then the child, then bookings by id.
  */
-export async function lockTherapist(
-  tx: Tx,
-  userId: string,
-): Promise<typeof therapistProfiles.$inferSelect> {
+export async function lockTherapist(tx: Tx, userId: string): Promise<ProfileRow> {
   return found(await lockProfile(tx, { userId }), 'therapist');
+}
+
+/** For a profile that is locked. */
+export async function reviseProfile(
+  tx: Tx,
+  { userId, revision }: ProfileRow,
+  change: Partial<ProfileRow>,
+): Promise<void> {
+  await tx
+    .update(therapistProfiles)
+    .set({ ...change, revision: revision + 1 })
+    .where(eq(therapistProfiles.userId, userId));
 }

@@ -1,32 +1,69 @@
 import { eq } from 'drizzle-orm';
-import { sameQualifications } from '../../../src/rules/badge';
-import { REASON_HINT, type PrivateProfile, type Review } from '../../../src/types/therapists';
+import { canApprove, sameQualifications } from '../../../src/rules/badge';
+import {
+  REASON_HINT,
+  type PrivateProfile,
+  type Review,
+  type TherapistStatus,
+} from '../../../src/types/therapists';
 import type { Caller } from '../../platform/access';
 import type { Tx } from '../../platform/database/openDatabase';
-import { invalidField, Refusal } from '../../platform/Refusal';
+import { enforce, invalidField, Refusal } from '../../platform/Refusal';
+import { alreadyHas, needsSaving } from '../../platform/revisions';
 import { cancelComing } from '../bookings/cancel';
 import { bookings } from '../bookings/schema';
-import { lockTherapist, privateProfileOf } from './profiles';
-import { therapistProfiles } from './schema';
+import { notify } from '../notifications/notify';
+import { lockTherapist, privateProfileOf, reviseProfile, type ProfileRow } from './profiles';
+
+const endsAccess = (status: TherapistStatus): boolean =>
+  status === 'rejected' || status === 'suspended';
+
+function decide(saved: ProfileRow, { status, verified = saved.verified, reason }: Review) {
+  return {
+    status,
+    statusReason: status && ((endsAccess(status) && reason) || null),
+    verified: verified && !endsAccess(status ?? saved.status),
+  };
+}
 
 export async function reviewTherapist(
   tx: Tx,
   admin: Caller,
-  therapistId: string,
-  { status, verified, reason, seenQualifications }: Review,
+  userId: string,
+  review: Review,
   now: number,
 ): Promise<PrivateProfile> {
-  const saved = await lockTherapist(tx, therapistId);
+  const { status, verified, reason, seenQualifications, baseRevision } = review;
+  const saved = await lockTherapist(tx, userId);
   if (status === 'rejected' && !reason) throw invalidField('reason', REASON_HINT);
   if (seenQualifications && !sameQualifications(saved.qualifications, seenQualifications)) {
     throw new Refusal('conflict', 'The qualifications have just changed. Please read them again.');
   }
 
-  const endsAccess = status === 'rejected' || status === 'suspended';
-  if (endsAccess) await cancelComing(tx, eq(bookings.therapistId, therapistId), admin.id, now);
-  await tx
-    .update(therapistProfiles)
-    .set({ verified, ...(status && { status, statusReason: (endsAccess && reason) || null }) })
-    .where(eq(therapistProfiles.userId, therapistId));
-  return privateProfileOf(tx, therapistId);
+  const decision = decide(saved, review);
+  const badgeIsBarred = Boolean(verified) && !decision.verified;
+  const unchanged = alreadyHas(saved, decision) && !badgeIsBarred;
+  if (needsSaving({ what: 'therapist', revision: saved.revision, baseRevision, unchanged })) {
+    if (badgeIsBarred)
+      throw new Refusal('not_allowed', 'Approve this therapist before giving the badge.');
+    if (status === 'approved') enforce(canApprove(saved));
+    if (status && endsAccess(status)) {
+      await cancelComing(
+        tx,
+        eq(bookings.therapistId, userId),
+        { by: admin.id, absence: 'therapist_absent' },
+        now,
+      );
+    }
+    await reviseProfile(tx, saved, decision);
+
+    if (status && status !== saved.status) {
+      await notify(tx, [{ userId, kind: `therapist_${status}`, at: now }]);
+    } else if (decision.verified !== saved.verified) {
+      await notify(tx, [
+        { userId, kind: decision.verified ? 'badge_given' : 'badge_removed', at: now },
+      ]);
+    }
+  }
+  return privateProfileOf(tx, userId);
 }

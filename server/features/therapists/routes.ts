@@ -1,33 +1,19 @@
 import { and, eq } from 'drizzle-orm';
-import { sameQualifications } from '../../../src/rules/badge';
 import { therapistRoutes } from '../../../src/types/therapists';
 import type { Feature } from '../../platform/Feature';
 import { found } from '../../platform/Refusal';
 import { findTherapists, listForReview } from './directory';
-import { isBookable, lockTherapist, privateProfileOf, selectPublicProfiles } from './profiles';
+import { saveProfile } from './ownProfile';
+import { isBookable, privateProfileOf, selectPublicProfiles } from './profiles';
 import { reviewTherapist } from './reviewTherapist';
 import { therapistProfiles } from './schema';
-
-const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
 
 export const therapistsFeature: Feature = ({ db, clock, serve }) => {
   serve(therapistRoutes.myProfile, ({ caller }) => privateProfileOf(db, caller.id));
 
   serve(therapistRoutes.saveProfile, ({ caller, body }) =>
     db.transaction(async (tx) => {
-      const saved = await lockTherapist(tx, caller.id);
-      await tx
-        .update(therapistProfiles)
-        .set({
-          ...body,
-          therapyTypes: distinct(body.therapyTypes),
-          supportAreas: distinct(body.supportAreas),
-          languages: distinct(body.languages),
-          qualifications: distinct(body.qualifications),
-          verified: saved.verified && sameQualifications(saved.qualifications, body.qualifications),
-          ...(saved.status === 'rejected' && { status: 'pending', statusReason: null }),
-        })
-        .where(eq(therapistProfiles.userId, caller.id));
+      await saveProfile(tx, caller.id, body, clock());
       return privateProfileOf(tx, caller.id);
     }),
   );

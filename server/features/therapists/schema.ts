@@ -6,6 +6,7 @@ import type {
   TherapistStatus,
   TherapyType,
 } from '../../../src/types/therapists';
+import { revisionColumn } from '../../platform/revisions';
 import { users } from '../accounts/schema';
 import { storedObjects } from '../objects/schema';
 
@@ -27,6 +28,8 @@ export const therapistProfiles = pgTable(
     photoId: uuid().references(() => storedObjects.id),
     /** The zone that all of the weekly hours share; null while there are none. */
     timezone: text(),
+    revision: revisionColumn(),
+    hoursRevision: revisionColumn(),
   },
   (table) => [index().on(table.status), index().on(table.photoId).where(isNotNull(table.photoId))],
 );

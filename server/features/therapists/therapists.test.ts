@@ -30,6 +30,7 @@ test('a therapist is hidden and cannot be booked until approved', async () => {
     ...sampleProfile,
     userId: params.id,
     photoUrl: null,
+    revision: 3,
     displayName: 'Maya Therapist',
     status: 'approved',
     timezone: 'UTC',

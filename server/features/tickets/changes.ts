@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import {
   MAX_MESSAGES,
   type NewMessage,
@@ -10,17 +10,20 @@ import type { Caller } from '../../platform/access';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/openDatabase';
 import { Refusal } from '../../platform/Refusal';
+import { needsSaving, next } from '../../platform/revisions';
 import { countAttempt } from '../accounts/attempts';
+import { holdUsers } from '../accounts/users';
 import { bookingFor } from '../bookings/records';
 import { ticketAnswered, ticketWaiting } from '../notifications/schoolEvents';
 import { lockTicket, messagesOf, type TicketRow } from './records';
 import { ticketMessages, tickets } from './schema';
 
-async function setStatus(tx: Tx, ticket: TicketRow, status: TicketStatus, now: number) {
-  if (ticket.status === status) return;
+/** Every change to a ticket or its messages ends here. */
+async function revise(tx: Tx, ticket: TicketRow, status: TicketStatus, now: number) {
+  const statusAt = ticket.status === status ? ticket.statusAt : iso(now);
   await tx
     .update(tickets)
-    .set({ status, statusAt: iso(now) })
+    .set({ status, statusAt, revision: next(tickets.revision) })
     .where(eq(tickets.id, ticket.id));
 }
 
@@ -34,7 +37,7 @@ async function append(tx: Tx, caller: Caller, ticket: TicketRow, message: NewMes
   if (!added) throw new Refusal('conflict', 'That id is already in use. Write a new message.');
 
   const fromStaff = caller.role === 'admin';
-  await setStatus(tx, ticket, fromStaff ? 'answered' : 'open', now);
+  await revise(tx, ticket, fromStaff ? 'answered' : 'open', now);
   if (fromStaff) await ticketAnswered(tx, ticket, now);
   else if (ticket.status !== 'open') await ticketWaiting(tx, ticket, now);
 }
@@ -57,7 +60,7 @@ async function take(tx: Tx, caller: Caller, ticket: TicketRow, message: NewMessa
         .update(ticketMessages)
         .set({ body: message.body })
         .where(eq(ticketMessages.id, message.id));
-      return;
+      return revise(tx, ticket, 'open', now);
     }
   }
   if (messages.length >= MAX_MESSAGES) {
@@ -73,7 +76,8 @@ export async function createTicket(
   { id, subject, body, bookingId }: NewTicket,
   now: number,
 ): Promise<void> {
-  if (bookingId) await bookingFor(tx, caller, bookingId);
+  await holdUsers(tx, [caller.id]);
+  if (bookingId) await bookingFor(tx, caller, bookingId, now);
   const [ticket] = await tx
     .insert(tickets)
     .values({ id, userId: caller.id, subject, bookingId, statusAt: iso(now), createdAt: iso(now) })
@@ -87,8 +91,12 @@ export async function createTicket(
     return;
   }
   const earlier = await lockTicket(tx, caller, id);
-  if (earlier.subject !== subject)
-    await tx.update(tickets).set({ subject }).where(eq(tickets.id, id));
+  if (earlier.subject !== subject) {
+    await tx
+      .update(tickets)
+      .set({ subject, revision: next(tickets.revision) })
+      .where(eq(tickets.id, id));
+  }
   await take(tx, caller, earlier, { id, body }, now);
 }
 
@@ -102,6 +110,16 @@ export async function replyToTicket(
   await take(tx, caller, await lockTicket(tx, caller, id), message, now);
 }
 
-export async function closeTicket(tx: Tx, caller: Caller, id: string, now: number): Promise<void> {
-  await setStatus(tx, await lockTicket(tx, caller, id), 'closed', now);
+export async function closeTicket(
+  tx: Tx,
+  caller: Caller,
+  id: string,
+  baseRevision: number | undefined,
+  now: number,
+): Promise<void> {
+  const ticket = await lockTicket(tx, caller, id);
+  const unchanged = ticket.status === 'closed';
+  if (needsSaving({ what: 'ticket', revision: ticket.revision, baseRevision, unchanged })) {
+    await revise(tx, ticket, 'closed', now);
+  }
 }

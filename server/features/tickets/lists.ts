@@ -31,10 +31,14 @@ function inOrder(
 export async function ticketsOf(
   db: Db,
   userId: string,
-  { cursor, limit = DEFAULT_LIMIT }: PageQuery,
+  { bookingId, cursor, limit = DEFAULT_LIMIT }: PageQuery & { bookingId?: string },
 ): Promise<Page<TicketSummary>> {
   const key = readCursor(cursor, timeKey);
-  const rows = await inOrder(db, eq(tickets.userId, userId), 'newest', key).limit(limit + 1);
+  const which = and(
+    eq(tickets.userId, userId),
+    bookingId ? eq(tickets.bookingId, bookingId) : undefined,
+  );
+  const rows = await inOrder(db, which, 'newest', key).limit(limit + 1);
   return toPage(rows, limit, keyOf);
 }
 

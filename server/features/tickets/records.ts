@@ -4,6 +4,7 @@ import { visibleBooking, type Caller } from '../../platform/access';
 import type { Db, Tx } from '../../platform/database/openDatabase';
 import { found } from '../../platform/Refusal';
 import { users } from '../accounts/schema';
+import { holdUsers } from '../accounts/users';
 import { asOf, selectBookings } from '../bookings/records';
 import { bookings } from '../bookings/schema';
 import { ticketMessages, tickets } from './schema';
@@ -22,17 +23,17 @@ export const selectTickets = (db: Db | Tx) =>
     .innerJoin(users, eq(users.id, tickets.userId));
 
 /** Staff see every ticket, and anyone else only their own. */
-const visibleTicket = (caller: Caller, id: string): SQL | undefined =>
-  and(eq(tickets.id, id), caller.role === 'admin' ? undefined : eq(tickets.userId, caller.id));
+export const visibleTicket = (caller: Caller): SQL | undefined =>
+  caller.role === 'admin' ? undefined : eq(tickets.userId, caller.id);
+
+const theTicket = (caller: Caller, id: string): SQL | undefined =>
+  and(eq(tickets.id, id), visibleTicket(caller));
 
 /** Holds the ticket until the transaction ends, so that its messages and status change together. */
 export async function lockTicket(tx: Tx, caller: Caller, id: string): Promise<TicketRow> {
-  const rows = await tx
-    .select()
-    .from(tickets)
-    .where(visibleTicket(caller, id))
-    .for('no key update');
-  return found(rows, 'ticket');
+  const select = () => tx.select().from(tickets).where(theTicket(caller, id));
+  await holdUsers(tx, [caller.id, found(await select(), 'ticket').userId]);
+  return found(await select().for('no key update'), 'ticket');
 }
 
 export const messagesOf = (db: Db | Tx, ticketId: string): Promise<TicketMessage[]> =>
@@ -51,7 +52,7 @@ async function sessionOf(
   now: number,
 ): Promise<TicketSession | null> {
   if (!bookingId) return null;
-  const [booking] = await selectBookings(db).where(
+  const [booking] = await selectBookings(db, now).where(
     and(eq(bookings.id, bookingId), caller.role === 'admin' ? undefined : visibleBooking(caller)),
   );
   return booking ? asOf(booking, now) : null;
@@ -63,7 +64,7 @@ export async function ticketFor(
   id: string,
   now: number,
 ): Promise<SupportTicket> {
-  const ticket = found(await selectTickets(db).where(visibleTicket(caller, id)), 'ticket');
+  const ticket = found(await selectTickets(db).where(theTicket(caller, id)), 'ticket');
   return {
     ...ticket,
     session: await sessionOf(db, caller, ticket, now),

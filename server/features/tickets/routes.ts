@@ -25,9 +25,9 @@ export const ticketsFeature: Feature = ({ db, clock, serve }) => {
     }),
   );
 
-  serve(ticketRoutes.closeTicket, ({ caller, params }) =>
+  serve(ticketRoutes.closeTicket, ({ caller, params, body }) =>
     db.transaction(async (tx) => {
-      await closeTicket(tx, caller, params.id, clock());
+      await closeTicket(tx, caller, params.id, body.baseRevision, clock());
       return ticketFor(tx, caller, params.id, clock());
     }),
   );

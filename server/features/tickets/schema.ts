@@ -1,6 +1,7 @@
 import { bigserial, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { TicketStatus } from '../../../src/types/tickets';
 import { instant } from '../../platform/columns';
+import { revisionColumn } from '../../platform/revisions';
 import { searchIndex } from '../../platform/search';
 import { users } from '../accounts/schema';
 import { bookings } from '../bookings/schema';
@@ -17,6 +18,7 @@ export const tickets = pgTable(
     status: text().$type<TicketStatus>().notNull().default('open'),
     statusAt: instant().notNull(),
     createdAt: instant().notNull(),
+    revision: revisionColumn(),
   },
   (table) => [
     index().on(table.userId, table.statusAt, table.id),

@@ -132,7 +132,22 @@ describe('a ticket about a session', () => {
     const names = { childName: 'Ari', therapistName: 'Maya Therapist' };
 
     const { session } = await read(admin, await ask(family, { bookingId: id }));
-    expect(session).toEqual({ id, startAt, endAt, status: 'booked', ...names });
+    const attendance = {
+      parentJoined: false,
+      therapistJoined: false,
+      callActive: false,
+      outcome: null,
+      minutes: null,
+    };
+    expect(session).toEqual({
+      id,
+      startAt,
+      endAt,
+      status: 'booked',
+      revision: 1,
+      ...attendance,
+      ...names,
+    });
 
     const stranger = await school.parent();
     const refused = await school.send(stranger, routes.createTicket, request({ bookingId: id }));

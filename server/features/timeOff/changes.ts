@@ -57,5 +57,10 @@ export async function cancelForTimeOff(
   await lockTherapist(tx, therapistId);
   const period = await periodOf(tx, therapistId, id, now);
   const ids = period.bookings.map((booking) => booking.id);
-  await cancelComing(tx, inArray(bookings.id, ids), therapistId, now);
+  await cancelComing(
+    tx,
+    inArray(bookings.id, ids),
+    { by: therapistId, absence: 'therapist_absent' },
+    now,
+  );
 }

@@ -28,7 +28,7 @@ export async function timeOffOf(
     .from(timeOff)
     .where(and(eq(timeOff.therapistId, therapistId), gte(timeOff.lastDay, today)))
     .orderBy(timeOff.firstDay);
-  const coming = await selectBookings(db)
+  const coming = await selectBookings(db, now)
     .where(and(eq(bookings.therapistId, therapistId), isComing(now)))
     .orderBy(bookings.startAt);
 

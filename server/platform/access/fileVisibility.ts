@@ -2,11 +2,13 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { files, fileShares } from '../../features/files/schema';
 import { therapistProfiles } from '../../features/therapists/schema';
-import { inCareOf, type Viewer } from './visibility';
+import { inCareOf, notDeleted, type Viewer } from './visibility';
 
 /** On `files`. A therapist needs both the child in their care and the file shared with them. */
 export function visibleFile(viewer: Viewer, now: number): SQL {
-  if (viewer.audience === 'parent') return eq(files.ownerId, viewer.id);
+  if (viewer.audience === 'parent') {
+    return sql`(${eq(files.ownerId, viewer.id)} and ${notDeleted(files.childId)})`;
+  }
   if (viewer.audience !== 'therapist') return sql`false`;
   const shared = new QueryBuilder({ casing: 'snake_case' })
     .select({ id: fileShares.fileId })

@@ -1,4 +1,14 @@
-import { and, eq, inArray, ne, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  isNull,
+  ne,
+  sql,
+  type Column,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import { THERAPIST_ACCESS_AFTER } from '../../../src/rules/sessions';
 import { endsAfter } from '../../features/bookings/conditions';
@@ -17,6 +27,13 @@ export interface Viewer {
 
 const nothing = sql`false`;
 
+/** Leaves out a deleted child who waits to be erased. */
+export const notDeleted = (childId: Column): SQL =>
+  sql`not exists (
+    select from ${children} as deleted
+    where deleted.id = ${childId} and deleted.deletion_requested_at is not null
+  )`;
+
 export function inCareOf(therapistId: Viewer['id'] | Column, childId: Column, now: Now): SQL {
   const care = alias(bookings, 'care');
   const clients = new QueryBuilder({ casing: 'snake_case' })
@@ -27,6 +44,7 @@ export function inCareOf(therapistId: Viewer['id'] | Column, childId: Column, no
         eq(care.therapistId, therapistId),
         ne(care.status, 'cancelled'),
         endsAfter(care, now, THERAPIST_ACCESS_AFTER),
+        notDeleted(care.childId),
       ),
     );
   return inArray(childId, clients);
@@ -34,14 +52,18 @@ export function inCareOf(therapistId: Viewer['id'] | Column, childId: Column, no
 
 /** On `bookings`. */
 export function visibleBooking(viewer: Viewer): SQL {
-  if (viewer.audience === 'parent') return eq(bookings.parentId, viewer.id);
+  if (viewer.audience === 'parent') {
+    return sql`(${eq(bookings.parentId, viewer.id)} and ${notDeleted(bookings.childId)})`;
+  }
   if (viewer.audience === 'therapist') return eq(bookings.therapistId, viewer.id);
   return nothing;
 }
 
 /** On `children`: the profile, goals and progress. */
 export function visibleChild(viewer: Viewer, now: Now): SQL {
-  if (viewer.audience === 'parent') return eq(children.parentId, viewer.id);
+  if (viewer.audience === 'parent') {
+    return sql`(${eq(children.parentId, viewer.id)} and ${isNull(children.deletionRequestedAt)})`;
+  }
   if (viewer.audience === 'therapist') return inCareOf(viewer.id, children.id, now);
   return nothing;
 }

@@ -2,8 +2,10 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseUnavailable } from '../database/DatabaseUnavailable';
 import { Refusal } from '../Refusal';
 import { reportFault } from '../reportFault';
+import { sqlState } from '../sqlState';
 
 const FULL_DISK = ['ENOSPC', 'EDQUOT'];
+const FOREIGN_KEY_VIOLATION = '23503';
 
 function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
@@ -19,6 +21,10 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
     return new Refusal('bad_request', 'The request is not valid JSON.');
   }
   if (status < 500) return new Refusal('bad_request', 'The request could not be read.');
+  // Every id is looked up before it is stored, so its row was deleted in between.
+  if (sqlState(error) === FOREIGN_KEY_VIOLATION) {
+    return new Refusal('not_found', 'What this is about has just been deleted.');
+  }
   reportFault(`${request.method} ${request.routeOptions.url}`, error);
   if (isOutage(error)) {
     return new Refusal(

@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { ParsedInput, Route, RouteReply } from '../../../src/types/route';
 import type { Caller } from '../access';
@@ -10,6 +10,7 @@ const MAX_FIELD_ERRORS = 50;
 export type Call<R extends Route> = ParsedInput<R> & {
   caller: R['access'] extends 'public' ? null : Caller;
   request: FastifyRequest;
+  reply: FastifyReply;
 };
 
 export type Serve = <R extends Route>(
@@ -55,6 +56,7 @@ export function serveOn(api: FastifyInstance): Serve {
           body: parse(route.body, request.body ?? {}),
           caller: request.caller,
           request,
+          reply,
         };
         const result = await handler(call as unknown as Call<typeof route>);
         return reply.code(status).send(result);

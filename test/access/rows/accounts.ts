@@ -39,6 +39,12 @@ export const rows: Row[] = [
       return { body: { token, password } };
     },
   },
+  {
+    route: routes.checkLink,
+    allowed: everyone,
+    status: 422,
+    input: () => ({ body: { token: 'no link was made' } }),
+  },
   { route: routes.me, allowed: signedIn },
   { route: routes.changeName, allowed: signedIn, input: () => ({ body: { displayName: 'Lee' } }) },
   {
@@ -48,7 +54,7 @@ export const rows: Row[] = [
     input: () => ({ body: { password } }),
   },
   {
-    route: routes.correctEmail,
+    route: routes.changeEmail,
     allowed: signedIn,
     status: 422,
     input: () => ({ body: { ...newAccount(), password: 'not the password' } }),

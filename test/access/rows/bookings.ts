@@ -41,5 +41,11 @@ export const rows: Row[] = [
       return { params: { id }, body: { startAt: items.at(-2)?.startAt } };
     },
   },
+  {
+    route: routes.setOutcome,
+    allowed: ['therapist', 'admin'],
+    hidden: ['otherTherapist'],
+    input: (world) => ({ ...theSession(world), body: { outcome: 'held', minutes: 40 } }),
+  },
   { route: routes.clients, allowed: ['therapist', 'otherTherapist'] },
 ];

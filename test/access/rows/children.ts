@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { childRoutes as routes } from '../../../src/types/children';
 import { anyParent, parentsAndApproved, theChild, thePair, theParent, type Row } from '../Row';
 
@@ -13,6 +14,19 @@ export const rows: Row[] = [
     route: routes.editChild,
     ...theParent,
     input: (world) => ({ ...theChild(world), body: { notes: 'Likes trains.' } }),
+  },
+  {
+    route: routes.addGoal,
+    ...thePair,
+    input: (world) => ({ ...theChild(world), body: { id: randomUUID(), title: randomUUID() } }),
+  },
+  {
+    route: routes.editGoal,
+    ...thePair,
+    input: ({ parent }) => ({
+      params: { id: parent.child.goals[0]!.id },
+      body: { title: 'Roll the r' },
+    }),
   },
   {
     route: routes.deleteChild,

@@ -1,11 +1,26 @@
 import { deletionRoutes as routes } from '../../../src/types/deletion';
-import { anyParent, anyTherapist, type Row } from '../Row';
+import { anyParent, anyTherapist, signedIn, theChild, theParent, type Row } from '../Row';
 
 const mayAsk = [...anyParent, ...anyTherapist];
 
 export const rows: Row[] = [
   { route: routes.requestDeletion, allowed: mayAsk },
   { route: routes.withdrawDeletion, allowed: mayAsk },
+  { route: routes.myChildDeletions, allowed: anyParent },
+  { route: routes.undoChildDeletion, ...theParent, input: theChild },
+  { route: routes.childDeletions, allowed: ['admin'] },
+  {
+    route: routes.completeChildDeletion,
+    allowed: ['admin'],
+    // The family has not asked for it.
+    status: 404,
+    input: theChild,
+  },
+  {
+    route: routes.findErased,
+    allowed: signedIn,
+    input: ({ session }) => ({ body: { ids: [session.id] } }),
+  },
   { route: routes.deletions, allowed: ['admin'] },
   {
     route: routes.completeDeletion,

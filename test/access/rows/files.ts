@@ -34,6 +34,11 @@ const sharedFile = (bytes?: Buffer) => async (world: World) => {
 
 export const rows: Row[] = [
   { route: fileRoutes.uploadFile, ...theParent, input: upload },
+  {
+    route: fileRoutes.cancelUpload,
+    ...theParent,
+    input: (world) => ({ params: upload(world).params }),
+  },
   { route: fileRoutes.files, ...thePair, input: theChild },
   { route: fileRoutes.childTherapists, ...theParent, input: theChild },
   { route: fileRoutes.file, ...thePair, input: sharedFile() },

@@ -9,5 +9,6 @@ export const rows: Row[] = [
     input: (world) => ({ ...theSession(world), body: { summary: 'A calm session.' } }),
   },
   { route: routes.note, ...thePair, input: theSession },
+  { route: routes.noteHistory, ...thePair, input: theSession },
   { route: routes.progress, ...thePair, input: theChild },
 ];

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { notificationRoutes as routes } from '../../../src/types/notifications';
 import { signedIn, type Row } from '../Row';
 
@@ -13,6 +14,7 @@ export const rows: Row[] = [
       return { params: { id: items[0]!.id }, body: {} };
     },
   },
+  { route: routes.markSeen, allowed: signedIn, input: () => ({ body: { ids: [randomUUID()] } }) },
   { route: routes.preferences, allowed: signedIn },
   { route: routes.savePreferences, allowed: signedIn, input: () => ({ body: { push: true } }) },
   {

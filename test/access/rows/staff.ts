@@ -26,6 +26,8 @@ export const rows: Row[] = [
     input: ({ parent }) => ({ params: { id: parent.user.id } }),
   },
   { route: routes.freeAddress, allowed, input: anAccount },
+  { route: routes.suspendParent, allowed, input: anAccount },
+  { route: routes.reinstateParent, allowed, input: anAccount },
   { route: routes.inviteAdmin, allowed },
   {
     route: routes.removeAdmin,

@@ -1,0 +1,65 @@
+import { and, eq } from 'drizzle-orm';
+import { childRoutes, type Goal } from '../../../src/types/children';
+import type { ParsedInput } from '../../../src/types/route';
+import { visibleChild, type Caller } from '../../platform/access';
+import type { Tx } from '../../platform/database/openDatabase';
+import { found, Refusal } from '../../platform/Refusal';
+import { alreadyHas, needsSaving } from '../../platform/revisions';
+import { goalsOf, retire, reviseGoals } from './goals';
+import { lockChild } from './records';
+import { children, goals } from './schema';
+
+const goalAmong = (all: Goal[], id: string): Goal =>
+  found(
+    all.filter((goal) => goal.id === id),
+    'goal',
+  );
+
+export async function addGoal(
+  tx: Tx,
+  caller: Caller,
+  {
+    params: { id: childId },
+    body: { id, title, replaces, baseRevision },
+  }: ParsedInput<typeof childRoutes.addGoal>,
+  now: number,
+): Promise<Goal> {
+  await lockChild(tx, caller, childId, now);
+  const saved = await goalsOf(tx, childId);
+  const earlier = saved.find((goal) => goal.id === id);
+  if (earlier?.title === title) return earlier;
+  if (earlier?.scored)
+    throw new Refusal('conflict', 'That id is already in use. Add the goal again.');
+
+  const replaced = replaces && !earlier ? [goalAmong(saved, replaces)] : [];
+  for (const { revision } of replaced)
+    needsSaving({ what: 'goal', revision, baseRevision, unchanged: false });
+  await reviseGoals(tx, childId, saved, [
+    { id, title, active: true, path: 'title' },
+    ...replaced.map(retire),
+  ]);
+  return goalAmong(await goalsOf(tx, childId), id);
+}
+
+export async function editGoal(
+  tx: Tx,
+  caller: Caller,
+  { params: { id }, body: { baseRevision, ...change } }: ParsedInput<typeof childRoutes.editGoal>,
+  now: number,
+): Promise<Goal> {
+  const owners = await tx
+    .select({ childId: goals.childId })
+    .from(goals)
+    .innerJoin(children, eq(children.id, goals.childId))
+    .where(and(eq(goals.id, id), visibleChild(caller, now)));
+  const { childId } = found(owners, 'goal');
+  await lockChild(tx, caller, childId, now);
+  const saved = await goalsOf(tx, childId);
+  const goal = goalAmong(saved, id);
+  const unchanged = alreadyHas(goal, change);
+  if (!needsSaving({ what: 'goal', revision: goal.revision, baseRevision, unchanged })) return goal;
+
+  const { title = goal.title, active = goal.active } = change;
+  await reviseGoals(tx, childId, saved, [{ id, title, active, path: 'title' }]);
+  return goalAmong(await goalsOf(tx, childId), id);
+}

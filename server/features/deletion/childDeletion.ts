@@ -1,0 +1,125 @@
+import { and, eq, inArray, isNotNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import type { ChildDeletion } from '../../../src/types/deletion';
+import type { Page } from '../../../src/types/fields';
+import type { SearchQuery } from '../../../src/types/search';
+import type { Caller } from '../../platform/access';
+import { iso } from '../../platform/clock';
+import type { Db, Tx } from '../../platform/database/openDatabase';
+import { DEFAULT_LIMIT, readCursor, timeKey, toPage } from '../../platform/paging';
+import { found } from '../../platform/Refusal';
+import { matchesSearch } from '../../platform/search';
+import { countAttempt } from '../accounts/attempts';
+import { users } from '../accounts/schema';
+import { lockUser, nameAndAddress } from '../accounts/users';
+import { cancelComing } from '../bookings/cancel';
+import { bookings } from '../bookings/schema';
+import { attendances } from '../calls/schema';
+import { children } from '../children/schema';
+import { files } from '../files/schema';
+import { deletionRequested } from '../notifications/schoolEvents';
+import { eraseFiles, lockSessions } from './erasing';
+
+type ChildRow = typeof children.$inferSelect;
+
+const isWaiting = isNotNull(children.deletionRequestedAt);
+
+/** Whether or not the child is deleted. The parent's lock comes first, as for any erasure. */
+async function lockFamily(tx: Tx, which: SQL | undefined, what: string): Promise<ChildRow> {
+  const select = () => tx.select().from(children).where(which);
+  await lockUser(tx, found(await select(), what).parentId);
+  return found(await select().for('no key update'), what);
+}
+
+const lockOwn = (tx: Tx, caller: Caller, id: string): Promise<ChildRow> =>
+  lockFamily(tx, and(eq(children.id, id), eq(children.parentId, caller.id)), 'child');
+
+/**
+ * Coming sessions stay, cancelled and without the child, so that their therapists see the change.
+ * Returns the stored objects that were the child's.
+ */
+async function erase(tx: Tx, { id, photoId }: ChildRow, now: number): Promise<string[]> {
+  const isHistory = or(lte(bookings.startAt, iso(now)), ne(bookings.status, 'cancelled'));
+  await lockSessions(tx, eq(bookings.childId, id));
+  await tx.delete(bookings).where(and(eq(bookings.childId, id), isHistory));
+  const objectIds = await eraseFiles(tx, eq(files.childId, id));
+  await tx.delete(children).where(eq(children.id, id));
+  return photoId ? [photoId, ...objectIds] : objectIds;
+}
+
+/** A child who has had a session has a record that the school answers for, so staff erase it. */
+export async function deleteChild(
+  tx: Tx,
+  caller: Caller,
+  id: string,
+  now: number,
+): Promise<string[]> {
+  const child = await lockOwn(tx, caller, id);
+  if (child.deletionRequestedAt) return [];
+
+  const theirs = eq(bookings.childId, id);
+  const hasStarted = and(lte(bookings.startAt, iso(now)), ne(bookings.status, 'cancelled'));
+  // Also one that a deletion has cut short, or deleting again would pass the school by.
+  const wasJoined = inArray(
+    bookings.id,
+    tx.select({ id: attendances.bookingId }).from(attendances),
+  );
+  const pastSessions = await tx.$count(bookings, and(theirs, or(hasStarted, wasJoined)));
+  await cancelComing(tx, theirs, { by: caller.id, absence: 'child_absent' }, now);
+  if (pastSessions === 0) return erase(tx, child, now);
+
+  await countAttempt(tx, 'childDeletionByAccount', caller.id, now);
+  await tx
+    .update(children)
+    .set({ deletionRequestedAt: iso(now) })
+    .where(eq(children.id, id));
+  await deletionRequested(tx, now);
+  return [];
+}
+
+export async function undoChildDeletion(tx: Tx, caller: Caller, id: string): Promise<void> {
+  await lockOwn(tx, caller, id);
+  await tx.update(children).set({ deletionRequestedAt: null }).where(eq(children.id, id));
+}
+
+export async function eraseChild(tx: Tx, id: string, now: number): Promise<string[]> {
+  return erase(
+    tx,
+    await lockFamily(tx, and(eq(children.id, id), isWaiting), 'deletion request'),
+    now,
+  );
+}
+
+/** Oldest request first. */
+export async function listChildDeletions(
+  db: Db,
+  { parentId, search, cursor, limit = DEFAULT_LIMIT }: SearchQuery & { parentId?: string },
+): Promise<Page<ChildDeletion>> {
+  const after = readCursor(cursor, timeKey);
+  const rows = await db
+    .select({
+      id: children.id,
+      name: children.name,
+      parentName: users.displayName,
+      parentEmail: users.email,
+      deletionRequestedAt: sql`${children.deletionRequestedAt}`.mapWith(
+        children.deletionRequestedAt,
+      ),
+    })
+    .from(children)
+    .innerJoin(users, eq(users.id, children.parentId))
+    .where(
+      and(
+        isWaiting,
+        parentId ? eq(children.parentId, parentId) : undefined,
+        await matchesSearch(db, search, [
+          [children.name, children.id],
+          ...nameAndAddress(children.parentId),
+        ]),
+        after &&
+          sql`(${children.deletionRequestedAt}, ${children.id}) > (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(children.deletionRequestedAt, children.id)
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => [row.deletionRequestedAt, row.id]);
+}
