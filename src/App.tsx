@@ -5,6 +5,7 @@ import { Provider } from 'react-redux';
 import { ConfirmProvider } from './components/ConfirmProvider';
 import { DeviceProviders } from './components/DeviceProviders';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { TapShield } from './components/TapShield';
 import { ToastProvider } from './components/ToastProvider';
 import { useFontsReady } from './components/useFontsReady';
 import { PhotoProvider } from './Screens/navigation/PhotoProvider';
@@ -47,6 +48,7 @@ export function App() {
               </PhotoProvider>
             )}
           </ErrorBoundary>
+          <TapShield />
         </SafeAreaProvider>
       </DeviceProviders>
     </Provider>

@@ -14,6 +14,7 @@ export function AccountSummary({ account }: { account: User }) {
   return (
     <PersonLines person={account}>
       <Tag {...looks[account.role]} />
+      {account.suspendedAt && <Tag label="Suspended" tint="coral" />}
       {account.deletionRequestedAt && <Tag label="Asked for deletion" tint="coral" />}
     </PersonLines>
   );

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
+import { shielded } from './TapShield';
 import { Text } from './Text';
 import { leaf, MIN_TARGET, pressed, space, useColors, useNarrow, type Colors } from './theme';
 
@@ -50,7 +51,7 @@ export function Button({ label, kind = 'primary', icon, busy, disabledReason, ..
         aria-busy={busy}
         accessibilityHint={disabledReason}
         disabled={Boolean(disabledReason)}
-        onPress={busy ? undefined : () => props.onPress()}
+        onPress={busy ? undefined : shielded(props.onPress)}
         style={(state) => [
           shape,
           { backgroundColor: look.fill, borderColor: look.edge },

@@ -91,7 +91,12 @@ export function DayRangePicker({ limits, taken, value, onChange, now }: Props) {
       <Row>
         <View style={styles.arrow}>
           {month > monthOf(limits.firstDay) && (
-            <IconButton icon={ChevronLeft} label="Previous month" onPress={() => turn(-1)} />
+            <IconButton
+              icon={ChevronLeft}
+              label="Previous month"
+              repeats
+              onPress={() => turn(-1)}
+            />
           )}
         </View>
         <Text variant="strong" centered aria-live="polite" style={styles.cell}>
@@ -99,7 +104,7 @@ export function DayRangePicker({ limits, taken, value, onChange, now }: Props) {
         </Text>
         <View style={styles.arrow}>
           {month < monthOf(limits.lastDay) && (
-            <IconButton icon={ChevronRight} label="Next month" onPress={() => turn(1)} />
+            <IconButton icon={ChevronRight} label="Next month" repeats onPress={() => turn(1)} />
           )}
         </View>
       </Row>

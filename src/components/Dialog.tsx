@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import { KeyboardAwareScroll } from './KeyboardAwareScroll';
 import { MostTextScale } from './Pinned';
 import { Stack } from './Stack';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { makeStyles, radius, space, useNarrow } from './theme';
 
@@ -30,6 +31,7 @@ export function Dialog({ title, onClose, children }: Props) {
           </MostTextScale>
         </Stack>
       </KeyboardAwareScroll>
+      <TapShield />
     </Modal>
   );
 }

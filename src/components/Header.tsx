@@ -21,7 +21,7 @@ export function Header({ title, onBack, actions }: Props) {
   return (
     <View ref={useScreenFocus()} style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
       <Row gap="xs" style={[styles.row, { paddingLeft: onBack ? space.xs : space.lg }]}>
-        {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
+        {onBack && <IconButton icon={ArrowLeft} label="Back" repeats onPress={onBack} />}
         <Text
           variant="heading"
           aria-level={1}

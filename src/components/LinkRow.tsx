@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
+import { shielded } from './TapShield';
 import { MIN_TARGET, pressed, space, useNarrow } from './theme';
 
 interface Props {
@@ -24,7 +25,7 @@ export function LinkRow({ picture, children, onPress }: Props) {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={shielded(onPress)}
       style={(state) => [row, state.pressed && pressed]}
     >
       {!narrow && picture}

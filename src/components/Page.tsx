@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Footer } from './Footer';
+import { ShownErrorsContext, useShownErrors } from './form/shownErrors';
 import { KeyboardAwareScroll } from './KeyboardAwareScroll';
 import { Stack } from './Stack';
 import { column, space, useNarrow, useWide } from './theme';
@@ -18,15 +19,27 @@ export function Page({ children, footer }: Props) {
   const narrow = useNarrow();
   // On a desktop a short form's action follows its last field, not the foot of the window.
   const hugs = useWide() && Boolean(footer);
+  const { errors, scroll, content } = useShownErrors();
+
   return (
-    <View style={{ flex: 1 }}>
-      <KeyboardAwareScroll keyboardShouldPersistTaps="handled" style={hugs && { flexGrow: 0 }}>
-        <Stack gap="xl" style={[column, { padding: space.lg, paddingBottom: space.xl + bottom }]}>
-          {children}
-          {narrow && footer ? <Stack gap="sm">{footer}</Stack> : null}
-        </Stack>
-      </KeyboardAwareScroll>
-      {footer && !narrow ? <Footer>{footer}</Footer> : null}
-    </View>
+    <ShownErrorsContext value={errors}>
+      <View style={{ flex: 1 }}>
+        <KeyboardAwareScroll
+          ref={scroll}
+          keyboardShouldPersistTaps="handled"
+          style={hugs && { flexGrow: 0 }}
+        >
+          <Stack
+            ref={content}
+            gap="xl"
+            style={[column, { padding: space.lg, paddingBottom: space.xl + bottom }]}
+          >
+            {children}
+            {narrow && footer ? <Stack gap="sm">{footer}</Stack> : null}
+          </Stack>
+        </KeyboardAwareScroll>
+        {footer && !narrow ? <Footer>{footer}</Footer> : null}
+      </View>
+    </ShownErrorsContext>
   );
 }

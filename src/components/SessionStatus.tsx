@@ -3,9 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Video from 'lucide-react-native/icons/video';
-import { isOver, type Session } from '../rules/sessions';
-import type { BookingStatus } from '../types/bookings';
+import { bothJoined, isOver, statusAt } from '../rules/sessions';
+import type { BookingStatus, Session } from '../types/bookings';
 import { Tag, type TagLook } from './Tag';
+import { outcomeLabels } from './wording/attendance';
 
 const looks: Record<BookingStatus, TagLook> = {
   booked: { label: 'Booked', tint: 'plum', icon: CalendarCheck },
@@ -15,9 +16,26 @@ const looks: Record<BookingStatus, TagLook> = {
   no_show: { label: 'Missed', tint: 'sand', icon: Clock },
 };
 
+const started: TagLook = { label: 'Started', tint: 'plum', icon: Clock };
 const ended: TagLook = { label: 'Ended', tint: 'sand', icon: Clock };
 
+/** The stored status stays `in_call` once anyone has joined, so the rest is read from what is known. */
+function lookOf(session: Session, now: number): TagLook {
+  const { status, outcome } = session;
+  if (status === 'completed' || status === 'cancelled') return looks[status];
+  if (session.callActive && !isOver(session, now)) return looks.in_call;
+  if (outcome)
+    return {
+      label: outcomeLabels[outcome],
+      tint: outcome === 'held' ? 'leaf' : 'sand',
+      icon: Clock,
+    };
+  if (now < Date.parse(session.startAt)) return looks.booked;
+  // "Missed" would blame whoever came.
+  if (status === 'in_call') return bothJoined(session) || isOver(session, now) ? ended : started;
+  return looks[statusAt(session, now)];
+}
+
 export function SessionStatus({ session, now }: { session: Session; now: number }) {
-  const open = session.status === 'booked' || session.status === 'in_call';
-  return <Tag {...(open && isOver(session, now) ? ended : looks[session.status])} />;
+  return <Tag {...lookOf(session, now)} />;
 }

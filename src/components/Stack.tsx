@@ -1,7 +1,9 @@
+import type { Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { space, type Space } from './theme';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: Space;
   /** Takes the room that is left in a row. */
   grow?: boolean;

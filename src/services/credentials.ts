@@ -8,6 +8,8 @@ const service = 'sign-in';
 // The keychain outlives an uninstall and this mark does not, so a reinstall starts signed out.
 const INSTALL_MARK = 'signed-in';
 
+const UNENDED = 'unended-sign-ins';
+
 export const credentials: Credentials = {
   async load() {
     if (!(await AsyncStorage.getItem(INSTALL_MARK))) return null;
@@ -25,4 +27,7 @@ export const credentials: Credentials = {
     await AsyncStorage.removeItem(INSTALL_MARK);
     await Keychain.resetGenericPassword({ service });
   },
+  loadUnended: async () => (await AsyncStorage.getItem(UNENDED))?.split(' ') ?? [],
+  saveUnended: (ids) =>
+    ids.length ? AsyncStorage.setItem(UNENDED, ids.join(' ')) : AsyncStorage.removeItem(UNENDED),
 };

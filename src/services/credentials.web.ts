@@ -1,9 +1,17 @@
 import type { Signed } from '../types/accounts';
 import type { Credentials } from '../types/credentials';
-import { browserArea, isKept, setKept, SIGN_IN_KEY, watchOtherTabs } from './browserStorage';
+import {
+  applyChoice,
+  browserArea,
+  isKept,
+  keepNext,
+  SIGN_IN_KEY,
+  watchOtherTabs,
+} from './browserStorage';
 
 // A lock can reach another tab before a write to storage does, so it is held this much longer.
 const HAND_OVER = 3000;
+const UNENDED = 'unended-sign-ins';
 
 /** Waits until no other tab is at work, or until one has stored a new sign-in. */
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -22,9 +30,13 @@ export const credentials: Credentials = {
   load: async () => JSON.parse(browserArea().getItem(SIGN_IN_KEY) ?? 'null') as Signed | null,
   save: async (signed) => browserArea().setItem(SIGN_IN_KEY, JSON.stringify(signed)),
   clear: async () => browserArea().removeItem(SIGN_IN_KEY),
+  loadUnended: async () => localStorage.getItem(UNENDED)?.split(' ') ?? [],
+  saveUnended: async (ids) =>
+    ids.length ? localStorage.setItem(UNENDED, ids.join(' ')) : localStorage.removeItem(UNENDED),
   tabs: {
     isKept,
-    setKept,
+    keepNext,
+    applyChoice,
     watch: (onChange) => watchOtherTabs(SIGN_IN_KEY, onChange),
     inTurn,
   },

@@ -21,6 +21,7 @@ export const keepsUser = {
 
 export const {
   useLoginMutation,
+  useLinkQuery,
   useRegisterMutation,
   useSetupMutation,
   useResetPasswordMutation,
@@ -37,6 +38,7 @@ export const {
   .injectEndpoints({
     endpoints: (build) => ({
       login: write(build, () => accountRoutes.login, []),
+      link: read(build, () => accountRoutes.checkLink, []),
       register: write(build, () => accountRoutes.register, []),
       setup: write(build, () => accountRoutes.setup, []),
       resetPassword: write(build, () => accountRoutes.resetPassword, []),
@@ -59,7 +61,7 @@ export const {
         'Therapists',
       ]),
       confirmEmail: write(build, () => accountRoutes.confirmEmail, ['Account']),
-      correctEmail: write(build, () => accountRoutes.correctEmail, ['Account']),
+      correctEmail: write(build, () => accountRoutes.changeEmail, ['Account']),
     }),
   })
   .enhanceEndpoints({

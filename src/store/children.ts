@@ -1,6 +1,17 @@
 import { childRoutes } from '../types/children';
-import { api, read, write } from './api';
+import { api, read, write, type Tag } from './api';
 import { withSaved } from './offline/withSaved';
+
+/** All that changes when a child goes or comes back. */
+export const CHILD_TAGS: Tag[] = [
+  'Bookings',
+  'Children',
+  'Deletions',
+  'Files',
+  'Notes',
+  'Notifications',
+  'Slots',
+];
 
 export const childrenApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -8,11 +19,19 @@ export const childrenApi = api.injectEndpoints({
     child: read(build, () => childRoutes.child, ['Children']),
     addChild: write(build, () => childRoutes.addChild, ['Children']),
     editChild: write(build, () => childRoutes.editChild, ['Children', 'Bookings', 'Notes']),
-    deleteChild: write(build, () => childRoutes.deleteChild, ['Children', 'Bookings']),
+    deleteChild: write(build, () => childRoutes.deleteChild, CHILD_TAGS),
+    addGoal: write(build, () => childRoutes.addGoal, ['Children', 'Notes']),
+    editGoal: write(build, () => childRoutes.editGoal, ['Children', 'Notes']),
   }),
 });
 
-export const { useAddChildMutation, useEditChildMutation, useDeleteChildMutation } = childrenApi;
+export const {
+  useAddChildMutation,
+  useEditChildMutation,
+  useDeleteChildMutation,
+  useAddGoalMutation,
+  useEditGoalMutation,
+} = childrenApi;
 
 export const useChildrenQuery = withSaved(
   childrenApi.useChildrenQuery,

@@ -29,6 +29,9 @@ async function signedInDevice() {
     load: async () => credentials.kept,
     save: async (signed) => void (credentials.kept = signed),
     clear: async () => void (credentials.kept = null),
+    unended: [],
+    loadUnended: async () => credentials.unended,
+    saveUnended: async (ids) => void (credentials.unended = ids),
   };
   const onExpired = vi.fn();
   const transport = createTransport(network.url, () => {});
@@ -187,4 +190,17 @@ test.each(['offline', 'silence'])('signing out needs no network (%s)', async (fa
   expect(await client.send({ route: me })).toEqual(refusal);
   expect(network.count(me)).toBe(0);
   expect(await client.restore()).toBeNull();
+});
+
+test('a sign-out made offline reaches the server later, and no token is kept for it', async () => {
+  const { client, credentials, network, family } = await signedInDevice();
+  network.fail('offline');
+  await client.end();
+  await expect.poll(() => network.count(logout), patiently).toBe(1);
+  expect(JSON.stringify(credentials)).not.toContain(family.refreshToken);
+
+  network.mend();
+  await client.sendSignOuts();
+  expect((await school.send(family.accessToken, me)).status).toBe(401);
+  expect(credentials.unended).toEqual([]);
 });

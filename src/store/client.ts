@@ -1,3 +1,4 @@
+import { isPassing } from '../rules/failures';
 import { accountRoutes, type Signed, type User } from '../types/accounts';
 import type { Credentials } from '../types/credentials';
 import type { ApiFailure } from '../types/errors';
@@ -25,6 +26,8 @@ export interface Client {
   restore(): Promise<Signed | null>;
   begin(signed: Signed): Promise<void>;
   end(): Promise<void>;
+  /** Tells the server of the sign-outs that it has not heard of. */
+  sendSignOuts(): Promise<void>;
 }
 
 const SIGNED_OUT: ApiFailure = { code: 'unauthenticated', message: 'Please sign in again.' };
@@ -103,11 +106,23 @@ export function createClient(
     return result && signIn === current ? result : { error: SIGNED_OUT };
   }
 
-  function revoke(signIn: SignIn | null): void {
-    if (!signIn) return;
-    const { refreshToken } = signIn.signed;
+  const unended = (): Promise<string[]> => credentials.loadUnended().catch(() => []);
+
+  async function logOut(body: { refreshToken?: string; signInId?: string }): Promise<void> {
+    const { error } = await transport({ route: accountRoutes.logout, body });
+    if (error && isPassing(error)) return;
+    await credentials.saveUnended((await unended()).filter((id) => id !== body.signInId));
+  }
+
+  async function end(): Promise<void> {
+    const signed = current?.signed;
+    current = null;
+    if (!signed) return;
+    await credentials.clear();
+    const { refreshToken, signInId } = signed;
+    if (signInId) await credentials.saveUnended([...(await unended()), signInId]);
     // Not awaited: signing out must also work offline.
-    void transport({ route: accountRoutes.logout, body: { refreshToken } });
+    void logOut({ refreshToken, signInId });
   }
 
   return {
@@ -129,14 +144,14 @@ export function createClient(
       return signed;
     },
     async begin(signed) {
-      revoke(current);
+      await end();
+      tabs?.applyChoice();
       current = { signed };
       await credentials.save(signed);
     },
-    async end() {
-      revoke(current);
-      current = null;
-      await credentials.clear();
+    end,
+    async sendSignOuts() {
+      for (const signInId of await unended()) await logOut({ signInId });
     },
   };
 }

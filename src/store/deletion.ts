@@ -1,12 +1,17 @@
 import { deletionRoutes } from '../types/deletion';
 import { keepsUser } from './accounts';
-import { api, readPages, write } from './api';
+import { api, read, readPages, write } from './api';
+import { CHILD_TAGS } from './children';
 
 export const {
   useRequestDeletionMutation,
   useWithdrawDeletionMutation,
   useDeletionsInfiniteQuery,
   useCompleteDeletionMutation,
+  useMyChildDeletionsQuery,
+  useUndoChildDeletionMutation,
+  useChildDeletionsInfiniteQuery,
+  useCompleteChildDeletionMutation,
 } = api
   .injectEndpoints({
     endpoints: (build) => ({
@@ -17,6 +22,10 @@ export const {
         'Slots',
       ]),
       withdrawDeletion: write(build, () => deletionRoutes.withdrawDeletion, ['Account']),
+      myChildDeletions: read(build, () => deletionRoutes.myChildDeletions, ['Deletions']),
+      undoChildDeletion: write(build, () => deletionRoutes.undoChildDeletion, CHILD_TAGS),
+      childDeletions: readPages(build, () => deletionRoutes.childDeletions, ['Deletions']),
+      completeChildDeletion: write(build, () => deletionRoutes.completeChildDeletion, CHILD_TAGS),
       deletions: readPages(build, () => deletionRoutes.deletions, ['Deletions']),
       completeDeletion: write(build, () => deletionRoutes.completeDeletion, [
         'Account',

@@ -2,11 +2,21 @@ import { useEffect, useReducer } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { MINUTE } from '../rules/time';
 import type { User } from '../types/accounts';
+import type { Route, RouteInput, RouteReply } from '../types/route';
+import { ask } from './ask';
 import type { AppDispatch } from './createStore';
 import type { AppState } from './reducer';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<AppState>();
+
+export function useAsk(): <R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+) => Promise<RouteReply<R>> {
+  const dispatch = useAppDispatch();
+  return (route, input) => dispatch(ask(route, input));
+}
 
 export const useUser = (): User | null => useAppSelector((state) => state.auth.user);
 

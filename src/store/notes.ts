@@ -3,22 +3,25 @@ import { api, read, readPages } from './api';
 import { latestNotes, savedNotes } from './offline/Saved';
 import { asPages, withSaved } from './offline/withSaved';
 
-/** About two terms of weekly sessions. Scrolling on loads more, and the charts grow with them. */
+/** About two terms of weekly sessions. Scrolling on loads more. */
 export const NOTES_PER_PAGE = 25;
 
 // Notes are sent as drafts: see `sendDraft`.
 export const notesApi = api.injectEndpoints({
   endpoints: (build) => ({
     note: read(build, () => noteRoutes.note, ['Notes']),
+    noteHistory: read(build, () => noteRoutes.noteHistory, ['Notes']),
     progress: readPages(build, () => noteRoutes.progress, ['Notes']),
   }),
 });
+
+export const { useNoteHistoryQuery } = notesApi;
 
 export const useNoteQuery = withSaved(notesApi.useNoteQuery, (saved, { params }) =>
   savedNotes(saved).find((note) => note.bookingId === params.id),
 );
 
-// While the server may still answer, only its first page is shown, so that the charts do not jump.
+// While the server may still answer, only its first page is shown, so that the list does not jump.
 export const useProgressInfiniteQuery = withSaved(
   notesApi.useProgressInfiniteQuery,
   (saved, { params }, failed) => {

@@ -5,6 +5,7 @@ export const {
   useNotificationsInfiniteQuery,
   useUnreadQuery,
   useMarkReadMutation,
+  useMarkSeenMutation,
   usePreferencesQuery,
   useSavePreferencesMutation,
   useRegisterDeviceMutation,
@@ -13,6 +14,7 @@ export const {
     notifications: readPages(build, () => routes.notifications, ['Notifications']),
     unread: read(build, () => routes.unread, ['Notifications']),
     markRead: write(build, () => routes.markRead, ['Notifications']),
+    markSeen: write(build, () => routes.markSeen, ['Notifications']),
     preferences: read(build, () => routes.preferences, ['Notifications']),
     savePreferences: write(build, () => routes.savePreferences, ['Notifications']),
     registerDevice: write(build, () => routes.registerDevice, []),
@@ -21,4 +23,11 @@ export const {
 
 /** A push means that what is on screen may be out of date. */
 export const pushArrived = () =>
-  api.util.invalidateTags(['Notifications', 'Bookings', 'Notes', 'Tickets', 'Deletions']);
+  api.util.invalidateTags([
+    'Notifications',
+    'Bookings',
+    'Notes',
+    'Tickets',
+    'Deletions',
+    'Therapists',
+  ]);

@@ -6,11 +6,11 @@ import type { Thunk } from './Thunk';
 
 export const restoreSignIn =
   (): Thunk =>
-  async (dispatch, _, { client, keeper, transfers }) => {
-    // An app that was killed leaves its downloads behind.
-    await transfers.forget();
+  async (dispatch, getState, { client, keeper, transfers }) => {
     const signed = await client.restore();
     if (signed) await keeper.open(signed.user.id);
+    // An app that was killed leaves its downloads behind.
+    await transfers.forget(getState().uploads.length ? 'downloads' : 'all');
     dispatch(signed ? signedIn(signed.user) : signedOut({ expired: false }));
   };
 
@@ -23,22 +23,24 @@ export const stopStoring =
 export const beginSignIn =
   (signed: Signed): Thunk =>
   async (dispatch, _, { client, keeper, transfers }) => {
+    // Whoever was signed in leaves first, so that nothing of theirs is stored by the next one's choice.
+    await keeper.close('saved');
     await client.begin(signed);
-    await transfers.forget();
+    await transfers.forget('all');
     dispatch(api.util.resetApiState());
     await keeper.open(signed.user.id);
     dispatch(signedIn(signed.user));
   };
 
-/** Wipes the user from this device. Drafts outlive only a sign-in that expired. */
+/** Wipes the user from this device. Unsent work outlives only a sign-in that expired. */
 export const forgetUser =
   (ending: Ending): Thunk =>
   async (dispatch, _, { keeper, transfers }) => {
     const expired = ending === 'expired';
-    const wiping = expired ? keeper.close('saved') : keeper.close('saved', 'drafts');
+    const wiping = expired ? keeper.close('saved') : keeper.close('saved', 'drafts', 'uploads');
     dispatch(signedOut({ expired, deleted: ending === 'deleted' }));
     dispatch(api.util.resetApiState());
-    await Promise.all([wiping, transfers.forget()]);
+    await Promise.all([wiping, transfers.forget('all')]);
   };
 
 export const signOut =

@@ -9,6 +9,8 @@ export const {
   useAccountQuery,
   useMakePasswordLinkMutation,
   useFreeAddressMutation,
+  useSuspendParentMutation,
+  useReinstateParentMutation,
   useInviteAdminMutation,
   useRemoveAdminMutation,
 } = api.injectEndpoints({
@@ -20,6 +22,8 @@ export const {
     account: read(build, () => staffRoutes.account, ['Account']),
     makePasswordLink: write(build, () => staffRoutes.makePasswordLink, []),
     freeAddress: write(build, () => staffRoutes.freeAddress, ['Account']),
+    suspendParent: write(build, () => staffRoutes.suspendParent, ['Account', 'Bookings']),
+    reinstateParent: write(build, () => staffRoutes.reinstateParent, ['Account']),
     inviteAdmin: write(build, () => staffRoutes.inviteAdmin, []),
     removeAdmin: write(build, () => staffRoutes.removeAdmin, ['Admins']),
   }),

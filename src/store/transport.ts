@@ -20,6 +20,12 @@ export const OFFLINE: ApiFailure = {
   message: 'We could not reach the school. Check your connection and try again.',
 };
 
+const UNANSWERED: ApiFailure = {
+  code: 'offline',
+  message:
+    'No answer came from the school, so this may not be saved. Check your connection and try again.',
+};
+
 export const UNAVAILABLE: ApiFailure = {
   code: 'unavailable',
   message: 'The service is not answering just now. Please try again in a moment.',
@@ -58,7 +64,8 @@ export function createTransport(
     // A reply without our header came from a proxy or a Wi-Fi sign-in page.
     const serverTime = Number(response?.headers[SERVER_TIME_HEADER]) || null;
     onContact(serverTime);
-    if (!response) return { error: OFFLINE };
+    const { method, access } = request.route;
+    if (!response) return { error: method === 'GET' || access === 'public' ? OFFLINE : UNANSWERED };
     if (!serverTime) return { error: UNAVAILABLE };
     return response.status < 400 ? { data: response.data } : { error: response.data as ApiFailure };
   };

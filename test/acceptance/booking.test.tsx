@@ -100,15 +100,24 @@ test('Monday 09:00 in Kolkata is listed and confirmed as Sunday 19:30 in Los Ang
   expect(await bookingsOf(therapist)).toMatchObject([{ startAt: '2027-03-08T03:30:00.000Z' }]);
 });
 
-test('confirming again after a lost reply gives one booking', async () => {
+test('after a lost reply the app finds out that the booking was made, and the time stays fixed meanwhile', async () => {
   const { family } = await chooseFirstTime();
-  network.fail('lostReply', { route: bookingRoutes.book, times: 1 });
-
+  network.fail('lostReply', { route: bookingRoutes.book });
+  network.fail('offline', { route: bookingRoutes.booking });
   await confirm();
-  await see(/We could not reach the school/);
+  await see(/We are finding out/);
+  await choose('11:00 am');
+  expect(screen.getByRole('radio', { name: '11:00 am' })).not.toBeChecked();
+
+  network.mend();
+  await see("You're booked");
   expect(await bookingsOf(family)).toHaveLength(1);
-  await confirm();
+});
 
+test('a booking that cannot be found is sent again, and never said to have failed', async () => {
+  const { family } = await chooseFirstTime();
+  network.fail('offline', { route: bookingRoutes.book, times: 1 });
+  await confirm();
   await see("You're booked");
   expect(await bookingsOf(family)).toHaveLength(1);
 });

@@ -89,7 +89,7 @@ test('a save whose reply is lost keeps the form, and saving again adds one child
   network.fail('lostReply', { route: childRoutes.addChild, times: 1 });
 
   await press('Save');
-  await see(/We could not reach the school/);
+  await see(/this may not be saved/);
   expectTyped(ari);
   await press('Save');
 

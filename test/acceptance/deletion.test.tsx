@@ -6,7 +6,7 @@ import { fill, openApp, press, school, screen, see, waitFor } from '../phone';
 import { storedText, untilStored } from '../phone/offline';
 import { storage } from '../phone/standIns/asyncStorage';
 import { keychain } from '../phone/standIns/keychain';
-import { bookedSession, bookingsOf, expectErrorBeside } from '../phone/steps';
+import { bookedSession, bookingsOf, expectErrorBeside, heldSession } from '../phone/steps';
 
 const START = '2027-03-03T10:00:00Z';
 
@@ -59,7 +59,7 @@ test('a user changes their name, thinks better of deletion, and withdraws a requ
 });
 
 test("a deleted account's device wipes itself at its next contact, drafts included", async () => {
-  const { therapist } = await bookedSession(START, START);
+  const { therapist } = await heldSession();
   await openApp(therapist);
   await press('Write note');
   await fill({ 'Session summary': 'Half a note' });

@@ -31,6 +31,18 @@ async function askForCode(entrance) {
   await screen.findByLabelText(CODE);
 }
 
+test('a confirmed address is changed from Settings, with a code sent to the new one', async () => {
+  await school.reset({ mail: true });
+  await openApp(await school.confirmed(await school.parent()));
+  await press('Settings');
+  await press('Change email address');
+  await fill({ Email: 'moved@example.com', Password: 'correct horse battery' });
+  await press('Save and send a code');
+  await see(/^Enter the code that we sent to moved@example.com/);
+  await fill({ 'Six-digit code': await school.mailbox.codeFor('moved@example.com') });
+  await see('You now sign in with moved@example.com.');
+});
+
 test('a wrong code is explained, and the first mail’s code signs in after asking again', async () => {
   await askForCode('Sign in with an email code');
   const code = await school.mailbox.codeFor(Email);
@@ -39,7 +51,7 @@ test('a wrong code is explained, and the first mail’s code signs in after aski
   expectTyped({ [CODE]: '' });
 
   await press('Send a new code');
-  await see('A new code is on its way.');
+  await see('If the address is confirmed, a new code is on its way.');
   expect(await school.mailbox.to(Email)).toHaveLength(2);
   await fill({ [CODE]: `${code.slice(0, 3)} ${code.slice(3)}` });
   await see('Hello, Dana Parent');

@@ -113,7 +113,7 @@ test('a preference is saved, and goes back with the reason when it cannot be', a
 
   network.fail('offline', { route: routes.savePreferences });
   await press('Phone alerts', 'checkbox');
-  await see(/We could not reach the school/);
+  await see(/No answer came from the school/);
   expect(screen.getByRole('checkbox', { name: 'Phone alerts' })).toBeChecked();
   await screen.findByRole('checkbox', { name: 'Email', checked: false });
 });

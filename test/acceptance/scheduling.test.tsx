@@ -2,8 +2,19 @@ import { expect, test } from '@jest/globals';
 import { bookingRoutes } from '../../src/types/bookings';
 import { callRoutes } from '../../src/types/calls';
 import { timeOffRoutes } from '../../src/types/timeOff';
-import { choose, network, openApp, openTab, press, school, screen, see, waitFor } from '../phone';
-import { bookedSession, bookingsOf } from '../phone/steps';
+import {
+  choose,
+  fill,
+  network,
+  openApp,
+  openTab,
+  press,
+  school,
+  screen,
+  see,
+  waitFor,
+} from '../phone';
+import { bookedSession, bookingsOf, gone } from '../phone/steps';
 
 const START = '2027-03-04T10:00:00Z';
 const LISTED = 'Thu 4 Mar, 10:00 am';
@@ -23,7 +34,6 @@ test('a parent moves a session, past a time that was just taken and a lost reply
 
   await choose('11:00 am');
   network.fail('lostReply', { route: bookingRoutes.reschedule, times: 1 });
-  await press('Move to Tomorrow, 11:00 am');
   await press('Move to Tomorrow, 11:00 am');
 
   await see('11:00 am to 12:00 pm');
@@ -45,20 +55,28 @@ test('a family that came is not marked as having missed the session', async () =
   expect(screen.queryByText(/Missed|Note due/)).toBeNull();
 });
 
-test('an older missed session shows Note due on Today, Clients and its own page', async () => {
+test('an older missed session asks what happened on Today and Clients, and one tap closes it', async () => {
   const { therapist } = await bookedSession(START, '2027-03-09T12:00:00Z');
   await openApp(therapist);
   await see('Earlier notes to write');
-  await see('Note due');
   await see('Missed');
-
   await openTab('Clients');
   await see('Ari');
-  await see('Note due');
+  await see('What happened?');
 
   await openTab('Today');
-  await press(/Ari, with Dana Parent/);
+  await press('The child did not come');
+  await gone('Earlier notes to write');
+  await press('Past sessions');
+  await press(/Child absent/);
   await see('Nobody joined.');
+  expect(screen.queryByText(/Completed|Write note/)).toBeNull();
+
+  await press('Change what happened');
+  await choose('Held');
+  await fill({ Minutes: '٤٠' });
+  await press('Save');
+  await see('Held, 40 minutes');
   await see('Note due');
 });
 
@@ -85,6 +103,7 @@ test('a therapist takes days off, cancels the session inside and removes them ag
   expect(screen.getByRole('button', { name: 'Thursday 4 March, taken' })).toBeDisabled();
 
   await press(/Remove time off/);
+  await press('Remove it');
   await screen.findByRole('button', { name: 'Thursday 4 March', disabled: false });
   expect(await planned()).toEqual([]);
 });

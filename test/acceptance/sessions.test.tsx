@@ -10,29 +10,22 @@ import {
   passTime,
   press,
   school,
-  fireEvent,
   screen,
   see,
   waitFor,
-  within,
 } from '../phone';
 import { untilSaved } from '../phone/offline';
 import { links } from '../phone/standIns/linking';
-import { bookedSession, bookingsOf, expectErrorBeside, expectTyped } from '../phone/steps';
+import { bookedSession, bookingsOf, expectErrorBeside, expectTyped, score } from '../phone/steps';
 
 const START = '2027-03-02T10:00:00Z';
 
 const joinButton = () => screen.findByRole('button', { name: 'Join' });
 
-async function score(goal, points) {
-  const choices = within(await screen.findByLabelText(`Score for ${goal}`));
-  fireEvent.press(choices.getByRole('radio', { name: String(points) }));
-}
-
 /** The therapist has opened the note of a session whose call has just ended. */
 async function openNoteAfterCall() {
   const session = await bookedSession(START, START);
-  await school.call(session.therapist, callRoutes.join, { params: { id: session.booking.id } });
+  await school.join(session.booking, session.therapist, session.family);
   await school.advance(60 * MINUTE);
   await openApp(session.therapist);
   await openTab('Clients');

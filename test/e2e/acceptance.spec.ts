@@ -102,10 +102,11 @@ test('5. Join window', async ({ school, openDevice }) => {
 });
 
 test('7. Note completes a session', async ({ school, openDevice }) => {
-  const { family, therapist } = await bookedSession(school, 0);
+  const { family, therapist, booking } = await bookedSession(school, 0);
   const host = await visit(openDevice, therapist);
   await button(host, 'Join').click();
   await expect(text(host, 'Waiting for Dana Parent…')).toBeVisible();
+  await school.join(booking, family);
   await button(host, 'Hang up').click();
   await button(host, 'Leave the call').click();
 

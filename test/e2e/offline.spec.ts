@@ -70,8 +70,11 @@ test('a draft from a kept sign-in leaves the device once a later sign-in has sen
 }) => {
   const family = await school.family();
   const body = { id: randomUUID(), subject: 'Left behind', body: 'Please call me.' };
-  const draft = { id: body.id, kind: 'ticket', title: body.subject, outgoing: { body } };
-  const entry = JSON.stringify({ drafts: JSON.stringify({ byId: { [draft.id]: draft } }) });
+  const draft = { id: body.id, kind: 'ticket', title: body.subject, values: body, queued: body };
+  const entry = JSON.stringify({
+    format: '2',
+    drafts: JSON.stringify({ byId: { [draft.id]: draft } }),
+  });
   const page = await openDevice(family);
   await page.evaluate(
     ([key, value]) => localStorage.setItem(key, value),

@@ -1,4 +1,5 @@
 import * as palettes from '../../src/components/palette';
+import { SERVER_TIME_HEADER } from '../../src/types/route';
 import { expect, test } from './support/fixtures';
 import { button } from './support/steps';
 
@@ -49,7 +50,7 @@ test('a screen whose file has gone offers to load the app again', async ({
   await expect(button(page, 'Sign out')).toBeVisible();
 });
 
-test('a fault in drawing the saved copy has a way out', async ({ school, openDevice }) => {
+test('a damaged saved copy is left out, and fetched again', async ({ school, openDevice }) => {
   const family = await school.family();
   const { startAt } = await school.booking(family, await school.therapist());
   const page = await openDevice(family);
@@ -62,8 +63,20 @@ test('a fault in drawing the saved copy has a way out', async ({ school, openDev
   }, startAt);
 
   await page.reload();
-  await expect(page.getByText('Something went wrong')).toBeVisible();
   await expect.poll(() => tabText(page)).not.toContain('not a time');
+  await expect(page.getByText('Ari with Maya Therapist')).toBeVisible();
+});
+
+test('a fault in drawing has a way out', async ({ school, openDevice }) => {
+  const family = await school.family();
+  const booking = await school.booking(family, await school.therapist());
+  const page = await openDevice(family);
+  const headers = { [SERVER_TIME_HEADER]: String(school.clock.now()) };
+  const json = { ...booking, startAt: 'not a time' };
+  await page.route(`**/api/bookings/${booking.id}`, (route) => route.fulfill({ headers, json }));
+  await page.goto(`/sessions/${booking.id}`);
+
+  await expect(page.getByText('Something went wrong')).toBeVisible();
   await button(page, 'Start again').click();
   await expect(page.getByText('Ari with Maya Therapist')).toBeVisible();
 });

@@ -104,8 +104,9 @@ test('a term of twelve weeks, for a parent, a therapist and a secretary', async 
     await liveUntil('2027-03-08 15:00');
     await liveUntil('2027-03-09 15:00', leo);
     await maya.goto('/clients');
-    await expect(button(maya, /Leo.*Today, 11:00 am.*Note due/)).toBeInViewport();
+    await expect(button(maya, /Leo.*Today, 11:00 am.*What happened/)).toBeInViewport();
     await button(maya, 'Write note').click();
+    await button(maya, /^Yes, another way/).click();
     await expect(text(maya, 'Last time: 3, on 2 Mar')).toBeVisible();
     await saveNote(maya, 'Leo said “red” twice.', '5');
   });

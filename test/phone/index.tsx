@@ -16,8 +16,8 @@ type Name = string | RegExp;
 export async function openApp(person?: Signed) {
   quit();
   if (person) {
-    const { accessToken, refreshToken, user } = person;
-    await credentials.save({ accessToken, refreshToken, user });
+    const { accessToken, refreshToken, signInId, user } = person;
+    await credentials.save({ accessToken, refreshToken, signInId, user });
   }
   launch(<App />);
   await screen.findAllByRole('heading');

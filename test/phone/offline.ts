@@ -20,4 +20,8 @@ export const untilStored = (text: string) =>
   waitFor(async () => expect(await storedText()).toContain(text));
 
 /** The app has fetched a child's progress, the last thing that it saves. Skipping time before then would time that request out. */
-export const untilSaved = () => untilStored('scores');
+export const untilSaved = () => untilStored('charts');
+
+/** The app has sent every draft, and stored that it has. */
+export const untilSent = () =>
+  waitFor(async () => expect(await storedText()).not.toMatch(/queued\\*"/));

@@ -1,7 +1,7 @@
 import { expect } from '@jest/globals';
 import type { Signed } from '../../src/types/accounts';
 import { bookingRoutes } from '../../src/types/bookings';
-import { press, school, screen, see, within } from '.';
+import { fireEvent, press, school, screen, see, waitFor, within } from '.';
 
 /** From a parent's Home to the therapist's open times. */
 export async function openTherapist({ user }: Signed) {
@@ -18,6 +18,22 @@ export async function bookedSession(startAt: string, now?: string) {
   if (now) await school.setTime(now);
   return { family, therapist, booking };
 }
+
+/** A session on Tuesday from 9:00 that both sides joined, an hour after its end. */
+export async function heldSession() {
+  const held = await bookedSession('2027-03-02T09:00:00Z', '2027-03-02T09:00:00Z');
+  await school.join(held.booking, held.family, held.therapist);
+  await school.setTime('2027-03-02T11:00:00Z');
+  return held;
+}
+
+export async function score(goal: string, points: number | string) {
+  const choices = within(await screen.findByLabelText(`Score for ${goal}`));
+  fireEvent.press(choices.getByRole('radio', { name: String(points) }));
+}
+
+export const gone = (text: string | RegExp) =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 export const bookingsOf = async (person: Signed) =>
   (await school.call(person, bookingRoutes.bookings)).items;

@@ -1,16 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { seedDemo } from '../../scripts/demo/seedDemo';
+import { createPasswordLink } from '../../server/features/accounts/links';
 import { serveWebApp } from '../../server/platform/webApp';
+import { DAY } from '../../src/rules/time';
 import { accountRoutes, type Signed } from '../../src/types/accounts';
 import { bookingRoutes } from '../../src/types/bookings';
+import { childRoutes } from '../../src/types/children';
+import { noteRoutes } from '../../src/types/notes';
+import { staffRoutes } from '../../src/types/staff';
 import { tokenIn } from '../support/builders';
-import { startSchool, type School } from '../support/school';
 import { pdf, plain } from '../support/sampleFiles';
+import { startSchool, type School } from '../support/school';
+import { at } from '../support/sessions';
 import { request } from '../upgrade/fillSchool';
 
 const WEB_BUILD = fileURLToPath(new URL('../../dist/web', import.meta.url));
-const NOW = '2027-03-02T15:00:00Z';
+export const TOUR_NOW = '2027-03-02T15:00:00Z';
 export const TOUR_ZONE = 'America/New_York';
 
 export type Tour = Awaited<ReturnType<typeof startTour>>;
@@ -18,7 +24,10 @@ export type Visitor = keyof Tour['visitors'];
 
 /** The demo school with something on every screen, and a school on its first day. */
 export async function startTour() {
-  const schools = [await startSchool({ now: NOW }), await startSchool({ now: NOW, mail: true })];
+  const schools = [
+    await startSchool({ now: TOUR_NOW }),
+    await startSchool({ now: TOUR_NOW, mail: true }),
+  ];
   const [busy, fresh] = schools as [School, School];
   for (const { app } of schools) await serveWebApp(app, WEB_BUILD);
   const { ids, ...people } = await fill(busy);
@@ -26,8 +35,15 @@ export async function startTour() {
   const inBusy = (person?: Signed) => ({ baseURL: busyUrl, person });
   const inFresh = (person?: Signed) => ({ baseURL: freshUrl, person });
 
+  const newParent = await fresh.parent({ displayName: 'Alexandra Papadopoulos-Whitfield' });
+  const newAdmin = await fresh.admin();
+  const links = {
+    invitation: tokenIn((await fresh.call(newAdmin, staffRoutes.inviteAdmin)).path),
+    reset: tokenIn(await createPasswordLink(fresh.db, newParent.user.email, fresh.clock.now())),
+  };
+
   return {
-    ids,
+    ids: { ...ids, ...links },
     visitors: {
       guest: inFresh(),
       parent: inBusy(people.parent),
@@ -35,10 +51,11 @@ export async function startTour() {
       admin: inBusy(people.admin),
       applicant: inBusy(people.applicant),
       leaver: inBusy(people.leaver),
+      formerParent: inBusy(people.formerParent),
       newTherapist: inBusy(people.newTherapist),
       newFamily: inBusy(people.newFamily),
-      newParent: inFresh(await fresh.parent({ displayName: 'Alexandra Papadopoulos-Whitfield' })),
-      newAdmin: inFresh(await fresh.admin()),
+      newParent: inFresh(newParent),
+      newAdmin: inFresh(newAdmin),
     },
     async close() {
       for (const school of schools) {
@@ -65,6 +82,12 @@ async function fill(school: School) {
   const coming = inOrder.at(-1)!;
   const past = inOrder.findLast(({ status }) => status === 'completed')!;
 
+  const note = await school.call(therapist, noteRoutes.note, at(past));
+  await as(therapist, `PUT /bookings/${past.id}/note`, {
+    ...note,
+    summary: `${note.summary} We also read a story.`,
+  });
+
   const [photo, report, ticket] = [randomUUID(), randomUUID(), randomUUID()];
   const files = `PUT /children/${joinable.childId}/files`;
   await as(parent, `${files}/${report}?name=Hearing%20test%20report.pdf`, pdf());
@@ -89,6 +112,17 @@ async function fill(school: School) {
   await as(admin, `PATCH /admin/therapists/${newTherapist.user.id}`, { status: 'approved' });
   const newFamily = await school.family({ displayName: 'Noor Haddad' });
 
+  // Two past sessions, which nobody joined. One of the children has been deleted since.
+  school.clock.advance(-3 * DAY);
+  const [absent, leaving] = [
+    await school.family({ displayName: 'Kit Marsh', child: { name: 'Wren' } }),
+    await school.family({ displayName: 'Ola Berg', child: { name: 'Finn' } }),
+  ];
+  const missed = await school.booking(absent, therapist);
+  await school.booking(leaving, therapist);
+  school.clock.set(TOUR_NOW);
+  await school.call(leaving, childRoutes.deleteChild, at(leaving.child));
+
   return {
     parent,
     therapist,
@@ -96,6 +130,7 @@ async function fill(school: School) {
     applicant,
     newFamily,
     leaver: await signIn(user.email),
+    formerParent: await signIn(leaving.user.email),
     newTherapist,
     ids: {
       child: joinable.childId!,
@@ -107,6 +142,7 @@ async function fill(school: School) {
       joinable: joinable.id,
       coming: coming.id,
       past: past.id,
+      missed: missed.id,
       photo,
       report,
       ticket,

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { ScreenName } from '../../src/types/navigation';
+import { SERVER_TIME_HEADER } from '../../src/types/route';
 import { pdf } from '../support/sampleFiles';
-import type { Visitor } from './startTour';
+import { TOUR_NOW, type Visitor } from './startTour';
 
 /** The name of a button to press, or anything else to do. */
 export type Step = string | RegExp | ((page: Page) => Promise<unknown>);
@@ -25,7 +26,7 @@ const draftTicket = type('Subject', 'No sound');
 const goOffline = async (page: Page) => {
   await page.route('**/api/**', (route) => route.abort());
   await page.getByRole('tab', { name: 'Children' }).click();
-  await page.getByText("You're offline").waitFor();
+  await page.getByText('We cannot reach the school').waitFor();
 };
 const choosePdf = async (page: Page) => {
   const [chooser] = await Promise.all([
@@ -36,7 +37,21 @@ const choosePdf = async (page: Page) => {
 };
 const dropUploads = (page: Page) =>
   page.route('**/api/children/*/files/*', (route) => route.abort());
-const failUpload = [dropUploads, 'Add a file', choosePdf, see(/^Not finished/)];
+const failUpload = [dropUploads, 'Add a file', choosePdf, see(/^Paused/)];
+/** The next save finds that the note has another summary by now. */
+const changeNoteElsewhere = (page: Page) =>
+  page.route('**/api/bookings/*/note', async (route) => {
+    if (route.request().method() === 'PUT') {
+      return route.fulfill({
+        status: 409,
+        headers: { [SERVER_TIME_HEADER]: String(Date.parse(TOUR_NOW)) },
+        json: { code: 'stale', message: '' },
+      });
+    }
+    const response = await route.fetch();
+    const summary = 'A calm session. The r came clearly at the start of six words.';
+    return route.fulfill({ response, json: { ...(await response.json()), summary, revision: 9 } });
+  });
 const chooseChild = (page: Page) =>
   page.getByRole('combobox', { name: 'Who is it for?' }).selectOption({ label: 'Leo' });
 const chooseTime = (page: Page) =>
@@ -58,8 +73,10 @@ const states = {
     code: at('guest', '/code', type('Email', 'dana@example.com'), 'Email me a code', see('Six-digit code')),
   },
   ForgotPassword: { full: at('guest', '/forgot-password') },
-  Setup: { full: at('guest', '/setup?token=sample'), error: at('guest', '/setup') },
-  ResetPassword: { full: at('guest', '/reset?token=sample'), error: at('guest', '/reset') },
+  Setup: { full: at('guest', '/setup?token=:invitation'), error: at('guest', '/setup') },
+  ResetPassword: { full: at('guest', '/reset?token=:reset'), error: at('guest', '/reset'), spent: at('guest', '/reset?token=spent', see('no longer works')) },
+  ChangeEmail: { full: at('parent', '/change-email') },
+  NoteHistory: { full: at('therapist', '/sessions/:past/note/history') },
   Privacy: { full: at('guest', '/privacy') },
   CallTicket: { error: at('guest', '/call') },
   ConfirmEmail: { full: at('newParent', '/confirm-email'), correct: at('newParent', '/confirm-email', 'Change the address') },
@@ -70,6 +87,7 @@ const states = {
     'upcoming-error': failing('parent', '/upcoming'),
     offline: at('parent', '/upcoming', goOffline),
     children: at('parent', '/children'),
+    'children-deleted': at('formerParent', '/children'),
     'children-empty': at('newParent', '/children'),
     progress: at('parent', '/progress'),
     'progress-scores': at('parent', '/progress', /^List scores/),
@@ -98,7 +116,7 @@ const states = {
     error: at('newParent', '/add-child', 'Save'),
     leave: at('newParent', '/add-child', type("Child's name", 'Ari'), 'Back'),
   },
-  EditChild: { full: at('parent', '/children/:child'), delete: at('parent', '/children/:child', 'Delete this profile') },
+  EditChild: { full: at('parent', '/children/:child'), reworded: at('parent', '/children/:child', type('Goal 1', 'Ask for help with whole sentences, at home and at school, without a prompt from a grown-up'), 'Save'), delete: at('parent', '/children/:child', 'Delete this profile') },
   FindTherapist: { full: at('parent', '/therapists'), empty: at('newParent', '/therapists'), error: failing('parent', '/therapists') },
   TherapistDetail: { full: at('parent', '/therapists/:therapist', chooseChild, 'Fri 5 Mar', chooseTime), error: failing('parent', '/therapists/:therapist') },
   BookingConfirmed: { full: at('parent', '/sessions/:coming/confirmed') },
@@ -107,6 +125,9 @@ const states = {
     full: at('parent', '/sessions/:coming'),
     soon: at('parent', '/sessions/:joinable'),
     past: at('therapist', '/sessions/:past'),
+    missed: at('therapist', '/sessions/:missed'),
+    outcome: at('therapist', '/sessions/:missed', 'Record another outcome'),
+    minutes: at('therapist', '/sessions/:past', 'Correct the minutes'),
     cancel: at('parent', '/sessions/:coming', 'Cancel session'),
     error: at('newFamily', '/sessions/:coming'),
   },
@@ -128,13 +149,18 @@ const states = {
   TherapistProfile: { full: at('therapist', '/profile') },
   WeeklyHours: { full: at('therapist', '/hours'), empty: at('newTherapist', '/hours'), wrong: at('therapist', '/hours', type('Monday from', 'soon'), 'Save hours') },
   TimeOff: { full: at('therapist', '/time-off'), cancel: at('therapist', '/time-off', /^Cancel \d+ session/) },
-  ClientRecord: { full: at('therapist', '/clients/:child') },
-  WriteNote: { full: at('therapist', '/sessions/:past/note'), blank: at('therapist', '/sessions/:joinable/note', 'Save note') },
+  ClientRecord: { full: at('therapist', '/clients/:child'), goal: at('therapist', '/clients/:child', /^Edit goal/, type('Goal', 'Say r in sentences')) },
+  WriteNote: {
+    full: at('therapist', '/sessions/:past/note'),
+    missed: at('therapist', '/sessions/:missed/note'),
+    blank: at('therapist', '/sessions/:missed/note', /^Yes, another way/, 'Save note'),
+    clash: at('therapist', '/sessions/:past/note', type('Session summary', 'Worked on r.'), changeNoteElsewhere, 'Save note', see('Keep both')),
+  },
   ReviewTherapists: { full: at('admin', '/admin/therapists'), empty: at('newAdmin', '/admin/therapists'), error: failing('admin', '/admin/therapists') },
   ReviewTherapist: { full: at('admin', '/admin/therapists/:applicant'), reason: at('admin', '/admin/therapists/:therapist', 'Suspend') },
   ComingSessions: { full: at('admin', '/admin/sessions'), empty: at('newAdmin', '/admin/sessions'), cancel: at('admin', '/admin/sessions', /^Cancel/) },
   Accounts: { full: at('admin', '/admin/accounts'), empty: at('admin', '/admin/accounts', (page) => page.getByLabel(/^Search/).fill('zzz'), see('Nothing matches')) },
-  Account: { full: at('admin', '/admin/accounts/:parent'), password: at('admin', '/admin/accounts/:parent', 'Make a password link'), link: at('admin', '/admin/accounts/:leaver', 'Make a password link', 'Make the link', see(/^Expires/)), free: at('admin', '/admin/accounts/:parent', 'Free this address') },
+  Account: { full: at('admin', '/admin/accounts/:parent'), password: at('admin', '/admin/accounts/:parent', 'Make a password link'), link: at('admin', '/admin/accounts/:leaver', 'Make a password link', 'Make the link', see(/^Expires/)), free: at('admin', '/admin/accounts/:parent', 'Free this address'), suspend: at('admin', '/admin/accounts/:parent', 'Suspend booking') },
   Admins: { full: at('admin', '/admin/admins'), link: at('admin', '/admin/admins', 'Invite an admin', see('Invitation link')), remove: at('admin', '/admin/admins', 'Remove Jo Bennett') },
   Deletions: { full: at('admin', '/admin/deletions'), empty: at('newAdmin', '/admin/deletions'), complete: at('admin', '/admin/deletions', /^Complete deletion/) },
   // Last, since joining marks the session as started.

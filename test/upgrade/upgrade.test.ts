@@ -1,16 +1,24 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { openBackup } from '../../server/backup/openBackup';
 import { restoreBackup } from '../../server/backup/restoreBackup';
 import { loadRows } from '../../server/backup/rows';
 import { writeBackup } from '../../server/backup/writeBackup';
+import { bookings } from '../../server/features/bookings/schema';
 import { latestVersion, migrate, schemaVersion } from '../../server/platform/database/migrate';
 import { dbOn, openDatabase } from '../../server/platform/database/openDatabase';
 import { openEmbedded } from '../../server/platform/database/openEmbedded';
 import { folderStorage } from '../../server/providers/storage/folderStorage';
+import { draftTyped } from '../../src/store/offline/draftsSlice';
+import { sendWaitingDrafts } from '../../src/store/offline/sendDraft';
+import { accountRoutes } from '../../src/types/accounts';
+import { noteRoutes } from '../../src/types/notes';
+import { ticketRoutes } from '../../src/types/tickets';
 import { scratchFolder } from '../process/scratch';
+import { openDevice } from '../support/device';
 import { PASSWORD, schoolOn } from '../support/school';
+import { at } from '../support/sessions';
 import { request } from './fillSchool';
 import type { Fixture } from './writeFixture';
 
@@ -76,6 +84,97 @@ test.each(fixtures)('data of schema $layout.schemaVersion opens whole', async (f
   const install = await load(fixture);
   await migrate(install.pool);
   await expectWhole(install, fixture);
+});
+
+test('sessions from before outcomes get those that are known', async () => {
+  const { pool, db } = await load(fixtures.find(({ layout }) => layout.schemaVersion === 8)!);
+  await migrate(pool);
+  expect(await db.select().from(bookings).orderBy(bookings.startAt)).toMatchObject([
+    { status: 'completed', outcome: 'held', minutes: 60 },
+    { status: 'booked', outcome: null, minutes: null },
+    { status: 'cancelled', outcome: 'child_absent', minutes: null },
+  ]);
+});
+
+describe('a device that release 0.6.1 left with unsent work', () => {
+  // The browser app of that release wrote these entries, against the fixture of its database.
+  const { schemaVersion: version, devices } = JSON.parse(
+    readFileSync(new URL('devices/format-1.json', import.meta.url), 'utf8'),
+  );
+
+  async function upgraded(role, change = (entry) => entry) {
+    const fixture = fixtures.find(({ layout }) => layout.schemaVersion === version)!;
+    const { pool, db } = await load(fixture);
+    await migrate(pool);
+    const school = schoolOn(db, { now: fixture.now });
+    const { email, entries } = devices[role];
+    const person = await school.call(null, accountRoutes.login, {
+      body: { email, password: PASSWORD },
+    });
+    const stored = new Map(Object.entries(entries).map(([key, entry]) => [key, change(entry)]));
+    const device = await openDevice(await school.listen(), person, stored);
+    onTestFinished(() => device.close().then(school.close));
+    return { school, person, device, state: () => device.store.getState() };
+  }
+
+  test("a parent's saved copy opens, a queued reply is sent, and a draft stays", async () => {
+    const { school, person, device, state } = await upgraded('parent');
+    const { children, progress, current } = state().saved;
+    expect([children.length, current.length]).toEqual([1, 3]);
+    expect(progress[children[0].id]).toMatchObject({
+      notes: [{ homeActivities: 'Read aloud.' }],
+      charts: [{ points: [{ score: 3 }] }, { points: [{ score: 4 }] }],
+    });
+
+    await device.store.dispatch(sendWaitingDrafts());
+    await device.restart();
+    expect(Object.values(state().drafts.byId)).toMatchObject([
+      { kind: 'ticket', values: { body: 'Could we' } },
+    ]);
+    const [ticket] = (await school.call(person, ticketRoutes.myTickets)).items;
+    const { messages } = await school.call(person, ticketRoutes.getTicket, at(ticket));
+    expect(messages.at(-1).body).toBe('Headphones helped.');
+  });
+
+  test("a therapist's queued correction is kept whole, and replaces nothing unseen", async () => {
+    const { school, person, device, state } = await upgraded('therapist');
+    await device.store.dispatch(sendWaitingDrafts());
+    const [draft] = Object.values(state().drafts.byId);
+    expect(draft).toMatchObject({
+      refusal: expect.stringContaining('both versions'),
+      values: {
+        homeActivities: 'Read aloud twice.',
+        goals: [{ score: 3 }, { score: 4 }, { title: 'Whistle', isNew: true }],
+      },
+    });
+    expect((await school.call(person, noteRoutes.note, at(draft))).homeActivities).toBe(
+      'Read aloud.',
+    );
+  });
+
+  test("a later release's entries are neither used nor written over", async () => {
+    const { device, state } = await upgraded('parent', (entry) =>
+      entry.replace('"format":"1"', '"format":"99"'),
+    );
+    expect(state()).toMatchObject({ saved: { progress: {} }, drafts: { storageFailed: true } });
+    expect(state().saved.children).toBeUndefined();
+    device.store.dispatch(
+      draftTyped({ id: 'new', kind: 'reply', title: '', values: { id: '', body: 'New' } }),
+    );
+    await device.restart();
+    expect([...device.entries.values()].join()).toContain('Could we');
+  });
+
+  test('what is damaged is left out, and a damaged draft is not written over', async () => {
+    const { device, state } = await upgraded('parent', (entry) =>
+      entry.replace('startAt', 'start').replace('\\"subject', '\\"topic'),
+    );
+    expect(state().saved.current).toBeUndefined();
+    expect(Object.values(state().drafts.byId)).toMatchObject([{ kind: 'reply' }]);
+    await device.store.dispatch(sendWaitingDrafts());
+    await device.restart();
+    expect([...device.entries.values()].join()).toContain('Could we');
+  });
 });
 
 test('a backup of the oldest schema leaves it as it is, and restores into the latest', async () => {

@@ -11,6 +11,7 @@ import { useAccountQuery } from '../../store/staff';
 import type { ScreenProps } from '../../types/navigation';
 import { FreeAddress } from './FreeAddress';
 import { PasswordHelp } from './PasswordHelp';
+import { Suspension } from './Suspension';
 
 export function AccountScreen({ route }: ScreenProps<'Account'>) {
   const now = useNow();
@@ -33,6 +34,7 @@ export function AccountScreen({ route }: ScreenProps<'Account'>) {
           </Card>
           <PasswordHelp account={account} />
           {!account.emailConfirmedAt && <FreeAddress account={account} />}
+          {account.role === 'parent' && <Suspension account={account} />}
         </Page>
       )}
     </Loaded>

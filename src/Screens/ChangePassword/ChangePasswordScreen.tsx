@@ -8,6 +8,7 @@ import { Page } from '../../components/Page';
 import { useChangePasswordMutation } from '../../store/accounts';
 import { accountRoutes } from '../../types/accounts';
 import { NewPasswordPage } from '../shared/NewPasswordPage';
+import { useFindOut } from '../shared/useFindOut';
 import { useNavigator } from '../shared/useNavigator';
 
 export function ChangePasswordScreen() {
@@ -17,7 +18,8 @@ export function ChangePasswordScreen() {
     resolver: zodResolver(accountRoutes.changePassword.body.required()),
     defaultValues: { currentPassword: '', password: '' },
   });
-  const submission = useSubmit(form, (body) => change({ body }).unwrap());
+  const { run, doubt } = useFindOut();
+  const submission = useSubmit(form, (body) => run(() => change({ body }).unwrap()));
 
   if (isSuccess) {
     return (
@@ -30,7 +32,7 @@ export function ChangePasswordScreen() {
     );
   }
   return (
-    <NewPasswordPage control={form.control} submission={submission}>
+    <NewPasswordPage control={form.control} submission={submission} doubt={doubt}>
       <PasswordField
         control={form.control}
         name="currentPassword"

@@ -1,82 +1,77 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
-import { Button } from '../../components/Button';
-import { useConfirm } from '../../components/ConfirmProvider';
+import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/form/Choices';
 import { DateField } from '../../components/form/DateField';
 import { LinesField } from '../../components/form/LinesField';
+import { RewordingField } from '../../components/form/RewordingField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
-import { useSubmit } from '../../components/form/useSubmit';
-import { Notice } from '../../components/Notice';
+import { useRevisedForm } from '../../components/form/useRevisedForm';
 import { Page } from '../../components/Page';
 import { useToast } from '../../components/ToastProvider';
-import {
-  useAddChildMutation,
-  useDeleteChildMutation,
-  useEditChildMutation,
-} from '../../store/children';
-import { useNow } from '../../store/hooks';
-import { MAX_ACTIVE_GOALS, type Child } from '../../types/children';
-import { PhotoField, usePhotoChoice } from '../shared/files/PhotoField';
+import { isUnanswered } from '../../rules/failures';
+import { useAddChildMutation, useEditChildMutation } from '../../store/children';
+import { useAsk, useNow } from '../../store/hooks';
+import { childRoutes, MAX_ACTIVE_GOALS, type Child } from '../../types/children';
+import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../shared/files/PhotoField';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { useNavigator } from '../shared/useNavigator';
-import { childForm, COMMON_CONDITIONS, toChildValues } from './childForm';
+import {
+  childForm,
+  childShape,
+  COMMON_CONDITIONS,
+  isReworded,
+  newChild,
+  revisedChild,
+} from './childForm';
+import { DeleteProfile } from './DeleteProfile';
 
-export function ChildProfileForm({ child }: { child?: Child }) {
+const MAY_BE_ADDED =
+  'Your last save got no answer, so the child may have been added. Look under Children before you add them again.';
+
+export function ChildProfileForm(props: { child?: Child }) {
   const navigator = useNavigator();
-  const confirm = useConfirm();
   const toast = useToast();
+  const ask = useAsk();
   const [add, addition] = useAddChildMutation();
   const [edit] = useEditChildMutation();
-  const [remove, removal] = useDeleteChildMutation();
-  const [newId] = useState(() => uuid());
+  const [blank] = useState(() => ({ id: uuid(), ...newChild() }));
+  // A new child is already stored if only the photo has failed.
+  const child = props.child ?? addition.data;
+  const params = { id: child?.id ?? blank.id };
+  const photo = usePhotoChoice(child?.photoUrl);
 
-  const form = useForm({
-    resolver: zodResolver(childForm(child, useNow())),
-    defaultValues: toChildValues(child),
+  const { form, submission, adopt, changes } = useRevisedForm({
+    schema: childForm(child, useNow()),
+    shape: childShape,
+    latest: child ? revisedChild(child) : blank,
+    fetchLatest: () => ask(childRoutes.child, { params }).then(revisedChild),
+    async save(profile, baseRevision): Promise<void> {
+      const saving = child
+        ? edit({ params, body: { ...profile, baseRevision } })
+        : add({ body: { ...profile, ...params } });
+      const saved = await saving.unwrap();
+      adopt(revisedChild(saved));
+      await photo.save(saved.id);
+      toast('Profile saved.');
+      leave(navigator.goBack);
+    },
   });
   const { control, formState } = form;
-  const photo = usePhotoChoice(child?.photoUrl);
-  const leave = useLeaveGuard(formState.isDirty || photo.isDirty);
-  const name = useWatch({ control, name: 'name' });
-
-  const submission = useSubmit(form, async ({ goals, ...profile }) => {
-    // Untouched goals are not sent, which would drop one that a therapist has just added.
-    const goalsChanged =
-      JSON.stringify(form.getValues('goals')) !== JSON.stringify(formState.defaultValues?.goals);
-    // A new child is already stored if only the photo failed last time.
-    const stored = child ?? addition.data;
-    const { id } = await (
-      stored
-        ? edit({ params: { id: stored.id }, body: goalsChanged ? { ...profile, goals } : profile })
-        : add({ body: { ...profile, goals, id: newId } })
-    ).unwrap();
-    await photo.save(id);
-    toast('Profile saved.');
-    leave(navigator.goBack);
-  });
-
-  async function deleteProfile({ id, name }: Child): Promise<void> {
-    const sure = await confirm({
-      title: `Delete ${name}'s profile?`,
-      message:
-        'All coming sessions are cancelled, even those in the next 24 hours, and the therapists will see that. Goals, scores, notes and files are removed for good.',
-      yes: 'Delete profile',
-      no: 'Keep it',
-    });
-    if (!sure || (await remove({ params: { id } })).error) return;
-    toast('Profile deleted.');
-    leave(navigator.goBack);
-  }
+  const lost = formState.isDirty ? undefined : PHOTO_UNSAVED;
+  const leave = useLeaveGuard(
+    formState.isDirty || photo.isDirty,
+    isUnanswered(addition.error) ? MAY_BE_ADDED : lost,
+  );
+  const [name, goals] = useWatch({ control, name: ['name', 'goals'] });
 
   const conditions = [...new Set([...COMMON_CONDITIONS, ...(child?.conditions ?? [])])];
 
   return (
     <Page footer={<SubmitButton label="Save" submission={submission} />}>
+      {changes}
       <TextField control={control} name="name" label="Child's name" autoCapitalize="words" />
       <PhotoField
         choice={photo}
@@ -110,17 +105,17 @@ export function ChildProfileForm({ child }: { child?: Child }) {
         hint='Optional. Therapists score each from 0 to 10. For example, "Ask for help with words".'
         noun="goal"
         max={MAX_ACTIVE_GOALS}
+        long
+        renderBelow={(index) =>
+          goals[index] &&
+          isReworded(child, goals[index]) && (
+            <Card>
+              <RewordingField control={control} name={`goals.${index}.rewording`} />
+            </Card>
+          )
+        }
       />
-      <Notice kind="error" message={removal.error?.message} />
-      {child && (
-        <Button
-          kind="danger"
-          icon={Trash}
-          label="Delete this profile"
-          busy={removal.isLoading}
-          onPress={() => deleteProfile(child)}
-        />
-      )}
+      {child && <DeleteProfile child={child} onDeleted={() => leave(navigator.goBack)} />}
     </Page>
   );
 }

@@ -1,7 +1,8 @@
 import { Loaded } from '../../components/Loaded';
 import { useChildQuery } from '../../store/children';
 import type { ScreenProps } from '../../types/navigation';
-import { useLatestOnOpen } from '../shared/useLatestOnOpen';
+import { useFresh } from '../shared/useFresh';
+import { useHeld } from '../shared/useHeld';
 import { ChildProfileForm } from './ChildProfileForm';
 
 export function AddChildScreen() {
@@ -9,6 +10,6 @@ export function AddChildScreen() {
 }
 
 export function EditChildScreen({ route }: ScreenProps<'EditChild'>) {
-  const child = useLatestOnOpen(useChildQuery({ params: route.params }));
+  const child = useHeld(useFresh(useChildQuery({ params: route.params })));
   return <Loaded query={child}>{(data) => <ChildProfileForm child={data} />}</Loaded>;
 }

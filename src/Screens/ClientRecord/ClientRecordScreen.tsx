@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Card } from '../../components/Card';
 import { ChildFacts } from '../../components/ChildFacts';
 import { Loaded } from '../../components/Loaded';
@@ -7,21 +8,29 @@ import type { ScreenProps } from '../../types/navigation';
 import { FilesLink } from '../shared/files/FilesLink';
 import { ProgressList } from '../shared/ProgressList';
 import { useFresh } from '../shared/useFresh';
+import { GoalDialog } from './GoalDialog';
 
 export function ClientRecordScreen({ route }: ScreenProps<'ClientRecord'>) {
   const now = useNow();
+  const [goalId, setGoalId] = useState<string>();
   return (
     <Loaded query={useFresh(useChildQuery({ params: route.params }))}>
       {(child) => (
-        <ProgressList
-          childId={child.id}
-          header={
-            <Card>
-              <ChildFacts child={child} now={now} />
-              <FilesLink childId={child.id} label="Shared files" />
-            </Card>
-          }
-        />
+        <>
+          <ProgressList
+            childId={child.id}
+            onEditGoal={setGoalId}
+            header={
+              <Card>
+                <ChildFacts child={child} now={now} />
+                <FilesLink childId={child.id} label="Shared files" />
+              </Card>
+            }
+          />
+          {goalId && (
+            <GoalDialog child={child} goalId={goalId} onClose={() => setGoalId(undefined)} />
+          )}
+        </>
       )}
     </Loaded>
   );

@@ -6,7 +6,7 @@ export function CodeSignInScreen() {
   const dispatch = useAppDispatch();
   return (
     <CodeSteps
-      intro="We will email you a code that signs you in, with no password."
+      intro="If you have confirmed your address, we will email you a code that signs you in, with no password."
       submitLabel="Sign in"
       onSigned={(signed) => dispatch(beginSignIn(signed))}
     />

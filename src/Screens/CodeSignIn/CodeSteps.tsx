@@ -35,8 +35,9 @@ export function CodeSteps({ intro, submitLabel, onSigned }: Props) {
   if (email) {
     return (
       <CodeForm
-        intro={`If ${email} is the confirmed address of an account, a code is on its way there.`}
-        help="No email? Look in your spam folder. If you never confirmed your address, use your password, or ask the school for a link."
+        intro={`We send a code to ${email} only if it belongs to an account and was confirmed in the app.`}
+        help="No email, even in your spam folder? Then the address may never have been confirmed. Confirm it on a device where you are still signed in, or ask the school for a link that sets a new password."
+        resentMessage="If the address is confirmed, a new code is on its way."
         submitLabel={submitLabel}
         onCode={async (code) => onSigned(await verifyCode({ body: { email, code } }).unwrap())}
         onResend={() => requestCode({ body: { email } }).unwrap()}

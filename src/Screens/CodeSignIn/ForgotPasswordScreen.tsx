@@ -18,7 +18,7 @@ export function ForgotPasswordScreen() {
       intro={
         tooLate
           ? 'That code has run out. Ask for a new one to choose your password.'
-          : 'We will email you a code. Then you can choose a new password.'
+          : 'If you have confirmed your address, we will email you a code, and you can choose a new password. If you never did, ask the school for a password link.'
       }
       submitLabel="Continue"
       onSigned={setSigned}

@@ -1,9 +1,8 @@
 import { useReplaceForgottenPasswordMutation } from '../../store/accounts';
-import { useAppDispatch } from '../../store/hooks';
-import { beginSignIn } from '../../store/signIn';
 import type { Signed } from '../../types/accounts';
 import type { ApiFailure } from '../../types/errors';
 import { NewPasswordForm } from '../shared/NewPasswordForm';
+import { useReplacePassword } from '../shared/useReplacePassword';
 
 interface Props {
   /** From the code. It is begun only once the password is saved, since beginning opens Home. */
@@ -12,19 +11,18 @@ interface Props {
 }
 
 export function NewPasswordStep({ signed, onTooLate }: Props) {
-  const dispatch = useAppDispatch();
-  const [replace] = useReplaceForgottenPasswordMutation();
+  const [send] = useReplaceForgottenPasswordMutation();
+  const { replace, doubt } = useReplacePassword(signed.user.email);
 
   const save = (password: string) =>
-    replace({ signed, password })
-      .unwrap()
-      .then(
-        () => dispatch(beginSignIn(signed)),
-        (failure: ApiFailure) => {
-          if (failure.code !== 'unauthenticated' && !failure.fields?.currentPassword) throw failure;
-          onTooLate();
-        },
-      );
+    replace(password, () =>
+      send({ signed, password })
+        .unwrap()
+        .then(() => signed),
+    ).catch((failure: ApiFailure) => {
+      if (failure.code !== 'unauthenticated' && !failure.fields?.currentPassword) throw failure;
+      onTooLate();
+    });
 
-  return <NewPasswordForm onSave={save} />;
+  return <NewPasswordForm onSave={save} doubt={doubt} />;
 }

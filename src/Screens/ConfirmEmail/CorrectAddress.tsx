@@ -7,25 +7,33 @@ import { useSubmit } from '../../components/form/useSubmit';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useCorrectEmailMutation } from '../../store/accounts';
-import { accountRoutes } from '../../types/accounts';
+import { accountRoutes, type User } from '../../types/accounts';
 
 interface Props {
   email: string;
-  onSaved: () => void;
+  intro?: string;
+  submitLabel?: string;
+  onSaved: (user: User) => void;
   onCancel: () => void;
 }
 
-export function CorrectAddress({ email, onSaved, onCancel }: Props) {
+export function CorrectAddress({
+  email,
+  intro = 'You will sign in with the new address from now on.',
+  submitLabel = 'Save and send a code',
+  onSaved,
+  onCancel,
+}: Props) {
   const [correct] = useCorrectEmailMutation();
   const form = useForm({
-    resolver: zodResolver(accountRoutes.correctEmail.body),
+    resolver: zodResolver(accountRoutes.changeEmail.body),
     defaultValues: { email, password: '' },
   });
   const submission = useSubmit(form, (body) => correct({ body }).unwrap().then(onSaved));
 
   return (
-    <Page footer={<SubmitButton label="Save and send a code" submission={submission} />}>
-      <Text>You will sign in with the new address from now on.</Text>
+    <Page footer={<SubmitButton label={submitLabel} submission={submission} />}>
+      <Text>{intro}</Text>
       <EmailField control={form.control} name="email" onSubmit={() => form.setFocus('password')} />
       <PasswordField control={form.control} name="password" onSubmit={submission.submit} />
       <Button kind="quiet" label="Keep the address" onPress={onCancel} />

@@ -3,43 +3,45 @@ import { useState } from 'react';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
-import { allItems, List } from '../../components/List';
+import { List } from '../../components/List';
 import { NoMatches } from '../../components/NoMatches';
 import { Notice } from '../../components/Notice';
-import { useCompleteDeletionMutation, useDeletionsInfiniteQuery } from '../../store/deletion';
+import {
+  useCompleteChildDeletionMutation,
+  useCompleteDeletionMutation,
+} from '../../store/deletion';
 import { useNow } from '../../store/hooks';
-import type { User } from '../../types/accounts';
 import { DELETION_DAYS } from '../../types/deletion';
-import { useFresh } from '../shared/useFresh';
 import { RequestCard } from './RequestCard';
-
-const FAMILY_GOES =
-  'their account, their children’s profiles, and all their sessions, notes, files and support messages.';
-const THERAPIST_GOES =
-  'their account, profile and support messages. Their notes stay with each child, under “Former therapist”.';
+import { useRequests, type DeletionRequest } from './useRequests';
 
 export function DeletionsScreen() {
   const [search, setSearch] = useState('');
-  const requests = useFresh(useDeletionsInfiniteQuery({ query: { search, limit: 30 } }));
-  const [complete, { error, isLoading, isSuccess }] = useCompleteDeletionMutation();
-  const [chosen, setChosen] = useState<User>();
+  const requests = useRequests(search);
+  const [eraseAccount, accountErasure] = useCompleteDeletionMutation();
+  const [eraseChild, childErasure] = useCompleteChildDeletionMutation();
+  const [chosen, setChosen] = useState<DeletionRequest>();
+  const { error, isLoading, isSuccess } = chosen?.of === 'Child' ? childErasure : accountErasure;
   const confirm = useConfirm();
   const now = useNow();
 
-  async function askAndComplete(user: User): Promise<void> {
+  async function askAndComplete(request: DeletionRequest): Promise<void> {
+    const { id, of, name, consequence } = request;
     const sure = await confirm({
-      title: `Delete ${user.displayName}’s data?`,
-      message: `For ${user.email}, this removes ${user.role === 'parent' ? FAMILY_GOES : THERAPIST_GOES}\n\nIt cannot be undone.`,
+      title: `Delete ${name}’s data?`,
+      message: `${consequence}\n\nIt cannot be undone.`,
       yes: 'Delete for good',
       no: 'Not now',
     });
     if (!sure) return;
-    setChosen(user);
-    await complete({ params: { userId: user.id } });
+    setChosen(request);
+    await (of === 'Child'
+      ? eraseChild({ params: { id } })
+      : eraseAccount({ params: { userId: id } }));
   }
 
   const outcome = isSuccess ? (
-    <Notice kind="success" message={`${chosen?.displayName}’s data is deleted.`} />
+    <Notice kind="success" message={`${chosen?.name}’s data is deleted.`} />
   ) : (
     error && (
       <Notice
@@ -56,15 +58,15 @@ export function DeletionsScreen() {
   return (
     <List
       query={requests}
-      items={(data) => allItems(data)}
-      keyOf={(user) => user.id}
+      items={(data) => data}
+      keyOf={({ id }) => id}
       header={<SearchField label="Search by name or email" onSearch={setSearch} />}
-      renderItem={(user) => (
+      renderItem={(request) => (
         <RequestCard
-          user={user}
+          request={request}
           now={now}
-          busy={isLoading && chosen?.id === user.id}
-          onComplete={() => askAndComplete(user)}
+          busy={isLoading && chosen?.id === request.id}
+          onComplete={() => askAndComplete(request)}
         />
       )}
       empty={

@@ -6,20 +6,19 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { daysLeftLabel, dueDateLabel } from '../../components/wording/deletion';
 import { daysLeft } from '../../rules/deletion';
-import type { User } from '../../types/accounts';
+import type { DeletionRequest } from './useRequests';
 
 const URGENT_DAYS = 7;
 
 interface Props {
-  user: User;
+  request: DeletionRequest;
   now: number;
   busy: boolean;
   onComplete: () => void;
 }
 
-export function RequestCard({ user, now, busy, onComplete }: Props) {
-  const requestedAt = user.deletionRequestedAt;
-  if (!requestedAt) return null;
+export function RequestCard({ request, now, busy, onComplete }: Props) {
+  const { of, name, detail, requestedAt } = request;
 
   return (
     <Card
@@ -27,17 +26,17 @@ export function RequestCard({ user, now, busy, onComplete }: Props) {
         <Button
           kind="danger"
           label="Complete deletion"
-          accessibilityLabel={`Complete deletion for ${user.displayName}`}
+          accessibilityLabel={`Complete deletion for ${name}`}
           busy={busy}
           onPress={onComplete}
         />
       }
     >
       <Row>
-        <Avatar name={user.displayName} />
+        <Avatar name={name} />
         <Stack grow style={{ gap: 0 }}>
-          <Text variant="heading">{user.displayName}</Text>
-          <Text tone="muted">{user.email}</Text>
+          <Text variant="heading">{name}</Text>
+          <Text tone="muted">{detail}</Text>
         </Stack>
       </Row>
       <Row wrap gap="sm">
@@ -46,7 +45,7 @@ export function RequestCard({ user, now, busy, onComplete }: Props) {
           tint={daysLeft(requestedAt, now) > URGENT_DAYS ? 'sand' : 'coral'}
         />
         <Text variant="small" tone="muted">
-          {user.role === 'parent' ? 'Parent' : 'Therapist'} · due {dueDateLabel(requestedAt, now)}
+          {of} · due {dueDateLabel(requestedAt, now)}
         </Text>
       </Row>
     </Card>

@@ -11,6 +11,7 @@ import { Row, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { audienceLabel } from '../../components/wording/files';
 import { useDeleteFileMutation } from '../../store/files';
+import { useOnline } from '../../store/hooks';
 import type { ChildTherapist, FileItem } from '../../types/files';
 import { FileLink } from '../shared/files/FileLink';
 import { ShareDialog } from './ShareDialog';
@@ -24,6 +25,7 @@ interface Props {
 /** Says who can see a file, and lets its owner change that or delete it. */
 export function OwnFileCard({ file, therapists, now }: Props) {
   const confirm = useConfirm();
+  const online = useOnline();
   const [remove, removal] = useDeleteFileMutation();
   const [sharing, setSharing] = useState(false);
   const isShared = file.sharedWith.length > 0;
@@ -51,7 +53,7 @@ export function OwnFileCard({ file, therapists, now }: Props) {
               onPress={() => setSharing(true)}
             />
           </Stack>
-          <IconButton icon={Trash} label={`Delete ${file.name}`} onPress={deleteFile} />
+          {online && <IconButton icon={Trash} label={`Delete ${file.name}`} onPress={deleteFile} />}
         </Row>
       }
     >

@@ -1,66 +1,77 @@
-import { useState } from 'react';
+import * as z from 'zod';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { Choices } from '../../components/form/Choices';
+import { ChoiceField } from '../../components/form/Choices';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { useRevisedForm } from '../../components/form/useRevisedForm';
 import { Loaded } from '../../components/Loaded';
-import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { therapistLabel } from '../../components/wording/files';
+import { memberParts, valuesUnder } from '../../rules/merge';
 import { useChildTherapistsQuery, useShareFileMutation } from '../../store/files';
-import type { FileItem } from '../../types/files';
+import { useAsk } from '../../store/hooks';
+import { fileRoutes, type FileItem } from '../../types/files';
+import type { Revised, Shape } from '../../types/revisions';
 import { useOfflineReason } from '../shared/offline/useOfflineReason';
+
+const sharingForm = z.object({ sharedWith: z.array(z.string()) });
+type Sharing = z.infer<typeof sharingForm>;
+
+const sharingShape: Shape<Sharing> = {
+  split: ({ sharedWith }) => memberParts('therapist ', 'Who can see it', sharedWith),
+  join: (parts) => ({ sharedWith: valuesUnder(parts, 'therapist ') }),
+};
+
+const revisedSharing = ({ revision, sharedWith }: FileItem): Revised<Sharing> => ({
+  revision,
+  values: { sharedWith },
+});
 
 export function ShareDialog({ file, onClose }: { file: FileItem; onClose: () => void }) {
   const therapists = useChildTherapistsQuery({ params: { id: file.childId } });
   const offlineReason = useOfflineReason('change who sees a file');
-  const [share, sharing] = useShareFileMutation();
-  const [chosen, setChosen] = useState(file.sharedWith);
+  const ask = useAsk();
+  const [share] = useShareFileMutation();
+  const params = { id: file.id };
+  const { form, submission, changes } = useRevisedForm({
+    schema: sharingForm,
+    shape: sharingShape,
+    latest: revisedSharing(file),
+    fetchLatest: () => ask(fileRoutes.file, { params }).then(revisedSharing),
+    save: (sharing, baseRevision) =>
+      share({ params, body: { ...sharing, baseRevision } })
+        .unwrap()
+        .then(onClose),
+  });
 
   const options = (therapists.currentData?.items ?? [])
     .filter(({ userId, current }) => current || file.sharedWith.includes(userId))
     .map((therapist) => ({ value: therapist.userId, label: therapistLabel(therapist) }));
 
-  const toggle = (id: string) =>
-    setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
-
-  async function save(): Promise<void> {
-    const { error } = await share({ params: { id: file.id }, body: { sharedWith: chosen } });
-    if (!error) onClose();
-  }
-
   return (
     <Dialog title="Who can see this file?" onClose={onClose}>
       <Text variant="strong">{file.name}</Text>
+      {changes}
       <Loaded query={therapists}>
         {() =>
           options.length ? (
-            <>
-              <Text tone="muted">
-                Choose the therapists who may open it. You can change this at any time.
-              </Text>
-              <Choices
-                multiple
-                label="Therapists"
-                options={options}
-                selected={chosen}
-                onPress={toggle}
-              />
-            </>
+            <ChoiceField
+              control={form.control}
+              name="sharedWith"
+              label="Therapists"
+              hint="Choose those who may open it. You can change this at any time."
+              options={options}
+            />
           ) : (
             <Text>Only you. Once you book a session, you can share it with that therapist.</Text>
           )
         }
       </Loaded>
-      <Notice kind="error" message={sharing.error?.message} />
+
       <Stack gap="sm">
         {options.length > 0 && (
-          <Button
-            label="Save"
-            busy={sharing.isLoading}
-            disabledReason={offlineReason}
-            onPress={save}
-          />
+          <SubmitButton label="Save" submission={submission} disabledReason={offlineReason} />
         )}
         <Button kind="quiet" label="Close" onPress={onClose} />
       </Stack>

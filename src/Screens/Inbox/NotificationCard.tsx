@@ -1,12 +1,17 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailX from 'lucide-react-native/icons/mail-x';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
@@ -29,6 +34,26 @@ const looks: Record<NotificationKind, Look> = {
   reminder_24h: { label: 'Session reminder', icon: Bell, tint: 'sky' },
   reminder_15m: { label: '15-minute reminder', icon: AlarmClock, tint: 'sky' },
   note_posted: { label: 'Session note ready', icon: NotebookPen, tint: 'lilac' },
+  note_corrected: { label: 'Session note corrected', icon: NotebookPen, tint: 'marigold' },
+  therapist_applied: { label: 'A therapist has applied', icon: UserRound, tint: 'sky' },
+  badge_needs_check: {
+    label: 'A badge needs checking again',
+    detail: 'The name or the qualifications have changed.',
+    icon: BadgeCheck,
+    tint: 'marigold',
+  },
+  therapist_approved: { label: 'Your profile is approved', icon: CircleCheck, tint: 'leaf' },
+  therapist_rejected: { label: 'Your profile was not approved', icon: CircleX, tint: 'coral' },
+  therapist_suspended: { label: 'Your account was suspended', icon: CirclePause, tint: 'coral' },
+  badge_given: { label: 'You were given the verified badge', icon: BadgeCheck, tint: 'leaf' },
+  badge_removed: { label: 'Your verified badge was removed', icon: BadgeCheck, tint: 'sand' },
+  booking_suspended: {
+    label: 'The school paused booking for you',
+    detail: 'Your coming sessions were cancelled. You can write to the school.',
+    icon: CirclePause,
+    tint: 'coral',
+  },
+  booking_restored: { label: 'You can book again', icon: CalendarCheck, tint: 'leaf' },
   ticket_answered: { label: 'The school has replied', icon: MessagesSquare, tint: 'leaf' },
   password_link_made: {
     label: 'The school made a password link for you',
@@ -59,7 +84,7 @@ interface Props {
 export function NotificationCard({ notification, isNew, now }: Props) {
   const open = useOpenNotification();
   const isParent = useUser()?.role === 'parent';
-  const { kind, session, sessionAt, ticketId, at } = notification;
+  const { kind, session, sessionAt, movedFrom, ticketId, therapist, at } = notification;
   const { label, detail, icon, tint } = looks[kind] ?? otherLook;
   const startAt = session?.startAt ?? sessionAt;
   const picture = <Tile icon={icon} tint={tint} size={44} />;
@@ -72,6 +97,8 @@ export function NotificationCard({ notification, isNew, now }: Props) {
       </Row>
       {detail && <Text variant="small">{detail}</Text>}
       {startAt && <Text>{whenLabel(startAt, now)}</Text>}
+      {movedFrom && <Text variant="small">Was: {whenLabel(movedFrom, now)}</Text>}
+      {therapist && <Text>{therapist.name}</Text>}
       {session && (
         <Text variant="small">
           {therapyName(session.therapyType)}

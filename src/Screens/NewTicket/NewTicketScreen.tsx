@@ -4,7 +4,7 @@ import { useBookingQuery } from '../../store/bookings';
 import { useNow } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import type { NewTicket } from '../../types/tickets';
-import { useStoredDraft } from '../shared/offline/useDraft';
+import { useDraftAbout, useDraftEdition, useStoredDraft } from '../shared/offline/useDraft';
 import { TicketEditor } from './TicketEditor';
 import { blankTicket, cancellationRequest } from './ticketForm';
 
@@ -20,8 +20,15 @@ function CancellationRequest({ bookingId }: { bookingId: string }) {
 
 export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>) {
   const { draftId = '', bookingId } = route.params ?? {};
+
+  return <NewTicketForm key={useDraftEdition(draftId)} draftId={draftId} bookingId={bookingId} />;
+}
+
+function NewTicketForm({ draftId, bookingId }: { draftId: string; bookingId?: string }) {
   // An address may name a draft that has been sent since. That starts a new ticket, with a new id.
-  const [drafted] = useState(useStoredDraft(draftId)?.values as NewTicket | undefined);
+  const named = useStoredDraft(draftId);
+  const about = useDraftAbout(bookingId);
+  const [drafted] = useState((named ?? about)?.values as NewTicket | undefined);
 
   if (!drafted && bookingId) return <CancellationRequest bookingId={bookingId} />;
   return <TicketEditor start={() => drafted ?? blankTicket()} />;

@@ -27,8 +27,13 @@ export function TicketEditor({ start }: { start: () => NewTicket }) {
   ).currentData;
 
   const form = useForm({ resolver: zodResolver(newTicket), defaultValues: initial });
-  const send = useDraft(form, { id, kind: 'ticket', title: titleOf });
-  const submission = useSubmit(form, (body) => send({ body }, () => navigator.popTo('Support')));
+  const send = useDraft(form, id, (values) => ({
+    id,
+    kind: 'ticket',
+    title: titleOf(values),
+    values,
+  }));
+  const submission = useSubmit(form, () => send(() => navigator.popTo('Support')));
 
   // With the draft in the address, reloading the page brings the text back.
   useEffect(() => navigator.setParams({ draftId: id }), [navigator, id]);

@@ -15,6 +15,7 @@ import { FilesLink } from '../shared/files/FilesLink';
 import { UploadSummary } from '../shared/files/UploadSummary';
 import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
+import { DeletedChildren } from './DeletedChildren';
 
 export function ChildrenTab() {
   const navigator = useNavigator();
@@ -56,6 +57,7 @@ export function ChildrenTab() {
           message="A name and a date of birth are enough to start."
         />
       }
+      after={<DeletedChildren />}
       footer={
         <Button icon={Plus} label="Add a child" onPress={() => navigator.navigate('AddChild')} />
       }

@@ -19,13 +19,13 @@ export const collected: Topic = {
     ],
     [
       'Sessions',
-      'Their times, who joined, and the therapist’s notes and scores. Calls are never recorded.',
+      'Their times, who joined, for how long, and the therapist’s notes and scores, with their earlier versions. Calls are never recorded.',
     ],
     ['Therapists', 'Their profile, photo, qualifications, working hours and time off.'],
     ['Support', 'The messages that you and the school send each other.'],
     [
       'Your devices',
-      'Which are signed in, and where to send alerts. Your device keeps a copy of sessions and notes until you sign out.',
+      'Which are signed in, and where to send alerts. A cookie marks a device that you have signed in on, so that a stranger’s guesses at your password cannot lock it out. Your device keeps a copy of sessions and notes until you sign out.',
     ],
   ],
 };
@@ -39,7 +39,7 @@ export const readers: Topic = {
     ],
     [
       'School staff',
-      'Accounts, support messages, and the times and names of sessions. Their screens never show notes, goals, conditions or files.',
+      'Accounts, support messages, and the times, names and outcomes of sessions. Their screens never show notes, goals, conditions or files.',
     ],
   ],
 };
@@ -52,6 +52,10 @@ export const deleting: Topic = {
       `Sign in, open Settings and choose “Request data deletion”. The school completes it within ${DELETION_DAYS} days, and until then you can change your mind.`,
     ],
     ['Parents', 'Your account goes, with everything about your children.'],
+    [
+      'One child',
+      `Open the child’s profile and choose “Delete this profile”. If they have had a session, the school erases the record within ${DELETION_DAYS} days, and until then you can undo it.`,
+    ],
     [
       'Therapists',
       'Your account and profile go. Your notes stay in each child’s record, under “Former therapist”.',

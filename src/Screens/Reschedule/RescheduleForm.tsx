@@ -9,11 +9,11 @@ import { Section } from '../../components/Section';
 import { SlotPicker } from '../../components/SlotPicker';
 import { useToast } from '../../components/ToastProvider';
 import { deviceZone, otherZoneLabel, whenLabel, zoneLabel } from '../../components/wording/times';
-import { canReschedule, isShortNotice } from '../../rules/sessions';
+import { bookedMinutes, canReschedule, isShortNotice } from '../../rules/sessions';
 import { useRescheduleMutation } from '../../store/bookings';
-import { useNow, useUser } from '../../store/hooks';
+import { useAsk, useNow, useUser } from '../../store/hooks';
 import { useSlotsQuery } from '../../store/therapists';
-import type { Booking } from '../../types/bookings';
+import { bookingRoutes, type Booking } from '../../types/bookings';
 import { useOfflineReason } from '../shared/offline/useOfflineReason';
 import { useChosenSlot } from '../shared/useChosenSlot';
 import { useFresh } from '../shared/useFresh';
@@ -29,26 +29,38 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
   const slots = useFresh(
     useSlotsQuery(therapistId ? { params: { id: therapistId }, query: { moving: id } } : skipToken),
   );
-  const [send, sending] = useRescheduleMutation();
+  const ask = useAsk();
+  const [send] = useRescheduleMutation();
   const otherTimes = slots.currentData?.items.filter((slot) => slot.startAt !== booking.startAt);
-  const [startAt, choose] = useChosenSlot(otherTimes, sending);
+  const { startAt, choose, confirm, busy, doubt, problem } = useChosenSlot(otherTimes);
 
   const verdict = canReschedule(booking, now);
-  // A move whose reply was lost may itself be what closed the door, and can still be confirmed.
-  const refusal = verdict.allowed || startAt === booking.startAt ? undefined : verdict.reason;
+  // A move whose reply was lost may itself be what closed the door.
+  const refusal = verdict.allowed || busy ? undefined : verdict.reason;
   const zonesDiffer = otherZoneLabel(now, booking.therapistTimezone);
 
   async function move(): Promise<void> {
-    if (!startAt || (await send({ params: { id }, body: { startAt } })).error) return;
-    toast('Session moved.');
-    navigator.popTo('SessionDetail', { id });
+    if (!startAt) return;
+    const params = { id };
+    await confirm(
+      () => send({ params, body: { startAt } }).unwrap(),
+      () =>
+        ask(bookingRoutes.booking, { params }).then((seen) =>
+          seen.startAt === startAt ? seen : undefined,
+        ),
+      () => {
+        toast('Session moved.');
+        navigator.popTo('SessionDetail', { id });
+      },
+    );
   }
 
   return (
     <Page
       footer={
         <>
-          <Notice kind="error" message={refusal ? undefined : sending.error?.message} />
+          <Notice kind="error" message={refusal ? undefined : problem} />
+          <Notice kind="warning" message={doubt} />
           {startAt && isShortNotice(startAt, now) && (
             <Notice
               kind="warning"
@@ -57,8 +69,12 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
           )}
           <Button
             label={startAt ? `Move to ${whenLabel(startAt, now)}` : 'Move session'}
-            busy={sending.isLoading}
-            disabledReason={refusal ?? offline ?? (startAt ? undefined : 'Choose a new time first')}
+            busy={busy}
+            disabledReason={
+              busy
+                ? undefined
+                : (refusal ?? offline ?? (startAt ? undefined : 'Choose a new time first'))
+            }
             onPress={move}
           />
         </>
@@ -73,7 +89,7 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
       {!refusal && (
         <Section
           title="Choose a new time"
-          hint={`We will tell ${isTherapist ? booking.parentName : booking.therapistName}.${zonesDiffer ? ` Shown in ${zoneLabel(deviceZone())}.` : ''}`}
+          hint={`It stays ${bookedMinutes(booking)} minutes long. We will tell ${isTherapist ? booking.parentName : booking.therapistName}.${zonesDiffer ? ` Shown in ${zoneLabel(deviceZone())}.` : ''}`}
         >
           <Loaded query={slots}>
             {() => (

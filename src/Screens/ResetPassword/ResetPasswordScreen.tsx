@@ -1,13 +1,61 @@
+import { Fact } from '../../components/Fact';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
 import { useResetPasswordMutation } from '../../store/accounts';
+import { useUser } from '../../store/hooks';
+import type { LinkDetails } from '../../types/accounts';
 import type { ScreenProps } from '../../types/navigation';
-import { IncompleteLink } from '../shared/IncompleteLink';
+import { KeepSignedIn } from '../shared/KeepSignedIn';
 import { NewPasswordForm } from '../shared/NewPasswordForm';
-import { useBeginSignIn } from '../shared/useBeginSignIn';
+import { useNavigator } from '../shared/useNavigator';
+import { useReplacePassword } from '../shared/useReplacePassword';
+import { WorkingLink } from '../shared/WorkingLink';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
+  return (
+    <WorkingLink token={route.params?.token}>
+      {({ token, account }) =>
+        account ? (
+          <ResetForm token={token} account={account} />
+        ) : (
+          <Page>
+            <Notice message="This is not a password link." />
+          </Page>
+        )
+      }
+    </WorkingLink>
+  );
+}
+
+function ResetForm({
+  token,
+  account,
+}: {
+  token: string;
+  account: NonNullable<LinkDetails['account']>;
+}) {
+  const navigator = useNavigator();
+
+  const user = useUser();
   const [reset] = useResetPasswordMutation();
-  const begin = useBeginSignIn();
-  const token = route.params?.token ?? '';
-  if (!token) return <IncompleteLink />;
-  return <NewPasswordForm onSave={(password) => begin(reset({ body: { password, token } }))} />;
+  const { replace, doubt } = useReplacePassword(account.email);
+
+  async function save(password: string): Promise<void> {
+    await replace(password, () => reset({ body: { password, token } }).unwrap());
+    // Anyone else gets a navigator of their own.
+    if (user?.id === account.id) navigator.popToTop();
+  }
+
+  return (
+    <NewPasswordForm onSave={save} doubt={doubt}>
+      <Fact
+        label="This link opens the account of"
+        value={`${account.displayName}\n${account.email}`}
+      />
+      {user && user.id !== account.id && (
+        <Notice kind="warning" message={`Saving signs ${user.displayName} out of this device.`} />
+      )}
+      <KeepSignedIn />
+    </NewPasswordForm>
+  );
 }

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { Row, Stack } from '../../components/Stack';
-import { useReviewTherapistMutation } from '../../store/therapists';
+import { canApprove } from '../../rules/badge';
 import type { PrivateProfile, TherapistStatus } from '../../types/therapists';
-import { ReasonDialog, refusals, type RefusedStatus } from './ReasonDialog';
+import { refusals, type RefusedStatus } from './ReasonDialog';
+import type { Reviewing } from './useReviewing';
 
 const choices: Record<TherapistStatus, { accept?: string; refuse: RefusedStatus[] }> = {
   pending: { accept: 'Approve', refuse: ['rejected'] },
@@ -13,42 +12,32 @@ const choices: Record<TherapistStatus, { accept?: string; refuse: RefusedStatus[
   suspended: { accept: 'Reinstate', refuse: [] },
 };
 
-export function Decisions({ therapist }: { therapist: PrivateProfile }) {
-  const [review, { error, isLoading }] = useReviewTherapistMutation();
-  const [refusing, setRefusing] = useState<RefusedStatus>();
-  const { accept, refuse } = choices[therapist.status];
-  const approve = () =>
-    review({
-      params: { id: therapist.userId },
-      body: { status: 'approved', seenQualifications: therapist.qualifications },
-    });
+interface Props {
+  therapist: PrivateProfile;
+  reviewing: Reviewing;
+  onRefuse: (status: RefusedStatus) => void;
+}
 
+export function Decisions({ therapist, reviewing, onRefuse }: Props) {
+  const { accept, refuse } = choices[therapist.status];
+  const verdict = canApprove(therapist);
   return (
-    <>
-      <Notice kind="error" message={error?.message} />
-      <Row>
-        {refuse.map((status) => (
-          <Stack key={status} grow>
-            <Button
-              kind="danger"
-              label={refusals[status].verb}
-              onPress={() => setRefusing(status)}
-            />
-          </Stack>
-        ))}
-        {accept && (
-          <Stack grow>
-            <Button label={accept} busy={isLoading} onPress={approve} />
-          </Stack>
-        )}
-      </Row>
-      {refusing && (
-        <ReasonDialog
-          therapist={therapist}
-          status={refusing}
-          onClose={() => setRefusing(undefined)}
-        />
+    <Row style={{ alignItems: 'flex-start' }}>
+      {refuse.map((status) => (
+        <Stack key={status} grow>
+          <Button kind="danger" label={refusals[status].verb} onPress={() => onRefuse(status)} />
+        </Stack>
+      ))}
+      {accept && (
+        <Stack grow>
+          <Button
+            label={accept}
+            busy={reviewing.busy}
+            disabledReason={verdict.allowed ? undefined : verdict.reason}
+            onPress={() => reviewing.send({ status: 'approved' })}
+          />
+        </Stack>
       )}
-    </>
+    </Row>
   );
 }

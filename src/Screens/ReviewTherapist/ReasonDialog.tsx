@@ -7,8 +7,8 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Notice } from '../../components/Notice';
-import { useReviewTherapistMutation } from '../../store/therapists';
 import { statusReason, type PrivateProfile } from '../../types/therapists';
+import type { Reviewing } from './useReviewing';
 
 const reasonForm = z.object({ reason: statusReason });
 
@@ -24,16 +24,15 @@ export type RefusedStatus = keyof typeof refusals;
 interface Props {
   therapist: PrivateProfile;
   status: RefusedStatus;
+  reviewing: Reviewing;
   onClose: () => void;
 }
 
-export function ReasonDialog({ therapist, status, onClose }: Props) {
-  const [review] = useReviewTherapistMutation();
+export function ReasonDialog({ therapist, status, reviewing, onClose }: Props) {
   const { verb, hint } = refusals[status];
   const form = useForm({ resolver: zodResolver(reasonForm), defaultValues: { reason: '' } });
   const submission = useSubmit(form, async ({ reason }) => {
-    await review({ params: { id: therapist.userId }, body: { status, reason } }).unwrap();
-    onClose();
+    if (await reviewing.send({ status, reason })) onClose();
   });
 
   return (
@@ -45,6 +44,7 @@ export function ReasonDialog({ therapist, status, onClose }: Props) {
         />
       )}
       <TextField control={form.control} name="reason" label="Reason" hint={hint} multiline />
+      <Notice kind="error" message={reviewing.problem} />
       <SubmitButton kind="danger" label={`${verb} therapist`} submission={submission} />
       <Button kind="quiet" label="Go back" onPress={onClose} />
     </Dialog>

@@ -1,24 +1,23 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { Notice } from '../../components/Notice';
 import { whenLabel } from '../../components/wording/times';
-import { canCancel, isOver, isSettled } from '../../rules/sessions';
+import { canCancel, isOver, isSettled, wasHeld } from '../../rules/sessions';
 import { useCancelBookingMutation } from '../../store/bookings';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
 import { useOfflineReason } from '../shared/offline/useOfflineReason';
-import { useNavigator } from '../shared/useNavigator';
+import { AskToCancel } from './AskToCancel';
 
 export function CancelButton({ booking, now }: { booking: Booking; now: number }) {
-  const navigator = useNavigator();
   const confirm = useConfirm();
   const offline = useOfflineReason('cancel');
   const role = useUser()?.role ?? 'parent';
   const [cancel, { error, isLoading }] = useCancelBookingMutation();
 
   const verdict = canCancel(booking, role, now);
-  if (isSettled(booking) || (!verdict.allowed && isOver(booking, now))) return null;
+  if (isSettled(booking) || wasHeld(booking, now) || (!verdict.allowed && isOver(booking, now)))
+    return null;
 
   async function askAndCancel(): Promise<void> {
     const other = role === 'parent' ? booking.therapistName : booking.parentName;
@@ -40,14 +39,7 @@ export function CancelButton({ booking, now }: { booking: Booking; now: number }
         disabledReason={verdict.allowed ? offline : verdict.reason}
         onPress={askAndCancel}
       />
-      {!verdict.allowed && (
-        <Button
-          kind="secondary"
-          icon={LifeBuoy}
-          label="Ask the school to cancel"
-          onPress={() => navigator.navigate('NewTicket', { bookingId: booking.id })}
-        />
-      )}
+      {!verdict.allowed && <AskToCancel bookingId={booking.id} />}
       <Notice kind="error" message={error?.message} />
     </>
   );

@@ -14,7 +14,7 @@ export function ClientProfile({ childId, now }: { childId: string; now: number }
 
   if (child.error?.code === 'not_found') {
     return (
-      <Notice message="You can see a child's profile while you have a session with them that is coming or under 90 days past." />
+      <Notice message="You can see a child's profile while you have a session with them that is coming or under 90 days past, unless the family has deleted it." />
     );
   }
   return (

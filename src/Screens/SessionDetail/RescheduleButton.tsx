@@ -3,16 +3,18 @@ import { Button } from '../../components/Button';
 import { canCancel, canReschedule } from '../../rules/sessions';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
+import { useOfflineReason } from '../shared/offline/useOfflineReason';
 import { useNavigator } from '../shared/useNavigator';
 
 /** Shown until the session starts. */
 export function RescheduleButton({ booking, now }: { booking: Booking; now: number }) {
   const navigator = useNavigator();
+  const offline = useOfflineReason('move it');
   const role = useUser()?.role ?? 'parent';
   if (booking.status !== 'booked' || now >= Date.parse(booking.startAt)) return null;
 
   const verdict = canReschedule(booking, now);
-  const reason = verdict.allowed ? undefined : verdict.reason;
+  const reason = verdict.allowed ? offline : verdict.reason;
   const cancelExplainsTheRule = !canCancel(booking, role, now).allowed;
   return (
     <Button

@@ -9,8 +9,11 @@ import type { ScreenProps } from '../../types/navigation';
 import { BookAgainButton } from '../shared/BookAgainButton';
 import { JoinButton } from '../shared/JoinButton';
 import { NoteButton } from '../shared/NoteButton';
+import { AbsenceButtons } from '../shared/outcomes/MissedButtons';
+import { OutcomeButton } from '../shared/outcomes/OutcomeButton';
 import { SessionSummary } from '../shared/SessionSummary';
 import { useFresh } from '../shared/useFresh';
+import { useOpenHistory } from '../shared/useOpenHistory';
 import { Attachments } from './Attachments';
 import { CancelButton } from './CancelButton';
 import { ClientProfile } from './ClientProfile';
@@ -31,7 +34,9 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
             actions={
               <>
                 <JoinButton booking={booking} now={now} />
+                {isTherapist && <AbsenceButtons session={booking} now={now} />}
                 {isTherapist && <NoteButton booking={booking} now={now} />}
+                <OutcomeButton session={booking} now={now} />
                 <RescheduleButton booking={booking} now={now} />
                 <BookAgainButton booking={booking} />
                 <CancelButton booking={booking} now={now} />
@@ -49,10 +54,11 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
 }
 
 function Note({ bookingId, now }: { bookingId: string; now: number }) {
+  const openHistory = useOpenHistory();
   return (
     <Section title="Session note">
       <Loaded query={useFresh(useNoteQuery({ params: { id: bookingId } }))}>
-        {(note) => <NoteCard note={note} now={now} />}
+        {(note) => <NoteCard onOpenHistory={openHistory} note={note} now={now} />}
       </Loaded>
     </Section>
   );

@@ -8,6 +8,7 @@ import { useRequestDeletionMutation, useWithdrawDeletionMutation } from '../../s
 import { useNow } from '../../store/hooks';
 import type { User } from '../../types/accounts';
 import { DELETION_DAYS } from '../../types/deletion';
+import { useOfflineReason } from '../shared/offline/useOfflineReason';
 
 const wording = {
   parent: {
@@ -44,6 +45,7 @@ interface Props {
 function Offer({ role }: Props) {
   const [request, { isLoading, error }] = useRequestDeletionMutation();
   const confirm = useConfirm();
+  const offline = useOfflineReason('ask');
   const now = useNow();
 
   async function askAndRequest(): Promise<void> {
@@ -72,6 +74,7 @@ function Offer({ role }: Props) {
         kind="danger"
         label="Request data deletion"
         busy={isLoading}
+        disabledReason={offline}
         onPress={askAndRequest}
       />
     </Section>

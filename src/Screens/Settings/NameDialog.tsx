@@ -5,11 +5,18 @@ import { Dialog } from '../../components/Dialog';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useSubmit } from '../../components/form/useSubmit';
+import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useChangeNameMutation } from '../../store/accounts';
 import { accountRoutes } from '../../types/accounts';
 
-export function NameDialog({ name, onClose }: { name: string; onClose: () => void }) {
+interface Props {
+  name: string;
+  hasBadge: boolean;
+  onClose: () => void;
+}
+
+export function NameDialog({ name, hasBadge, onClose }: Props) {
   const [change] = useChangeNameMutation();
   const form = useForm({
     resolver: zodResolver(accountRoutes.changeName.body),
@@ -19,6 +26,12 @@ export function NameDialog({ name, onClose }: { name: string; onClose: () => voi
 
   return (
     <Dialog title="Change your name" onClose={onClose}>
+      {hasBadge && (
+        <Notice
+          kind="warning"
+          message="Changing your name removes your verified badge until the school has checked it again."
+        />
+      )}
       <TextField
         control={form.control}
         name="displayName"

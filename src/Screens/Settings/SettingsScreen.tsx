@@ -56,6 +56,9 @@ export function SettingsScreen() {
           />
         )}
         <Entry icon={Pencil} label="Change name" onPress={() => setRenaming(true)} />
+        {!needsConfirming && (
+          <Entry icon={Mail} label="Change email address" onPress={() => navigate('ChangeEmail')} />
+        )}
         <Entry icon={KeyRound} label="Change password" onPress={() => navigate('ChangePassword')} />
       </Card>
       <NotificationPreferences />
@@ -67,7 +70,13 @@ export function SettingsScreen() {
       </Card>
       <SignOutButton />
       <DataDeletion user={user} />
-      {renaming && <NameDialog name={user.displayName} onClose={() => setRenaming(false)} />}
+      {renaming && (
+        <NameDialog
+          name={user.displayName}
+          hasBadge={Boolean(profile?.verified)}
+          onClose={() => setRenaming(false)}
+        />
+      )}
     </Page>
   );
 }

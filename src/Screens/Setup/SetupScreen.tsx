@@ -7,21 +7,29 @@ import { Text } from '../../components/Text';
 import { useSetupMutation } from '../../store/accounts';
 import { accountRoutes } from '../../types/accounts';
 import type { ScreenProps } from '../../types/navigation';
-import { IncompleteLink } from '../shared/IncompleteLink';
+import { KeepSignedIn } from '../shared/KeepSignedIn';
 import { NewAccountFields } from '../shared/NewAccountFields';
 import { useBeginSignIn } from '../shared/useBeginSignIn';
+import { WorkingLink } from '../shared/WorkingLink';
 
 export function SetupScreen({ route }: ScreenProps<'Setup'>) {
+  return (
+    <WorkingLink token={route.params?.token}>
+      {({ token }) => <SetupForm token={token} />}
+    </WorkingLink>
+  );
+}
+
+function SetupForm({ token }: { token: string }) {
   const [setup] = useSetupMutation();
   const begin = useBeginSignIn();
   const form = useForm({
     resolver: zodResolver(accountRoutes.setup.body.omit({ token: true })),
     defaultValues: { displayName: '', email: '', password: '' },
   });
-  const token = route.params?.token ?? '';
+
   const submission = useSubmit(form, (values) => begin(setup({ body: { ...values, token } })));
 
-  if (!token) return <IncompleteLink />;
   return (
     <Page footer={<SubmitButton label="Create admin account" submission={submission} />}>
       <Text>
@@ -29,6 +37,7 @@ export function SetupScreen({ route }: ScreenProps<'Setup'>) {
         tickets and completes deletion requests. It cannot read children's notes, goals or files.
       </Text>
       <NewAccountFields control={form.control} onSubmit={submission.submit} />
+      <KeepSignedIn />
     </Page>
   );
 }

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Choices } from '../../components/form/Choices';
 import { Field } from '../../components/form/Field';
 import { Select } from '../../components/form/Select';
-import { Loaded, type Query } from '../../components/Loaded';
+import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
@@ -18,14 +18,15 @@ import { TherapistSummary } from '../../components/TherapistSummary';
 import { therapyOptions } from '../../components/wording/therapies';
 import { deviceZone, otherZoneLabel, whenLabel, zoneLabel } from '../../components/wording/times';
 import { isShortNotice } from '../../rules/sessions';
+import { useMeQuery } from '../../store/accounts';
 import { useNow } from '../../store/hooks';
-import type { Slot } from '../../types/availability';
-import type { Booking } from '../../types/bookings';
+import { useSlotsQuery } from '../../store/therapists';
+import { BOOKING_SUSPENDED, type Booking } from '../../types/bookings';
 import type { Child } from '../../types/children';
-import type { Page as PageOf } from '../../types/fields';
 import type { TherapistProfile, TherapyType } from '../../types/therapists';
 import { useOfflineReason } from '../shared/offline/useOfflineReason';
 import { useChosenSlot } from '../shared/useChosenSlot';
+import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
 import { useBook } from './useBook';
 import { useUsualTime } from './useUsualTime';
@@ -35,27 +36,32 @@ const NOBODY = { value: '', label: 'Choose a child' };
 interface Props {
   therapist: TherapistProfile;
   family: Child[];
-  slots: Query<PageOf<Slot>>;
+
   wantedTherapy: TherapyType | undefined;
   /** The session to repeat. */
   last: Booking | undefined;
 }
 
-export function BookingForm({ therapist, family, slots, wantedTherapy, last }: Props) {
+export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
   const navigator = useNavigator();
   const short = useShort();
   const now = useNow();
   const offline = useOfflineReason('book');
-  const { book, sending } = useBook();
+  const isSuspended = Boolean(useMeQuery().data?.suspendedAt);
   const [childId, setChildId] = useState(last?.childId);
   const [chosenTherapy, setChosenTherapy] = useState(wantedTherapy);
-  const open = slots.currentData?.items;
-  const usual = useUsualTime(last, slots.isFetching ? undefined : open);
-  const [startAt, choose] = useChosenSlot(open, sending, usual?.startAt);
-
   const { therapyTypes, displayName, userId } = therapist;
   // Between siblings there is no safe guess.
   const child = family.length === 1 ? family[0] : family.find(({ id }) => id === childId);
+
+  const query = useFresh(useSlotsQuery({ params: { id: userId }, query: { childId: child?.id } }));
+  // The last child's times stay in view while the next one's are fetched.
+  const slots = { ...query, currentData: query.data };
+  const open = query.data?.items;
+  const usual = useUsualTime(last, slots.isFetching ? undefined : open);
+  const chosen = useChosenSlot(open, usual?.startAt);
+  const { startAt, choose } = chosen;
+  const book = useBook(chosen);
   const therapyType = therapyTypes.find((type) => type === chosenTherapy) ?? therapyTypes[0];
   const zonesDiffer = otherZoneLabel(now, therapist.timezone);
 
@@ -63,7 +69,8 @@ export function BookingForm({ therapist, family, slots, wantedTherapy, last }: P
 
   const action = family.length ? (
     <>
-      <Notice kind="error" message={sending.error?.message} />
+      <Notice kind="error" message={chosen.problem} />
+      <Notice kind="warning" message={chosen.doubt} />
       {startAt && isShortNotice(startAt, now) && (
         <Notice kind="warning" message="This is under 24 hours away, so it cannot be cancelled." />
       )}
@@ -75,8 +82,10 @@ export function BookingForm({ therapist, family, slots, wantedTherapy, last }: P
       )}
       <Button
         label={startAt ? `Confirm ${whenLabel(startAt, now)}` : 'Confirm'}
-        busy={sending.isLoading}
-        disabledReason={offline ?? missing}
+        busy={chosen.busy}
+        disabledReason={
+          isSuspended ? BOOKING_SUSPENDED : chosen.busy ? undefined : (offline ?? missing)
+        }
         onPress={() =>
           child &&
           startAt &&

@@ -6,7 +6,7 @@ import { Loaded, Pending } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { useBookingQuery } from '../../store/bookings';
 import { useChildrenQuery } from '../../store/children';
-import { useSlotsQuery, useTherapistQuery } from '../../store/therapists';
+import { useTherapistQuery } from '../../store/therapists';
 import type { ScreenProps } from '../../types/navigation';
 import { useFresh } from '../shared/useFresh';
 import { useNavigator } from '../shared/useNavigator';
@@ -15,7 +15,7 @@ import { BookingForm } from './BookingForm';
 export function TherapistDetailScreen({ route }: ScreenProps<'TherapistDetail'>) {
   const { id, again, therapyType } = route.params;
   const therapist = useFresh(useTherapistQuery({ params: { id } }));
-  const slots = useFresh(useSlotsQuery({ params: { id }, query: {} }));
+
   const children = useChildrenQuery();
   const last = useBookingQuery(again ? { params: { id: again } } : skipToken);
 
@@ -29,7 +29,7 @@ export function TherapistDetailScreen({ route }: ScreenProps<'TherapistDetail'>)
             <BookingForm
               therapist={profile}
               family={items}
-              slots={slots}
+
               wantedTherapy={therapyType ?? last.currentData?.therapyType}
               last={last.currentData}
             />

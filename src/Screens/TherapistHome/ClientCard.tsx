@@ -8,6 +8,7 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { counted } from '../../components/wording/counted';
 import { whenLabel } from '../../components/wording/times';
+import { canWriteNote, hasBegun, isSettled } from '../../rules/sessions';
 import type { Client } from '../../types/bookings';
 import { NoteButton } from '../shared/NoteButton';
 import { NoteDueTag } from '../shared/NoteDueTag';
@@ -23,10 +24,11 @@ interface Props {
 export function ClientCard({ client, photoUrl, now }: Props) {
   const navigator = useNavigator();
   const { childId, childName, session, notesDue } = client;
-  const written = session.status === 'completed';
+  const isOpen = canWriteNote(session, now).allowed;
+  const written = isOpen && session.status === 'completed';
 
   return (
-    <Card actions={!written && <NoteButton booking={session} now={now} />}>
+    <Card actions={isOpen && !isSettled(session) && <NoteButton booking={session} now={now} />}>
       <Row gap="xs">
         <Stack grow>
           <LinkRow
@@ -35,6 +37,7 @@ export function ClientCard({ client, photoUrl, now }: Props) {
           >
             <Text variant="strong">{childName}</Text>
             <Text variant="small" tone="muted">
+              {hasBegun(session, now) ? '' : 'First session: '}
               {whenLabel(session.startAt, now)}
             </Text>
             {notesDue > 1 ? (

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
 import { List } from '../../components/List';
 import { NoMatches } from '../../components/NoMatches';
+import { holdsWords } from '../../rules/search';
 import { useClientsQuery } from '../../store/bookings';
 import { useChildrenQuery } from '../../store/children';
 import { useNow } from '../../store/hooks';
@@ -17,9 +18,7 @@ const SEARCH_FROM = 8;
 /** Those with a note to write come first. The rest stay in the order of their names. */
 function matching(clients: Client[], search: string): Client[] {
   return clients
-    .filter(({ childName, session }) =>
-      `${childName} ${session.parentName}`.toLowerCase().includes(search.toLowerCase()),
-    )
+    .filter(({ childName, session }) => holdsWords(`${childName} ${session.parentName}`, search))
     .sort((a, b) => Math.sign(b.notesDue) - Math.sign(a.notesDue));
 }
 
@@ -48,7 +47,7 @@ export function ClientsTab() {
             icon={UsersRound}
             tint="sky"
             title="No clients yet"
-            message="A child appears here after your first session together."
+            message="A child appears here once a session with you is booked."
           />
         )
       }

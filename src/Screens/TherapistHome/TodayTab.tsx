@@ -2,11 +2,11 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import { EmptyState } from '../../components/EmptyState';
 import { allItems, List } from '../../components/List';
 import { Text } from '../../components/Text';
-import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../store/bookings';
-import { useNow } from '../../store/hooks';
+import { CURRENT_SESSIONS, NOTES_DUE, useBookingsInfiniteQuery } from '../../store/bookings';
+import { useAppSelector, useNow } from '../../store/hooks';
 import { useMyProfileQuery } from '../../store/therapists';
 import { hasJoin, JoinButton } from '../shared/JoinButton';
-import { UnsentDrafts, useDrafts } from '../shared/offline/UnsentDrafts';
+import { UnsentDrafts } from '../shared/offline/UnsentDrafts';
 import { PastSessionsLink } from '../shared/PastSessionsLink';
 import { SessionCard } from '../shared/SessionCard';
 import { useFresh } from '../shared/useFresh';
@@ -14,9 +14,6 @@ import { useNavigator } from '../shared/useNavigator';
 import { DayCard } from './DayCard';
 import { isBookable, SetupSteps } from './SetupSteps';
 import { todayEntries, type Entry } from './todayEntries';
-
-/** Few enough to leave the coming sessions in reach. Writing one brings up the next. */
-const NOTES_SHOWN = 3;
 
 function EntryRow({ entry, now }: { entry: Entry; now: number }) {
   switch (entry.kind) {
@@ -44,10 +41,12 @@ export function TodayTab() {
   const profile = useMyProfileQuery().data;
   const navigator = useNavigator();
   const needsSetup = profile && !isBookable(profile);
-  const hasDrafts = useDrafts('note').length > 0;
-  const notesDue = useFresh(
-    useBookingsInfiniteQuery({ query: { view: 'note_due', limit: NOTES_SHOWN } }),
-  ).data;
+  const hasDrafts = useAppSelector(
+    ({ drafts }) =>
+      drafts.erased.includes('note') ||
+      Object.values(drafts.byId).some(({ kind }) => kind === 'note'),
+  );
+  const notesDue = useFresh(useBookingsInfiniteQuery(NOTES_DUE)).data;
 
   return (
     <List

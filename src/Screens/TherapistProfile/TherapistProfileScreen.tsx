@@ -1,39 +1,32 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
-import * as z from 'zod';
+import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../components/form/Choices';
-import { titlesOf } from '../../components/form/formSchemas';
-import { LinesField, toLines } from '../../components/form/LinesField';
+import { LinesField } from '../../components/form/LinesField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
-import { useSubmit } from '../../components/form/useSubmit';
+import { useRevisedForm } from '../../components/form/useRevisedForm';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { useToast } from '../../components/ToastProvider';
 import { supportAreaOptions, therapyOptions } from '../../components/wording/therapies';
-import { useMyProfileQuery, useSaveProfileMutation } from '../../store/therapists';
-import { profileInput, sessionLengths, type PrivateProfile } from '../../types/therapists';
-import { PhotoField, usePhotoChoice } from '../shared/files/PhotoField';
-import { useLatestOnOpen } from '../shared/useLatestOnOpen';
+import { useAsk } from '../../store/hooks';
+import {
+  useMyAvailabilityQuery,
+  useMyProfileQuery,
+  useSaveProfileMutation,
+} from '../../store/therapists';
+import { sessionLengths, therapistRoutes, type PrivateProfile } from '../../types/therapists';
+import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../shared/files/PhotoField';
+import { TooShort } from '../shared/hours/TooShort';
+import { useHeld } from '../shared/useHeld';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { useNavigator } from '../shared/useNavigator';
 import { BadgeWarning } from './BadgeWarning';
-
-const profileForm = profileInput.extend({
-  qualifications: titlesOf(profileInput.shape.qualifications.element),
-  languages: z
-    .string()
-    .transform((typed) => typed.split(/[,;，、،]/).filter((language) => language.trim()))
-    .superRefine((languages, context) => {
-      const issue = profileInput.shape.languages.safeParse(languages).error?.issues[0];
-      if (issue) context.addIssue(issue.message);
-    }),
-});
+import { profileForm, profileShape, revisedProfile } from './profileForm';
 
 const LENGTHS = sessionLengths.map((value) => ({ value, label: `${value} minutes` }));
 
 export function TherapistProfileScreen() {
-  const profile = useLatestOnOpen(useMyProfileQuery());
+  const profile = useHeld(useMyProfileQuery());
   return <Loaded query={profile}>{(data) => <Form profile={data} />}</Loaded>;
 }
 
@@ -41,27 +34,32 @@ function Form({ profile }: { profile: PrivateProfile }) {
   const navigator = useNavigator();
   const toast = useToast();
   const [save] = useSaveProfileMutation();
-  const form = useForm({
-    resolver: zodResolver(profileForm),
-    defaultValues: {
-      ...profile,
-      qualifications: toLines(profile.qualifications.length ? profile.qualifications : ['']),
-      languages: profile.languages.join(', '),
+  const ask = useAsk();
+  const hours = useMyAvailabilityQuery().currentData?.items;
+  const photo = usePhotoChoice(profile.photoUrl);
+  const { form, submission, adopt, changes } = useRevisedForm({
+    schema: profileForm,
+    shape: profileShape,
+    latest: revisedProfile(profile),
+    fetchLatest: () => ask(therapistRoutes.myProfile, {}).then(revisedProfile),
+    async save(values, baseRevision): Promise<void> {
+      adopt(revisedProfile(await save({ body: { ...values, baseRevision } }).unwrap()));
+      await photo.save();
+      toast('Profile saved.');
+      leave(navigator.goBack);
     },
   });
-  const { control } = form;
-  const photo = usePhotoChoice(profile.photoUrl);
-  const leave = useLeaveGuard(form.formState.isDirty || photo.isDirty);
-  const submission = useSubmit(form, async (body) => {
-    await photo.save();
-    await save({ body }).unwrap();
-    toast('Profile saved.');
-    leave(navigator.goBack);
-  });
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
+  const leave = useLeaveGuard(isDirty || photo.isDirty, isDirty ? undefined : PHOTO_UNSAVED);
+  const sessionMinutes = useWatch({ control, name: 'sessionMinutes' });
   const action = profile.status === 'rejected' ? 'Save and apply again' : 'Save profile';
 
   return (
     <Page footer={<SubmitButton label={action} submission={submission} />}>
+      {changes}
       <PhotoField
         choice={photo}
         name={profile.displayName}
@@ -86,6 +84,7 @@ function Form({ profile }: { profile: PrivateProfile }) {
         hint="Sessions that are already booked keep their length."
         options={LENGTHS}
       />
+      <TooShort blocks={hours} sessionMinutes={sessionMinutes} />
       <TextField
         control={control}
         name="bio"

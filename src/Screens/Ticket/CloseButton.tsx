@@ -3,10 +3,11 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useCloseTicketMutation } from '../../store/tickets';
+import type { SupportTicket } from '../../types/tickets';
 import { useOfflineReason } from '../shared/offline/useOfflineReason';
 
 /** It asks nothing first, since a reply undoes it. */
-export function CloseButton({ id }: { id: string }) {
+export function CloseButton({ ticket: { id, revision } }: { ticket: SupportTicket }) {
   const offline = useOfflineReason('close it');
   const [close, { error, isLoading }] = useCloseTicketMutation();
   return (
@@ -17,9 +18,16 @@ export function CloseButton({ id }: { id: string }) {
         label="Close ticket"
         busy={isLoading}
         disabledReason={offline}
-        onPress={() => close({ params: { id } })}
+        onPress={() => close({ params: { id }, body: { baseRevision: revision } })}
       />
-      <Notice kind="error" message={error?.message} />
+      <Notice
+        kind="error"
+        message={
+          error?.code === 'stale'
+            ? 'Not closed, because there is a new message. Please read it first.'
+            : error?.message
+        }
+      />
     </Stack>
   );
 }

@@ -9,12 +9,12 @@ import { useSubmit } from '../../components/form/useSubmit';
 import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useAppDispatch, useOnline } from '../../store/hooks';
-import { draftPut } from '../../store/offline/draftsSlice';
+import { draftUnqueued } from '../../store/offline/draftsSlice';
+import { replyDraftId } from '../../store/offline/replyDraftId';
 import type { Draft } from '../../types/drafts';
 import { newMessage, type NewMessage } from '../../types/tickets';
 import { DraftStatus } from '../shared/offline/DraftStatus';
-import { useDraft, useStoredDraft } from '../shared/offline/useDraft';
-import { replyDraftId } from '../shared/tickets/replyDraftId';
+import { useDraft, useDraftEdition, useStoredDraft } from '../shared/offline/useDraft';
 import { Bubble } from './Bubble';
 
 interface Props {
@@ -28,8 +28,8 @@ function ReplyForm({ ticketId, title, onDiscard }: Props & { onDiscard: () => vo
   const draft = useStoredDraft(id);
   const [defaultValues] = useState(() => (draft?.values ?? { id: uuid(), body: '' }) as NewMessage);
   const form = useForm({ resolver: zodResolver(newMessage), defaultValues });
-  const send = useDraft(form, { id, kind: 'reply', title });
-  const submission = useSubmit(form, (body) => send({ params: { id: ticketId }, body }, () => {}));
+  const send = useDraft(form, id, (values) => ({ id, kind: 'reply', title, values }));
+  const submission = useSubmit(form, () => send(() => {}));
 
   return (
     <Stack>
@@ -41,13 +41,13 @@ function ReplyForm({ ticketId, title, onDiscard }: Props & { onDiscard: () => vo
   );
 }
 
-function OutgoingReply({ draft: { outgoing, ...unsent } }: { draft: Draft }) {
+function OutgoingReply({ draft }: { draft: Draft }) {
   const dispatch = useAppDispatch();
   const detail = useOnline() ? 'Sending…' : "Waiting to send when you're online";
   return (
     <Stack>
-      <Bubble ours author="You" detail={detail} body={(unsent.values as NewMessage).body} />
-      <Button kind="quiet" label="Edit reply" onPress={() => dispatch(draftPut(unsent))} />
+      <Bubble ours author="You" detail={detail} body={(draft.values as NewMessage).body} />
+      <Button kind="quiet" label="Edit reply" onPress={() => dispatch(draftUnqueued(draft.id))} />
     </Stack>
   );
 }
@@ -55,7 +55,8 @@ function OutgoingReply({ draft: { outgoing, ...unsent } }: { draft: Draft }) {
 /** The form gives way to its message until that is sent, and comes back empty with a new id. */
 export function Reply(props: Props) {
   const draft = useStoredDraft(replyDraftId(props.ticketId));
+  const edition = useDraftEdition(replyDraftId(props.ticketId));
   const [discards, countDiscard] = useReducer((count: number) => count + 1, 0);
-  if (draft?.outgoing) return <OutgoingReply draft={draft} />;
-  return <ReplyForm key={discards} {...props} onDiscard={countDiscard} />;
+  if (draft?.queued) return <OutgoingReply draft={draft} />;
+  return <ReplyForm key={discards + edition} {...props} onDiscard={countDiscard} />;
 }

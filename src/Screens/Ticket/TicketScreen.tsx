@@ -2,15 +2,16 @@ import { Pending, shownData } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { isOver, isSettled } from '../../rules/sessions';
+import { canCancel } from '../../rules/sessions';
 import { useNow, useUser } from '../../store/hooks';
+import { replyDraftId } from '../../store/offline/replyDraftId';
 import { useTicketQuery } from '../../store/tickets';
 import type { ScreenProps } from '../../types/navigation';
 import type { SupportTicket, TicketStatus } from '../../types/tickets';
 import { useStoredDraft } from '../shared/offline/useDraft';
+import { OutcomeButton } from '../shared/outcomes/OutcomeButton';
 import { StaffCancelButton } from '../shared/StaffCancelButton';
 import { AboutSession } from '../shared/tickets/AboutSession';
-import { replyDraftId } from '../shared/tickets/replyDraftId';
 import { TicketStatusTag } from '../shared/tickets/TicketStatusTag';
 import { useFresh } from '../shared/useFresh';
 import { CloseButton } from './CloseButton';
@@ -39,9 +40,10 @@ function Story({ ticket, isStaff }: { ticket: SupportTicket; isStaff: boolean })
       </Stack>
       {session && (
         <AboutSession session={session} now={now}>
-          {isStaff && !isSettled(session) && !isOver(session, now) && (
+          {isStaff && canCancel(session, 'admin', now).allowed && (
             <StaffCancelButton session={session} now={now} />
           )}
+          {isStaff && <OutcomeButton session={session} now={now} />}
         </AboutSession>
       )}
       <Conversation ticket={ticket} now={now} />
@@ -63,7 +65,7 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>) {
       {ticket ? <Story ticket={ticket} isStaff={isStaff} /> : <Pending query={query} />}
       <Stack gap="sm">
         {title && <Reply ticketId={id} title={title} />}
-        {ticket && ticket.status !== 'closed' && <CloseButton id={id} />}
+        {ticket && ticket.status !== 'closed' && <CloseButton ticket={ticket} />}
       </Stack>
     </Page>
   );

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useConfirm } from '../../components/ConfirmProvider';
 import { IconButton } from '../../components/IconButton';
 import { LinkRow } from '../../components/LinkRow';
 import { Notice } from '../../components/Notice';
@@ -21,9 +22,20 @@ interface Props {
 
 export function TimeOffCard({ period, now, onCancelSessions }: Props) {
   const navigator = useNavigator();
+  const confirm = useConfirm();
   const [remove, { error }] = useRemoveTimeOffMutation();
   const days = daysLabel(period, now);
   const sessions = counted(period.bookings.length, 'session');
+
+  async function askAndRemove(): Promise<void> {
+    const sure = await confirm({
+      title: 'Remove this time off?',
+      message: `Families can then book you again: ${days}.`,
+      yes: 'Remove it',
+      no: 'Keep it',
+    });
+    if (sure) await remove({ params: { id: period.id } });
+  }
 
   return (
     <Card>
@@ -31,11 +43,7 @@ export function TimeOffCard({ period, now, onCancelSessions }: Props) {
         <Text variant="strong" style={{ flex: 1 }}>
           {days}
         </Text>
-        <IconButton
-          icon={Trash}
-          label={`Remove time off, ${days}`}
-          onPress={() => remove({ params: { id: period.id } })}
-        />
+        <IconButton icon={Trash} label={`Remove time off, ${days}`} onPress={askAndRemove} />
       </Row>
       <Notice kind="error" message={error?.message} />
       {period.bookings.length > 0 && (

@@ -1,62 +1,76 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
-import { useSubmit } from '../../components/form/useSubmit';
+import { useRevisedForm } from '../../components/form/useRevisedForm';
 import { Page } from '../../components/Page';
-import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { Tile } from '../../components/Tile';
 import { useToast } from '../../components/ToastProvider';
-import { therapyLooks } from '../../components/wording/therapies';
-import { localDate, shortDateLabel, whenLabel } from '../../components/wording/times';
-import { useNow } from '../../store/hooks';
+import { localDate, shortDateLabel } from '../../components/wording/times';
+import { NO_NOTE, noteShape, revisedNote } from '../../rules/noteValues';
+import { useAsk } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
+import type { Goal } from '../../types/children';
+import type { NoteDraft } from '../../types/drafts';
+import { noteRoutes, type SessionNote } from '../../types/notes';
 import { DraftStatus } from '../shared/offline/DraftStatus';
+import { whenNoteIsSent } from '../shared/offline/draftWording';
 import { useDraft } from '../shared/offline/useDraft';
 import { useNavigator } from '../shared/useNavigator';
 import { GoalScores } from './GoalScores';
-import { noteForm, type NoteValues } from './noteForm';
+import { noteForm } from './noteForm';
+import { SessionHeading } from './SessionHeading';
 import { useLastScores } from './useLastScores';
 
-export function NoteEditor({ booking, initial }: { booking: Booking; initial: NoteValues }) {
+interface Props {
+  booking: Booking;
+  goals: Goal[];
+  note: SessionNote | undefined;
+  draft: NoteDraft | undefined;
+}
+
+export function NoteEditor({ booking, goals, note, draft }: Props) {
   const navigator = useNavigator();
   const toast = useToast();
-  const now = useNow();
-  const lastScores = useLastScores(booking);
-  const form = useForm({ resolver: zodResolver(noteForm), defaultValues: initial });
-  const { control } = form;
+  const ask = useAsk();
   const { id, childName, startAt } = booking;
+  const lastScores = useLastScores(booking);
+
+  const { form, submission, getBasis, changes } = useRevisedForm({
+    schema: noteForm,
+    shape: noteShape,
+    latest: note ? revisedNote(note) : NO_NOTE,
+    fetchLatest: () => ask(noteRoutes.note, { params: { id } }).then(revisedNote),
+    resume: draft,
+    save: (): Promise<void> =>
+      send((delivery) => {
+        toast(delivery === 'sent' ? 'Note saved. The family can read it now.' : whenNoteIsSent());
+        navigator.goBack();
+      }),
+  });
+  const { control } = form;
   const title = `Note for ${childName}, ${shortDateLabel(localDate(startAt))}`;
-  const send = useDraft(form, { id, kind: 'note', title });
-  const submission = useSubmit(form, (body) =>
-    send({ params: { id }, body }, (delivery) => {
-      toast(
-        delivery === 'sent'
-          ? 'Note saved. The family can read it now.'
-          : 'Note kept on this device. It will be sent when you are back online.',
-      );
-      navigator.goBack();
-    }),
-  );
+  const send = useDraft(form, id, (values) => ({
+    id,
+    kind: 'note',
+    title,
+    values,
+    basis: getBasis(),
+  }));
 
   return (
     <Page footer={<SubmitButton label="Save note" submission={submission} />}>
-      <Row>
-        <Tile {...therapyLooks[booking.therapyType]} />
-        <Stack grow style={{ gap: 0 }}>
-          <Text variant="heading">{booking.childName}</Text>
-          <Text tone="muted">{whenLabel(booking.startAt, now)}</Text>
-        </Stack>
-      </Row>
+      <SessionHeading booking={booking} />
+      {changes}
       <TextField
         control={control}
         name="summary"
         label="Session summary"
-        hint="The family reads this. Saving marks the session completed."
+        hint={
+          note
+            ? 'The family is told of a correction, and can read the earlier version.'
+            : 'The family reads this. Saving marks the session completed.'
+        }
         multiline
       />
-      <GoalScores control={control} lastScores={lastScores} />
+      <GoalScores form={form} goals={goals} lastScores={lastScores} />
       <TextField
         control={control}
         name="homeActivities"

@@ -3,15 +3,14 @@ import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import type { Draft } from '../../types/drafts';
+import type { NoteDraft } from '../../types/drafts';
 import { DraftStatus } from '../shared/offline/DraftStatus';
 import { useNavigator } from '../shared/useNavigator';
-import type { NoteValues } from './noteForm';
 
 /** A draft whose session can no longer take a note. Its text can still be read and copied. */
-export function StrandedDraft({ draft, reason }: { draft: Draft; reason: string | undefined }) {
+export function StrandedDraft({ draft, reason }: { draft: NoteDraft; reason: string | undefined }) {
   const navigator = useNavigator();
-  const { summary, homeActivities, goals } = draft.values as NoteValues;
+  const { summary, homeActivities, goals } = draft.values;
   const scores = goals.filter((goal) => goal.score !== null);
 
   return (

@@ -1,50 +1,74 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { Loaded, Pending } from '../../components/Loaded';
+import { useState } from 'react';
+import { Loaded, Pending, shownData } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { canWriteNote } from '../../rules/sessions';
+import { bothJoined, canWriteNote } from '../../rules/sessions';
 import { useBookingQuery } from '../../store/bookings';
 import { useChildQuery } from '../../store/children';
 import { useNow } from '../../store/hooks';
 import { useNoteQuery } from '../../store/notes';
 import type { Booking } from '../../types/bookings';
-import type { Draft } from '../../types/drafts';
+import type { NoteDraft } from '../../types/drafts';
 import type { ScreenProps } from '../../types/navigation';
-import { useStoredDraft } from '../shared/offline/useDraft';
-import { useLatestOnOpen } from '../shared/useLatestOnOpen';
+import { useDraftEdition, useStoredDraft } from '../shared/offline/useDraft';
+import { useFresh } from '../shared/useFresh';
+import { useHeld, useIsSettled } from '../shared/useHeld';
 import { NoteEditor } from './NoteEditor';
-import { toNoteValues, type NoteValues } from './noteForm';
 import { StrandedDraft } from './StrandedDraft';
+import { WasItHeld } from './WasItHeld';
 
 export function WriteNoteScreen({ route }: ScreenProps<'WriteNote'>) {
-  const booking = useLatestOnOpen(useBookingQuery({ params: route.params }));
-  const draft = useStoredDraft(route.params.id);
-  if (draft && booking.error) return <StrandedDraft draft={draft} reason={booking.error.message} />;
-  return <Loaded query={booking}>{(data) => <NoteFor booking={data} draft={draft} />}</Loaded>;
+  const query = useFresh(useBookingQuery({ params: route.params }));
+  const stored = useStoredDraft(route.params.id);
+  const draft = stored?.kind === 'note' ? stored : undefined;
+  if (!useIsSettled(query)) return <Pending query={{ ...query, error: undefined }} />;
+  if (draft && query.error && !shownData(query))
+    return <StrandedDraft draft={draft} reason={query.error.message} />;
+  return <Loaded query={query}>{(booking) => <NoteFor booking={booking} draft={draft} />}</Loaded>;
 }
 
-function NoteFor({ booking, draft }: { booking: Booking; draft: Draft | undefined }) {
+/** It can open on the saved copy, since a save from an older version is compared before it is kept. */
+function NoteFor({ booking, draft }: { booking: Booking; draft: NoteDraft | undefined }) {
   const verdict = canWriteNote(booking, useNow());
   const written = booking.status === 'completed';
-  const child = useLatestOnOpen(
+  const child = useHeld(
     useChildQuery(booking.childId ? { params: { id: booking.childId } } : skipToken),
   );
-  const note = useLatestOnOpen(useNoteQuery(written ? { params: { id: booking.id } } : skipToken));
+  const note = useHeld(
+    useFresh(useNoteQuery(written ? { params: { id: booking.id } } : skipToken)),
+  );
+  // Once the editor is open, nothing that arrives takes it away.
+  const [begun, setBegun] = useState(Boolean(draft));
+  const isHeld = booking.outcome ? booking.outcome === 'held' : bothJoined(booking);
+  const edition = useDraftEdition(booking.id);
+  const [heldAnotherWay, setHeldAnotherWay] = useState(false);
 
-  if (!verdict.allowed) {
-    if (draft) return <StrandedDraft draft={draft} reason={verdict.reason} />;
+  const refusal =
+    child.error?.code === 'not_found' ? "The family has deleted this child's profile." : undefined;
+  const reason = verdict.allowed ? refusal : verdict.reason;
+  if (reason) {
+    if (draft) return <StrandedDraft draft={draft} reason={reason} />;
     return (
       <Page>
-        <Notice message={verdict.reason} />
+        <Notice message={reason} />
       </Page>
     );
   }
-  if (draft) return <NoteEditor booking={booking} initial={draft.values as NoteValues} />;
-
-  // After 90 days the child's goals are closed to the therapist, but their own note is not.
-  if (!child.currentData && child.error?.code !== 'not_found') return <Pending query={child} />;
-  if (written && !note.currentData) return <Pending query={note} />;
-
-  const initial = toNoteValues(child.currentData?.goals ?? [], note.currentData);
-  return <NoteEditor booking={booking} initial={initial} />;
+  if (!begun) {
+    if (!child.currentData) return <Pending query={child} />;
+    if (written && !note.currentData) return <Pending query={note} />;
+    if (!isHeld && !heldAnotherWay)
+      return <WasItHeld booking={booking} onHeld={() => setHeldAnotherWay(true)} />;
+    setBegun(true);
+  }
+  return (
+    <NoteEditor
+      key={edition}
+      booking={booking}
+      goals={child.currentData?.goals ?? []}
+      note={note.currentData}
+      draft={draft}
+    />
+  );
 }

@@ -1,7 +1,13 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { PhotoLoader } from '../../components/Photo';
+import { useOnline } from '../../store/hooks';
 import { useTransfers } from '../../store/transfers/useTransfers';
 
 export function PhotoProvider({ children }: { children: ReactNode }) {
-  return <PhotoLoader value={useTransfers().picture}>{children}</PhotoLoader>;
+  const { picture } = useTransfers();
+  const online = useOnline();
+  // A new loader makes every photo ask again, so those that failed offline come back.
+  // eslint-disable-next-line react-hooks/exhaustive-deps
+  const load = useCallback((url: string) => picture(url), [picture, online]);
+  return <PhotoLoader value={load}>{children}</PhotoLoader>;
 }

@@ -11,14 +11,16 @@ import { ScreenHeader } from './ScreenHeader';
 import { screens, type Viewer } from './screens';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useNoPushes } from './usePushes';
+import { useUnsentGuard } from './useUnsentGuard';
 
 const Stack = createStackNavigator();
 
 /** `afresh` starts on the first screen, whatever the address. */
 export function RootNavigator({ afresh }: { afresh: boolean }) {
-  const { restored, user } = useAppSelector((state) => state.auth);
+  const { restored, user, expired } = useAppSelector((state) => state.auth);
   const viewer: Viewer = user?.role ?? 'guest';
   useOfflineSync(watchNetwork);
+  useUnsentGuard();
   const theme = useNavigationTheme();
   const reducedMotion = useReducedMotion();
   useNoPushes(restored && !user);
@@ -26,6 +28,10 @@ export function RootNavigator({ afresh }: { afresh: boolean }) {
 
   // A link that needs a sign-in is kept until there is one.
   const awaited = useRef<Destination>(undefined);
+  // Once someone has been signed in, the address is their last screen and nobody else's link.
+  const lastUserId = useRef<string>(undefined);
+  const mayAwait = !lastUserId.current || expired;
+  const isSomeoneElse = lastUserId.current !== undefined && lastUserId.current !== user?.id;
   // Each user gets a navigator of their own. Only the first of them starts from the address.
   const started = useRef(afresh);
   const links = useMemo(
@@ -33,18 +39,20 @@ export function RootNavigator({ afresh }: { afresh: boolean }) {
       ...linking,
       getStateFromPath(path: string) {
         const destination = destinationOf(path);
-        if (viewer === 'guest' && destination && !mayOpen(viewer, destination)) {
+        if (viewer === 'guest' && mayAwait && destination && !mayOpen(viewer, destination)) {
           awaited.current = destination;
         }
         return stateFor(viewer, destination);
       },
     }),
-    [viewer],
+    [viewer, mayAwait],
   );
 
   useEffect(() => {
     if (restored) started.current = true;
-    if (user) awaited.current = undefined;
+    if (!user) return;
+    awaited.current = undefined;
+    lastUserId.current = user.id;
   }, [restored, user]);
 
   if (!restored) return null;
@@ -52,7 +60,9 @@ export function RootNavigator({ afresh }: { afresh: boolean }) {
     <NavigationContainer
       key={user?.id ?? 'guest'}
       linking={links}
-      initialState={started.current ? stateFor(viewer, awaited.current) : undefined}
+      initialState={
+        started.current ? stateFor(viewer, isSomeoneElse ? undefined : awaited.current) : undefined
+      }
       theme={theme}
       documentTitle={{
         formatter: (options, route) => `${options?.title ?? route?.name} · Online Kids Therapy`,

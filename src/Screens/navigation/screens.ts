@@ -43,6 +43,7 @@ export const screens: { [Name in ScreenName]: Screen<Name> } = {
   CodeSignIn: screen(later('CodeSignInScreen'), 'code', 'Sign in with a code', guest),
   ForgotPassword: screen(later('ForgotPasswordScreen'), 'forgot-password', 'Forgot password', guest),
   ConfirmEmail: screen(later('ConfirmEmailScreen'), 'confirm-email', 'Confirm your email', users),
+  ChangeEmail: screen(later('ChangeEmailScreen'), 'change-email', 'Change email address', users),
   ChangePassword: screen(later('ChangePasswordScreen'), 'change-password', 'Change password', users),
   Setup: screen(later('SetupScreen'), 'setup', 'Set up your admin account', anyone),
   ResetPassword: screen(later('ResetPasswordScreen'), 'reset', 'Choose a new password', anyone),
@@ -59,6 +60,7 @@ export const screens: { [Name in ScreenName]: Screen<Name> } = {
 
   PastSessions: screen(later('PastSessionsScreen'), 'past-sessions', 'Past sessions', participants),
   SessionDetail: screen(later('SessionDetailScreen'), 'sessions/:id', 'Session', participants),
+  NoteHistory: screen(later('NoteHistoryScreen'), 'sessions/:id/note/history', 'Earlier versions', participants),
   Reschedule: screen(later('RescheduleScreen'), 'sessions/:id/reschedule', 'Reschedule', participants),
   Files: screen(later('FilesScreen'), 'children/:id/files', 'Files', participants),
   FileViewer: screen(later('FileViewerScreen'), 'files/:id', 'File', participants),

@@ -17,6 +17,8 @@ interface Props {
   intro: string;
   /** Says what to try when none comes. */
   help: string;
+  /** Follows asking again. */
+  resentMessage?: string;
   submitLabel: string;
   onCode: (code: string) => Promise<unknown>;
   onResend: () => Promise<unknown>;
@@ -26,7 +28,15 @@ interface Props {
 const sharesLine = { flexGrow: 1, flexShrink: 1 };
 
 /** The page on which a mailed code is entered. */
-export function CodeForm({ intro, help, submitLabel, onCode, onResend, onChangeAddress }: Props) {
+export function CodeForm({
+  intro,
+  help,
+  resentMessage = 'A new code is on its way.',
+  submitLabel,
+  onCode,
+  onResend,
+  onChangeAddress,
+}: Props) {
   const [resent, setResent] = useState<{ kind: 'success' | 'error'; message: string }>();
   const [resending, setResending] = useState(false);
   const form = useForm({
@@ -46,7 +56,7 @@ export function CodeForm({ intro, help, submitLabel, onCode, onResend, onChangeA
     setResending(true);
     form.reset();
     await onResend().then(
-      () => setResent({ kind: 'success', message: 'A new code is on its way.' }),
+      () => setResent({ kind: 'success', message: resentMessage }),
       ({ message }: ApiFailure) => setResent({ kind: 'error', message }),
     );
     setResending(false);

@@ -4,12 +4,15 @@ import { PasswordField } from '../../components/form/AccountFields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import type { Bound } from '../../components/form/TextField';
 import type { Submission } from '../../components/form/useSubmit';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 
 interface Props<Values extends { password: string }> {
   control: Bound<Values>['control'];
   submission: Submission;
+  /** Says that it is not known yet whether the password was saved. */
+  doubt: string | undefined;
   /** Whatever is asked before the new password. */
   children?: ReactNode;
 }
@@ -17,10 +20,18 @@ interface Props<Values extends { password: string }> {
 export function NewPasswordPage<Values extends { password: string }>({
   control,
   submission,
+  doubt,
   children,
 }: Props<Values>) {
   return (
-    <Page footer={<SubmitButton label="Save password" submission={submission} />}>
+    <Page
+      footer={
+        <>
+          <Notice kind="warning" message={doubt} />
+          <SubmitButton label="Save password" submission={submission} />
+        </>
+      }
+    >
       <Text>Saving a new password signs you out on every other device.</Text>
       {children}
       <PasswordField

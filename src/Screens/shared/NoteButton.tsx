@@ -1,19 +1,26 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { Button } from '../../components/Button';
-import { canWriteNote, isNoteDue } from '../../rules/sessions';
+import { canWriteNote, isNoteDue, isSettled, seemsMissed } from '../../rules/sessions';
 import type { Booking } from '../../types/bookings';
+import { useStoredDraft } from './offline/useDraft';
 import { useNavigator } from './useNavigator';
 
-/** For the therapist, from the moment that the session can have a note. */
+/** For the therapist, while the session can have a note, or has a draft of one. */
 export function NoteButton({ booking, now }: { booking: Booking; now: number }) {
   const navigator = useNavigator();
-  if (!canWriteNote(booking, now).allowed) return null;
+  const draft = useStoredDraft(booking.id);
   const written = booking.status === 'completed';
+  const isWanted = canWriteNote(booking, now).allowed && (written || !isSettled(booking));
+  if (!isWanted && !draft) return null;
   return (
     <Button
-      label={written ? 'Edit note' : 'Write note'}
+      label={written || draft?.queued ? 'Edit note' : 'Write note'}
       icon={PenLine}
-      kind={isNoteDue(booking, now) ? 'primary' : 'secondary'}
+      kind={
+        isNoteDue(booking, now) && !seemsMissed(booking, now) && !draft?.queued
+          ? 'primary'
+          : 'secondary'
+      }
       onPress={() => navigator.navigate('WriteNote', { id: booking.id })}
     />
   );

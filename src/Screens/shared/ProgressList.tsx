@@ -1,6 +1,11 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
+import { v4 as uuid } from 'uuid';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { shownData } from '../../components/Loaded';
 import { AdviceBanner } from '../../components/progress/AdviceBanner';
@@ -13,46 +18,86 @@ import { useNow } from '../../store/hooks';
 import { NOTES_PER_PAGE, useProgressInfiniteQuery } from '../../store/notes';
 import type { Progress } from '../../types/notes';
 import { useFresh } from './useFresh';
+import { useOpenHistory } from './useOpenHistory';
+
+interface Props {
+  childId: string;
+  header?: ReactNode;
+  /** Given a goal's id, or a new id for a goal to add. It must keep its identity. */
+  onEditGoal?: (id: string) => void;
+}
 
 // A query redraws its screen several times for each answer. These draw only when the data changes.
 const Note = memo(NoteCard);
 
-const Charts = memo(function Charts({ pages }: { pages: Progress[] }) {
-  const scores = [...pages].reverse().flatMap((page) => page.scores);
-  const charts = (pages[0]?.goals ?? [])
-    .map((goal) => ({ goal, scores: scores.filter((score) => score.goalId === goal.id) }))
-    .filter((chart) => chart.goal.active || chart.scores.length)
+interface ChartsProps extends Pick<Progress, 'goals' | 'charts'> {
+  now: number;
+  onEditGoal: Props['onEditGoal'];
+}
+
+const Charts = memo(function Charts({ goals, charts, now, onEditGoal }: ChartsProps) {
+  const shown = goals
+    .map((goal) => ({
+      goal,
+      scores: charts?.find(({ goalId }) => goalId === goal.id)?.points ?? [],
+    }))
+    .filter(({ goal, scores }) => goal.active || scores.length || onEditGoal)
     .sort((a, b) => Number(b.goal.active) - Number(a.goal.active));
-  if (!charts.length) return null;
+  if (!shown.length && !onEditGoal) return null;
   return (
     <Section title="Goals">
-      {charts.map((chart) => (
-        <GoalChart key={chart.goal.id} {...chart} />
+      {shown.map(({ goal, scores }) => (
+        <GoalChart
+          key={goal.id}
+          goal={goal}
+          scores={scores}
+          now={now}
+          action={
+            onEditGoal && (
+              <IconButton
+                icon={Pencil}
+                label={`Edit goal: ${goal.title}`}
+                onPress={() => onEditGoal(goal.id)}
+              />
+            )
+          }
+        />
       ))}
+      {onEditGoal && (
+        <Button
+          kind="secondary"
+          icon={Plus}
+          label="Add a goal"
+          onPress={() => onEditGoal(uuid())}
+        />
+      )}
     </Section>
   );
 });
 
 /** A child's goal charts, then their session notes. */
-export function ProgressList({ childId, header }: { childId: string; header?: ReactNode }) {
-  const now = useNow();
+export function ProgressList({ childId, header, onEditGoal }: Props) {
+  const now = Math.floor(useNow() / MINUTE) * MINUTE;
+  const openHistory = useOpenHistory();
   const progress = useFresh(
     useProgressInfiniteQuery({ params: { id: childId }, query: { limit: NOTES_PER_PAGE } }),
   );
-  const pages = shownData(progress)?.pages ?? [];
+  const first = shownData(progress)?.pages[0];
 
   return (
     <List
       query={progress}
       items={(data) => data.pages.flatMap((page) => page.notes)}
       keyOf={(note) => note.id}
-      renderItem={(note) => <Note note={note} now={now - (now % MINUTE)} />}
+      renderItem={(note) => <Note note={note} now={now} onOpenHistory={openHistory} />}
       header={
         <>
           {header}
           <AdviceBanner />
-          <Charts pages={pages} />
-          {Boolean(pages[0]?.notes.length) && <Text variant="heading">Session notes</Text>}
+          {first && (
+            <Charts goals={first.goals} charts={first.charts} now={now} onEditGoal={onEditGoal} />
+          )}
+          {Boolean(first?.notes.length) && <Text variant="heading">Session notes</Text>}
         </>
       }
       empty={

@@ -12,6 +12,7 @@ import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
 import { NoteButton } from './NoteButton';
 import { NoteDueTag } from './NoteDueTag';
+import { AbsenceButtons } from './outcomes/MissedButtons';
 import { useNavigator } from './useNavigator';
 
 interface Props {
@@ -33,6 +34,7 @@ export function SessionCard({ booking, now, action }: Props) {
         (action || needsNote) && (
           <>
             {action}
+            {needsNote && <AbsenceButtons session={booking} now={now} />}
             {needsNote && <NoteButton booking={booking} now={now} />}
           </>
         )

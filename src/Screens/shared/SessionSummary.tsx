@@ -6,7 +6,7 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useNarrow } from '../../components/theme';
 import { Tile } from '../../components/Tile';
-import { attendanceLabel } from '../../components/wording/attendance';
+import { attendanceLabel, outcomeLabel } from '../../components/wording/attendance';
 import { therapyLooks, therapyName } from '../../components/wording/therapies';
 import {
   localDate,
@@ -56,6 +56,10 @@ export function SessionSummary({ booking, now, actions }: Props) {
         value={otherZoneLabel(booking.startAt, booking.therapistTimezone)}
       />
       <Fact label="Video call" value={attendanceLabel(booking, now)} />
+      <Fact
+        label={booking.status === 'cancelled' ? 'Recorded as' : 'Outcome'}
+        value={outcomeLabel(booking)}
+      />
       <Fact label="Cancelled by" value={cancelledBy(booking)} />
     </Card>
   );

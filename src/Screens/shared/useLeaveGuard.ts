@@ -4,7 +4,10 @@ import { useConfirm } from '../../components/ConfirmProvider';
 import { guardPageExit } from '../../services/pageExit';
 
 /** Asks before typed text is left behind. Returns how to leave unasked, once it is saved. */
-export function useLeaveGuard(unsaved: boolean): (leave: () => void) => void {
+export function useLeaveGuard(
+  unsaved: boolean,
+  message = 'What you changed here will be lost.',
+): (leave: () => void) => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const saved = useRef(false);
@@ -14,7 +17,7 @@ export function useLeaveGuard(unsaved: boolean): (leave: () => void) => void {
       saved.current ||
       (await confirm({
         title: 'Leave without saving?',
-        message: 'What you changed here will be lost.',
+        message,
         yes: 'Leave',
         no: 'Keep editing',
       }));

@@ -57,6 +57,7 @@ export function PasswordField<Values extends FieldValues>({
           <IconButton
             icon={shown ? EyeOff : Eye}
             label={shown ? 'Hide what you typed' : 'Show what you typed'}
+            repeats
             onPress={() => setShown(!shown)}
           />
         </View>

@@ -2,6 +2,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { CodeField as Cells } from 'react-native-confirmation-code-field';
 import { CODE_LENGTH } from '../../types/accounts';
+import { plainDigits } from '../../types/typedText';
 import { Text } from '../Text';
 import { makeStyles, space } from '../theme';
 import { useControlStyles } from './controlStyles';
@@ -10,7 +11,7 @@ import type { Bound } from './TextField';
 
 /** A whole code that is pasted takes the place of whatever was typed before it. */
 function digitsAfter(before: string, typed: string): string {
-  const digits = typed.normalize('NFKC').replace(/\D/g, '');
+  const digits = plainDigits(typed).replace(/\D/g, '');
   const added = digits.slice(before.length);
   return (added.length >= CODE_LENGTH ? added : digits).slice(0, CODE_LENGTH);
 }

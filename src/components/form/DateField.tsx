@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { plainDigits } from '../../types/typedText';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { Field } from './Field';
@@ -12,19 +13,27 @@ const PARTS = [
   { key: 'year', label: 'Year', flex: 3 },
 ] as const;
 
-const twoDigits = (typed: string): string => typed.trim().padStart(2, '0');
+type Typed = Record<(typeof PARTS)[number]['key'], string>;
+
+const digitsOf = (typed: string): string => plainDigits(typed).trim();
+
+const dateOf = ({ day, month, year }: Typed): string =>
+  `${digitsOf(year)}-${digitsOf(month).padStart(2, '0')}-${digitsOf(day).padStart(2, '0')}`;
+
+function partsOf(date: string): Typed {
+  const [year = '', month = '', day = ''] = date.split('-');
+  return { day, month, year };
+}
 
 /** Three labelled boxes for a `YYYY-MM-DD` value, so that 01/02 is never read the wrong way. */
 export function DateField<Values extends FieldValues>({ label, hint, ...bound }: Bound<Values>) {
   const { field, fieldState } = useController(bound);
-  const [typed, setTyped] = useState(() => {
-    const [year = '', month = '', day = ''] = String(field.value).split('-');
-    return { day, month, year };
-  });
-
-  const change = (next: typeof typed) => {
-    setTyped(next);
-    field.onChange(`${next.year.trim()}-${twoDigits(next.month)}-${twoDigits(next.day)}`);
+  const [own, setOwn] = useState<Typed>();
+  // The form may be given another date, such as one that was saved elsewhere.
+  const typed = own && dateOf(own) === field.value ? own : partsOf(String(field.value));
+  const change = (next: Typed) => {
+    setOwn(next);
+    field.onChange(dateOf(next));
   };
 
   return (

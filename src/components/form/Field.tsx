@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { useColors, useNarrow } from '../theme';
 import { TitleWithHint } from '../TitleWithHint';
 import { useAnnouncement } from '../useAnnouncement';
+import { ShownErrorsContext } from './shownErrors';
 
 export interface FieldProps {
   label: string;
@@ -16,10 +17,17 @@ export interface FieldProps {
 export function FieldError({ message }: { message: string | undefined }) {
   const colors = useColors();
   const narrow = useNarrow();
+  const shown = useContext(ShownErrorsContext);
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row accessible role="alert" gap="xs" style={{ alignItems: 'flex-start' }}>
+    <Row
+      ref={(view) => (view ? shown?.add(view) : undefined)}
+      accessible
+      role="alert"
+      gap="xs"
+      style={{ alignItems: 'flex-start' }}
+    >
       {!narrow && <Icon icon={CircleAlert} color={colors.danger} size={20} />}
       <Text variant="label" tone="danger">
         {message}

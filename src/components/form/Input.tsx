@@ -6,10 +6,12 @@ import { useControlStyles } from './controlStyles';
 export interface InputProps extends TextInputProps {
   label: string;
   invalid?: boolean;
+  /** Starts at one line, and grows to show all of its text. */
+  grows?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function Input({ label, invalid, style, ...rest }: InputProps) {
+export function Input({ label, invalid, grows, style, ...rest }: InputProps) {
   const styles = useControlStyles();
   const colors = useColors();
   const narrow = useNarrow();
@@ -19,8 +21,10 @@ export function Input({ label, invalid, style, ...rest }: InputProps) {
       aria-invalid={invalid}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
+      multiline={grows}
       style={[
         styles.box,
+        grows && styles.growing,
         rest.multiline && [styles.multiline, narrow && styles.taller],
         invalid && styles.invalid,
         style,

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import {
   useController,
   useFieldArray,
@@ -8,6 +9,7 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
@@ -27,6 +29,10 @@ interface Props<Values extends FieldValues> extends Omit<Bound<Values>, 'name'> 
   /** What one line is, such as "goal". */
   noun: string;
   max: number;
+  /** A line is then a box that shows a few sentences. */
+  long?: boolean;
+  /** Follows a line's box. */
+  renderBelow?: (index: number) => ReactNode;
 }
 
 /** A list of short texts that can be added to and removed from. Its values are `Line`s. */
@@ -41,8 +47,11 @@ export function LinesField<Values extends FieldValues>(props: Props<Values>) {
           control={control}
           name={`${name}.${index}.title` as Path<Values>}
           label={`${noun.charAt(0).toUpperCase()}${noun.slice(1)} ${index + 1}`}
+          long={props.long}
           onRemove={() => remove(index)}
-        />
+        >
+          {props.renderBelow?.(index)}
+        </LineInput>
       ))}
       <Row>
         <Button
@@ -50,7 +59,7 @@ export function LinesField<Values extends FieldValues>(props: Props<Values>) {
           icon={Plus}
           label={`Add ${fields.length ? 'another' : 'a'} ${noun}`}
           disabledReason={fields.length >= max ? `You can have up to ${max}.` : undefined}
-          onPress={() => append({ title: '' } as FieldArray<Values, ArrayPath<Values>>)}
+          onPress={() => append({ id: uuid(), title: '' } as FieldArray<Values, ArrayPath<Values>>)}
         />
       </Row>
     </Field>
@@ -59,9 +68,11 @@ export function LinesField<Values extends FieldValues>(props: Props<Values>) {
 
 function LineInput<Values extends FieldValues>({
   label,
+  long,
   onRemove,
+  children,
   ...bound
-}: Bound<Values> & { onRemove: () => void }) {
+}: Bound<Values> & { long?: boolean; onRemove: () => void; children: ReactNode }) {
   const { field, fieldState } = useController(bound);
   return (
     <Stack gap="xs">
@@ -72,11 +83,13 @@ function LineInput<Values extends FieldValues>({
           value={field.value}
           onChangeText={field.onChange}
           invalid={fieldState.invalid}
+          grows={long}
           style={{ flex: 1 }}
         />
         <IconButton icon={X} label={`Remove ${label.toLowerCase()}`} onPress={onRemove} />
       </Row>
       <FieldError message={fieldState.error?.message} />
+      {children}
     </Stack>
   );
 }

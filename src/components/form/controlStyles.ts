@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { makeStyles, MIN_TARGET, radius, space } from '../theme';
 import { faces, typeStyle } from '../typography';
 
@@ -15,6 +16,11 @@ export const useControlStyles = makeStyles((colors) => ({
     color: colors.ink,
   },
   multiline: { minHeight: 128, paddingVertical: space.md, textAlignVertical: 'top' },
+  // A phone's box grows by itself. A browser that lacks `fieldSizing` shows two lines and scrolls.
+  growing: {
+    paddingVertical: space.md,
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
+  },
   taller: { minHeight: 240 },
   invalid: { borderColor: colors.danger, borderWidth: 2 },
 }));

@@ -1,27 +1,46 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { DAY } from '../../rules/time';
 import type { Goal } from '../../types/children';
-import { MAX_SCORE, type GoalScore } from '../../types/notes';
+import { MAX_SCORE, type ChartPoint } from '../../types/notes';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Row, Stack } from '../Stack';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
+import { space } from '../theme';
 import { localDate, shortDateLabel } from '../wording/times';
 import { ScoreLine } from './ScoreLine';
 
-const dateOf = (score: GoalScore): string => shortDateLabel(localDate(score.recordedAt));
-const valueOf = (score: GoalScore): string => `${dateOf(score)}: ${score.score} of ${MAX_SCORE}`;
+const dateOf = ({ at }: ChartPoint, now: number): string => {
+  const date = localDate(at);
+  // A chart can span years.
+  return now - Date.parse(at) < 300 * DAY
+    ? shortDateLabel(date)
+    : `${shortDateLabel(date)} ${date.slice(0, 4)}`;
+};
+/** A screen reader is told the latest. "List scores" has them all. */
+const MOST_SPOKEN = 25;
 
-function trend(first: GoalScore, latest: GoalScore): string {
-  if (first === latest) return `First score, on ${dateOf(first)}`;
+function trend(first: ChartPoint, latest: ChartPoint, now: number): string {
+  if (first === latest) return `First score, on ${dateOf(first, now)}`;
   const change = latest.score - first.score;
   const direction = change > 0 ? `Up ${change}` : `Down ${-change}`;
-  return `${change ? direction : 'Level'} since ${dateOf(first)}`;
+  return `${change ? direction : 'Level'} since ${dateOf(first, now)}`;
 }
 
-/** `scores` are this goal's, oldest first. */
-export function GoalChart({ goal, scores }: { goal: Goal; scores: GoalScore[] }) {
+interface Props {
+  goal: Goal;
+  /** This goal's, oldest first. */
+  scores: ChartPoint[];
+  now: number;
+  /** Stands beside the goal's words. */
+  action?: ReactNode;
+}
+
+export function GoalChart({ goal, scores, now, action }: Props) {
+  const valueOf = (point: ChartPoint): string =>
+    `${dateOf(point, now)}: ${point.score} of ${MAX_SCORE}`;
   const [listed, setListed] = useState(false);
   const first = scores[0];
   const latest = scores.at(-1);
@@ -32,21 +51,26 @@ export function GoalChart({ goal, scores }: { goal: Goal; scores: GoalScore[] })
         <Stack style={{ gap: 2, flexGrow: 1, flexShrink: 1, flexBasis: 170 }}>
           <Text variant="strong">{goal.title}</Text>
           <Text variant="small" tone="muted">
-            {first && latest ? trend(first, latest) : 'No scores yet'}
+            {first && latest ? trend(first, latest, now) : 'No scores yet'}
           </Text>
           {!goal.active && <Tag label="Earlier goal" tint="sand" />}
         </Stack>
         {latest && <Tag label={`${latest.score} of ${MAX_SCORE}`} tint="plum" />}
+        {action && <View style={{ margin: -space.sm }}>{action}</View>}
       </Row>
       {first && latest && (
-        <View accessible role="img" aria-label={`${goal.title}. ${scores.map(valueOf).join('. ')}`}>
+        <View
+          accessible
+          role="img"
+          aria-label={`${goal.title}. ${scores.slice(-MOST_SPOKEN).map(valueOf).join('. ')}`}
+        >
           <ScoreLine scores={scores} />
         </View>
       )}
       {first && latest && first !== latest && (
         <Row gap="xs" style={{ justifyContent: 'space-between', marginVertical: -12 }}>
           <Text variant="small" tone="muted" maxFontSizeMultiplier={1} style={{ marginLeft: 24 }}>
-            {dateOf(first)}
+            {dateOf(first, now)}
           </Text>
           <Button
             kind="quiet"
@@ -54,7 +78,7 @@ export function GoalChart({ goal, scores }: { goal: Goal; scores: GoalScore[] })
             onPress={() => setListed(!listed)}
           />
           <Text variant="small" tone="muted" maxFontSizeMultiplier={1}>
-            {dateOf(latest)}
+            {dateOf(latest, now)}
           </Text>
         </Row>
       )}

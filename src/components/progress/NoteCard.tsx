@@ -1,4 +1,6 @@
-import { MAX_SCORE, type SessionNote } from '../../types/notes';
+import History from 'lucide-react-native/icons/history';
+import { MAX_SCORE, type NoteVersion, type SessionNote } from '../../types/notes';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { Fact } from '../Fact';
 import { Row, Stack } from '../Stack';
@@ -9,7 +11,13 @@ import { therapyLooks, therapyName } from '../wording/therapies';
 import { localDate, longDateLabel } from '../wording/times';
 import { AdviceBanner } from './AdviceBanner';
 
-export function NoteCard({ note, now }: { note: SessionNote; now: number }) {
+interface Props {
+  note: SessionNote;
+  now: number;
+  onOpenHistory: (note: SessionNote) => void;
+}
+
+export function NoteCard({ note, now, onOpenHistory }: Props) {
   const narrow = useNarrow();
   return (
     <Card>
@@ -23,6 +31,23 @@ export function NoteCard({ note, now }: { note: SessionNote; now: number }) {
           </Text>
         </Stack>
       </Row>
+      <NoteContent note={note} />
+      {note.revision > 1 && (
+        <Button
+          kind="quiet"
+          icon={History}
+          label="Earlier versions"
+          onPress={() => onOpenHistory(note)}
+        />
+      )}
+      <AdviceBanner />
+    </Card>
+  );
+}
+
+export function NoteContent({ note }: { note: Omit<NoteVersion, 'savedAt'> }) {
+  return (
+    <>
       <Text selectable>{note.summary}</Text>
       <Fact label="To try at home" value={note.homeActivities} />
       {note.scores.map(({ goalId, goalTitle, score }) => (
@@ -35,7 +60,6 @@ export function NoteCard({ note, now }: { note: SessionNote; now: number }) {
           </Text>
         </Row>
       ))}
-      <AdviceBanner />
-    </Card>
+    </>
   );
 }

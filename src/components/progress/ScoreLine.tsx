@@ -1,29 +1,28 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
-import { MAX_SCORE, type GoalScore } from '../../types/notes';
+import { MAX_SCORE, type ChartPoint } from '../../types/notes';
 import { useColors } from '../theme';
 
 const HEIGHT = 116;
+/** More dots than this would run together, so only the latest has one. */
+const MOST_DOTS = 40;
 const MARGIN = { left: 34, right: 10, vertical: 10 };
 
 /** One goal's scores over time. It is only a picture: its parent gives the values as text. */
-export function ScoreLine({ scores }: { scores: GoalScore[] }) {
+export function ScoreLine({ scores }: { scores: ChartPoint[] }) {
   const colors = useColors();
   const [width, setWidth] = useState(300);
 
-  const times = scores.map((score) => Date.parse(score.recordedAt));
+  const times = scores.map((score) => Date.parse(score.at));
   const first = Math.min(...times);
   const span = Math.max(...times) - first;
   const xOf = (time: number) =>
     MARGIN.left + (span ? (time - first) / span : 0.5) * (width - MARGIN.left - MARGIN.right);
   const yOf = (score: number) =>
     MARGIN.vertical + (1 - score / MAX_SCORE) * (HEIGHT - 2 * MARGIN.vertical);
-  const points = scores.map(({ id, score, recordedAt }) => ({
-    id,
-    x: xOf(Date.parse(recordedAt)),
-    y: yOf(score),
-  }));
+  const points = scores.map(({ at, score }) => ({ at, x: xOf(Date.parse(at)), y: yOf(score) }));
+  const dots = points.length > MOST_DOTS ? points.slice(-1) : points;
 
   return (
     <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}>
@@ -50,13 +49,13 @@ export function ScoreLine({ scores }: { scores: GoalScore[] }) {
           strokeWidth={2.5}
           strokeLinejoin="round"
         />
-        {points.map(({ id, x, y }, index) => (
+        {dots.map(({ at, x, y }, index) => (
           <Circle
-            key={id}
+            key={at}
             cx={x}
             cy={y}
-            r={index === points.length - 1 ? 6 : 3.5}
-            fill={index === points.length - 1 ? colors.accent : colors.surface}
+            r={index === dots.length - 1 ? 6 : 3.5}
+            fill={index === dots.length - 1 ? colors.accent : colors.surface}
             stroke={colors.accent}
             strokeWidth={2}
           />

@@ -1,5 +1,20 @@
 import { isOver, isSettled } from '../../rules/sessions';
-import type { Booking } from '../../types/bookings';
+import type { Booking, Outcome, Session } from '../../types/bookings';
+import { counted } from './counted';
+
+export const outcomeLabels: Record<Outcome, string> = {
+  held: 'Held',
+  child_absent: 'Child absent',
+  therapist_absent: 'Therapist absent',
+  technical_failure: 'Technical problem',
+  school_closed: 'School closed',
+};
+
+/** "Held, 45 minutes" or "Child absent" */
+export const outcomeLabel = ({ outcome, minutes }: Session): string | undefined =>
+  outcome
+    ? `${outcomeLabels[outcome]}${minutes ? `, ${counted(minutes, 'minute')}` : ''}`
+    : undefined;
 
 /** Who came to the call, as facts and without blame. Nothing until there is something to say. */
 export function attendanceLabel(booking: Booking, now: number): string | undefined {
@@ -9,7 +24,7 @@ export function attendanceLabel(booking: Booking, now: number): string | undefin
   if (parentJoined || therapistJoined) {
     const [came, other] = parentJoined ? [parentName, therapistName] : [therapistName, parentName];
     // A session with a note may have carried on by phone.
-    if (isSettled(booking)) return `${came} joined.`;
+    if (booking.outcome === 'held' || booking.status === 'cancelled') return `${came} joined.`;
     return `${came} joined. ${other} ${mayStillJoin ? 'has not joined yet' : 'did not join'}.`;
   }
   if (booking.status !== 'no_show') return undefined;

@@ -99,7 +99,8 @@ export const shelf: FileShelf = {
     if (isCopy) await remove(path);
   },
 
-  async wipe() {
+  async wipe(what) {
+    if (what === 'downloads') return remove(DOWNLOADS);
     await Promise.all((await scratchFolders()).map(remove));
     // On older Android this call would ask for a permission.
     if (isIos) await CropPicker.clean().catch(() => undefined);

@@ -1,7 +1,6 @@
 import axios, { type AxiosResponse } from 'axios';
 import type { FileShelf, Transfer, TransferReply } from '../../types/deviceFiles';
 import { SERVER_TIME_HEADER } from '../../types/route';
-import { guardPageExit } from '../pageExit';
 import { browserBlobs, holdBlob, releaseBlob } from './browserBlobs';
 
 const optionsOf = ({ accessToken, signal }: Transfer) => ({
@@ -21,13 +20,10 @@ async function replyOf(response: AxiosResponse<Blob>, isDownload: boolean): Prom
 
 export const shelf: FileShelf = {
   async upload(transfer, { uri }) {
-    const allowExit = guardPageExit();
-    const response = await axios
-      .put<Blob>(transfer.url, browserBlobs.get(uri), {
-        ...optionsOf(transfer),
-        onUploadProgress: ({ loaded }) => transfer.onProgress?.(loaded),
-      })
-      .finally(allowExit);
+    const response = await axios.put<Blob>(transfer.url, browserBlobs.get(uri), {
+      ...optionsOf(transfer),
+      onUploadProgress: ({ loaded }) => transfer.onProgress?.(loaded),
+    });
     return replyOf(response, false);
   },
 

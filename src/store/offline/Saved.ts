@@ -1,30 +1,42 @@
-import type { Booking, Client } from '../../types/bookings';
-import type { Child } from '../../types/children';
-import type { Progress } from '../../types/notes';
-import type { PrivateProfile } from '../../types/therapists';
+import * as z from 'zod';
+import { booking, client, type Booking } from '../../types/bookings';
+import { child } from '../../types/children';
+import { progress, type SessionNote } from '../../types/notes';
+import { privateProfile } from '../../types/therapists';
+
+/** For each child of a family. A therapist, with many more children, keeps one page. */
+export const MOST_NOTES_SAVED = 200;
+
+const savedProgress = progress.omit({ scores: true }).extend({
+  /** Whether it holds every note, or the most that are saved. */
+  whole: z.boolean(),
+});
+export type SavedProgress = z.infer<typeof savedProgress>;
 
 /** The latest answers that are worth having offline. A part is missing until it has been fetched. */
-export interface Saved {
-  profile?: PrivateProfile;
-  children?: Child[];
-  current?: Booking[];
-  past?: Booking[];
-  clients?: Client[];
-  /** By child: the goals, and the latest notes with their scores. */
-  progress: Record<string, Progress>;
-}
+export const savedCopy = z.object({
+  profile: privateProfile.optional(),
+  children: z.array(child).optional(),
+  current: z.array(booking).optional(),
+  past: z.array(booking).optional(),
+  note_due: z.array(booking).optional(),
+  clients: z.array(client).optional(),
+  /** By child: the goals, their charts and the latest notes. */
+  progress: z.record(z.string(), savedProgress),
+});
+export type Saved = z.infer<typeof savedCopy>;
 
 export const savedBookings = (saved: Saved): Booking[] => [
   ...(saved.current ?? []),
   ...(saved.past ?? []),
+  ...(saved.note_due ?? []),
   ...(saved.clients ?? []).map((client) => client.session),
 ];
 
-export const savedNotes = (saved: Saved): Progress['notes'] =>
+export const savedNotes = (saved: Saved): SessionNote[] =>
   Object.values(saved.progress).flatMap((progress) => progress.notes);
 
-export function latestNotes(progress: Progress, count: number): Progress {
-  const notes = progress.notes.slice(0, count);
-  const ids = new Set(notes.map((note) => note.id));
-  return { ...progress, notes, scores: progress.scores.filter((score) => ids.has(score.noteId)) };
-}
+export const latestNotes = (saved: SavedProgress, count: number): SavedProgress => ({
+  ...saved,
+  notes: saved.notes.slice(0, count),
+});

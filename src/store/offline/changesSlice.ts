@@ -1,8 +1,15 @@
 import { createSlice, isFulfilled, type UnknownAction } from '@reduxjs/toolkit';
 import { api, type Tag } from '../api';
 
-/** What the saved copy holds. A therapist's hours show in their profile. */
-const SAVED: unknown[] = ['Bookings', 'Children', 'Hours', 'Notes', 'Therapists'] satisfies Tag[];
+/** What the saved copy holds. A therapist's hours show in their profile, and a deletion takes drafts. */
+const SAVED: unknown[] = [
+  'Bookings',
+  'Children',
+  'Deletions',
+  'Hours',
+  'Notes',
+  'Therapists',
+] satisfies Tag[];
 
 const touchesSaved = (tags: readonly unknown[]): boolean => tags.some((tag) => SAVED.includes(tag));
 

@@ -1,29 +1,23 @@
-import { bookingsApi, CURRENT_SESSIONS, PAST_SESSIONS } from '../bookings';
+import type { Child, Goal } from '../../types/children';
+import type { Role } from '../../types/route';
+import { bookingsApi, CURRENT_SESSIONS, NOTES_DUE, PAST_SESSIONS } from '../bookings';
 import { childrenApi } from '../children';
 import { NOTES_PER_PAGE, notesApi } from '../notes';
 import { therapistsApi } from '../therapists';
 import type { Thunk } from '../Thunk';
-import { savedBookings, savedNotes, type Saved } from './Saved';
+import { MOST_NOTES_SAVED, type SavedProgress } from './Saved';
 
 const afresh = { subscribe: false, forceRefetch: true } as const;
 
-/** Children whose progress was never saved, or lacks a note or a goal that we know of. */
-function outOfDate(saved: Saved, childId: string): boolean {
-  const progress = saved.progress[childId];
-  const child = saved.children?.find(({ id }) => id === childId);
-  const noted = new Set(savedNotes(saved).map((note) => note.bookingId));
-  const oldest = progress?.notes.at(-1)?.sessionAt ?? '';
+function isUpToDate(progress: SavedProgress | undefined, child: Child, role: Role): boolean {
   return (
-    JSON.stringify(progress?.goals) !== JSON.stringify(child?.goals) ||
-    savedBookings(saved).some(
-      (booking) =>
-        booking.childId === childId &&
-        booking.status === 'completed' &&
-        booking.startAt >= oldest &&
-        !noted.has(booking.id),
-    )
+    progress?.notesRevision === child.notesRevision &&
+    (progress.whole || role === 'therapist') &&
+    JSON.stringify(progress.goals.map(versionOf)) === JSON.stringify(child.goals.map(versionOf))
   );
 }
+
+const versionOf = ({ id, revision }: Goal) => [id, revision];
 
 /** Fetches what is worth having offline, whether or not its screens were opened. */
 export const refreshSaved =
@@ -41,16 +35,17 @@ export const refreshSaved =
       dispatch(bookings.initiate(CURRENT_SESSIONS, afresh)),
       dispatch(bookings.initiate(PAST_SESSIONS, afresh)),
       dispatch(childrenApi.endpoints.children.initiate(undefined, afresh)),
+      user.role === 'therapist' && dispatch(bookings.initiate(NOTES_DUE, afresh)),
       user.role === 'therapist' && dispatch(clients.initiate(undefined, afresh)),
     ]);
 
-    // A family keeps years of notes. A therapist, with many more children, keeps each one's latest.
-    const limit = user.role === 'parent' && notes === 'allNotes' ? 200 : NOTES_PER_PAGE;
+    const limit = user.role === 'parent' ? MOST_NOTES_SAVED : NOTES_PER_PAGE;
     // One at a time, to leave a slow connection free for the screen.
-    for (const { id } of getState().saved.children ?? []) {
+    for (const child of getState().saved.children ?? []) {
+      const { id } = child;
       const { saved, connection, auth } = getState();
       if (!connection.online || auth.user?.id !== user.id) return;
-      if (notes === 'allNotes' || outOfDate(saved, id)) {
+      if (notes === 'allNotes' || !isUpToDate(saved.progress[id], child, user.role)) {
         await dispatch(
           notesApi.endpoints.progress.initiate({ params: { id }, query: { limit } }, afresh),
         );

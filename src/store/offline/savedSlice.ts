@@ -1,12 +1,12 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import type { Progress } from '../../types/notes';
+import type { Progress, SessionNote } from '../../types/notes';
 import { signedOut } from '../authSlice';
 import { bookingsApi } from '../bookings';
 import { childrenApi } from '../children';
 import { notesApi } from '../notes';
 import { therapistsApi } from '../therapists';
-import type { Saved } from './Saved';
+import { MOST_NOTES_SAVED, type Saved, type SavedProgress } from './Saved';
 
 const initialState: Saved = { progress: {} };
 
@@ -14,18 +14,31 @@ const initialState: Saved = { progress: {} };
 const merge = (state: Saved, change: Partial<Saved>): Saved =>
   copyWithStructuralSharing(current(state), { ...current(state), ...change });
 
-/** The pages that came, and after them whatever older notes were already saved. */
-function joined(pages: Progress[], earlier: Progress | undefined): Progress {
-  const notes = pages.flatMap((page) => page.notes);
-  const oldest = (pages.at(-1)?.nextCursor && notes.at(-1)?.sessionAt) || '';
+/** The pages that came. Older notes stay saved after them, unless one may have been corrected. */
+function joined(
+  [first, ...rest]: Progress[],
+  earlier: SavedProgress | undefined,
+  limit = 0,
+): SavedProgress {
+  const { goals = [], charts, notesRevision = 0 } = first ?? {};
+  const notes = [first, ...rest].flatMap((page) => page?.notes ?? []);
+  const oldest = ((rest.at(-1) ?? first)?.nextCursor && notes.at(-1)?.sessionAt) || '';
+  const still = earlier?.notesRevision === notesRevision ? earlier : undefined;
   return {
-    goals: pages[0]?.goals ?? [],
-    notes: [...notes, ...(earlier?.notes.filter((note) => note.sessionAt < oldest) ?? [])],
-    scores: [
-      ...(earlier?.scores.filter((score) => score.recordedAt < oldest) ?? []),
-      ...[...pages].reverse().flatMap((page) => page.scores),
-    ],
+    goals,
+    charts,
+    notesRevision,
+    notes: [...notes, ...(still?.notes.filter((note) => note.sessionAt < oldest) ?? [])],
+    whole: !oldest || limit >= MOST_NOTES_SAVED || Boolean(still?.whole),
   };
+}
+
+/** Until the child's progress is fetched again, this keeps an older version from being read. */
+function putNote(state: Saved, note: SessionNote): void {
+  for (const { notes } of Object.values(state.progress)) {
+    const index = notes.findIndex(({ id, revision }) => id === note.id && revision < note.revision);
+    if (index >= 0) notes[index] = note;
+  }
 }
 
 // RTK Query's own slice is not stored, since it drops data on expiry and invalidation.
@@ -34,6 +47,7 @@ export const savedSlice = createSlice({
   initialState,
   reducers: {
     savedRestored: (_, { payload }: PayloadAction<Saved | undefined>) => payload ?? initialState,
+    noteSeen: (state, { payload }: PayloadAction<SessionNote>) => putNote(state, payload),
   },
   extraReducers: (builder) =>
     builder
@@ -51,19 +65,25 @@ export const savedSlice = createSlice({
       })
       .addMatcher(bookingsApi.endpoints.bookings.matchFulfilled, (state, { payload, meta }) => {
         const { view, childId } = meta.arg.originalArgs.query;
-        if ((view !== 'current' && view !== 'past') || childId) return state;
+        if (!view || childId) return state;
         return merge(state, { [view]: payload.pages.flatMap((page) => page.items) });
       })
       .addMatcher(bookingsApi.endpoints.clients.matchFulfilled, (state, { payload }) =>
         merge(state, { clients: payload.items }),
       )
+      .addMatcher(notesApi.endpoints.note.matchFulfilled, (state, { payload }) =>
+        putNote(state, payload),
+      )
       .addMatcher(notesApi.endpoints.progress.matchFulfilled, (state, { payload, meta }) => {
-        const { id } = meta.arg.originalArgs.params;
+        const {
+          params: { id },
+          query,
+        } = meta.arg.originalArgs;
         const { progress } = current(state);
         return merge(state, {
-          progress: { ...progress, [id]: joined(payload.pages, progress[id]) },
+          progress: { ...progress, [id]: joined(payload.pages, progress[id], query.limit) },
         });
       }),
 });
 
-export const { savedRestored } = savedSlice.actions;
+export const { savedRestored, noteSeen } = savedSlice.actions;

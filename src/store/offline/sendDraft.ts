@@ -1,48 +1,103 @@
-import type { Draft, DraftKind } from '../../types/drafts';
+import { isPassing } from '../../rules/failures';
+import { mergeThrough } from '../../rules/merge';
+import { goalAt, noteShape, revisedNote, toNoteInput } from '../../rules/noteValues';
+import type { Draft, DraftKind, NoteDraft, NoteValues } from '../../types/drafts';
 import type { ApiFailure } from '../../types/errors';
-import { noteRoutes } from '../../types/notes';
-import type { Route } from '../../types/route';
+import { noteRoutes, type SessionNote } from '../../types/notes';
 import { ticketRoutes } from '../../types/tickets';
 import { api, type Tag } from '../api';
+import { ask } from '../ask';
+import { notesApi } from '../notes';
 import type { Thunk } from '../Thunk';
-import { draftDropped, draftPut } from './draftsSlice';
+import { draftAnswered, sameValues } from './draftsSlice';
+import { ticketIdOf } from './replyDraftId';
+import { noteSeen } from './savedSlice';
+import { wipeErasedDrafts } from './wipeErasedDrafts';
 
-/** Each route is harmless to repeat, so a draft whose reply was lost is saved once. */
-const kinds: Record<DraftKind, { route: Route; changes: Tag[] }> = {
-  note: { route: noteRoutes.saveNote, changes: ['Notes', 'Bookings', 'Children'] },
-  ticket: { route: ticketRoutes.createTicket, changes: ['Tickets'] },
-  reply: { route: ticketRoutes.replyToTicket, changes: ['Tickets'] },
+const CHANGED_ELSEWHERE = 'It was changed on another device. Open it to see both versions.';
+
+const changes: Record<DraftKind, Tag[]> = {
+  note: ['Notes', 'Bookings', 'Children'],
+  ticket: ['Tickets'],
+  reply: ['Tickets'],
 };
 
-const WORTH_RETRYING: ApiFailure['code'][] = [
-  'offline',
-  'unavailable',
-  'internal',
-  'rate_limited',
-  'unauthenticated',
-];
+/** Names the goal that a refusal is about, as a field of the note's form. */
+function inTermsOf(values: NoteValues, failure: ApiFailure): ApiFailure {
+  const [path = '', message] = Object.entries(failure.fields ?? {})[0] ?? [];
+  const goal = goalAt(values, path);
+  if (!goal || !message) return failure;
+  return { ...failure, message: `“${goal.title}”: ${message}`, fields: undefined };
+}
+
+/** Where the note has changed meanwhile, both changes are kept. Only a clash is refused as stale. */
+const sendNote =
+  ({ id, ...draft }: NoteDraft, queued: NoteValues): Thunk =>
+  async (dispatch, getState) => {
+    const params = { id };
+    const basis = draft.queuedFrom ?? draft.basis;
+    const save = (values: NoteValues, baseRevision: number) =>
+      dispatch(
+        ask(noteRoutes.saveNote, { params, body: { ...toNoteInput(values), baseRevision } }),
+      ).catch((failure: ApiFailure) => Promise.reject(inTermsOf(values, failure)));
+
+    async function saveOverNewer(failure: ApiFailure): Promise<SessionNote> {
+      if (failure.code !== 'stale') throw failure;
+      const newer = revisedNote(await dispatch(ask(noteRoutes.note, { params })));
+      const skipped = newer.revision - basis.revision > 1;
+      const history = skipped
+        ? (await dispatch(ask(noteRoutes.noteHistory, { params }))).items
+        : [];
+      const between = history.filter(
+        ({ revision }) => revision > basis.revision && revision < newer.revision,
+      );
+      const merged = mergeThrough(noteShape, basis, queued, [
+        ...between.reverse().map(revisedNote),
+        newer,
+      ]);
+      const isWithdrawn = !sameValues(getState().drafts.byId[id]?.queued, queued);
+      if (!merged || isWithdrawn) throw { ...failure, message: CHANGED_ELSEWHERE };
+      return save(merged, newer.revision).catch(saveOverNewer);
+    }
+
+    const note = await save(queued, basis.revision).catch(saveOverNewer);
+    dispatch(noteSeen(note));
+    dispatch(
+      notesApi.util.upsertQueryEntries([{ endpointName: 'note', arg: { params }, value: note }]),
+    );
+  };
+
+/** Each route is harmless to repeat, so a draft whose reply was lost is saved once. */
+function request(draft: Draft): Thunk<unknown> | undefined {
+  if (!draft.queued) return undefined;
+  if (draft.kind === 'note') return sendNote(draft, draft.queued);
+  if (draft.kind === 'ticket') return ask(ticketRoutes.createTicket, { body: draft.queued });
+  return ask(ticketRoutes.replyToTicket, {
+    params: { id: ticketIdOf(draft.id) },
+    body: draft.queued,
+  });
+}
 
 export type Delivery = 'sent' | 'waiting' | ApiFailure;
 
 export const sendDraft =
-  (draft: Draft): Thunk<Delivery> =>
-  async (dispatch, getState, { client }) => {
-    const { route, changes } = kinds[draft.kind];
-    const { error } = await client.send({ route, ...draft.outgoing });
-    if (error && WORTH_RETRYING.includes(error.code)) return 'waiting';
+  (id: string): Thunk<Delivery> =>
+  async (dispatch, getState) => {
+    const draft = getState().drafts.byId[id];
+    const sending = draft && request(draft);
+    if (!draft?.queued || !sending) return 'sent';
+    const error = await dispatch(sending).then(
+      () => undefined,
+      (failure: ApiFailure) => failure,
+    );
+    if (error && isPassing(error)) return 'waiting';
 
-    // What was typed while this was on its way is a newer draft, and stays.
-    if (getState().drafts.byId[draft.id] === draft) {
-      const { outgoing, ...unsent } = draft;
-      dispatch(error ? draftPut({ ...unsent, refusal: error.message }) : draftDropped(draft.id));
-    }
-    dispatch(api.util.invalidateTags(changes));
+    dispatch(draftAnswered({ id, sent: draft.queued, refusal: error?.message }));
+    dispatch(api.util.invalidateTags(changes[draft.kind]));
+    if (error?.code === 'not_found') await dispatch(wipeErasedDrafts());
     return error ?? 'sent';
   };
 
 export const sendWaitingDrafts = (): Thunk => async (dispatch, getState) => {
-  for (const id of Object.keys(getState().drafts.byId)) {
-    const draft = getState().drafts.byId[id];
-    if (draft?.outgoing) await dispatch(sendDraft(draft));
-  }
+  for (const id of Object.keys(getState().drafts.byId)) await dispatch(sendDraft(id));
 };

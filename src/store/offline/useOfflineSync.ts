@@ -7,16 +7,28 @@ import { healthRoutes } from '../../types/health';
 import { api, tagTypes } from '../api';
 import { useAppDispatch, useAppSelector, useOnline } from '../hooks';
 import type { Thunk } from '../Thunk';
-import { connectionSeen } from './connectionSlice';
+import { resumeUploads } from '../transfers/uploads';
+import { networkSeen } from './connectionSlice';
 import { refreshSaved } from './refreshSaved';
 import { sendWaitingDrafts } from './sendDraft';
+import { wipeErasedDrafts } from './wipeErasedDrafts';
 
 const PROBE_EVERY = 5 * SECOND;
-const RESEND_EVERY = 30 * SECOND;
+// A lost reply among others that arrive never shows as an outage, so nothing else would resend it.
+const RESEND_EVERY = 5 * SECOND;
 const REFRESH_EVERY = 5 * MINUTE;
 
 // Any answer from the server turns the connection back on.
 const probe: Thunk<unknown> = (_, __, { client }) => client.send({ route: healthRoutes.health });
+
+/** All that this device owes the server for its user. */
+const sendWaiting: Thunk = async (dispatch) => {
+  // Not awaited, since a video can take minutes.
+  void dispatch(resumeUploads());
+  await dispatch(sendWaitingDrafts());
+};
+
+const sendSignOuts: Thunk = (_, __, { client }) => client.sendSignOuts();
 
 /** Rounds never overlap. One that is asked for meanwhile follows at once. */
 function createSync(): Thunk {
@@ -32,7 +44,8 @@ function createSync(): Thunk {
     while (wanted && getState().connection.online) {
       wanted = false;
       const all = Date.now() - allNotesAt > HOUR;
-      await dispatch(sendWaitingDrafts());
+      await dispatch(wipeErasedDrafts());
+      await dispatch(sendWaiting);
       await dispatch(refreshSaved(all ? 'allNotes' : 'newNotes'));
       if (all && getState().connection.online) allNotesAt = Date.now();
     }
@@ -53,8 +66,8 @@ export function useOfflineSync(watchNetwork: WatchNetwork): void {
     let recheck: ReturnType<typeof setTimeout> | undefined;
     const stop = watchNetwork((connected) => {
       clearTimeout(recheck);
+      dispatch(networkSeen(connected));
       if (connected) return void dispatch(probe);
-      dispatch(connectionSeen(false));
       // A reply that was already on its way would leave the app thinking that it is online.
       recheck = setTimeout(() => dispatch(probe), SECOND);
     });
@@ -67,7 +80,7 @@ export function useOfflineSync(watchNetwork: WatchNetwork): void {
   useEffect(() => {
     if (online && wasOffline.current) dispatch(api.util.invalidateTags([...tagTypes]));
     wasOffline.current = !online;
-    if (online) return;
+    if (online) return void dispatch(sendSignOuts);
     // One lost request is often no outage, so the first look comes soon.
     const first = setTimeout(() => dispatch(probe), SECOND);
     const later = setInterval(() => dispatch(probe), PROBE_EVERY);
@@ -82,7 +95,7 @@ export function useOfflineSync(watchNetwork: WatchNetwork): void {
     const run = () => AppState.currentState === 'background' || dispatch(sync);
     void dispatch(sync);
     const refreshing = setInterval(run, REFRESH_EVERY);
-    const resending = setInterval(() => dispatch(sendWaitingDrafts()), RESEND_EVERY);
+    const resending = setInterval(() => dispatch(sendWaiting), RESEND_EVERY);
     const listener = AppState.addEventListener('change', (state) => state === 'active' && run());
     return () => {
       clearInterval(refreshing);

@@ -7,11 +7,11 @@ function record(child, notes, text) {
   return {
     goals: [],
     notes: ids.map((id) => ({ id, summary: text })),
-    scores: ids.map((noteId) => ({ noteId, score: 5 })).reverse(),
+    charts: [{ goalId: 'goal', points: [{ at: '2027-03-01T09:00:00.000Z', score: 5 }] }],
   };
 }
 
-test('years of notes in any script fit, and each child keeps the latest with their scores', () => {
+test('years of notes in any script fit, and each child keeps the latest with their charts', () => {
   const longText = fc.constantFrom('a', '"', '評', '😀').map((letter) => letter.repeat(5000));
   fc.assert(
     fc.property(

@@ -18,22 +18,20 @@ export function withinBudget(saved: Saved): Saved {
     profile: saved.profile,
     current: saved.current?.filter(fits),
     children: saved.children?.filter(fits),
+    note_due: saved.note_due?.filter(fits),
     clients: saved.clients?.filter(fits),
     past: saved.past?.slice(0, 100).filter(fits),
     progress: {},
   };
   const records = Object.entries(saved.progress)
-    .map(([id, all]) => ({ id, all, kept: { ...all, notes: [], scores: [] } as typeof all }))
+    .map(([id, all]) => ({ id, all, kept: { ...all, notes: [] } as typeof all }))
     .filter((record) => fits([record.id, record.kept]));
 
   const mostNotes = Math.max(0, ...records.map(({ all }) => all.notes.length));
   for (let age = 0; age < mostNotes && room > 0; age++) {
     for (const record of records) {
       const note = record.all.notes[age];
-      const scores = record.all.scores.filter((score) => score.noteId === note?.id);
-      if (!note || !fits([note, scores])) continue;
-      record.kept.notes.push(note);
-      record.kept.scores.unshift(...scores);
+      if (note && fits(note)) record.kept.notes.push(note);
     }
   }
   return {

@@ -18,15 +18,15 @@ export interface Transfers {
   picture(url: string): Promise<string | undefined>;
   stop(key: string): void;
   discard(uri: string): Promise<void>;
-  /** Stops every transfer, and wipes the downloads and the pickers' copies. */
-  forget(): Promise<void>;
+  /** Stops every transfer, and wipes the downloads, or with `all` the pickers' copies too. */
+  forget(what: 'all' | 'downloads'): Promise<void>;
 }
 
 const STOPPED: ApiFailure = { code: 'conflict', message: 'This was stopped.' };
 
 const GONE: ApiFailure = {
   code: 'invalid',
-  message: 'That file is no longer on this device. Choose it again.',
+  message: 'It was not sent, and the app can no longer read it. Choose the file again.',
 };
 
 function resultOf({ status, fromSchool, body }: TransferReply): ApiResult {
@@ -89,10 +89,10 @@ export function createTransfers(serverUrl: string, client: Client, shelf: FileSh
     },
     stop: (key) => running.get(key)?.abort(),
     discard: shelf.discard,
-    async forget() {
+    async forget(what) {
       running.forEach((controller) => controller.abort());
       pictures.clear();
-      await shelf.wipe();
+      await shelf.wipe(what);
     },
   };
 }

@@ -1,35 +1,56 @@
 import { v4 as uuid } from 'uuid';
+import { isPassing } from '../../rules/failures';
 import { checkFile } from '../../rules/files';
 import type { PickedFile } from '../../types/deviceFiles';
+import type { Upload } from '../../types/drafts';
 import type { ApiFailure } from '../../types/errors';
-import { fileRoutes } from '../../types/files';
+import { fileRoutes, type FileItem } from '../../types/files';
 import { api } from '../api';
 import type { Thunk } from '../Thunk';
-import { uploadAdded, uploadChanged, uploadRemoved, type Upload } from './uploadsSlice';
+import type { ApiResult } from '../transport';
+import { uploadAdded, uploadChanged, uploadRemoved } from './uploadsSlice';
 
 /** More would only share the same line, and each file would be at risk for longer. */
 const AT_ONCE = 2;
+
+const TRIES_UNASKED = 10;
 
 const FINAL: ApiFailure['code'][] = ['too_large', 'unsupported_type', 'invalid', 'not_found'];
 
 export type UploadTarget = Pick<Upload, 'childId' | 'shareWith'>;
 
-/** Stops an upload, or clears one that has ended. */
-export const removeUpload =
+const remove =
   ({ id, file }: Upload): Thunk =>
   async (dispatch, _, { transfers }) => {
-    transfers.stop(id);
     dispatch(uploadRemoved(id));
     await transfers.discard(file.uri);
   };
 
-const send =
+/** The server may have the file, or get it yet, so the upload stays listed until it has been told. */
+export const cancelUpload =
   (upload: Upload): Thunk =>
   async (dispatch, _, { client, transfers }) => {
-    const { id, childId, file, shareWith } = upload;
-    dispatch(uploadChanged({ id, status: 'sending', sentBytes: 0 }));
+    const { id, childId, status } = upload;
+    if (status !== 'refused') {
+      dispatch(uploadChanged({ id, status: 'cancelling', problem: undefined }));
+      transfers.stop(id);
+      const { error } = await client.send({
+        route: fileRoutes.cancelUpload,
+        params: { id: childId, fileId: id },
+      });
+      if (error && isPassing(error)) return;
+      dispatch(api.util.invalidateTags(['Files']));
+    }
+    await dispatch(remove(upload));
+  };
 
-    let { error } = await transfers.upload(
+/** An earlier try may have arrived although its reply did not, so that is looked for first. */
+const deliver =
+  ({ id, childId, file }: Upload, isRetry: boolean): Thunk<ApiResult> =>
+  async (dispatch, _, { client, transfers }) => {
+    const earlier = isRetry && (await client.send({ route: fileRoutes.file, params: { id } }));
+    if (earlier && earlier.error?.code !== 'not_found') return earlier;
+    return transfers.upload(
       {
         route: fileRoutes.uploadFile,
         params: { id: childId, fileId: id },
@@ -38,18 +59,38 @@ const send =
       file,
       { key: id, onProgress: (sentBytes) => dispatch(uploadChanged({ id, sentBytes })) },
     );
+  };
+
+const send =
+  (upload: Upload): Thunk =>
+  async (dispatch, getState, { client }) => {
+    const { id, shareWith, tries = 0 } = upload;
+    const isWanted = () =>
+      getState().uploads.some((each) => each.id === id && each.status === 'sending');
+    dispatch(uploadChanged({ id, status: 'sending', sentBytes: 0, tries: tries + 1 }));
+    const delivery = await dispatch(deliver(upload, tries > 0));
+    let { error } = delivery;
+    if (!isWanted()) return;
+
     if (!error && shareWith) {
-      const body = { sharedWith: [shareWith] };
+      const { sharedWith, revision } = delivery.data as FileItem;
+      const body = { sharedWith: [...sharedWith, shareWith], baseRevision: revision };
       const shared = await client.send({ route: fileRoutes.shareFile, params: { id }, body });
       error = shared.error && {
         ...shared.error,
         message: `The file was added, but not shared. ${shared.error.message}`,
       };
     }
-
-    // Also after a failure, since the file may have arrived and only the reply been lost.
     dispatch(api.util.invalidateTags(['Files']));
-    if (!error) return dispatch(removeUpload(upload));
+    if (!error) return dispatch(remove(upload));
+    if (!isWanted()) return;
+
+    if (error.code === 'offline' && tries < TRIES_UNASKED) {
+      dispatch(uploadChanged({ id, status: 'stopped' }));
+      // At once the first time, since only the reply may be lost. Then syncing takes it up.
+      if (tries === 0) await dispatch(resumeUpload(upload));
+      return;
+    }
     const status = FINAL.includes(error.code) ? 'refused' : 'failed';
     dispatch(uploadChanged({ id, status, problem: error.fields?.name ?? error.message }));
   };
@@ -79,9 +120,21 @@ export const addUploads =
     await dispatch(sendWaiting());
   };
 
-export const retryUpload =
+export const resumeUpload =
   ({ id }: Upload): Thunk =>
   async (dispatch) => {
     dispatch(uploadChanged({ id, status: 'waiting', problem: undefined }));
     await dispatch(sendWaiting());
   };
+
+/** Takes up what a lost connection or a restart stopped. */
+export const resumeUploads = (): Thunk => async (dispatch, getState) => {
+  const steps = { stopped: resumeUpload, cancelling: cancelUpload };
+  await Promise.all(
+    getState().uploads.map((upload) =>
+      upload.status === 'stopped' || upload.status === 'cancelling'
+        ? dispatch(steps[upload.status](upload))
+        : undefined,
+    ),
+  );
+};

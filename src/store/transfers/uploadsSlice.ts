@@ -1,24 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PickedFile } from '../../types/deviceFiles';
-import { signedIn, signedOut } from '../authSlice';
+import type { Upload } from '../../types/drafts';
+import { signedOut } from '../authSlice';
+import { childrenApi } from '../children';
 
-export interface Upload {
-  /** Becomes the file's id, so that a retry never makes a second file. */
-  id: string;
-  childId: string;
-  file: PickedFile;
-  /** The therapist who gets the file as soon as it has arrived. */
-  shareWith?: string;
-  /** `failed` is worth another try, and `refused` is not. */
-  status: 'waiting' | 'sending' | 'failed' | 'refused';
-  sentBytes: number;
-  problem?: string;
-}
+const isUnderWay = ({ status }: Upload): boolean => status === 'waiting' || status === 'sending';
 
 export const uploadsSlice = createSlice({
   name: 'uploads',
   initialState: [] as Upload[],
   reducers: {
+    uploadsRestored: (_, { payload }: PayloadAction<Upload[]>) =>
+      payload.map((upload): Upload =>
+        isUnderWay(upload) ? { ...upload, status: 'stopped' } : upload,
+      ),
     uploadAdded: (uploads, { payload }: PayloadAction<Upload>) => [...uploads, payload],
     uploadChanged(uploads, { payload }: PayloadAction<Partial<Upload> & { id: string }>) {
       const upload = uploads.find(({ id }) => id === payload.id);
@@ -27,7 +21,15 @@ export const uploadsSlice = createSlice({
     uploadRemoved: (uploads, { payload }: PayloadAction<string>) =>
       uploads.filter(({ id }) => id !== payload),
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => []).addCase(signedIn, () => []),
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedOut, () => [])
+      .addMatcher(childrenApi.endpoints.children.matchFulfilled, (uploads, { payload }) => {
+        const kept = uploads.filter(({ childId }) =>
+          payload.items.some(({ id }) => id === childId),
+        );
+        return kept.length < uploads.length ? kept : undefined;
+      }),
 });
 
-export const { uploadAdded, uploadChanged, uploadRemoved } = uploadsSlice.actions;
+export const { uploadsRestored, uploadAdded, uploadChanged, uploadRemoved } = uploadsSlice.actions;

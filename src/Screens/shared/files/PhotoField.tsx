@@ -11,6 +11,8 @@ import { useTransfers } from '../../../store/transfers/useTransfers';
 import type { PickedFile } from '../../../types/deviceFiles';
 import { PickButton } from './PickButton';
 
+export const PHOTO_UNSAVED = 'The change of photo will be lost. All that is already saved stays.';
+
 /** A form's photo, which like its other fields changes only on Save. */
 export function usePhotoChoice(savedUrl: string | null | undefined) {
   const transfers = useTransfers();
@@ -28,9 +30,11 @@ export function usePhotoChoice(savedUrl: string | null | undefined) {
     isDirty: photo !== undefined,
     choose: setPhoto,
     remove: () => setPhoto(savedUrl ? null : undefined),
-    /** Throws the server's refusal. Without a child, the photo is the therapist's own. */
+    /** Follows the saving of the profile. Without a child, the photo is the therapist's own. */
     async save(childId?: string): Promise<void> {
-      if (photo !== undefined) await change({ childId, photo }).unwrap();
+      const { error } =
+        photo === undefined ? { error: undefined } : await change({ childId, photo });
+      if (error) throw { message: `The profile is saved, but not the photo. ${error.message}` };
     },
   };
 }

@@ -9,8 +9,8 @@ import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { sizeLabel } from '../../../components/wording/files';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { removeUpload, retryUpload } from '../../../store/transfers/uploads';
-import type { Upload } from '../../../store/transfers/uploadsSlice';
+import { cancelUpload, resumeUpload } from '../../../store/transfers/uploads';
+import type { Upload } from '../../../types/drafts';
 import { useOfflineReason } from '../offline/useOfflineReason';
 
 export const useUploads = (childId: string): Upload[] =>
@@ -24,6 +24,8 @@ export function UploadCard({ upload }: { upload: Upload }) {
   const state = {
     waiting: 'Waiting',
     sending: percent < 100 ? `Sending, ${percent}%` : 'Checking',
+    stopped: 'Paused until the school can be reached',
+    cancelling: 'Cancelling',
     failed: 'Not finished',
     refused: 'Not added',
   }[status];
@@ -37,11 +39,13 @@ export function UploadCard({ upload }: { upload: Upload }) {
             {state} · {sizeLabel(file.sizeBytes)}
           </Text>
         </Stack>
-        <IconButton
-          icon={X}
-          label={`${problem ? 'Dismiss' : 'Cancel'} ${file.name}`}
-          onPress={() => dispatch(removeUpload(upload))}
-        />
+        {status !== 'cancelling' && (
+          <IconButton
+            icon={X}
+            label={`${status === 'refused' ? 'Dismiss' : 'Cancel'} ${file.name}`}
+            onPress={() => dispatch(cancelUpload(upload))}
+          />
+        )}
       </Row>
       {status === 'sending' && <ProgressBar label={`Sending ${file.name}`} percent={percent} />}
       <Notice kind="error" message={problem} />
@@ -52,7 +56,7 @@ export function UploadCard({ upload }: { upload: Upload }) {
           label="Try again"
           accessibilityLabel={`Try again to send ${file.name}`}
           disabledReason={offlineReason}
-          onPress={() => dispatch(retryUpload(upload))}
+          onPress={() => dispatch(resumeUpload(upload))}
         />
       )}
     </Card>

@@ -4,13 +4,15 @@ import { useUploads } from './UploadCard';
 
 /** One line about a child's uploads, for where their cards are out of sight. */
 export function UploadSummary({ childId }: { childId: string }) {
-  const uploads = useUploads(childId);
+  const uploads = useUploads(childId).filter(({ status }) => status !== 'cancelling');
   const stopped = uploads.filter(({ problem }) => problem).length;
-  const going = uploads.length - stopped;
+  const paused = uploads.filter(({ status }) => status === 'stopped').length;
+  const going = uploads.length - stopped - paused;
   if (!uploads.length) return null;
 
   const parts = [
     going && `Sending ${counted(going, 'file')}.`,
+    paused && `${counted(paused, 'upload')} paused.`,
     stopped && `${counted(stopped, 'upload')} stopped. The top of Files says why.`,
   ];
   return (

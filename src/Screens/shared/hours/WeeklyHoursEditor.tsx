@@ -1,11 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { useFieldArray } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { SubmitButton } from '../../../components/form/SubmitButton';
-import { useSubmit } from '../../../components/form/useSubmit';
+import { useRevisedForm } from '../../../components/form/useRevisedForm';
 import { Loaded } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
@@ -13,34 +12,47 @@ import { Section } from '../../../components/Section';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { clockLabel, WEEKDAYS } from '../../../components/wording/times';
-import { useMyAvailabilityQuery, useSaveAvailabilityMutation } from '../../../store/therapists';
-import type { AvailabilityBlock } from '../../../types/availability';
+import { useAsk } from '../../../store/hooks';
+import {
+  useMyAvailabilityQuery,
+  useMyProfileQuery,
+  useSaveAvailabilityMutation,
+} from '../../../store/therapists';
+import { availabilityRoutes, type SavedHours } from '../../../types/availability';
+import { useFresh } from '../useFresh';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { BlockFields } from './BlockFields';
-import { hoursForm, toHoursValues } from './hoursForm';
+import { hoursForm, hoursShape, revisedHours } from './hoursForm';
+import { TooShort } from './TooShort';
 import { ZoneField } from './ZoneField';
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 export function WeeklyHoursEditor({ header }: { header?: ReactNode }) {
   return (
-    <Loaded query={useMyAvailabilityQuery()}>
-      {({ items }) => <Form saved={items} header={header} />}
+    <Loaded query={useFresh(useMyAvailabilityQuery())}>
+      {(saved) => <Form saved={saved} header={header} />}
     </Loaded>
   );
 }
 
-function Form({ saved, header }: { saved: AvailabilityBlock[]; header: ReactNode }) {
+function Form({ saved, header }: { saved: SavedHours; header: ReactNode }) {
   const [save, { isSuccess }] = useSaveAvailabilityMutation();
-  const form = useForm({ resolver: zodResolver(hoursForm), defaultValues: toHoursValues(saved) });
+  const ask = useAsk();
+  const sessionMinutes = useMyProfileQuery().currentData?.sessionMinutes;
+  const { form, submission, adopt, changes } = useRevisedForm({
+    schema: hoursForm,
+    shape: hoursShape,
+    latest: revisedHours(saved),
+    fetchLatest: () => ask(availabilityRoutes.myAvailability, {}).then(revisedHours),
+    async save(hours, baseRevision): Promise<void> {
+      adopt(revisedHours(await save({ body: { ...hours, baseRevision } }).unwrap()));
+    },
+  });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'blocks' });
   const { isDirty } = form.formState;
   const timezone = form.watch('timezone');
   useLeaveGuard(isDirty);
-
-  const submission = useSubmit(form, async (body) => {
-    form.reset(toHoursValues((await save({ body }).unwrap()).items));
-  });
 
   // A new day starts as a copy of the last one, since most weeks repeat.
   function addHours(weekday: number): void {
@@ -62,18 +74,20 @@ function Form({ saved, header }: { saved: AvailabilityBlock[]; header: ReactNode
       footer={
         <>
           {isSuccess && !isDirty && <Notice kind="success" message="Your hours are saved." />}
+          {!isDirty && <TooShort blocks={saved.items} sessionMinutes={sessionMinutes} />}
           <SubmitButton label="Save hours" submission={submission} />
         </>
       }
     >
       {header}
+      {changes}
       <Section
         title="Weekly hours"
         hint="Families can book these up to 14 days ahead. Changes never move a booked session."
       >
         <ZoneField
           value={timezone}
-          saved={saved[0]?.timezone}
+          saved={saved.items[0]?.timezone}
           onChange={(zone) => form.setValue('timezone', zone, { shouldDirty: true })}
         />
         {MONDAY_FIRST.map((weekday) => {

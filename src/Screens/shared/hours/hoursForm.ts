@@ -1,8 +1,10 @@
 import { uses24HourClock } from 'react-native-localize';
 import * as z from 'zod';
-import { clockLabel, deviceZone } from '../../../components/wording/times';
+import { clockLabel, deviceZone, WEEKDAYS } from '../../../components/wording/times';
+import { textPart, valuesUnder } from '../../../rules/merge';
 import { readTypedTime } from '../../../rules/typedTime';
-import { weeklyHours, type AvailabilityBlock } from '../../../types/availability';
+import { weeklyHours, type SavedHours } from '../../../types/availability';
+import type { Revised, Shape } from '../../../types/revisions';
 
 const typedTime = z.string().transform((typed, context) => {
   const reading = readTypedTime(typed, uses24HourClock());
@@ -31,11 +33,39 @@ export const hoursForm = z
 
 export type HoursValues = z.input<typeof hoursForm>;
 
-export const toHoursValues = (blocks: AvailabilityBlock[]): HoursValues => ({
-  timezone: blocks[0]?.timezone ?? deviceZone(),
-  blocks: blocks.map(({ weekday, startMinute, endMinute }) => ({
-    weekday,
-    startMinute: clockLabel(startMinute),
-    endMinute: clockLabel(endMinute),
-  })),
+type TypedBlock = HoursValues['blocks'][number];
+
+export const revisedHours = ({ revision, items }: SavedHours): Revised<HoursValues> => ({
+  revision,
+  values: {
+    timezone: items[0]?.timezone ?? deviceZone(),
+    blocks: items.map(({ weekday, startMinute, endMinute }) => ({
+      weekday,
+      startMinute: clockLabel(startMinute),
+      endMinute: clockLabel(endMinute),
+    })),
+  },
 });
+
+/** "9am" and "9:00 am" are the same hours. */
+function plainly(typed: string): string {
+  const { data: minute } = typedTime.safeParse(typed);
+  return minute === undefined ? typed : clockLabel(minute % 1440);
+}
+
+export const hoursShape: Shape<HoursValues> = {
+  split({ timezone, blocks }) {
+    const days = WEEKDAYS.map((label, weekday) => {
+      const value = blocks.filter((block) => block.weekday === weekday);
+      const spans = value.map(
+        (block) => `${plainly(block.startMinute)} to ${plainly(block.endMinute)}`,
+      );
+      return [`day ${weekday}`, { label, text: spans.sort().join(', '), value }];
+    });
+    return { timezone: textPart('Time zone', timezone), ...Object.fromEntries(days) };
+  },
+  join: (parts) => ({
+    timezone: parts.timezone?.value as string,
+    blocks: valuesUnder<TypedBlock[]>(parts, 'day ').flat(),
+  }),
+};

@@ -5,6 +5,7 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { draftDropped } from '../../../store/offline/draftsSlice';
+import { draftLook, whereDraftIs } from './draftWording';
 import { useStoredDraft } from './useDraft';
 
 /** Closes a form that has a draft: where the draft is, and a way to be rid of it. */
@@ -18,7 +19,9 @@ export function DraftStatus({ id, onDiscard }: { id: string; onDiscard: () => vo
   async function discard(): Promise<void> {
     const sure = await confirm({
       title: 'Discard this draft?',
-      message: 'What you typed has not been sent, and will be lost.',
+      message: draft?.queued
+        ? 'All of it will be lost, also the version that is waiting to be sent.'
+        : 'What you typed has not been sent, and will be lost.',
       yes: 'Discard',
       no: 'Keep it',
     });
@@ -29,6 +32,7 @@ export function DraftStatus({ id, onDiscard }: { id: string; onDiscard: () => vo
 
   return (
     <Stack gap="xs">
+      {draft.queued && <Notice kind="warning" message={draftLook(draft).detail} />}
       {storageFailed ? (
         <Notice
           kind="error"
@@ -36,7 +40,7 @@ export function DraftStatus({ id, onDiscard }: { id: string; onDiscard: () => vo
         />
       ) : (
         <Text variant="small" tone="muted" centered>
-          Your draft is saved on this device.
+          {whereDraftIs()}
         </Text>
       )}
       <Button kind="quiet" label="Discard draft" onPress={discard} />

@@ -1,19 +1,22 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { Pinned } from '../../../components/Pinned';
 import { column, space, useNarrow } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/useAnnouncement';
-import { useOnline, useUser } from '../../../store/hooks';
+import { useAppSelector, useOnline, useUser } from '../../../store/hooks';
 
 export function OfflineBanner() {
   const online = useOnline();
+  const hasNetwork = useAppSelector((state) => state.connection.hasNetwork);
   const role = useUser()?.role;
   const hasSavedData = role === 'parent' || role === 'therapist';
   const narrow = useNarrow();
+  const cause = hasNetwork ? 'We cannot reach the school just now.' : "You're offline.";
   const message = online
     ? undefined
-    : `You're offline.${hasSavedData && !narrow ? ' You can only see what is saved on this device.' : ''}`;
+    : `${cause}${hasSavedData && !narrow ? ' You can only see what is saved on this device.' : ''}`;
   useAnnouncement(message);
 
   return (
@@ -22,7 +25,7 @@ export function OfflineBanner() {
         role="status"
         style={[column, { paddingHorizontal: space.lg, paddingBottom: message ? space.xs : 0 }]}
       >
-        <Notice kind="warning" icon={WifiOff} message={message} />
+        <Notice kind="warning" icon={hasNetwork ? CloudOff : WifiOff} message={message} />
       </View>
     </Pinned>
   );

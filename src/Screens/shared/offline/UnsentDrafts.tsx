@@ -1,18 +1,29 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
-import PenLine from 'lucide-react-native/icons/pen-line';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { LinkRow } from '../../../components/LinkRow';
+import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { Tile } from '../../../components/Tile';
-import { useAppSelector } from '../../../store/hooks';
+import { counted } from '../../../components/wording/counted';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { erasuresSeen } from '../../../store/offline/draftsSlice';
 import type { Draft, DraftKind } from '../../../types/drafts';
+import { draftLook } from './draftWording';
 
-function lookOf({ refusal, outgoing }: Draft) {
-  if (refusal) return { icon: CircleAlert, tint: 'coral', state: `Not sent. ${refusal}` } as const;
-  return outgoing
-    ? ({ icon: Clock, tint: 'marigold', state: "Waiting to send when you're online" } as const)
-    : ({ icon: PenLine, tint: 'sand', state: 'Draft, not sent yet' } as const);
+function ErasedNotice({ kind }: { kind: DraftKind }) {
+  const dispatch = useAppDispatch();
+  const count = useAppSelector(
+    ({ drafts }) => drafts.erased.filter((each) => each === kind).length,
+  );
+  if (!count) return null;
+  return (
+    <>
+      <Notice
+        message={`We removed ${counted(count, 'unsent draft')}, because the family's records were deleted.`}
+      />
+      <Button kind="quiet" label="Dismiss" onPress={() => dispatch(erasuresSeen())} />
+    </>
+  );
 }
 
 export const useDrafts = (kind: DraftKind): Draft[] =>
@@ -22,25 +33,28 @@ export const useDrafts = (kind: DraftKind): Draft[] =>
 
 export function UnsentDrafts({ kind, onOpen }: { kind: DraftKind; onOpen: (id: string) => void }) {
   const drafts = useDrafts(kind);
-  if (!drafts.length) return null;
-
   return (
-    <Card>
-      {drafts.map((draft) => {
-        const { state, ...tile } = lookOf(draft);
-        return (
-          <LinkRow
-            key={draft.id}
-            picture={<Tile {...tile} size={48} />}
-            onPress={() => onOpen(draft.id)}
-          >
-            <Text variant="strong">{draft.title}</Text>
-            <Text variant="small" tone={draft.refusal ? 'danger' : 'muted'}>
-              {state}
-            </Text>
-          </LinkRow>
-        );
-      })}
-    </Card>
+    <>
+      <ErasedNotice kind={kind} />
+      {drafts.length > 0 && (
+        <Card>
+          {drafts.map((draft) => {
+            const { detail, icon, tint } = draftLook(draft);
+            return (
+              <LinkRow
+                key={draft.id}
+                picture={<Tile icon={icon} tint={tint} size={48} />}
+                onPress={() => onOpen(draft.id)}
+              >
+                <Text variant="strong">{draft.title}</Text>
+                <Text variant="small" tone={draft.refusal ? 'danger' : 'muted'}>
+                  {detail}
+                </Text>
+              </LinkRow>
+            );
+          })}
+        </Card>
+      )}
+    </>
   );
 }

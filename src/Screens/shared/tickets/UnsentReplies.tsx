@@ -1,6 +1,6 @@
+import { ticketIdOf } from '../../../store/offline/replyDraftId';
 import { UnsentDrafts } from '../offline/UnsentDrafts';
 import { useNavigator } from '../useNavigator';
-import { ticketIdOf } from './replyDraftId';
 
 export function UnsentReplies() {
   const navigator = useNavigator();

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { Checkbox } from '../../components/form/Checkbox';
 import { credentials } from '../../services/credentials';
 
@@ -6,7 +7,8 @@ import { credentials } from '../../services/credentials';
 export function KeepSignedIn() {
   const { tabs } = credentials;
   const [kept, setKept] = useState(false);
-  useEffect(() => tabs?.setKept(kept), [tabs, kept]);
+  // On focus, since a screen above this one may have asked too.
+  useFocusEffect(useCallback(() => tabs?.keepNext(kept), [tabs, kept]));
   if (!tabs) return null;
   return <Checkbox label="Keep me signed in on this device" checked={kept} onChange={setKept} />;
 }
