@@ -23,11 +23,14 @@ type ChildRow = typeof children.$inferSelect;
 
 const isWaiting = isNotNull(children.deletionRequestedAt);
 
-/** Whether or not the child is deleted. The parent's lock comes first, as for any erasure. */
+/** The parent, the child and all the child's sessions, whether or not the child is deleted. */
 async function lockFamily(tx: Tx, which: SQL | undefined, what: string): Promise<ChildRow> {
   const select = () => tx.select().from(children).where(which);
   await lockUser(tx, found(await select(), what).parentId);
-  return found(await select().for('no key update'), what);
+  const child = found(await select().for('no key update'), what);
+  // All at once, since taking the coming ones first could deadlock with a therapist's suspension.
+  await lockSessions(tx, eq(bookings.childId, child.id));
+  return child;
 }
 
 const lockOwn = (tx: Tx, caller: Caller, id: string): Promise<ChildRow> =>
@@ -39,7 +42,7 @@ const lockOwn = (tx: Tx, caller: Caller, id: string): Promise<ChildRow> =>
  */
 async function erase(tx: Tx, { id, photoId }: ChildRow, now: number): Promise<string[]> {
   const isHistory = or(lte(bookings.startAt, iso(now)), ne(bookings.status, 'cancelled'));
-  await lockSessions(tx, eq(bookings.childId, id));
+
   await tx.delete(bookings).where(and(eq(bookings.childId, id), isHistory));
   const objectIds = await eraseFiles(tx, eq(files.childId, id));
   await tx.delete(children).where(eq(children.id, id));
