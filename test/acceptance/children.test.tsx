@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { childRoutes } from '../../src/types/children';
 import { fill, network, openApp, openTab, press, school, screen, see } from '../phone';
+import { untilStored } from '../phone/offline';
 import { region } from '../phone/standIns/localize';
 import { expectErrorBeside, expectTyped } from '../phone/steps';
 
@@ -46,6 +47,8 @@ test('a date of birth stays the same when it is saved in other zones', async () 
     expect(await childrenOf(family)).toMatchObject([
       { dateOfBirth: '2020-03-01', notes: timeZone },
     ]);
+    // On a slow machine the form opens on the saved copy, and an older one would clash.
+    await untilStored(timeZone);
   }
 });
 

@@ -8,6 +8,7 @@ import type { SchoolProcess } from '../process/launchSchool';
 import { everyDay } from '../support/builders';
 import { pdf } from '../support/sampleFiles';
 import { MONDAY_MORNING, type School } from '../support/school';
+import { at } from '../support/sessions';
 
 /** The time at which the servers under test run. */
 export const NOW = MONDAY_MORNING + DAY;
@@ -19,23 +20,33 @@ export interface Writer {
   check(server: SchoolProcess): Promise<void>;
 }
 
-/** A family with a session on Monday, and tokens that are valid at `NOW`. */
+/** Families with a session each before `NOW`. Writers take them in turn, to stay within the limits. */
 async function meet(school: School) {
   school.clock.set(MONDAY_MORNING);
-  const family = await school.family();
   const therapist = await school.therapist({ blocks: everyDay(0, 24) });
-  const session = await school.booking(family, therapist);
+  const met = [];
+  for (const family of await Promise.all(Array.from({ length: 12 }, () => school.family()))) {
+    met.push({ family, session: await school.booking(family, therapist) });
+  }
   school.clock.set(NOW);
-  const [asParent, asTherapist] = [await school.tokenOf(family), await school.tokenOf(therapist)];
-  return { child: family.child, session, asParent, asTherapist };
+  const asTherapist = await school.tokenOf(therapist);
+  return Promise.all(
+    met.map(async ({ family, session }) => ({
+      child: family.child,
+      session,
+      asTherapist,
+      asParent: await school.tokenOf(family),
+    })),
+  );
 }
 
 /** Books and cancels over and over, at a new hour in each round. */
 async function bookingWriter(school: School): Promise<Writer> {
-  const { child, session, asParent } = await meet(school);
+  const families = await meet(school);
   const acknowledged = new Map<string, RegExp>();
   return {
     async write({ send }, round) {
+      const { child, session, asParent } = families[acknowledged.size % families.length]!;
       const { therapistId, therapyType } = session;
       const [id, startAt] = [randomUUID(), iso(NOW + 2 * DAY + round * HOUR)];
       const body = { id, childId: child.id, therapistId, therapyType, startAt };
@@ -48,33 +59,41 @@ async function bookingWriter(school: School): Promise<Writer> {
     },
     async check({ send }) {
       for (const [id, status] of acknowledged) {
-        const { body } = await send(asParent, bookingRoutes.booking, { params: { id } });
+        const { body } = await send(families[0]!.asTherapist, bookingRoutes.booking, {
+          params: { id },
+        });
         expect(body).toMatchObject({ id, status: expect.stringMatching(status) });
       }
     },
   };
 }
 
-/** Rewrites a note. Its scores follow from its summary, so that half a save would show. */
+/** Rewrites notes. A note's scores follow from its summary, so that half a save would show. */
 async function noteWriter(school: School): Promise<Writer> {
-  const { child, session, asTherapist } = await meet(school);
-  const params = { id: session.id };
-  const noteFor = (version: number) => ({
+  const families = await meet(school);
+  const noteFor = ({ goals }, version: number) => ({
     summary: String(version),
-    scores: child.goals.map(({ id }) => ({ goalId: id, score: 1 + (version % 5) })),
+    scores: goals.map(({ id }) => ({ goalId: id, score: 1 + (version % 5) })),
   });
-  let [sent, acknowledged] = [0, 0];
+  const acknowledged = new Map<(typeof families)[number], number>();
+  let sent = 0;
   return {
     async write({ send }) {
-      const reply = await send(asTherapist, noteRoutes.saveNote, { params, body: noteFor(++sent) });
+      const family = families[++sent % families.length]!;
+      const { child, session, asTherapist } = family;
+      const reply = await send(asTherapist, noteRoutes.saveNote, {
+        ...at(session),
+        body: noteFor(child, sent),
+      });
       expect(reply.status).toBe(200);
-      acknowledged = sent;
+      acknowledged.set(family, sent);
     },
     async check({ send }) {
-      if (acknowledged === 0) return;
-      const { body } = await send(asTherapist, noteRoutes.note, { params });
-      expect(Number(body.summary)).toBeGreaterThanOrEqual(acknowledged);
-      expect(body).toMatchObject(noteFor(Number(body.summary)));
+      for (const [{ child, session, asTherapist }, version] of acknowledged) {
+        const { body } = await send(asTherapist, noteRoutes.note, at(session));
+        expect(Number(body.summary)).toBeGreaterThanOrEqual(version);
+        expect(body).toMatchObject(noteFor(child, Number(body.summary)));
+      }
     },
   };
 }
