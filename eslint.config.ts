@@ -14,7 +14,7 @@ const layers = {
   'src/rules': ['types'],
   'src/services': ['types'],
   'src/store': ['types', 'rules', 'services'],
-  'src/components': ['types', 'rules'],
+  'src/components': ['types', 'rules', 'services', 'store'],
   server: ['types', 'rules'],
 };
 
@@ -24,13 +24,29 @@ const layerZones = Object.entries(layers).map(([target, allowed]) => ({
   except: [...allowed, target.replace('src/', '')],
 }));
 
-// A screen's folder is capitalised; the lower-case folders hold what screens share.
-const screens = readdirSync('src/Screens').filter((name) => /^[A-Z]\w*$/.test(name));
-const screenZones = screens.map((screen) => ({
-  target: `src/Screens/${screen}`,
-  from: screens.filter((other) => other !== screen).map((other) => `src/Screens/${other}`),
-  message: 'A screen never imports another screen.',
-}));
+// These take props and give elements. The other folders of components each serve a subject.
+const plainFolders = ['form', 'progress', 'wording'];
+const componentEntries = readdirSync('src/components');
+const isPlain = (name: string): boolean => name.includes('.') || plainFolders.includes(name);
+const inComponents = (names: string[]): string[] => names.map((name) => `src/components/${name}`);
+const plainZone = {
+  target: inComponents(componentEntries.filter(isPlain)),
+  from: [
+    'src/store',
+    'src/services',
+    ...inComponents(componentEntries.filter((name) => !isPlain(name))),
+  ],
+  message: 'A plain component gets what it needs through its props.',
+};
+
+const screenZones = readdirSync('src/Screens')
+  .filter((name) => name !== 'navigation')
+  .map((screen) => ({
+    target: `src/Screens/${screen}`,
+    from: 'src/Screens',
+    except: [screen],
+    message: 'What screens share belongs in src/components.',
+  }));
 
 const deviceLibraries = [
   'zego-*',
@@ -63,7 +79,7 @@ export default defineConfig(
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, ...screenZones, { target: 'src', from: 'server' }] },
+        { zones: [...layerZones, plainZone, ...screenZones, { target: 'src', from: 'server' }] },
       ],
     },
   },

@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { useMakePasswordLinkMutation } from '../../store/staff';
 import type { User } from '../../types/accounts';
-import { LinkDialog } from '../shared/LinkDialog';
+import { LinkDialog } from '../../components/account/LinkDialog';
 
 export function PasswordHelp({ account }: { account: User }) {
   const confirm = useConfirm();

@@ -7,8 +7,8 @@ import { LinkRow } from '../../components/LinkRow';
 import { allItems, List } from '../../components/List';
 import { NoMatches } from '../../components/NoMatches';
 import { useAccountsInfiniteQuery } from '../../store/staff';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export function AccountsScreen() {
   const navigator = useNavigator();

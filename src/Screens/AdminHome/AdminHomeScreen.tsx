@@ -8,7 +8,7 @@ import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { useWide } from '../../components/theme';
 import { useOverviewQuery } from '../../store/staff';
-import { useFresh } from '../shared/useFresh';
+import { useFresh } from '../../components/requests/useFresh';
 import { Destination } from './Destination';
 import { Queues } from './Queues';
 

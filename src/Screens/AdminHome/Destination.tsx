@@ -5,7 +5,7 @@ import { Tag, type TagLook } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import type { Tint } from '../../components/theme';
 import { Tile } from '../../components/Tile';
-import { useNavigator } from '../shared/useNavigator';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 interface Props {
   screen:

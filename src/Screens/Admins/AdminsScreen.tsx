@@ -6,8 +6,8 @@ import { allItems, List } from '../../components/List';
 import { NoMatches } from '../../components/NoMatches';
 import { Notice } from '../../components/Notice';
 import { useAccountsInfiniteQuery, useInviteAdminMutation } from '../../store/staff';
-import { LinkDialog } from '../shared/LinkDialog';
-import { useFresh } from '../shared/useFresh';
+import { LinkDialog } from '../../components/account/LinkDialog';
+import { useFresh } from '../../components/requests/useFresh';
 import { AdminCard } from './AdminCard';
 
 export function AdminsScreen() {

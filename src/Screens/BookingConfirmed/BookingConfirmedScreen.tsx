@@ -6,9 +6,9 @@ import { Page } from '../../components/Page';
 import { useBookingQuery } from '../../store/bookings';
 import { useNow } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
-import { PushOffer } from '../shared/notifications/PushOffer';
-import { SessionSummary } from '../shared/SessionSummary';
-import { useNavigator } from '../shared/useNavigator';
+import { PushOffer } from '../../components/notifications/PushOffer';
+import { SessionSummary } from '../../components/sessions/SessionSummary';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export function BookingConfirmedScreen({ route }: ScreenProps<'BookingConfirmed'>) {
   const navigator = useNavigator();

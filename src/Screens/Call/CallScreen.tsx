@@ -5,7 +5,7 @@ import { video } from '../../services/video/video';
 import { useCallProviderQuery, useJoinMutation } from '../../store/calls';
 import { useUser } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
-import { useNavigator } from '../shared/useNavigator';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { CallMessage } from './CallMessage';
 import { CallVisit } from './CallVisit';
 import { HandOff } from './HandOff';

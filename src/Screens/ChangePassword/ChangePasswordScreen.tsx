@@ -7,9 +7,9 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useChangePasswordMutation } from '../../store/accounts';
 import { accountRoutes } from '../../types/accounts';
-import { NewPasswordPage } from '../shared/NewPasswordPage';
-import { useFindOut } from '../shared/useFindOut';
-import { useNavigator } from '../shared/useNavigator';
+import { NewPasswordPage } from '../../components/account/NewPasswordPage';
+import { useFindOut } from '../../components/requests/useFindOut';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export function ChangePasswordScreen() {
   const navigator = useNavigator();

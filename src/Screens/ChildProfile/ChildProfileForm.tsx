@@ -15,9 +15,9 @@ import { isUnanswered } from '../../rules/failures';
 import { useAddChildMutation, useEditChildMutation } from '../../store/children';
 import { useAsk, useNow } from '../../store/hooks';
 import { childRoutes, MAX_ACTIVE_GOALS, type Child } from '../../types/children';
-import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../shared/files/PhotoField';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { useNavigator } from '../shared/useNavigator';
+import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../../components/files/PhotoField';
+import { useLeaveGuard } from '../../components/navigation/useLeaveGuard';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import {
   childForm,
   childShape,

@@ -1,8 +1,8 @@
 import { Loaded } from '../../components/Loaded';
 import { useChildQuery } from '../../store/children';
 import type { ScreenProps } from '../../types/navigation';
-import { useFresh } from '../shared/useFresh';
-import { useHeld } from '../shared/useHeld';
+import { useFresh } from '../../components/requests/useFresh';
+import { useHeld } from '../../components/requests/useHeld';
 import { ChildProfileForm } from './ChildProfileForm';
 
 export function AddChildScreen() {

@@ -6,7 +6,7 @@ import { useToast } from '../../components/ToastProvider';
 import { useDeleteChildMutation } from '../../store/children';
 import type { Child } from '../../types/children';
 import { DELETION_DAYS } from '../../types/deletion';
-import { useOfflineReason } from '../shared/offline/useOfflineReason';
+import { useOfflineReason } from '../../components/offline/useOfflineReason';
 
 export function DeleteProfile({
   child: { id, name },

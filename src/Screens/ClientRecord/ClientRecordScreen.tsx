@@ -5,9 +5,9 @@ import { Loaded } from '../../components/Loaded';
 import { useChildQuery } from '../../store/children';
 import { useNow } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
-import { FilesLink } from '../shared/files/FilesLink';
-import { ProgressList } from '../shared/ProgressList';
-import { useFresh } from '../shared/useFresh';
+import { FilesLink } from '../../components/files/FilesLink';
+import { ProgressList } from '../../components/notes/ProgressList';
+import { useFresh } from '../../components/requests/useFresh';
 import { GoalDialog } from './GoalDialog';
 
 export function ClientRecordScreen({ route }: ScreenProps<'ClientRecord'>) {

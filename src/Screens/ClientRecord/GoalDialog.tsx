@@ -15,7 +15,7 @@ import { useAddGoalMutation, useEditGoalMutation } from '../../store/children';
 import { useAsk } from '../../store/hooks';
 import { childRoutes, goalTitle, type Child, type Goal } from '../../types/children';
 import type { Revised, Shape } from '../../types/revisions';
-import { useOfflineReason } from '../shared/offline/useOfflineReason';
+import { useOfflineReason } from '../../components/offline/useOfflineReason';
 
 const goalFields = z.object({ title: goalTitle, rewording: z.enum(rewordings).optional() });
 type GoalValues = z.infer<typeof goalFields>;

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store/accounts';
 import { useAppSelector } from '../../store/hooks';
 import { accountRoutes, type Signed } from '../../types/accounts';
-import { CodeForm } from '../shared/CodeForm';
+import { CodeForm } from '../../components/account/CodeForm';
 
 interface Props {
   intro: string;

@@ -1,8 +1,8 @@
 import { useReplaceForgottenPasswordMutation } from '../../store/accounts';
 import type { Signed } from '../../types/accounts';
 import type { ApiFailure } from '../../types/errors';
-import { NewPasswordForm } from '../shared/NewPasswordForm';
-import { useReplacePassword } from '../shared/useReplacePassword';
+import { NewPasswordForm } from '../../components/account/NewPasswordForm';
+import { useReplacePassword } from '../../components/account/useReplacePassword';
 
 interface Props {
   /** From the code. It is begun only once the password is saved, since beginning opens Home. */

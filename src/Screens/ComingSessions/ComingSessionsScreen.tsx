@@ -12,8 +12,8 @@ import { Text } from '../../components/Text';
 import { timeLabel, whenLabel } from '../../components/wording/times';
 import { useNow } from '../../store/hooks';
 import { useComingSessionsInfiniteQuery } from '../../store/staff';
-import { StaffCancelButton } from '../shared/StaffCancelButton';
-import { useFresh } from '../shared/useFresh';
+import { StaffCancelButton } from '../../components/sessions/StaffCancelButton';
+import { useFresh } from '../../components/requests/useFresh';
 
 export function ComingSessionsScreen() {
   const now = useNow();

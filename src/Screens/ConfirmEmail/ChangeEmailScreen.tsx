@@ -9,8 +9,8 @@ import {
 } from '../../store/accounts';
 import { useUser } from '../../store/hooks';
 import { useSchoolQuery } from '../../store/school';
-import { CodeForm } from '../shared/CodeForm';
-import { useNavigator } from '../shared/useNavigator';
+import { CodeForm } from '../../components/account/CodeForm';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { CorrectAddress } from './CorrectAddress';
 
 export function ChangeEmailScreen() {

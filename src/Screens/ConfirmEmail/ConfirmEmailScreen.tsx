@@ -6,8 +6,8 @@ import { MINUTE } from '../../rules/time';
 import { useConfirmEmailMutation, useRequestConfirmationMutation } from '../../store/accounts';
 import { useNow, useUser } from '../../store/hooks';
 import { CODE_MINUTES } from '../../types/accounts';
-import { CodeForm } from '../shared/CodeForm';
-import { useNavigator } from '../shared/useNavigator';
+import { CodeForm } from '../../components/account/CodeForm';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { CheckAddress } from './CheckAddress';
 import { CorrectAddress } from './CorrectAddress';
 

@@ -7,9 +7,9 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useRegisterMutation } from '../../store/accounts';
 import { accountRoutes } from '../../types/accounts';
-import { NewAccountFields } from '../shared/NewAccountFields';
-import { PrivacyLink } from '../shared/PrivacyLink';
-import { useBeginSignIn } from '../shared/useBeginSignIn';
+import { NewAccountFields } from '../../components/account/NewAccountFields';
+import { PrivacyLink } from '../../components/account/PrivacyLink';
+import { useBeginSignIn } from '../../components/account/useBeginSignIn';
 
 const ROLES = [
   { value: 'parent', label: 'Parent or guardian' },

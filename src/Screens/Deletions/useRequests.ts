@@ -2,7 +2,7 @@ import { allItems, type ListQuery } from '../../components/List';
 import { useChildDeletionsInfiniteQuery, useDeletionsInfiniteQuery } from '../../store/deletion';
 import type { User } from '../../types/accounts';
 import type { ChildDeletion } from '../../types/deletion';
-import { useFresh } from '../shared/useFresh';
+import { useFresh } from '../../components/requests/useFresh';
 
 const FAMILY_GOES =
   'their account, their children’s profiles, and all their sessions, notes, files and support messages.';

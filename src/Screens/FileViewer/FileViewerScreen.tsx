@@ -7,7 +7,7 @@ import { downloadName } from '../../rules/files';
 import { useFileQuery } from '../../store/files';
 import type { FileItem } from '../../types/files';
 import type { ScreenProps } from '../../types/navigation';
-import { useFresh } from '../shared/useFresh';
+import { useFresh } from '../../components/requests/useFresh';
 import { OpenFile } from './OpenFile';
 import { useDownload } from './useDownload';
 

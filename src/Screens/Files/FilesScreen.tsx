@@ -11,11 +11,11 @@ import { useChildQuery } from '../../store/children';
 import { useChildTherapistsQuery, useFilesInfiniteQuery } from '../../store/files';
 import { useNow, useUser } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
-import { AddFilesButton } from '../shared/files/AddFilesButton';
-import { FileLink } from '../shared/files/FileLink';
-import { UploadCard, useUploads } from '../shared/files/UploadCard';
-import { UploadSummary } from '../shared/files/UploadSummary';
-import { useFresh } from '../shared/useFresh';
+import { AddFilesButton } from '../../components/files/AddFilesButton';
+import { FileLink } from '../../components/files/FileLink';
+import { UploadCard, useUploads } from '../../components/files/UploadCard';
+import { UploadSummary } from '../../components/files/UploadSummary';
+import { useFresh } from '../../components/requests/useFresh';
 import { OwnFileCard } from './OwnFileCard';
 
 const parentsEmpty = {

@@ -13,7 +13,7 @@ import { audienceLabel } from '../../components/wording/files';
 import { useDeleteFileMutation } from '../../store/files';
 import { useOnline } from '../../store/hooks';
 import type { ChildTherapist, FileItem } from '../../types/files';
-import { FileLink } from '../shared/files/FileLink';
+import { FileLink } from '../../components/files/FileLink';
 import { ShareDialog } from './ShareDialog';
 
 interface Props {

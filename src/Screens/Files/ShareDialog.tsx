@@ -13,7 +13,7 @@ import { useChildTherapistsQuery, useShareFileMutation } from '../../store/files
 import { useAsk } from '../../store/hooks';
 import { fileRoutes, type FileItem } from '../../types/files';
 import type { Revised, Shape } from '../../types/revisions';
-import { useOfflineReason } from '../shared/offline/useOfflineReason';
+import { useOfflineReason } from '../../components/offline/useOfflineReason';
 
 const sharingForm = z.object({ sharedWith: z.array(z.string()) });
 type Sharing = z.infer<typeof sharingForm>;

@@ -13,8 +13,8 @@ import { TherapistSummary } from '../../components/TherapistSummary';
 import { supportAreaOptions, therapyOptions } from '../../components/wording/therapies';
 import { useFindTherapistsInfiniteQuery } from '../../store/therapists';
 import type { SupportArea, TherapistFilters, TherapyType } from '../../types/therapists';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 const therapyFilter = {
   label: 'Type of therapy',

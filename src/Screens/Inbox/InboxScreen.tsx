@@ -11,9 +11,9 @@ import {
   useUnreadQuery,
 } from '../../store/notifications';
 import type { Notification } from '../../types/notifications';
-import { PushOffer } from '../shared/notifications/PushOffer';
-import { usePushAddress } from '../shared/notifications/usePushAddress';
-import { useFresh } from '../shared/useFresh';
+import { PushOffer } from '../../components/notifications/PushOffer';
+import { usePushAddress } from '../../components/notifications/usePushAddress';
+import { useFresh } from '../../components/requests/useFresh';
 import { NotificationCard } from './NotificationCard';
 
 const PAGE = 30;

@@ -23,7 +23,10 @@ import { therapyName } from '../../components/wording/therapies';
 import { whenLabel } from '../../components/wording/times';
 import { useUser } from '../../store/hooks';
 import type { Notification, NotificationKind } from '../../types/notifications';
-import { screenOfKind, useOpenNotification } from '../shared/notifications/useOpenNotification';
+import {
+  screenOfKind,
+  useOpenNotification,
+} from '../../components/notifications/useOpenNotification';
 
 type Look = Required<TagLook> & { detail?: string };
 

@@ -4,7 +4,7 @@ import { useBookingQuery } from '../../store/bookings';
 import { useNow } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import type { NewTicket } from '../../types/tickets';
-import { useDraftAbout, useDraftEdition, useStoredDraft } from '../shared/offline/useDraft';
+import { useDraftAbout, useDraftEdition, useStoredDraft } from '../../components/offline/useDraft';
 import { TicketEditor } from './TicketEditor';
 import { blankTicket, cancellationRequest } from './ticketForm';
 

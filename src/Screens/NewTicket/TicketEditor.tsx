@@ -9,11 +9,11 @@ import { Page } from '../../components/Page';
 import { useBookingQuery } from '../../store/bookings';
 import { useNow } from '../../store/hooks';
 import { newTicket, type NewTicket } from '../../types/tickets';
-import { DraftStatus } from '../shared/offline/DraftStatus';
-import { useDraft } from '../shared/offline/useDraft';
-import { AboutSession } from '../shared/tickets/AboutSession';
-import { NotForEmergencies } from '../shared/tickets/NotForEmergencies';
-import { useNavigator } from '../shared/useNavigator';
+import { DraftStatus } from '../../components/offline/DraftStatus';
+import { useDraft } from '../../components/offline/useDraft';
+import { AboutSession } from '../../components/tickets/AboutSession';
+import { NotForEmergencies } from '../../components/tickets/NotForEmergencies';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 const titleOf = ({ subject }: NewTicket): string => subject.trim() || 'Message to the school';
 

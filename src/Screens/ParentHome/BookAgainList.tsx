@@ -5,7 +5,7 @@ import { useNarrow } from '../../components/theme';
 import { Tile } from '../../components/Tile';
 import { therapyLooks, therapyName } from '../../components/wording/therapies';
 import type { Booking } from '../../types/bookings';
-import { BookAgainButton } from '../shared/BookAgainButton';
+import { BookAgainButton } from '../../components/sessions/BookAgainButton';
 
 export function BookAgainList({ sessions }: { sessions: Booking[] }) {
   const narrow = useNarrow();

@@ -11,10 +11,10 @@ import { counted } from '../../components/wording/counted';
 import { ageLabel } from '../../components/wording/times';
 import { useChildrenQuery } from '../../store/children';
 import { useNow } from '../../store/hooks';
-import { FilesLink } from '../shared/files/FilesLink';
-import { UploadSummary } from '../shared/files/UploadSummary';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { FilesLink } from '../../components/files/FilesLink';
+import { UploadSummary } from '../../components/files/UploadSummary';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { DeletedChildren } from './DeletedChildren';
 
 export function ChildrenTab() {

@@ -7,8 +7,8 @@ import { dueDateLabel } from '../../components/wording/deletion';
 import { useMyChildDeletionsQuery, useUndoChildDeletionMutation } from '../../store/deletion';
 import { useNow } from '../../store/hooks';
 import type { ChildDeletion } from '../../types/deletion';
-import { useOfflineReason } from '../shared/offline/useOfflineReason';
-import { useFresh } from '../shared/useFresh';
+import { useOfflineReason } from '../../components/offline/useOfflineReason';
+import { useFresh } from '../../components/requests/useFresh';
 
 function Deleted({ deletion: { id, name, deletionRequestedAt } }: { deletion: ChildDeletion }) {
   const now = useNow();

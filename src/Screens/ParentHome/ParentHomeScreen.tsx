@@ -1,4 +1,4 @@
-import { HomeTabs } from '../shared/HomeTabs';
+import { HomeTabs } from '../../components/navigation/HomeTabs';
 import { ChildrenTab } from './ChildrenTab';
 import { ProgressTab } from './ProgressTab';
 import { UpcomingTab } from './UpcomingTab';

@@ -8,9 +8,9 @@ import { Page } from '../../components/Page';
 import { AdviceBanner } from '../../components/progress/AdviceBanner';
 import { useChildrenQuery } from '../../store/children';
 import type { Child } from '../../types/children';
-import { ProgressList } from '../shared/ProgressList';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { ProgressList } from '../../components/notes/ProgressList';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export function ProgressTab() {
   return (

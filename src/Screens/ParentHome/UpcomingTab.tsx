@@ -11,14 +11,14 @@ import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../store/bookings
 import { useChildrenQuery } from '../../store/children';
 import { useNow, useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
-import { BookAgainButton } from '../shared/BookAgainButton';
-import { JoinButton } from '../shared/JoinButton';
-import { useOfflineReason } from '../shared/offline/useOfflineReason';
-import { pairOf } from '../shared/pairOf';
-import { PastSessionsLink } from '../shared/PastSessionsLink';
-import { SessionCard } from '../shared/SessionCard';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { BookAgainButton } from '../../components/sessions/BookAgainButton';
+import { JoinButton } from '../../components/sessions/JoinButton';
+import { useOfflineReason } from '../../components/offline/useOfflineReason';
+import { pairOf } from '../../components/sessions/pairOf';
+import { PastSessionsLink } from '../../components/sessions/PastSessionsLink';
+import { SessionCard } from '../../components/sessions/SessionCard';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { BookAgainList } from './BookAgainList';
 import { useUnbooked } from './useUnbooked';
 

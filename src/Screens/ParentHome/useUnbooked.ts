@@ -2,7 +2,7 @@ import { allItems } from '../../components/List';
 import { DAY } from '../../rules/time';
 import { PAST_SESSIONS, useBookingsInfiniteQuery } from '../../store/bookings';
 import type { Booking } from '../../types/bookings';
-import { pairOf } from '../shared/pairOf';
+import { pairOf } from '../../components/sessions/pairOf';
 
 /** Long enough to bridge an illness or a holiday. */
 const REMEMBERED_FOR = 35 * DAY;

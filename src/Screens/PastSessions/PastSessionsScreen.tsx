@@ -3,8 +3,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { allItems, List } from '../../components/List';
 import { PAST_SESSIONS, useBookingsInfiniteQuery } from '../../store/bookings';
 import { useNow } from '../../store/hooks';
-import { SessionCard } from '../shared/SessionCard';
-import { useFresh } from '../shared/useFresh';
+import { SessionCard } from '../../components/sessions/SessionCard';
+import { useFresh } from '../../components/requests/useFresh';
 
 export function PastSessionsScreen() {
   const now = useNow();

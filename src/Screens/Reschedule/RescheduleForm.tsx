@@ -14,10 +14,10 @@ import { useRescheduleMutation } from '../../store/bookings';
 import { useAsk, useNow, useUser } from '../../store/hooks';
 import { useSlotsQuery } from '../../store/therapists';
 import { bookingRoutes, type Booking } from '../../types/bookings';
-import { useOfflineReason } from '../shared/offline/useOfflineReason';
-import { useChosenSlot } from '../shared/useChosenSlot';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { useOfflineReason } from '../../components/offline/useOfflineReason';
+import { useChosenSlot } from '../../components/sessions/useChosenSlot';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export function RescheduleForm({ booking }: { booking: Booking }) {
   const { id, therapistId } = booking;

@@ -1,7 +1,7 @@
 import { Loaded } from '../../components/Loaded';
 import { useBookingQuery } from '../../store/bookings';
 import type { ScreenProps } from '../../types/navigation';
-import { useFresh } from '../shared/useFresh';
+import { useFresh } from '../../components/requests/useFresh';
 import { RescheduleForm } from './RescheduleForm';
 
 export function RescheduleScreen({ route }: ScreenProps<'Reschedule'>) {

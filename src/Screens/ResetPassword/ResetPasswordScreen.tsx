@@ -5,11 +5,11 @@ import { useResetPasswordMutation } from '../../store/accounts';
 import { useUser } from '../../store/hooks';
 import type { LinkDetails } from '../../types/accounts';
 import type { ScreenProps } from '../../types/navigation';
-import { KeepSignedIn } from '../shared/KeepSignedIn';
-import { NewPasswordForm } from '../shared/NewPasswordForm';
-import { useNavigator } from '../shared/useNavigator';
-import { useReplacePassword } from '../shared/useReplacePassword';
-import { WorkingLink } from '../shared/WorkingLink';
+import { KeepSignedIn } from '../../components/account/KeepSignedIn';
+import { NewPasswordForm } from '../../components/account/NewPasswordForm';
+import { useNavigator } from '../../components/navigation/useNavigator';
+import { useReplacePassword } from '../../components/account/useReplacePassword';
+import { WorkingLink } from '../../components/account/WorkingLink';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   return (

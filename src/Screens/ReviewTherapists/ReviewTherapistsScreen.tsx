@@ -11,8 +11,8 @@ import { PersonLines } from '../../components/PersonLines';
 import { TherapistStatusTag } from '../../components/TherapistStatusTag';
 import { VerifiedBadge } from '../../components/VerifiedBadge';
 import { useAllTherapistsInfiniteQuery } from '../../store/therapists';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export function ReviewTherapistsScreen() {
   const navigator = useNavigator();

@@ -3,9 +3,9 @@ import { Button } from '../../components/Button';
 import { allItems } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { useMyTicketsInfiniteQuery } from '../../store/tickets';
-import { useDraftAbout } from '../shared/offline/useDraft';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { useDraftAbout } from '../../components/offline/useDraft';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 /** Leads to the request that was already made, if there is one, so that it is made once. */
 export function AskToCancel({ bookingId }: { bookingId: string }) {

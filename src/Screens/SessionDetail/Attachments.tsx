@@ -7,11 +7,11 @@ import { Text } from '../../components/Text';
 import { useFilesInfiniteQuery } from '../../store/files';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
-import { AddFilesButton } from '../shared/files/AddFilesButton';
-import { FileLink } from '../shared/files/FileLink';
-import { FilesLink } from '../shared/files/FilesLink';
-import { UploadCard, useUploads } from '../shared/files/UploadCard';
-import { useFresh } from '../shared/useFresh';
+import { AddFilesButton } from '../../components/files/AddFilesButton';
+import { FileLink } from '../../components/files/FileLink';
+import { FilesLink } from '../../components/files/FilesLink';
+import { UploadCard, useUploads } from '../../components/files/UploadCard';
+import { useFresh } from '../../components/requests/useFresh';
 
 interface Props {
   booking: Booking;

@@ -6,7 +6,7 @@ import { canCancel, isOver, isSettled, wasHeld } from '../../rules/sessions';
 import { useCancelBookingMutation } from '../../store/bookings';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
-import { useOfflineReason } from '../shared/offline/useOfflineReason';
+import { useOfflineReason } from '../../components/offline/useOfflineReason';
 import { AskToCancel } from './AskToCancel';
 
 export function CancelButton({ booking, now }: { booking: Booking; now: number }) {

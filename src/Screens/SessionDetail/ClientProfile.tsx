@@ -5,8 +5,8 @@ import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useChildQuery } from '../../store/children';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export function ClientProfile({ childId, now }: { childId: string; now: number }) {
   const navigator = useNavigator();

@@ -4,7 +4,7 @@ import { LinkRow } from '../../components/LinkRow';
 import { Text } from '../../components/Text';
 import { useChildrenQuery } from '../../store/children';
 import type { Booking } from '../../types/bookings';
-import { useNavigator } from '../shared/useNavigator';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 /** Leads a parent from a session to the two people in it. */
 export function FamilyLinks({ booking }: { booking: Booking }) {

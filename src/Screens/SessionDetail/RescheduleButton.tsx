@@ -3,8 +3,8 @@ import { Button } from '../../components/Button';
 import { canCancel, canReschedule } from '../../rules/sessions';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
-import { useOfflineReason } from '../shared/offline/useOfflineReason';
-import { useNavigator } from '../shared/useNavigator';
+import { useOfflineReason } from '../../components/offline/useOfflineReason';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 /** Shown until the session starts. */
 export function RescheduleButton({ booking, now }: { booking: Booking; now: number }) {

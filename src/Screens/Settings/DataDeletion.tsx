@@ -8,7 +8,7 @@ import { useRequestDeletionMutation, useWithdrawDeletionMutation } from '../../s
 import { useNow } from '../../store/hooks';
 import type { User } from '../../types/accounts';
 import { DELETION_DAYS } from '../../types/deletion';
-import { useOfflineReason } from '../shared/offline/useOfflineReason';
+import { useOfflineReason } from '../../components/offline/useOfflineReason';
 
 const wording = {
   parent: {

@@ -7,8 +7,8 @@ import { pushService } from '../../services/push';
 import { usePreferencesQuery, useSavePreferencesMutation } from '../../store/notifications';
 import { useSchoolQuery } from '../../store/school';
 import { channels, type Preferences } from '../../types/notifications';
-import { PushOffer } from '../shared/notifications/PushOffer';
-import { useNeedsConfirming } from '../shared/useNeedsConfirming';
+import { PushOffer } from '../../components/notifications/PushOffer';
+import { useNeedsConfirming } from '../../components/account/useNeedsConfirming';
 
 const labels = { push: 'Phone alerts', email: 'Email' };
 const IN_APP = 'Reminders, new notes and changes to sessions always show under the bell on Home.';

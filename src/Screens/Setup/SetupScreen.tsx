@@ -7,10 +7,10 @@ import { Text } from '../../components/Text';
 import { useSetupMutation } from '../../store/accounts';
 import { accountRoutes } from '../../types/accounts';
 import type { ScreenProps } from '../../types/navigation';
-import { KeepSignedIn } from '../shared/KeepSignedIn';
-import { NewAccountFields } from '../shared/NewAccountFields';
-import { useBeginSignIn } from '../shared/useBeginSignIn';
-import { WorkingLink } from '../shared/WorkingLink';
+import { KeepSignedIn } from '../../components/account/KeepSignedIn';
+import { NewAccountFields } from '../../components/account/NewAccountFields';
+import { useBeginSignIn } from '../../components/account/useBeginSignIn';
+import { WorkingLink } from '../../components/account/WorkingLink';
 
 export function SetupScreen({ route }: ScreenProps<'Setup'>) {
   return (

@@ -5,12 +5,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { allItems, List } from '../../components/List';
 import { useNow } from '../../store/hooks';
 import { useMyTicketsInfiniteQuery } from '../../store/tickets';
-import { UnsentDrafts } from '../shared/offline/UnsentDrafts';
-import { NotForEmergencies } from '../shared/tickets/NotForEmergencies';
-import { TicketCard } from '../shared/tickets/TicketCard';
-import { UnsentReplies } from '../shared/tickets/UnsentReplies';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { UnsentDrafts } from '../../components/offline/UnsentDrafts';
+import { NotForEmergencies } from '../../components/tickets/NotForEmergencies';
+import { TicketCard } from '../../components/tickets/TicketCard';
+import { UnsentReplies } from '../../components/tickets/UnsentReplies';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export function SupportScreen() {
   const navigator = useNavigator();

@@ -6,9 +6,9 @@ import { allItems, List } from '../../components/List';
 import { NoMatches } from '../../components/NoMatches';
 import { useNow } from '../../store/hooks';
 import { useTicketQueueInfiniteQuery } from '../../store/tickets';
-import { TicketCard } from '../shared/tickets/TicketCard';
-import { UnsentReplies } from '../shared/tickets/UnsentReplies';
-import { useFresh } from '../shared/useFresh';
+import { TicketCard } from '../../components/tickets/TicketCard';
+import { UnsentReplies } from '../../components/tickets/UnsentReplies';
+import { useFresh } from '../../components/requests/useFresh';
 
 export function SupportQueueScreen() {
   const now = useNow();

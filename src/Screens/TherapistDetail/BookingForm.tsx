@@ -24,10 +24,10 @@ import { useSlotsQuery } from '../../store/therapists';
 import { BOOKING_SUSPENDED, type Booking } from '../../types/bookings';
 import type { Child } from '../../types/children';
 import type { TherapistProfile, TherapyType } from '../../types/therapists';
-import { useOfflineReason } from '../shared/offline/useOfflineReason';
-import { useChosenSlot } from '../shared/useChosenSlot';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { useOfflineReason } from '../../components/offline/useOfflineReason';
+import { useChosenSlot } from '../../components/sessions/useChosenSlot';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { useBook } from './useBook';
 import { useUsualTime } from './useUsualTime';
 

@@ -8,8 +8,8 @@ import { useBookingQuery } from '../../store/bookings';
 import { useChildrenQuery } from '../../store/children';
 import { useTherapistQuery } from '../../store/therapists';
 import type { ScreenProps } from '../../types/navigation';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { BookingForm } from './BookingForm';
 
 export function TherapistDetailScreen({ route }: ScreenProps<'TherapistDetail'>) {

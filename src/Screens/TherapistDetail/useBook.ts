@@ -4,9 +4,9 @@ import { useBookMutation } from '../../store/bookings';
 import { useAsk } from '../../store/hooks';
 import { bookingRoutes } from '../../types/bookings';
 import type { RouteInput } from '../../types/route';
-import { useChosenSlot } from '../shared/useChosenSlot';
-import { absentAsUndefined } from '../shared/useFindOut';
-import { useNavigator } from '../shared/useNavigator';
+import { useChosenSlot } from '../../components/sessions/useChosenSlot';
+import { absentAsUndefined } from '../../components/requests/useFindOut';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export type Choice = Omit<RouteInput<typeof bookingRoutes.book>['body'], 'id'>;
 

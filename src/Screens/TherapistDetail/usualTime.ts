@@ -2,7 +2,7 @@ import { dateParts, localDate, timeLabel } from '../../components/wording/times'
 import { DAY } from '../../rules/time';
 import type { Slot } from '../../types/availability';
 import type { Booking } from '../../types/bookings';
-import { pairOf } from '../shared/pairOf';
+import { pairOf } from '../../components/sessions/pairOf';
 
 const WEEK = 7 * DAY;
 

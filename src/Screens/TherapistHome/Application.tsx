@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import type { PrivateProfile } from '../../types/therapists';
-import { useNavigator } from '../shared/useNavigator';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { SetupSteps } from './SetupSteps';
 
 const standings = {

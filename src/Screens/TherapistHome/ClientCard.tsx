@@ -10,9 +10,9 @@ import { counted } from '../../components/wording/counted';
 import { whenLabel } from '../../components/wording/times';
 import { canWriteNote, hasBegun, isSettled } from '../../rules/sessions';
 import type { Client } from '../../types/bookings';
-import { NoteButton } from '../shared/NoteButton';
-import { NoteDueTag } from '../shared/NoteDueTag';
-import { useNavigator } from '../shared/useNavigator';
+import { NoteButton } from '../../components/sessions/NoteButton';
+import { NoteDueTag } from '../../components/sessions/NoteDueTag';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 interface Props {
   client: Client;

@@ -9,7 +9,7 @@ import { useClientsQuery } from '../../store/bookings';
 import { useChildrenQuery } from '../../store/children';
 import { useNow } from '../../store/hooks';
 import type { Client } from '../../types/bookings';
-import { useFresh } from '../shared/useFresh';
+import { useFresh } from '../../components/requests/useFresh';
 import { ClientCard } from './ClientCard';
 
 /** A list that fits on a screen or two needs no search. */

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { counted } from '../../components/wording/counted';
 import { dayLabel, timeLabel } from '../../components/wording/times';
 import type { Booking } from '../../types/bookings';
-import { useNavigator } from '../shared/useNavigator';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 /** A coming day, with a line for each of its sessions. */
 export function DayCard({

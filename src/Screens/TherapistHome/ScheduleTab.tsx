@@ -8,9 +8,9 @@ import { counted } from '../../components/wording/counted';
 import { daysLabel } from '../../components/wording/daysOff';
 import { useNow } from '../../store/hooks';
 import { useMyTimeOffQuery } from '../../store/timeOff';
-import { WeeklyHoursEditor } from '../shared/hours/WeeklyHoursEditor';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { WeeklyHoursEditor } from '../../components/hours/WeeklyHoursEditor';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export function ScheduleTab() {
   return <WeeklyHoursEditor header={<TimeOffLink />} />;

@@ -6,7 +6,7 @@ import { LinkRow } from '../../components/LinkRow';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import type { TherapistProfile } from '../../types/therapists';
-import { useNavigator } from '../shared/useNavigator';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export const isBookable = (profile: TherapistProfile): boolean =>
   profile.therapyTypes.length > 0 && profile.timezone !== null;

@@ -1,7 +1,7 @@
 import { Loaded } from '../../components/Loaded';
 import { useMyProfileQuery } from '../../store/therapists';
-import { HomeTabs } from '../shared/HomeTabs';
-import { useFresh } from '../shared/useFresh';
+import { HomeTabs } from '../../components/navigation/HomeTabs';
+import { useFresh } from '../../components/requests/useFresh';
 import { Application } from './Application';
 import { ClientsTab } from './ClientsTab';
 import { ScheduleTab } from './ScheduleTab';

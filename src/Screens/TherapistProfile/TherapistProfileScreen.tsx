@@ -15,11 +15,11 @@ import {
   useSaveProfileMutation,
 } from '../../store/therapists';
 import { sessionLengths, therapistRoutes, type PrivateProfile } from '../../types/therapists';
-import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../shared/files/PhotoField';
-import { TooShort } from '../shared/hours/TooShort';
-import { useHeld } from '../shared/useHeld';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { useNavigator } from '../shared/useNavigator';
+import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../../components/files/PhotoField';
+import { TooShort } from '../../components/hours/TooShort';
+import { useHeld } from '../../components/requests/useHeld';
+import { useLeaveGuard } from '../../components/navigation/useLeaveGuard';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { BadgeWarning } from './BadgeWarning';
 import { profileForm, profileShape, revisedProfile } from './profileForm';
 

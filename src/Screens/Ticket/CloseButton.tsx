@@ -4,7 +4,7 @@ import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { useCloseTicketMutation } from '../../store/tickets';
 import type { SupportTicket } from '../../types/tickets';
-import { useOfflineReason } from '../shared/offline/useOfflineReason';
+import { useOfflineReason } from '../../components/offline/useOfflineReason';
 
 /** It asks nothing first, since a reply undoes it. */
 export function CloseButton({ ticket: { id, revision } }: { ticket: SupportTicket }) {

@@ -13,8 +13,8 @@ import { draftUnqueued } from '../../store/offline/draftsSlice';
 import { replyDraftId } from '../../store/offline/replyDraftId';
 import type { Draft } from '../../types/drafts';
 import { newMessage, type NewMessage } from '../../types/tickets';
-import { DraftStatus } from '../shared/offline/DraftStatus';
-import { useDraft, useDraftEdition, useStoredDraft } from '../shared/offline/useDraft';
+import { DraftStatus } from '../../components/offline/DraftStatus';
+import { useDraft, useDraftEdition, useStoredDraft } from '../../components/offline/useDraft';
 import { Bubble } from './Bubble';
 
 interface Props {

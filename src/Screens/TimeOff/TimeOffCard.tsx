@@ -12,7 +12,7 @@ import { daysLabel } from '../../components/wording/daysOff';
 import { whenLabel } from '../../components/wording/times';
 import { useRemoveTimeOffMutation } from '../../store/timeOff';
 import type { TimeOff } from '../../types/timeOff';
-import { useNavigator } from '../shared/useNavigator';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 interface Props {
   period: TimeOff;

@@ -4,8 +4,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { useMyTimeOffQuery } from '../../store/timeOff';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { TimeOffPlanner } from './TimeOffPlanner';
 
 export function TimeOffScreen() {

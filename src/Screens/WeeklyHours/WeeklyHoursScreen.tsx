@@ -1,4 +1,4 @@
-import { WeeklyHoursEditor } from '../shared/hours/WeeklyHoursEditor';
+import { WeeklyHoursEditor } from '../../components/hours/WeeklyHoursEditor';
 
 /** An applicant has no Schedule tab yet, so the editor is a screen of its own for them. */
 export function WeeklyHoursScreen() {

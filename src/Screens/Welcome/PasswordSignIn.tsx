@@ -12,10 +12,10 @@ import { emailTyped } from '../../store/authSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { useSchoolQuery } from '../../store/school';
 import { accountRoutes } from '../../types/accounts';
-import { KeepSignedIn } from '../shared/KeepSignedIn';
-import { useBeginSignIn } from '../shared/useBeginSignIn';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { KeepSignedIn } from '../../components/account/KeepSignedIn';
+import { useBeginSignIn } from '../../components/account/useBeginSignIn';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 export function PasswordSignIn() {
   const navigator = useNavigator();

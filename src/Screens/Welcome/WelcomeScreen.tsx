@@ -8,8 +8,8 @@ import { space } from '../../components/theme';
 import { Tile } from '../../components/Tile';
 import { therapyLooks } from '../../components/wording/therapies';
 import { useAppSelector } from '../../store/hooks';
-import { PrivacyLink } from '../shared/PrivacyLink';
-import { useNavigator } from '../shared/useNavigator';
+import { PrivacyLink } from '../../components/account/PrivacyLink';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { PasswordSignIn } from './PasswordSignIn';
 
 export function WelcomeScreen() {

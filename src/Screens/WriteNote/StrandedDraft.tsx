@@ -4,8 +4,8 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import type { NoteDraft } from '../../types/drafts';
-import { DraftStatus } from '../shared/offline/DraftStatus';
-import { useNavigator } from '../shared/useNavigator';
+import { DraftStatus } from '../../components/offline/DraftStatus';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 /** A draft whose session can no longer take a note. Its text can still be read and copied. */
 export function StrandedDraft({ draft, reason }: { draft: NoteDraft; reason: string | undefined }) {

@@ -5,8 +5,8 @@ import { attendanceLabel } from '../../components/wording/attendance';
 import { bothJoined } from '../../rules/sessions';
 import { useNow } from '../../store/hooks';
 import { missedOutcomes, type Booking } from '../../types/bookings';
-import { MissedButtons } from '../shared/outcomes/MissedButtons';
-import { useNavigator } from '../shared/useNavigator';
+import { MissedButtons } from '../../components/outcomes/MissedButtons';
+import { useNavigator } from '../../components/navigation/useNavigator';
 import { SessionHeading } from './SessionHeading';
 
 /** Comes before the note of a session that one side never joined, since a note makes it held. */

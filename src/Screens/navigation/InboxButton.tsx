@@ -4,8 +4,8 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { makeStyles, useColors } from '../../components/theme';
 import { useUnreadQuery } from '../../store/notifications';
-import { useFresh } from '../shared/useFresh';
-import { useNavigator } from '../shared/useNavigator';
+import { useFresh } from '../../components/requests/useFresh';
+import { useNavigator } from '../../components/navigation/useNavigator';
 
 const MOST_SHOWN = 9;
 

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { Header } from '../../components/Header';
-import { OfflineBanner } from '../shared/offline/OfflineBanner';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
 
 export function ScreenHeader(props: ComponentProps<typeof Header>) {
   return (

@@ -3,9 +3,9 @@ import { SECOND } from '../../rules/time';
 import { pushService } from '../../services/push';
 import { useAppDispatch, useUser } from '../../store/hooks';
 import { pushArrived, useMarkReadMutation } from '../../store/notifications';
-import { onForeground } from '../shared/notifications/onForeground';
-import { useOpenNotification } from '../shared/notifications/useOpenNotification';
-import { usePushAddress } from '../shared/notifications/usePushAddress';
+import { onForeground } from '../../components/notifications/onForeground';
+import { useOpenNotification } from '../../components/notifications/useOpenNotification';
+import { usePushAddress } from '../../components/notifications/usePushAddress';
 
 const RETRY_AFTER = 10 * SECOND;
 

@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '../Button';
+import { CodeField } from '../form/CodeField';
+import { SubmitButton } from '../form/SubmitButton';
+import { useSubmit } from '../form/useSubmit';
+import { Notice } from '../Notice';
+import { Page } from '../Page';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { accountRoutes, CODE_MINUTES } from '../../types/accounts';
+import type { ApiFailure } from '../../types/errors';
+
+interface Props {
+  /** Says where the code went. */
+  intro: string;
+  /** Says what to try when none comes. */
+  help: string;
+  /** Follows asking again. */
+  resentMessage?: string;
+  submitLabel: string;
+  onCode: (code: string) => Promise<unknown>;
+  onResend: () => Promise<unknown>;
+  onChangeAddress: () => void;
+}
+
+const sharesLine = { flexGrow: 1, flexShrink: 1 };
+
+/** The page on which a mailed code is entered. */
+export function CodeForm({
+  intro,
+  help,
+  resentMessage = 'A new code is on its way.',
+  submitLabel,
+  onCode,
+  onResend,
+  onChangeAddress,
+}: Props) {
+  const [resent, setResent] = useState<{ kind: 'success' | 'error'; message: string }>();
+  const [resending, setResending] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(accountRoutes.confirmEmail.body),
+    defaultValues: { code: '' },
+    reValidateMode: 'onSubmit',
+  });
+  const submission = useSubmit(form, ({ code }) =>
+    onCode(code).catch((failure: ApiFailure) => {
+      if (failure.fields?.code) form.setValue('code', '');
+      throw failure;
+    }),
+  );
+
+  async function resend(): Promise<void> {
+    setResent(undefined);
+    setResending(true);
+    form.reset();
+    await onResend().then(
+      () => setResent({ kind: 'success', message: resentMessage }),
+      ({ message }: ApiFailure) => setResent({ kind: 'error', message }),
+    );
+    setResending(false);
+  }
+
+  return (
+    <Page footer={<SubmitButton label={submitLabel} submission={submission} />}>
+      <Text>{intro}</Text>
+      <CodeField
+        control={form.control}
+        name="code"
+        label="Six-digit code"
+        hint={`Type or paste it. It works for ${CODE_MINUTES} minutes.`}
+        onEdit={() => form.clearErrors()}
+        onFull={submission.submit}
+      />
+      <Stack gap="sm">
+        <Text variant="small" tone="muted">
+          {help}
+        </Text>
+        {resent && <Notice {...resent} />}
+        <Row wrap gap="sm">
+          <Stack style={sharesLine}>
+            <Button kind="secondary" label="Send a new code" busy={resending} onPress={resend} />
+          </Stack>
+          <Stack style={sharesLine}>
+            <Button kind="quiet" label="Change the address" onPress={onChangeAddress} />
+          </Stack>
+        </Row>
+      </Stack>
+    </Page>
+  );
+}

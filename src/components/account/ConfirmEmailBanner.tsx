@@ -1,0 +1,44 @@
+import Mail from 'lucide-react-native/icons/mail';
+import { View } from 'react-native';
+import { Icon } from '../Icon';
+import { LinkRow } from '../LinkRow';
+import { Pinned } from '../Pinned';
+import { Text } from '../Text';
+import { column, radius, space, useColors, useNarrow } from '../theme';
+import { useNavigator } from '../navigation/useNavigator';
+import { useNeedsConfirming } from './useNeedsConfirming';
+
+const box = {
+  paddingHorizontal: space.md,
+  paddingVertical: space.xs,
+  borderRadius: radius.field,
+} as const;
+
+export function ConfirmEmailBanner() {
+  const navigator = useNavigator();
+  const { fill, ink } = useColors().tints.sky;
+  const narrow = useNarrow();
+  if (!useNeedsConfirming()) return null;
+
+  return (
+    <Pinned>
+      <View style={[column, { paddingHorizontal: space.lg, paddingBottom: space.sm }]}>
+        <View style={[box, { backgroundColor: fill }]}>
+          <LinkRow
+            picture={<Icon icon={Mail} color={ink} />}
+            onPress={() => navigator.navigate('ConfirmEmail')}
+          >
+            <Text variant="label" color={ink}>
+              {narrow ? 'Confirm email' : 'Confirm your email address'}
+            </Text>
+            {!narrow && (
+              <Text variant="small" color={ink}>
+                So that the school can reach you.
+              </Text>
+            )}
+          </LinkRow>
+        </View>
+      </View>
+    </Pinned>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { Input } from '../form/Input';
+import { Notice } from '../Notice';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { whenLabel } from '../wording/times';
+import { linkSharing } from '../../services/linkSharing';
+import { serverUrl } from '../../services/serverUrl';
+import { useNow } from '../../store/hooks';
+import type { OneTimeLink } from '../../types/staff';
+
+interface Props {
+  title: string;
+  advice: string;
+  link: OneTimeLink;
+  onClose: () => void;
+}
+
+export function LinkDialog({ title, advice, link, onClose }: Props) {
+  const now = useNow();
+  const [passed, setPassed] = useState<boolean>();
+  const url = `${link.origin ?? serverUrl()}${link.path}`;
+  const pass = () =>
+    linkSharing.pass(url).then(
+      () => setPassed(true),
+      () => setPassed(false),
+    );
+
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Text>{advice} It works once, and is not shown again.</Text>
+      <Stack gap="xs">
+        <Input label="Link" value={url} readOnly multiline selectTextOnFocus />
+        <Text variant="small" tone="muted">
+          Expires: {whenLabel(link.expiresAt, now)}
+        </Text>
+      </Stack>
+      {passed && <Notice kind="success" message={linkSharing.done} />}
+      {passed === false && (
+        <Notice kind="error" message="That did not work. Select the link and copy it yourself." />
+      )}
+      <Stack gap="sm">
+        <Button label={linkSharing.action} onPress={pass} />
+        <Button kind="quiet" label="Done" onPress={onClose} />
+      </Stack>
+    </Dialog>
+  );
+}

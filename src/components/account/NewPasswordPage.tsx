@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import type { Path } from 'react-hook-form';
+import { PasswordField } from '../form/AccountFields';
+import { SubmitButton } from '../form/SubmitButton';
+import type { Bound } from '../form/TextField';
+import type { Submission } from '../form/useSubmit';
+import { Notice } from '../Notice';
+import { Page } from '../Page';
+import { Text } from '../Text';
+
+interface Props<Values extends { password: string }> {
+  control: Bound<Values>['control'];
+  submission: Submission;
+  /** Says that it is not known yet whether the password was saved. */
+  doubt: string | undefined;
+  /** Whatever is asked before the new password. */
+  children?: ReactNode;
+}
+
+export function NewPasswordPage<Values extends { password: string }>({
+  control,
+  submission,
+  doubt,
+  children,
+}: Props<Values>) {
+  return (
+    <Page
+      footer={
+        <>
+          <Notice kind="warning" message={doubt} />
+          <SubmitButton label="Save password" submission={submission} />
+        </>
+      }
+    >
+      <Text>Saving a new password signs you out on every other device.</Text>
+      {children}
+      <PasswordField
+        control={control}
+        name={'password' as Path<Values>}
+        label="New password"
+        isNew
+        onSubmit={submission.submit}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,31 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { maxBytes } from '../../rules/files';
+import { sizeLabel } from '../wording/files';
+import { useAppDispatch } from '../../store/hooks';
+import { addUploads } from '../../store/transfers/uploads';
+import { PickButton } from './PickButton';
+
+const LIMITS = `Videos can be up to ${sizeLabel(maxBytes.video)}, and other files up to ${sizeLabel(maxBytes.document)}.`;
+
+interface Props {
+  childId: string;
+  /** Shares the new files with this therapist. */
+  therapist?: { id: string; name: string };
+}
+
+export function AddFilesButton({ childId, therapist }: Props) {
+  const dispatch = useAppDispatch();
+  const audience = therapist
+    ? `${therapist.name} will be able to see it.`
+    : 'Only you can see it until you share it.';
+  return (
+    <PickButton
+      icon={Plus}
+      kind={therapist ? 'secondary' : 'primary'}
+      label={therapist ? 'Add and share a file' : 'Add a file'}
+      wanted="anyFiles"
+      hint={`${audience} ${LIMITS}`}
+      onPicked={(files) => dispatch(addUploads({ childId, shareWith: therapist?.id }, files))}
+    />
+  );
+}

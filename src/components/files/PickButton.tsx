@@ -1,0 +1,99 @@
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import Video from 'lucide-react-native/icons/video';
+import { useState, type ComponentProps } from 'react';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { Notice } from '../Notice';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { picker } from '../../services/files/picker';
+import { permissions } from '../../services/permissions';
+import type { FileSource, PickedFile } from '../../types/deviceFiles';
+import { useOfflineReason } from '../offline/useOfflineReason';
+
+type Wanted = Parameters<typeof picker.pick>[1];
+
+const icons = { gallery: Images, photoCamera: Camera, videoCamera: Video, documents: FileText };
+
+const labels: Record<Wanted, Partial<Record<FileSource, string>>> = {
+  anyFiles: {
+    gallery: 'Choose photos or videos',
+    photoCamera: 'Take a photo',
+    videoCamera: 'Record a video',
+    documents: 'Choose documents',
+  },
+  onePhoto: { gallery: 'Choose a photo', photoCamera: 'Take a photo' },
+};
+
+const problems = {
+  photos: 'This app is not allowed to see your photos. Allow it in Settings, then try again.',
+  camera: 'This app is not allowed to use the camera. Allow it in Settings, then try again.',
+  failed: 'That did not work. Check that this device has free space, or try another way.',
+};
+
+interface Props extends Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'kind'> {
+  wanted: Wanted;
+  /** Says who will see the file. */
+  hint: string;
+  onPicked: (files: PickedFile[]) => void;
+}
+
+/** Asks where the files are, and explains a permission that was refused. */
+export function PickButton({ wanted, hint, onPicked, ...button }: Props) {
+  const offlineReason = useOfflineReason('upload');
+  const [open, setOpen] = useState(false);
+  const [picking, setPicking] = useState<FileSource>();
+  const [problem, setProblem] = useState<keyof typeof problems>();
+
+  function close(): void {
+    setOpen(false);
+    setProblem(undefined);
+  }
+
+  // The dialog stays until the picker is done: iOS drops a picker that opens from a closing dialog.
+  async function pick(source: FileSource): Promise<void> {
+    setProblem(undefined);
+    setPicking(source);
+    const picked = await picker.pick(source, wanted).catch(() => null);
+    setPicking(undefined);
+    if (!picked) return setProblem('failed');
+    if ('denied' in picked) return setProblem(picked.denied);
+    if (!picked.files.length) return;
+    close();
+    onPicked(picked.files);
+  }
+
+  return (
+    <>
+      <Button {...button} disabledReason={offlineReason} onPress={() => setOpen(true)} />
+      {open && (
+        <Dialog title={button.label} onClose={close}>
+          <Text tone="muted">{hint}</Text>
+          <Notice kind="error" message={problem && problems[problem]} />
+          {problem && problem !== 'failed' && permissions.openSettings && (
+            <Button label="Open Settings" onPress={permissions.openSettings} />
+          )}
+          <Stack gap="sm">
+            {picker.sources.map((source) => {
+              const label = labels[wanted][source];
+              if (!label) return null;
+              return (
+                <Button
+                  key={source}
+                  kind="secondary"
+                  icon={icons[source]}
+                  label={label}
+                  busy={picking === source}
+                  onPress={() => pick(source)}
+                />
+              );
+            })}
+            <Button kind="quiet" label="Not now" onPress={close} />
+          </Stack>
+        </Dialog>
+      )}
+    </>
+  );
+}

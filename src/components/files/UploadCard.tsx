@@ -1,0 +1,64 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { Notice } from '../Notice';
+import { percentOf, ProgressBar } from '../ProgressBar';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { sizeLabel } from '../wording/files';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { cancelUpload, resumeUpload } from '../../store/transfers/uploads';
+import type { Upload } from '../../types/drafts';
+import { useOfflineReason } from '../offline/useOfflineReason';
+
+export const useUploads = (childId: string): Upload[] =>
+  useAppSelector((state) => state.uploads).filter((upload) => upload.childId === childId);
+
+export function UploadCard({ upload }: { upload: Upload }) {
+  const dispatch = useAppDispatch();
+  const offlineReason = useOfflineReason('upload');
+  const { file, status, problem } = upload;
+  const percent = percentOf(upload.sentBytes, file.sizeBytes);
+  const state = {
+    waiting: 'Waiting',
+    sending: percent < 100 ? `Sending, ${percent}%` : 'Checking',
+    stopped: 'Paused until the school can be reached',
+    cancelling: 'Cancelling',
+    failed: 'Not finished',
+    refused: 'Not added',
+  }[status];
+
+  return (
+    <Card>
+      <Row>
+        <Stack grow style={{ gap: 2 }}>
+          <Text variant="strong">{file.name}</Text>
+          <Text variant="small" tone="muted">
+            {state} · {sizeLabel(file.sizeBytes)}
+          </Text>
+        </Stack>
+        {status !== 'cancelling' && (
+          <IconButton
+            icon={X}
+            label={`${status === 'refused' ? 'Dismiss' : 'Cancel'} ${file.name}`}
+            onPress={() => dispatch(cancelUpload(upload))}
+          />
+        )}
+      </Row>
+      {status === 'sending' && <ProgressBar label={`Sending ${file.name}`} percent={percent} />}
+      <Notice kind="error" message={problem} />
+      {status === 'failed' && (
+        <Button
+          kind="secondary"
+          icon={RotateCw}
+          label="Try again"
+          accessibilityLabel={`Try again to send ${file.name}`}
+          disabledReason={offlineReason}
+          onPress={() => dispatch(resumeUpload(upload))}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import { Text } from '../Text';
+import { counted } from '../wording/counted';
+import { useUploads } from './UploadCard';
+
+/** One line about a child's uploads, for where their cards are out of sight. */
+export function UploadSummary({ childId }: { childId: string }) {
+  const uploads = useUploads(childId).filter(({ status }) => status !== 'cancelling');
+  const stopped = uploads.filter(({ problem }) => problem).length;
+  const paused = uploads.filter(({ status }) => status === 'stopped').length;
+  const going = uploads.length - stopped - paused;
+  if (!uploads.length) return null;
+
+  const parts = [
+    going && `Sending ${counted(going, 'file')}.`,
+    paused && `${counted(paused, 'upload')} paused.`,
+    stopped && `${counted(stopped, 'upload')} stopped. The top of Files says why.`,
+  ];
+  return (
+    <Text variant="small" tone={stopped ? 'danger' : 'muted'} centered>
+      {parts.filter(Boolean).join(' ')}
+    </Text>
+  );
+}

@@ -1,0 +1,52 @@
+import X from 'lucide-react-native/icons/x';
+import { useController, type Control, type FieldValues } from 'react-hook-form';
+import { FieldError } from '../form/Field';
+import { Input } from '../form/Input';
+import { IconButton } from '../IconButton';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { space, useNarrow } from '../theme';
+import type { HoursValues } from './hoursForm';
+
+interface Props {
+  control: Control<HoursValues, unknown, FieldValues>;
+  index: number;
+  /** Tells this block from the others, such as "Monday" or "Monday 2". */
+  name: string;
+  onRemove: () => void;
+}
+
+// With the usual padding, a small phone would cut "12:00 pm" short.
+const sharesLine = { flex: 1, paddingHorizontal: 2, textAlign: 'center' } as const;
+
+export function BlockFields({ control, index, name, onRemove }: Props) {
+  const narrow = useNarrow();
+  const start = useController({ control, name: `blocks.${index}.startMinute` });
+  const end = useController({ control, name: `blocks.${index}.endMinute` });
+
+  const input = ({ field, fieldState }: typeof start | typeof end, label: string) => (
+    <Input
+      ref={field.ref}
+      label={label}
+      value={field.value}
+      onChangeText={field.onChange}
+      invalid={fieldState.invalid}
+      autoCapitalize="none"
+      autoCorrect={false}
+      selectTextOnFocus
+      style={narrow ? { width: '100%' } : sharesLine}
+    />
+  );
+
+  return (
+    <Stack gap="xs">
+      <Row gap="xs" wrap={narrow} style={!narrow && { marginRight: -space.md }}>
+        {input(start, `${name} from`)}
+        <Text style={{ flexShrink: 0 }}>to</Text>
+        {input(end, `${name} until`)}
+        <IconButton icon={X} label={`Remove ${name} hours`} onPress={onRemove} />
+      </Row>
+      <FieldError message={(start.fieldState.error ?? end.fieldState.error)?.message} />
+    </Stack>
+  );
+}

@@ -1,0 +1,125 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { SubmitButton } from '../form/SubmitButton';
+import { useRevisedForm } from '../form/useRevisedForm';
+import { Loaded } from '../Loaded';
+import { Notice } from '../Notice';
+import { Page } from '../Page';
+import { Section } from '../Section';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+import { clockLabel, WEEKDAYS } from '../wording/times';
+import { useAsk } from '../../store/hooks';
+import {
+  useMyAvailabilityQuery,
+  useMyProfileQuery,
+  useSaveAvailabilityMutation,
+} from '../../store/therapists';
+import { availabilityRoutes, type SavedHours } from '../../types/availability';
+import { useFresh } from '../requests/useFresh';
+import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { BlockFields } from './BlockFields';
+import { hoursForm, hoursShape, revisedHours } from './hoursForm';
+import { TooShort } from './TooShort';
+import { ZoneField } from './ZoneField';
+
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+export function WeeklyHoursEditor({ header }: { header?: ReactNode }) {
+  return (
+    <Loaded query={useFresh(useMyAvailabilityQuery())}>
+      {(saved) => <Form saved={saved} header={header} />}
+    </Loaded>
+  );
+}
+
+function Form({ saved, header }: { saved: SavedHours; header: ReactNode }) {
+  const [save, { isSuccess }] = useSaveAvailabilityMutation();
+  const ask = useAsk();
+  const sessionMinutes = useMyProfileQuery().currentData?.sessionMinutes;
+  const { form, submission, adopt, changes } = useRevisedForm({
+    schema: hoursForm,
+    shape: hoursShape,
+    latest: revisedHours(saved),
+    fetchLatest: () => ask(availabilityRoutes.myAvailability, {}).then(revisedHours),
+    async save(hours, baseRevision): Promise<void> {
+      adopt(revisedHours(await save({ body: { ...hours, baseRevision } }).unwrap()));
+    },
+  });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'blocks' });
+  const { isDirty } = form.formState;
+  const timezone = form.watch('timezone');
+  useLeaveGuard(isDirty);
+
+  // A new day starts as a copy of the last one, since most weeks repeat.
+  function addHours(weekday: number): void {
+    const blocks = form.getValues('blocks');
+    const hasHours = blocks.some((block) => block.weekday === weekday);
+    const model = hasHours
+      ? []
+      : blocks.filter((block) => block.weekday === blocks.at(-1)?.weekday);
+    const [from, until] = hasHours ? [13, 17] : [9, 12];
+    const usual = { startMinute: clockLabel(from * 60), endMinute: clockLabel(until * 60) };
+    append(
+      (model.length ? model : [usual]).map((block) => ({ ...block, weekday })),
+      { shouldFocus: false },
+    );
+  }
+
+  return (
+    <Page
+      footer={
+        <>
+          {isSuccess && !isDirty && <Notice kind="success" message="Your hours are saved." />}
+          {!isDirty && <TooShort blocks={saved.items} sessionMinutes={sessionMinutes} />}
+          <SubmitButton label="Save hours" submission={submission} />
+        </>
+      }
+    >
+      {header}
+      {changes}
+      <Section
+        title="Weekly hours"
+        hint="Families can book these up to 14 days ahead. Changes never move a booked session."
+      >
+        <ZoneField
+          value={timezone}
+          saved={saved.items[0]?.timezone}
+          onChange={(zone) => form.setValue('timezone', zone, { shouldDirty: true })}
+        />
+        {MONDAY_FIRST.map((weekday) => {
+          const day = WEEKDAYS[weekday] ?? '';
+          const blocks = fields.filter((block) => block.weekday === weekday);
+          return (
+            <Card key={weekday}>
+              <Row wrap gap="xs" style={{ marginVertical: -10, marginRight: -10 }}>
+                <Text variant="strong" style={{ flexGrow: 1 }}>
+                  {day}
+                </Text>
+                <Button
+                  kind="quiet"
+                  icon={Plus}
+                  label="Add hours"
+                  accessibilityLabel={`Add hours on ${day}`}
+                  onPress={() => addHours(weekday)}
+                />
+              </Row>
+              {blocks.map((block, position) => (
+                <BlockFields
+                  key={block.id}
+                  control={form.control}
+                  index={fields.indexOf(block)}
+                  name={position ? `${day} ${position + 1}` : day}
+                  onRemove={() => remove(fields.indexOf(block))}
+                />
+              ))}
+            </Card>
+          );
+        })}
+      </Section>
+    </Page>
+  );
+}

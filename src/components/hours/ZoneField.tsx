@@ -1,0 +1,41 @@
+import { Field } from '../form/Field';
+import { Select } from '../form/Select';
+import { deviceZone, otherZoneLabel, zoneLabel } from '../wording/times';
+import { useNow } from '../../store/hooks';
+
+// Phones cannot list the zones that they know. The device's own and the saved one are always added.
+const COMMON_ZONES = Object.entries({
+  Africa: 'Cairo Johannesburg Lagos Nairobi',
+  America:
+    'Anchorage Bogota Chicago Denver Halifax Los_Angeles Mexico_City New_York Phoenix Sao_Paulo Toronto',
+  Asia: 'Bangkok Dhaka Dubai Jakarta Karachi Kathmandu Kolkata Manila Riyadh Shanghai Singapore Tokyo',
+  Australia: 'Adelaide Brisbane Perth Sydney',
+  Europe: 'Athens Berlin Istanbul Lisbon London Madrid Paris',
+  Pacific: 'Auckland Honolulu',
+}).flatMap(([region, cities]) => cities.split(' ').map((city) => `${region}/${city}`));
+
+interface Props {
+  value: string;
+  saved: string | undefined;
+  onChange: (zone: string) => void;
+}
+
+export function ZoneField({ value, saved, onChange }: Props) {
+  const there = otherZoneLabel(useNow(), value);
+  const here = deviceZone();
+  const options = [...new Set([here, saved ?? here, ...COMMON_ZONES])]
+    .map((zone) => ({
+      value: zone,
+      label: `${zoneLabel(zone)}${zone === here ? ' (this device)' : ''}`,
+    }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+  return (
+    <Field
+      label="Time zone"
+      hint={`Your hours follow its clock changes. Families see them in their own time.${there ? ` It is now ${there}.` : ''}`}
+    >
+      <Select label="Time zone" options={options} value={value} onChange={onChange} />
+    </Field>
+  );
+}

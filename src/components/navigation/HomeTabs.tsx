@@ -1,0 +1,37 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ComponentType, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { TabBar } from '../TabBar';
+import { useReducedMotion } from '../useReducedMotion';
+import type { HomeTab } from '../../types/navigation';
+
+const Tabs = createMaterialTopTabNavigator();
+
+// In browsers a tab that is off screen could still take the keyboard's focus.
+function TabPanel({ children }: { children: ReactNode }) {
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[{ flex: 1 }, hidden && { visibility: 'hidden' }]}>{children}</View>;
+}
+
+export function HomeTabs({ tabs }: { tabs: Partial<Record<HomeTab, ComponentType>> }) {
+  const onPhone = Platform.OS !== 'web';
+  const animationEnabled = !useReducedMotion() && onPhone;
+  return (
+    <Tabs.Navigator
+      screenOptions={{ lazy: true, swipeEnabled: onPhone, animationEnabled }}
+      screenLayout={({ children }) => <TabPanel>{children}</TabPanel>}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          tabs={state.routeNames}
+          selected={state.routeNames[state.index]}
+          onSelect={(tab) => navigation.navigate(tab)}
+        />
+      )}
+    >
+      {Object.entries(tabs).map(([name, component]) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

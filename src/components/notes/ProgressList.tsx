@@ -1,0 +1,113 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactNode } from 'react';
+import { v4 as uuid } from 'uuid';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { IconButton } from '../IconButton';
+import { List } from '../List';
+import { shownData } from '../Loaded';
+import { AdviceBanner } from '../progress/AdviceBanner';
+import { GoalChart } from '../progress/GoalChart';
+import { NoteCard } from '../progress/NoteCard';
+import { Section } from '../Section';
+import { Text } from '../Text';
+import { MINUTE } from '../../rules/time';
+import { useNow } from '../../store/hooks';
+import { NOTES_PER_PAGE, useProgressInfiniteQuery } from '../../store/notes';
+import type { Progress } from '../../types/notes';
+import { useFresh } from '../requests/useFresh';
+import { useOpenHistory } from './useOpenHistory';
+
+interface Props {
+  childId: string;
+  header?: ReactNode;
+  /** Given a goal's id, or a new id for a goal to add. It must keep its identity. */
+  onEditGoal?: (id: string) => void;
+}
+
+// A query redraws its screen several times for each answer. These draw only when the data changes.
+const Note = memo(NoteCard);
+
+interface ChartsProps extends Pick<Progress, 'goals' | 'charts'> {
+  now: number;
+  onEditGoal: Props['onEditGoal'];
+}
+
+const Charts = memo(function Charts({ goals, charts, now, onEditGoal }: ChartsProps) {
+  const shown = goals
+    .map((goal) => ({
+      goal,
+      scores: charts?.find(({ goalId }) => goalId === goal.id)?.points ?? [],
+    }))
+    .filter(({ goal, scores }) => goal.active || scores.length || onEditGoal)
+    .sort((a, b) => Number(b.goal.active) - Number(a.goal.active));
+  if (!shown.length && !onEditGoal) return null;
+  return (
+    <Section title="Goals">
+      {shown.map(({ goal, scores }) => (
+        <GoalChart
+          key={goal.id}
+          goal={goal}
+          scores={scores}
+          now={now}
+          action={
+            onEditGoal && (
+              <IconButton
+                icon={Pencil}
+                label={`Edit goal: ${goal.title}`}
+                onPress={() => onEditGoal(goal.id)}
+              />
+            )
+          }
+        />
+      ))}
+      {onEditGoal && (
+        <Button
+          kind="secondary"
+          icon={Plus}
+          label="Add a goal"
+          onPress={() => onEditGoal(uuid())}
+        />
+      )}
+    </Section>
+  );
+});
+
+/** A child's goal charts, then their session notes. */
+export function ProgressList({ childId, header, onEditGoal }: Props) {
+  const now = Math.floor(useNow() / MINUTE) * MINUTE;
+  const openHistory = useOpenHistory();
+  const progress = useFresh(
+    useProgressInfiniteQuery({ params: { id: childId }, query: { limit: NOTES_PER_PAGE } }),
+  );
+  const first = shownData(progress)?.pages[0];
+
+  return (
+    <List
+      query={progress}
+      items={(data) => data.pages.flatMap((page) => page.notes)}
+      keyOf={(note) => note.id}
+      renderItem={(note) => <Note note={note} now={now} onOpenHistory={openHistory} />}
+      header={
+        <>
+          {header}
+          <AdviceBanner />
+          {first && (
+            <Charts goals={first.goals} charts={first.charts} now={now} onEditGoal={onEditGoal} />
+          )}
+          {Boolean(first?.notes.length) && <Text variant="heading">Session notes</Text>}
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={NotebookPen}
+          tint="leaf"
+          title="No notes yet"
+          message="After each session the therapist writes a note and scores the goals. They appear here."
+        />
+      }
+    />
+  );
+}

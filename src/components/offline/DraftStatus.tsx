@@ -1,0 +1,49 @@
+import { Button } from '../Button';
+import { useConfirm } from '../ConfirmProvider';
+import { Notice } from '../Notice';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { draftDropped } from '../../store/offline/draftsSlice';
+import { draftLook, whereDraftIs } from './draftWording';
+import { useStoredDraft } from './useDraft';
+
+/** Closes a form that has a draft: where the draft is, and a way to be rid of it. */
+export function DraftStatus({ id, onDiscard }: { id: string; onDiscard: () => void }) {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const draft = useStoredDraft(id);
+  const storageFailed = useAppSelector((state) => state.drafts.storageFailed);
+  if (!draft) return null;
+
+  async function discard(): Promise<void> {
+    const sure = await confirm({
+      title: 'Discard this draft?',
+      message: draft?.queued
+        ? 'All of it will be lost, also the version that is waiting to be sent.'
+        : 'What you typed has not been sent, and will be lost.',
+      yes: 'Discard',
+      no: 'Keep it',
+    });
+    if (!sure) return;
+    dispatch(draftDropped(id));
+    onDiscard();
+  }
+
+  return (
+    <Stack gap="xs">
+      {draft.queued && <Notice kind="warning" message={draftLook(draft).detail} />}
+      {storageFailed ? (
+        <Notice
+          kind="error"
+          message="This device could not store the draft. Keep the app open until it is sent."
+        />
+      ) : (
+        <Text variant="small" tone="muted" centered>
+          {whereDraftIs()}
+        </Text>
+      )}
+      <Button kind="quiet" label="Discard draft" onPress={discard} />
+    </Stack>
+  );
+}

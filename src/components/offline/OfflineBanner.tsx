@@ -1,0 +1,32 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { View } from 'react-native';
+import { Notice } from '../Notice';
+import { Pinned } from '../Pinned';
+import { column, space, useNarrow } from '../theme';
+import { useAnnouncement } from '../useAnnouncement';
+import { useAppSelector, useOnline, useUser } from '../../store/hooks';
+
+export function OfflineBanner() {
+  const online = useOnline();
+  const hasNetwork = useAppSelector((state) => state.connection.hasNetwork);
+  const role = useUser()?.role;
+  const hasSavedData = role === 'parent' || role === 'therapist';
+  const narrow = useNarrow();
+  const cause = hasNetwork ? 'We cannot reach the school just now.' : "You're offline.";
+  const message = online
+    ? undefined
+    : `${cause}${hasSavedData && !narrow ? ' You can only see what is saved on this device.' : ''}`;
+  useAnnouncement(message);
+
+  return (
+    <Pinned>
+      <View
+        role="status"
+        style={[column, { paddingHorizontal: space.lg, paddingBottom: message ? space.xs : 0 }]}
+      >
+        <Notice kind="warning" icon={hasNetwork ? CloudOff : WifiOff} message={message} />
+      </View>
+    </Pinned>
+  );
+}

@@ -1,0 +1,60 @@
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { LinkRow } from '../LinkRow';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { Tile } from '../Tile';
+import { counted } from '../wording/counted';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { erasuresSeen } from '../../store/offline/draftsSlice';
+import type { Draft, DraftKind } from '../../types/drafts';
+import { draftLook } from './draftWording';
+
+function ErasedNotice({ kind }: { kind: DraftKind }) {
+  const dispatch = useAppDispatch();
+  const count = useAppSelector(
+    ({ drafts }) => drafts.erased.filter((each) => each === kind).length,
+  );
+  if (!count) return null;
+  return (
+    <>
+      <Notice
+        message={`We removed ${counted(count, 'unsent draft')}, because the family's records were deleted.`}
+      />
+      <Button kind="quiet" label="Dismiss" onPress={() => dispatch(erasuresSeen())} />
+    </>
+  );
+}
+
+export const useDrafts = (kind: DraftKind): Draft[] =>
+  Object.values(useAppSelector((state) => state.drafts.byId)).filter(
+    (draft) => draft.kind === kind,
+  );
+
+export function UnsentDrafts({ kind, onOpen }: { kind: DraftKind; onOpen: (id: string) => void }) {
+  const drafts = useDrafts(kind);
+  return (
+    <>
+      <ErasedNotice kind={kind} />
+      {drafts.length > 0 && (
+        <Card>
+          {drafts.map((draft) => {
+            const { detail, icon, tint } = draftLook(draft);
+            return (
+              <LinkRow
+                key={draft.id}
+                picture={<Tile icon={icon} tint={tint} size={48} />}
+                onPress={() => onOpen(draft.id)}
+              >
+                <Text variant="strong">{draft.title}</Text>
+                <Text variant="small" tone={draft.refusal ? 'danger' : 'muted'}>
+                  {detail}
+                </Text>
+              </LinkRow>
+            );
+          })}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { Fact } from '../Fact';
+import { ChoiceField } from '../form/Choices';
+import { SubmitButton } from '../form/SubmitButton';
+import { TextField } from '../form/TextField';
+import { useSubmit } from '../form/useSubmit';
+import { Stack } from '../Stack';
+import { outcomeLabel, outcomeLabels } from '../wording/attendance';
+import { canRecordOutcome, outcomeFits } from '../../rules/sessions';
+import { useUser } from '../../store/hooks';
+import { heldMinutes, outcome, type Session } from '../../types/bookings';
+import { plainDigits } from '../../types/typedText';
+import { useOfflineReason } from '../offline/useOfflineReason';
+import { useRecordOutcome } from './useRecordOutcome';
+
+const outcomeForm = z
+  .object({
+    outcome: outcome.nullable().pipe(outcome),
+    minutes: z
+      .string()
+      .transform((typed) => (typed.trim() ? Number(plainDigits(typed)) : null))
+      .pipe(heldMinutes.nullable()),
+  })
+  .transform((input) => (input.outcome === 'held' ? input : { outcome: input.outcome }));
+
+function OutcomeDialog({ session, onClose }: { session: Session; onClose: () => void }) {
+  // The version that is shown, until a refusal has said that there is a newer one.
+  const [seen, setSeen] = useState(session);
+  const { record, sending } = useRecordOutcome(seen);
+  if (sending.error?.code === 'stale' && session.revision > seen.revision && !sending.isLoading)
+    setSeen(session);
+  const form = useForm({
+    resolver: zodResolver(outcomeForm),
+    defaultValues: {
+      outcome: session.outcome,
+      minutes: String(session.minutes ?? ''),
+    },
+  });
+  const submission = useSubmit(form, (input) => record(input).then(onClose));
+  const options = outcome.options
+    .filter((each) => outcomeFits(session, each).allowed)
+    .map((value) => ({ value, label: outcomeLabels[value] }));
+
+  return (
+    <Dialog title="What happened?" onClose={onClose}>
+      <Fact label="Recorded now" value={outcomeLabel(seen)} />
+      {options.length > 1 && (
+        <ChoiceField control={form.control} name="outcome" label="Outcome" options={options} />
+      )}
+      {form.watch('outcome') === 'held' && (
+        <TextField
+          control={form.control}
+          name="minutes"
+          label="Minutes"
+          hint="Left empty, it is the time that both sides were connected, or else the booked length."
+          inputMode="numeric"
+        />
+      )}
+      <Stack gap="sm">
+        <SubmitButton label="Save" submission={submission} />
+        <Button kind="quiet" label="Go back" onPress={onClose} />
+      </Stack>
+    </Dialog>
+  );
+}
+
+/** For the therapist and staff: sets or corrects a session's outcome and minutes. */
+export function OutcomeButton({ session, now }: { session: Session; now: number }) {
+  const role = useUser()?.role ?? 'parent';
+  const offline = useOfflineReason('record this');
+  const [open, setOpen] = useState(false);
+  if (!canRecordOutcome(session, role, now).allowed) return null;
+  const other = session.outcome ? 'Change what happened' : 'Record another outcome';
+  return (
+    <>
+      <Button
+        kind="quiet"
+        label={session.status === 'completed' ? 'Correct the minutes' : other}
+        disabledReason={offline}
+        onPress={() => setOpen(true)}
+      />
+      {open && <OutcomeDialog session={session} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { useToast } from '../ToastProvider';
+import { outcomeLabels } from '../wording/attendance';
+import { useSetOutcomeMutation } from '../../store/bookings';
+import type { OutcomeInput, Session } from '../../types/bookings';
+
+/** Its function throws the server's refusal. */
+export function useRecordOutcome({ id, revision }: Session) {
+  const toast = useToast();
+  const [send, sending] = useSetOutcomeMutation();
+
+  async function record(input: Omit<OutcomeInput, 'baseRevision'>): Promise<void> {
+    await send({ params: { id }, body: { ...input, baseRevision: revision } }).unwrap();
+    toast(`Recorded: ${outcomeLabels[input.outcome]}.`);
+  }
+
+  return { record, sending };
+}

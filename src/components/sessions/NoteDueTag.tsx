@@ -1,0 +1,25 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { Tag } from '../Tag';
+import { isNoteDue, seemsMissed } from '../../rules/sessions';
+import { useUser } from '../../store/hooks';
+import type { Session } from '../../types/bookings';
+import { draftLook } from '../offline/draftWording';
+import { useStoredDraft } from '../offline/useDraft';
+
+/** Only the therapist sees it. */
+export function NoteDueTag({ session, now }: { session: Session; now: number }) {
+  const isTherapist = useUser()?.role === 'therapist';
+  const draft = useStoredDraft(session.id);
+  if (draft) {
+    const { label, ...look } = draftLook(draft);
+    return <Tag {...look} label={`Note: ${label.toLowerCase()}`} />;
+  }
+  if (!isTherapist || !isNoteDue(session, now)) return null;
+  return (
+    <Tag
+      label={seemsMissed(session, now) ? 'What happened?' : 'Note due'}
+      tint="marigold"
+      icon={PenLine}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { Card } from '../Card';
+import { LinkRow } from '../LinkRow';
+import { SessionStatus } from '../SessionStatus';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+import { Tile } from '../Tile';
+import { therapyLooks, therapyName } from '../wording/therapies';
+import { whenLabel } from '../wording/times';
+import { canWriteNote, isSettled } from '../../rules/sessions';
+import { useUser } from '../../store/hooks';
+import type { Booking } from '../../types/bookings';
+import { NoteButton } from './NoteButton';
+import { NoteDueTag } from './NoteDueTag';
+import { AbsenceButtons } from '../outcomes/MissedButtons';
+import { useNavigator } from '../navigation/useNavigator';
+
+interface Props {
+  booking: Booking;
+  now: number;
+  /** The one thing to do, such as Join. */
+  action?: ReactNode;
+}
+
+export function SessionCard({ booking, now, action }: Props) {
+  const navigator = useNavigator();
+  const isTherapist = useUser()?.role === 'therapist';
+  const needsNote = isTherapist && !isSettled(booking) && canWriteNote(booking, now).allowed;
+  const therapy = therapyName(booking.therapyType);
+
+  return (
+    <Card
+      actions={
+        (action || needsNote) && (
+          <>
+            {action}
+            {needsNote && <AbsenceButtons session={booking} now={now} />}
+            {needsNote && <NoteButton booking={booking} now={now} />}
+          </>
+        )
+      }
+    >
+      <LinkRow
+        picture={<Tile {...therapyLooks[booking.therapyType]} size={48} />}
+        onPress={() => navigator.navigate('SessionDetail', { id: booking.id })}
+      >
+        <Text variant="heading">{whenLabel(booking.startAt, now)}</Text>
+        <Text>
+          {booking.childName ?? 'Deleted profile'}
+          {isTherapist ? `, with ${booking.parentName}` : ` with ${booking.therapistName}`}
+        </Text>
+        <Row wrap gap="sm" style={{ rowGap: 2 }}>
+          <Text variant="small" tone="muted">
+            {therapy}
+          </Text>
+          <SessionStatus session={booking} now={now} />
+          <NoteDueTag session={booking} now={now} />
+        </Row>
+      </LinkRow>
+    </Card>
+  );
+}

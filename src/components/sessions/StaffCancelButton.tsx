@@ -1,0 +1,43 @@
+import { Button } from '../Button';
+import { useConfirm } from '../ConfirmProvider';
+import { Notice } from '../Notice';
+import { whenLabel } from '../wording/times';
+import { useCancelForFamilyMutation } from '../../store/staff';
+import type { StaffSession } from '../../types/staff';
+
+interface Props {
+  session: Pick<StaffSession, 'id' | 'startAt' | 'childName' | 'therapistName'>;
+  now: number;
+  /** Given the session in words. */
+  onCancelled?: (description: string) => void;
+}
+
+export function StaffCancelButton({ session, now, onCancelled }: Props) {
+  const confirm = useConfirm();
+  const [cancel, { error, isLoading }] = useCancelForFamilyMutation();
+  const { id, startAt, childName, therapistName } = session;
+  const description = `${whenLabel(startAt, now)}, ${childName ?? 'a child'} with ${therapistName}`;
+
+  async function ask(): Promise<void> {
+    const agreed = await confirm({
+      title: 'Cancel this session?',
+      message: `${description}. The family and the therapist are both told.`,
+      yes: 'Cancel session',
+      no: 'Keep it',
+    });
+    if (agreed && (await cancel({ params: { id } })).data) onCancelled?.(description);
+  }
+
+  return (
+    <>
+      <Notice kind="error" message={error?.message} />
+      <Button
+        kind="danger"
+        label="Cancel for the family"
+        accessibilityLabel={`Cancel for the family: ${description}`}
+        busy={isLoading}
+        onPress={ask}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Card } from '../Card';
+import { SessionStatus } from '../SessionStatus';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { whenLabel } from '../wording/times';
+import type { TicketSession } from '../../types/tickets';
+
+interface Props {
+  session: TicketSession;
+  now: number;
+  children?: ReactNode;
+}
+
+export function AboutSession({ session, now, children }: Props) {
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Text variant="label" tone="muted">
+          About this session
+        </Text>
+        <Row wrap gap="sm">
+          <Text variant="strong">{whenLabel(session.startAt, now)}</Text>
+          <SessionStatus session={session} now={now} />
+        </Row>
+        <Text>
+          {session.childName ?? 'A session'} with {session.therapistName}
+        </Text>
+      </Stack>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,10 @@
+import { Notice } from '../Notice';
+
+export function NotForEmergencies() {
+  return (
+    <Notice
+      kind="warning"
+      message="Support is not for emergencies. If a child is in danger or needs a doctor now, call your local emergency number."
+    />
+  );
+}
