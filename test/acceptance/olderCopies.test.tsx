@@ -11,7 +11,7 @@ import { airplaneMode, storedText, untilSaved, untilSent, untilStored } from '..
 import { expectTyped, gone, heldSession } from '../phone/steps';
 import { pdf } from '../support/sampleFiles';
 
-const at = ({ id }) => ({ params: { id } });
+import { at } from '../support/sessions';
 const noteOf = (who, booking) => school.call(who, noteRoutes.note, at(booking));
 
 async function keep(side: string) {
