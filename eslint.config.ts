@@ -4,6 +4,7 @@ import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import { readdirSync } from 'node:fs';
+import { relative } from 'node:path';
 import tseslint from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**'];
@@ -24,27 +25,24 @@ const layerZones = Object.entries(layers).map(([target, allowed]) => ({
   except: [...allowed, target.replace('src/', '')],
 }));
 
-// These take props and give elements. The other folders of components each serve a subject.
-const plainFolders = ['form', 'progress', 'wording'];
-const componentEntries = readdirSync('src/components');
-const isPlain = (name: string): boolean => name.includes('.') || plainFolders.includes(name);
-const inComponents = (names: string[]): string[] => names.map((name) => `src/components/${name}`);
 const plainZone = {
-  target: inComponents(componentEntries.filter(isPlain)),
-  from: [
-    'src/store',
-    'src/services',
-    ...inComponents(componentEntries.filter((name) => !isPlain(name))),
-  ],
-  message: 'A plain component gets what it needs through its props.',
+  target: 'src/components/ui',
+  from: 'src',
+  except: ['types', 'rules', 'locales', 'components/ui'],
+  message: 'A primitive gets what it needs through its props.',
 };
 
-const screenZones = readdirSync('src/Screens')
-  .filter((name) => name !== 'navigation')
+const foldersIn = (folder: string): string[] =>
+  readdirSync(folder, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory() && entry.name !== 'navigation')
+    .map(({ name }) => `${folder}/${name}`);
+
+const screenZones = foldersIn('src/Screens')
+  .flatMap(foldersIn)
   .map((screen) => ({
-    target: `src/Screens/${screen}`,
+    target: screen,
     from: 'src/Screens',
-    except: [screen],
+    except: [relative('src/Screens', screen)],
     message: 'What screens share belongs in src/components.',
   }));
 

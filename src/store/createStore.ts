@@ -6,7 +6,7 @@ import { api, type StoreExtra } from './api';
 import { createClient } from './client';
 import { clockOffsetSeen } from './clockSlice';
 import { connectionSeen } from './offline/connectionSlice';
-import { createKeeper, type Keeper } from './offline/keeper';
+import { createPersistence, type Persistence } from './offline/persistence';
 import { reducer } from './reducer';
 import { forgetUser } from './signIn';
 import { createTransfers } from './transfers/createTransfers';
@@ -27,9 +27,13 @@ export function createStore({ serverUrl, credentials, storage, shelf }: Device) 
   const client = createClient(transport, credentials, (ending) => {
     void store.dispatch(forgetUser(ending));
   });
-  const keeper: Keeper = createKeeper(storage, () => store);
+  const persistence: Persistence = createPersistence(storage, () => store);
   const transfers = createTransfers(serverUrl, client, shelf);
-  const extraArgument: StoreExtra & { keeper: Keeper } = { client, keeper, transfers };
+  const extraArgument: StoreExtra & { persistence: Persistence } = {
+    client,
+    persistence,
+    transfers,
+  };
 
   const store = configureStore({
     reducer,

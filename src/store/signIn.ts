@@ -6,9 +6,9 @@ import type { Thunk } from './Thunk';
 
 export const restoreSignIn =
   (): Thunk =>
-  async (dispatch, getState, { client, keeper, transfers }) => {
+  async (dispatch, getState, { client, persistence, transfers }) => {
     const signed = await client.restore();
-    if (signed) await keeper.open(signed.user.id);
+    if (signed) await persistence.open(signed.user.id);
     // An app that was killed leaves its downloads behind.
     await transfers.forget(getState().uploads.length ? 'downloads' : 'all');
     dispatch(signed ? signedIn(signed.user) : signedOut({ expired: false }));
@@ -17,27 +17,29 @@ export const restoreSignIn =
 /** Android can drop the app's screen and start it again in the same process, with a new store. */
 export const stopStoring =
   (): Thunk =>
-  (_, __, { keeper }) =>
-    keeper.close();
+  (_, __, { persistence }) =>
+    persistence.close();
 
 export const beginSignIn =
   (signed: Signed): Thunk =>
-  async (dispatch, _, { client, keeper, transfers }) => {
+  async (dispatch, _, { client, persistence, transfers }) => {
     // Whoever was signed in leaves first, so that nothing of theirs is stored by the next one's choice.
-    await keeper.close('saved');
+    await persistence.close('saved');
     await client.begin(signed);
     await transfers.forget('all');
     dispatch(api.util.resetApiState());
-    await keeper.open(signed.user.id);
+    await persistence.open(signed.user.id);
     dispatch(signedIn(signed.user));
   };
 
 /** Wipes the user from this device. Unsent work outlives only a sign-in that expired. */
 export const forgetUser =
   (ending: Ending): Thunk =>
-  async (dispatch, _, { keeper, transfers }) => {
+  async (dispatch, _, { persistence, transfers }) => {
     const expired = ending === 'expired';
-    const wiping = expired ? keeper.close('saved') : keeper.close('saved', 'drafts', 'uploads');
+    const wiping = expired
+      ? persistence.close('saved')
+      : persistence.close('saved', 'drafts', 'uploads');
     dispatch(signedOut({ expired, deleted: ending === 'deleted' }));
     dispatch(api.util.resetApiState());
     await Promise.all([wiping, transfers.forget('all')]);

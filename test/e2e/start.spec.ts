@@ -1,4 +1,4 @@
-import * as palettes from '../../src/components/palette';
+import * as palettes from '../../src/components/ui/palette';
 import { SERVER_TIME_HEADER } from '../../src/types/route';
 import { expect, test } from './support/fixtures';
 import { button } from './support/steps';

@@ -1,12 +1,12 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Settings from 'lucide-react-native/icons/settings';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/ui/IconButton';
 import { useUser } from '../../store/hooks';
-import { AdminHomeScreen } from '../AdminHome/AdminHomeScreen';
-import { ParentHomeScreen } from '../ParentHome/ParentHomeScreen';
+import { AdminHomeScreen } from '../staff/AdminHome/AdminHomeScreen';
+import { ParentHomeScreen } from '../family/ParentHome/ParentHomeScreen';
 import { ConfirmEmailBanner } from '../../components/account/ConfirmEmailBanner';
 import { useNavigator } from '../../components/navigation/useNavigator';
-import { TherapistHomeScreen } from '../TherapistHome/TherapistHomeScreen';
+import { TherapistHomeScreen } from '../therapist/TherapistHome/TherapistHomeScreen';
 import { InboxButton } from './InboxButton';
 import { ScreenHeader } from './ScreenHeader';
 import { usePushes } from './usePushes';

@@ -1,8 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
-import { makeStyles, useColors } from '../../components/theme';
+import { IconButton } from '../../components/ui/IconButton';
+import { Text } from '../../components/ui/Text';
+import { makeStyles, useColors } from '../../components/ui/theme';
 import { useUnreadQuery } from '../../store/notifications';
 import { useFresh } from '../../components/requests/useFresh';
 import { useNavigator } from '../../components/navigation/useNavigator';

@@ -1,5 +1,5 @@
 import { useCallback, type ReactNode } from 'react';
-import { PhotoLoader } from '../../components/Photo';
+import { PhotoLoader } from '../../components/ui/Photo';
 import { useOnline } from '../../store/hooks';
 import { useTransfers } from '../../store/transfers/useTransfers';
 

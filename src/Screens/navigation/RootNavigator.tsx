@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useRef, type ComponentType } from 'react';
-import { useReducedMotion } from '../../components/useReducedMotion';
+import { useReducedMotion } from '../../components/ui/useReducedMotion';
 import { watchNetwork } from '../../services/watchNetwork';
 import { useAppSelector } from '../../store/hooks';
 import { useOfflineSync } from '../../store/offline/useOfflineSync';

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { Header } from '../../components/Header';
+import { Header } from '../../components/ui/Header';
 import { OfflineBanner } from '../../components/offline/OfflineBanner';
 
 export function ScreenHeader(props: ComponentProps<typeof Header>) {

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ComponentType } from 'react';
-import { Pending } from '../../components/Loaded';
+import { Pending } from '../../components/ui/Loaded';
 import { SECOND } from '../../rules/time';
 import { useOnline } from '../../store/hooks';
 import { OFFLINE } from '../../store/transport';

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { ScreenName, ScreenProps } from '../../types/navigation';
 import type { Role } from '../../types/route';
-import { WelcomeScreen } from '../Welcome/WelcomeScreen';
+import { WelcomeScreen } from '../account/Welcome/WelcomeScreen';
 import { HomeScreen } from './HomeScreen';
 import { later } from './later';
 

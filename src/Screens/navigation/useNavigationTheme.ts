@@ -1,7 +1,7 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { useColors } from '../../components/theme';
+import { useColors } from '../../components/ui/theme';
 
 export function useNavigationTheme(): Theme {
   const dark = useColorScheme() === 'dark';

@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button } from '../Button';
-import { CodeField } from '../form/CodeField';
-import { SubmitButton } from '../form/SubmitButton';
-import { useSubmit } from '../form/useSubmit';
-import { Notice } from '../Notice';
-import { Page } from '../Page';
-import { Row, Stack } from '../Stack';
-import { Text } from '../Text';
+import { Button } from '../ui/Button';
+import { CodeField } from '../ui/form/CodeField';
+import { SubmitButton } from '../ui/form/SubmitButton';
+import { useSubmit } from '../ui/form/useSubmit';
+import { Notice } from '../ui/Notice';
+import { Page } from '../ui/Page';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
 import { accountRoutes, CODE_MINUTES } from '../../types/accounts';
 import type { ApiFailure } from '../../types/errors';
 

@@ -1,10 +1,10 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { View } from 'react-native';
-import { Icon } from '../Icon';
-import { LinkRow } from '../LinkRow';
-import { Pinned } from '../Pinned';
-import { Text } from '../Text';
-import { column, radius, space, useColors, useNarrow } from '../theme';
+import { Icon } from '../ui/Icon';
+import { LinkRow } from '../ui/LinkRow';
+import { Pinned } from '../ui/Pinned';
+import { Text } from '../ui/Text';
+import { column, radius, space, useColors, useNarrow } from '../ui/theme';
 import { useNavigator } from '../navigation/useNavigator';
 import { useNeedsConfirming } from './useNeedsConfirming';
 

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { Checkbox } from '../form/Checkbox';
+import { Checkbox } from '../ui/form/Checkbox';
 import { credentials } from '../../services/credentials';
 
 /** Only browsers ask. A phone belongs to its user, and always stays signed in. */

@@ -1,6 +1,6 @@
 import type { Control, FieldValues, Path } from 'react-hook-form';
-import { EmailField, PasswordField } from '../form/AccountFields';
-import { TextField } from '../form/TextField';
+import { EmailField, PasswordField } from './AccountFields';
+import { TextField } from '../ui/form/TextField';
 
 interface Props<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useSubmit } from '../form/useSubmit';
+import { useSubmit } from '../ui/form/useSubmit';
 import { accountRoutes } from '../../types/accounts';
 import { NewPasswordPage } from './NewPasswordPage';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
-import { PasswordField } from '../form/AccountFields';
-import { SubmitButton } from '../form/SubmitButton';
-import type { Bound } from '../form/TextField';
-import type { Submission } from '../form/useSubmit';
-import { Notice } from '../Notice';
-import { Page } from '../Page';
-import { Text } from '../Text';
+import { PasswordField } from './AccountFields';
+import { SubmitButton } from '../ui/form/SubmitButton';
+import type { Bound } from '../ui/form/TextField';
+import type { Submission } from '../ui/form/useSubmit';
+import { Notice } from '../ui/Notice';
+import { Page } from '../ui/Page';
+import { Text } from '../ui/Text';
 
 interface Props<Values extends { password: string }> {
   control: Bound<Values>['control'];

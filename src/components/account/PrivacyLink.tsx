@@ -1,5 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { Button } from '../Button';
+import { Button } from '../ui/Button';
 import { useNavigator } from '../navigation/useNavigator';
 
 export function PrivacyLink() {

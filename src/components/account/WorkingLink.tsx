@@ -1,9 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../EmptyState';
-import { Loaded } from '../Loaded';
-import { Page } from '../Page';
+import { EmptyState } from '../ui/EmptyState';
+import { Loaded } from '../ui/Loaded';
+import { Page } from '../ui/Page';
 import { useLinkQuery } from '../../store/accounts';
 import type { LinkDetails } from '../../types/accounts';
 import { useHeld } from '../requests/useHeld';

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { maxBytes } from '../../rules/files';
-import { sizeLabel } from '../wording/files';
+import { sizeLabel } from './fileWording';
 import { useAppDispatch } from '../../store/hooks';
 import { addUploads } from '../../store/transfers/uploads';
 import { PickButton } from './PickButton';

@@ -1,9 +1,9 @@
-import { LinkRow } from '../LinkRow';
-import { Photo } from '../Photo';
-import { Text } from '../Text';
-import { Tile } from '../Tile';
-import { fileLooks, sizeLabel } from '../wording/files';
-import { dayLabel, localDate } from '../wording/times';
+import { LinkRow } from '../ui/LinkRow';
+import { Photo } from '../ui/Photo';
+import { Text } from '../ui/Text';
+import { Tile } from '../ui/Tile';
+import { fileLooks, sizeLabel } from './fileWording';
+import { dayLabel, localDate } from '../ui/times';
 import type { FileItem } from '../../types/files';
 import { useNavigator } from '../navigation/useNavigator';
 

@@ -1,5 +1,5 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { Button } from '../Button';
+import { Button } from '../ui/Button';
 import { useNavigator } from '../navigation/useNavigator';
 
 interface Props {

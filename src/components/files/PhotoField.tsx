@@ -1,10 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useEffect, useState } from 'react';
-import { Avatar } from '../Avatar';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { Row, Stack } from '../Stack';
-import { Text } from '../Text';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
 import { checkPhoto } from '../../rules/files';
 import { useChangePhotoMutation } from '../../store/files';
 import { useTransfers } from '../../store/transfers/useTransfers';

@@ -1,5 +1,5 @@
-import { Text } from '../Text';
-import { counted } from '../wording/counted';
+import { Text } from '../ui/Text';
+import { counted } from '../ui/counted';
 import { useUploads } from './UploadCard';
 
 /** One line about a child's uploads, for where their cards are out of sight. */

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useController, type Control, type FieldValues } from 'react-hook-form';
-import { FieldError } from '../form/Field';
-import { Input } from '../form/Input';
-import { IconButton } from '../IconButton';
-import { Row, Stack } from '../Stack';
-import { Text } from '../Text';
-import { space, useNarrow } from '../theme';
+import { FieldError } from '../ui/form/Field';
+import { Input } from '../ui/form/Input';
+import { IconButton } from '../ui/IconButton';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { space, useNarrow } from '../ui/theme';
 import type { HoursValues } from './hoursForm';
 
 interface Props {

@@ -1,5 +1,5 @@
-import { Notice } from '../Notice';
-import { clockLabel, WEEKDAYS } from '../wording/times';
+import { Notice } from '../ui/Notice';
+import { clockLabel, WEEKDAYS } from '../ui/times';
 import type { AvailabilityBlock } from '../../types/availability';
 
 interface Props {

@@ -1,17 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { SubmitButton } from '../form/SubmitButton';
-import { useRevisedForm } from '../form/useRevisedForm';
-import { Loaded } from '../Loaded';
-import { Notice } from '../Notice';
-import { Page } from '../Page';
-import { Section } from '../Section';
-import { Row } from '../Stack';
-import { Text } from '../Text';
-import { clockLabel, WEEKDAYS } from '../wording/times';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { SubmitButton } from '../ui/form/SubmitButton';
+import { useRevisedForm } from '../ui/form/useRevisedForm';
+import { Loaded } from '../ui/Loaded';
+import { Notice } from '../ui/Notice';
+import { Page } from '../ui/Page';
+import { Section } from '../ui/Section';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { clockLabel, WEEKDAYS } from '../ui/times';
 import { useAsk } from '../../store/hooks';
 import {
   useMyAvailabilityQuery,

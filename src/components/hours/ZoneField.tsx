@@ -1,6 +1,6 @@
-import { Field } from '../form/Field';
-import { Select } from '../form/Select';
-import { deviceZone, otherZoneLabel, zoneLabel } from '../wording/times';
+import { Field } from '../ui/form/Field';
+import { Select } from '../ui/form/Select';
+import { deviceZone, otherZoneLabel, zoneLabel } from '../ui/times';
 import { useNow } from '../../store/hooks';
 
 // Phones cannot list the zones that they know. The device's own and the saved one are always added.

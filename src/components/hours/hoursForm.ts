@@ -1,6 +1,6 @@
 import { uses24HourClock } from 'react-native-localize';
 import * as z from 'zod';
-import { clockLabel, deviceZone, WEEKDAYS } from '../wording/times';
+import { clockLabel, deviceZone, WEEKDAYS } from '../ui/times';
 import { textPart, valuesUnder } from '../../rules/merge';
 import { readTypedTime } from '../../rules/typedTime';
 import { weeklyHours, type SavedHours } from '../../types/availability';

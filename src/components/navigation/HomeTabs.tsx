@@ -2,8 +2,8 @@ import { createMaterialTopTabNavigator } from '@react-navigation/material-top-ta
 import { useIsFocused } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { TabBar } from '../TabBar';
-import { useReducedMotion } from '../useReducedMotion';
+import { TabBar } from '../ui/TabBar';
+import { useReducedMotion } from '../ui/useReducedMotion';
 import type { HomeTab } from '../../types/navigation';
 
 const Tabs = createMaterialTopTabNavigator();

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useConfirm } from '../ConfirmProvider';
+import { useConfirm } from '../ui/ConfirmProvider';
 import { guardPageExit } from '../../services/pageExit';
 
 /** Asks before typed text is left behind. Returns how to leave unasked, once it is saved. */

@@ -1,8 +1,8 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useEffect, useState } from 'react';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Text } from '../Text';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
 import { permissions } from '../../services/permissions';
 import { usePreferencesQuery } from '../../store/notifications';
 import { onForeground } from './onForeground';

@@ -1,8 +1,8 @@
-import { Button } from '../Button';
-import { useConfirm } from '../ConfirmProvider';
-import { Notice } from '../Notice';
-import { Stack } from '../Stack';
-import { Text } from '../Text';
+import { Button } from '../ui/Button';
+import { useConfirm } from '../ui/ConfirmProvider';
+import { Notice } from '../ui/Notice';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { draftDropped } from '../../store/offline/draftsSlice';
 import { draftLook, whereDraftIs } from './draftWording';

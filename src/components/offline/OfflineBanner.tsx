@@ -1,10 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
-import { Notice } from '../Notice';
-import { Pinned } from '../Pinned';
-import { column, space, useNarrow } from '../theme';
-import { useAnnouncement } from '../useAnnouncement';
+import { Notice } from '../ui/Notice';
+import { Pinned } from '../ui/Pinned';
+import { column, space, useNarrow } from '../ui/theme';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { useAppSelector, useOnline, useUser } from '../../store/hooks';
 
 export function OfflineBanner() {

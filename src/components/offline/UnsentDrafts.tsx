@@ -1,10 +1,10 @@
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { LinkRow } from '../LinkRow';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
-import { Tile } from '../Tile';
-import { counted } from '../wording/counted';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { LinkRow } from '../ui/LinkRow';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { Tile } from '../ui/Tile';
+import { counted } from '../ui/counted';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { erasuresSeen } from '../../store/offline/draftsSlice';
 import type { Draft, DraftKind } from '../../types/drafts';

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import type { TagLook } from '../Tag';
+import type { TagLook } from '../ui/Tag';
 import { credentials } from '../../services/credentials';
 import { sameValues } from '../../store/offline/draftsSlice';
 import type { Draft } from '../../types/drafts';

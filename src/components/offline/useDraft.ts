@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { copyOf } from '../form/useRevisedForm';
+import { copyOf } from '../ui/form/useRevisedForm';
 import { SECOND } from '../../rules/time';
 import { useAppDispatch, useAppSelector, useOnline } from '../../store/hooks';
 import { draftQueued, draftTyped } from '../../store/offline/draftsSlice';

@@ -1,5 +1,5 @@
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 import { canRecordOutcome, outcomeFits, seemsMissed } from '../../rules/sessions';
 import type { MissedOutcome, Session } from '../../types/bookings';
 import { useOfflineReason } from '../offline/useOfflineReason';

@@ -1,5 +1,5 @@
-import { useToast } from '../ToastProvider';
-import { outcomeLabels } from '../wording/attendance';
+import { useToast } from '../ui/ToastProvider';
+import { outcomeLabels } from './attendance';
 import { useSetOutcomeMutation } from '../../store/bookings';
 import type { OutcomeInput, Session } from '../../types/bookings';
 

@@ -1,5 +1,5 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import { Notice } from '../Notice';
+import { Notice } from '../ui/Notice';
 
 export function AdviceBanner() {
   return (

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { DAY } from '../../rules/time';
 import type { Goal } from '../../types/children';
 import { MAX_SCORE, type ChartPoint } from '../../types/notes';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Row, Stack } from '../Stack';
-import { Tag } from '../Tag';
-import { Text } from '../Text';
-import { space } from '../theme';
-import { localDate, shortDateLabel } from '../wording/times';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Row, Stack } from '../ui/Stack';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { localDate, shortDateLabel } from '../ui/times';
 import { ScoreLine } from './ScoreLine';
 
 const dateOf = ({ at }: ChartPoint, now: number): string => {

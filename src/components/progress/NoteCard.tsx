@@ -1,14 +1,14 @@
 import History from 'lucide-react-native/icons/history';
 import { MAX_SCORE, type NoteVersion, type SessionNote } from '../../types/notes';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Fact } from '../Fact';
-import { Row, Stack } from '../Stack';
-import { Text } from '../Text';
-import { useNarrow } from '../theme';
-import { Tile } from '../Tile';
-import { therapyLooks, therapyName } from '../wording/therapies';
-import { localDate, longDateLabel } from '../wording/times';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Fact } from '../ui/Fact';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { useNarrow } from '../ui/theme';
+import { Tile } from '../ui/Tile';
+import { therapyLooks, therapyName } from '../therapists/therapies';
+import { localDate, longDateLabel } from '../ui/times';
 import { AdviceBanner } from './AdviceBanner';
 
 interface Props {

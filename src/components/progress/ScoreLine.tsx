@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 import { MAX_SCORE, type ChartPoint } from '../../types/notes';
-import { useColors } from '../theme';
+import { useColors } from '../ui/theme';
 
 const HEIGHT = 116;
 /** More dots than this would run together, so only the latest has one. */

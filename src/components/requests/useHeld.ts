@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { shownData, type Query } from '../Loaded';
+import { shownData, type Query } from '../ui/Loaded';
 import { SECOND } from '../../rules/time';
 
 /** Long enough for a fresh answer, which spares most people a clash with an older copy. */

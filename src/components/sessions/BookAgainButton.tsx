@@ -1,5 +1,5 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { Button } from '../Button';
+import { Button } from '../ui/Button';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
 import { useOfflineReason } from '../offline/useOfflineReason';

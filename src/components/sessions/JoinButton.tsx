@@ -1,6 +1,6 @@
 import Video from 'lucide-react-native/icons/video';
-import { Button } from '../Button';
-import { localDate, timeLabel } from '../wording/times';
+import { Button } from '../ui/Button';
+import { localDate, timeLabel } from '../ui/times';
 import { canJoin, isOver, joinWindow } from '../../rules/sessions';
 import type { Booking } from '../../types/bookings';
 import { useOfflineReason } from '../offline/useOfflineReason';

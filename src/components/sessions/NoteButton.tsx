@@ -1,5 +1,5 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { Button } from '../Button';
+import { Button } from '../ui/Button';
 import { canWriteNote, isNoteDue, isSettled, seemsMissed } from '../../rules/sessions';
 import type { Booking } from '../../types/bookings';
 import { useStoredDraft } from '../offline/useDraft';

@@ -1,5 +1,5 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { Tag } from '../Tag';
+import { Tag } from '../ui/Tag';
 import { isNoteDue, seemsMissed } from '../../rules/sessions';
 import { useUser } from '../../store/hooks';
 import type { Session } from '../../types/bookings';

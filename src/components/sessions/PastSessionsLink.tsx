@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import { Button } from '../Button';
+import { Button } from '../ui/Button';
 import { useNavigator } from '../navigation/useNavigator';
 
 export function PastSessionsLink() {

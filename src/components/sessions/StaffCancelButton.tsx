@@ -1,7 +1,7 @@
-import { Button } from '../Button';
-import { useConfirm } from '../ConfirmProvider';
-import { Notice } from '../Notice';
-import { whenLabel } from '../wording/times';
+import { Button } from '../ui/Button';
+import { useConfirm } from '../ui/ConfirmProvider';
+import { Notice } from '../ui/Notice';
+import { whenLabel } from '../ui/times';
 import { useCancelForFamilyMutation } from '../../store/staff';
 import type { StaffSession } from '../../types/staff';
 

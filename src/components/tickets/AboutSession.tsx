@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Card } from '../Card';
-import { SessionStatus } from '../SessionStatus';
-import { Row, Stack } from '../Stack';
-import { Text } from '../Text';
-import { whenLabel } from '../wording/times';
+import { Card } from '../ui/Card';
+import { SessionStatus } from '../sessions/SessionStatus';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { whenLabel } from '../ui/times';
 import type { TicketSession } from '../../types/tickets';
 
 interface Props {

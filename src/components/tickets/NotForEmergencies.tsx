@@ -1,4 +1,4 @@
-import { Notice } from '../Notice';
+import { Notice } from '../ui/Notice';
 
 export function NotForEmergencies() {
   return (

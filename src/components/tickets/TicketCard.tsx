@@ -1,8 +1,8 @@
-import { Card } from '../Card';
-import { LinkRow } from '../LinkRow';
-import { Row } from '../Stack';
-import { Text } from '../Text';
-import { whenLabel } from '../wording/times';
+import { Card } from '../ui/Card';
+import { LinkRow } from '../ui/LinkRow';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { whenLabel } from '../ui/times';
 import { useUser } from '../../store/hooks';
 import type { TicketSummary } from '../../types/tickets';
 import { useNavigator } from '../navigation/useNavigator';

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { Tag, type TagLook } from '../Tag';
+import { Tag, type TagLook } from '../ui/Tag';
 import type { TicketStatus } from '../../types/tickets';
 
 const looks: Record<TicketStatus, TagLook> = {

@@ -6,7 +6,7 @@ import type { Call, ReportCallEvent } from './VideoService';
 export const CONNECT_TIMEOUT_MS = 20_000;
 
 /** What a carrier may ask of the call that holds it. */
-export interface Line {
+export interface CallHolder {
   report: ReportCallEvent;
   signal(signal: MediaSignal): void;
   /** Asks our server for a new room token. A refusal ends the call. */

@@ -1,5 +1,5 @@
 import type { Sending } from '../../types/calls';
-import type { Devices, Line } from './Carrier';
+import type { Devices, CallHolder } from './Carrier';
 import { LocalMedia } from './LocalMedia';
 import { Playback } from './Playback';
 
@@ -12,7 +12,7 @@ export interface BrowserDevices {
 }
 
 /** A browser captures and plays in the same way under both providers. */
-export function browserDevices(sending: Sending, { report, end }: Line): BrowserDevices {
+export function browserDevices(sending: Sending, { report, end }: CallHolder): BrowserDevices {
   const playback = new Playback((blocked) => report({ type: 'playback', blocked }));
   const media = new LocalMedia(sending, (device, state) => {
     if (device === 'camera') playback.show('self', media.tracks.camera);

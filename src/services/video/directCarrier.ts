@@ -1,12 +1,12 @@
 import type { DirectAccess } from '../../types/calls';
 import type { BrowserDevices } from './browserDevices';
-import type { Carrier, Line } from './Carrier';
+import type { Carrier, CallHolder } from './Carrier';
 import { PeerLink } from './PeerLink';
 
 /** Carries a call straight from this browser to the other person's. */
 export function directCarrier(
   { iceServers }: DirectAccess,
-  line: Line,
+  holder: CallHolder,
   devices: BrowserDevices,
 ): Carrier {
   const { controls, media, playback } = devices;
@@ -25,17 +25,17 @@ export function directCarrier(
         iceServers,
         offers: peer.offers,
         media,
-        send: line.signal,
+        send: holder.signal,
         onTrack: (track) => playback.showPeer(track),
         onGiveUp() {
-          line.report({ type: 'interrupted' });
+          holder.report({ type: 'interrupted' });
           // A route that was there once is worth looking for again.
-          if (hasConnected) line.pairAgain();
-          else line.report({ type: 'unreachable' });
+          if (hasConnected) holder.pairAgain();
+          else holder.report({ type: 'unreachable' });
         },
         report(event) {
           hasConnected ||= event.type === 'connected';
-          line.report(event);
+          holder.report(event);
         },
       });
     },

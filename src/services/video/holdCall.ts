@@ -1,6 +1,6 @@
 import type { CallEnding, Sending } from '../../types/calls';
 import type { ServerMessage, Signal } from '../../types/signalling';
-import type { Carrier, Line } from './Carrier';
+import type { Carrier, CallHolder } from './Carrier';
 import { SignallingSocket } from './SignallingSocket';
 import type { Call, ReportCallEvent } from './VideoService';
 
@@ -12,7 +12,7 @@ export function holdCall(
   token: string,
   sendingAtStart: Sending,
   onEvent: ReportCallEvent,
-  makeCarrier: (line: Line) => Carrier,
+  makeCarrier: (holder: CallHolder) => Carrier,
 ): Call {
   const sending = { ...sendingAtStart };
   let closed = false;

@@ -2,8 +2,8 @@ import { Linking } from 'react-native';
 import { serverUrl } from '../serverUrl';
 import { holdCall } from './holdCall';
 import { TICKET_PATH, type VideoService } from './VideoService';
-import { phoneZego } from './zego/phoneZego';
-import { zegoCarrier } from './zego/zegoCarrier';
+import { phoneZego } from './phoneZego';
+import { zegoCarrier } from './zegoCarrier';
 
 /** The phone app holds ZEGOCLOUD's calls itself. It has no WebRTC, so direct ones go to the browser. */
 export const video: VideoService = {

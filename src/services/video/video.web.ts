@@ -2,8 +2,8 @@ import { browserDevices } from './browserDevices';
 import { directCarrier } from './directCarrier';
 import { holdCall } from './holdCall';
 import type { VideoService } from './VideoService';
-import { browserZego } from './zego/browserZego';
-import { zegoCarrier } from './zego/zegoCarrier';
+import { browserZego } from './browserZego';
+import { zegoCarrier } from './zegoCarrier';
 
 export const video: VideoService = {
   start: (access, sending, report) =>

@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../../components/ui/Button';
+import { PasswordField } from '../../../components/account/AccountFields';
+import { useSubmit } from '../../../components/ui/form/useSubmit';
+import { Notice } from '../../../components/ui/Notice';
+import { Page } from '../../../components/ui/Page';
+import { useChangePasswordMutation } from '../../../store/accounts';
+import { accountRoutes } from '../../../types/accounts';
+import { NewPasswordPage } from '../../../components/account/NewPasswordPage';
+import { useFindOut } from '../../../components/requests/useFindOut';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+
+export function ChangePasswordScreen() {
+  const navigator = useNavigator();
+  const [change, { isSuccess }] = useChangePasswordMutation();
+  const form = useForm({
+    resolver: zodResolver(accountRoutes.changePassword.body.required()),
+    defaultValues: { currentPassword: '', password: '' },
+  });
+  const { run, doubt } = useFindOut();
+  const submission = useSubmit(form, (body) => run(() => change({ body }).unwrap()));
+
+  if (isSuccess) {
+    return (
+      <Page footer={<Button label="Done" onPress={navigator.goBack} />}>
+        <Notice
+          kind="success"
+          message="Your password is changed, and other devices are signed out."
+        />
+      </Page>
+    );
+  }
+  return (
+    <NewPasswordPage control={form.control} submission={submission} doubt={doubt}>
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        hint="If you have forgotten it, sign out and choose Forgot password."
+        onSubmit={() => form.setFocus('password')}
+      />
+    </NewPasswordPage>
+  );
+}

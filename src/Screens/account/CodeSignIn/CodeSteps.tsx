@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { EmailField } from '../../../components/account/AccountFields';
+import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { useSubmit } from '../../../components/ui/form/useSubmit';
+import { Page } from '../../../components/ui/Page';
+import { Text } from '../../../components/ui/Text';
+import { useRequestCodeMutation, useVerifyCodeMutation } from '../../../store/accounts';
+import { useAppSelector } from '../../../store/hooks';
+import { accountRoutes, type Signed } from '../../../types/accounts';
+import { CodeForm } from '../../../components/account/CodeForm';
+
+interface Props {
+  intro: string;
+  submitLabel: string;
+  onSigned: (signed: Signed) => void | Promise<void>;
+}
+
+/** Asks for an address, and then for the code that was mailed to it. */
+export function CodeSteps({ intro, submitLabel, onSigned }: Props) {
+  const [requestCode] = useRequestCodeMutation();
+  const [verifyCode] = useVerifyCodeMutation();
+  const [email, setEmail] = useState<string>();
+  const typedEmail = useAppSelector((state) => state.auth.typedEmail);
+  const form = useForm({
+    resolver: zodResolver(accountRoutes.requestCode.body),
+    defaultValues: { email: typedEmail ?? '' },
+  });
+  const submission = useSubmit(form, async (body) => {
+    await requestCode({ body }).unwrap();
+    setEmail(body.email);
+  });
+
+  if (email) {
+    return (
+      <CodeForm
+        intro={`We send a code to ${email} only if it belongs to an account and was confirmed in the app.`}
+        help="No email, even in your spam folder? Then the address may never have been confirmed. Confirm it on a device where you are still signed in, or ask the school for a link that sets a new password."
+        resentMessage="If the address is confirmed, a new code is on its way."
+        submitLabel={submitLabel}
+        onCode={async (code) => onSigned(await verifyCode({ body: { email, code } }).unwrap())}
+        onResend={() => requestCode({ body: { email } }).unwrap()}
+        onChangeAddress={() => setEmail(undefined)}
+      />
+    );
+  }
+  return (
+    <Page footer={<SubmitButton label="Email me a code" submission={submission} />}>
+      <Text>{intro}</Text>
+      <EmailField control={form.control} name="email" onSubmit={submission.submit} />
+    </Page>
+  );
+}

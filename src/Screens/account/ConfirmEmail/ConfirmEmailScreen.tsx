@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Page } from '../../../components/ui/Page';
+import { MINUTE } from '../../../rules/time';
+import { useConfirmEmailMutation, useRequestConfirmationMutation } from '../../../store/accounts';
+import { useNow, useUser } from '../../../store/hooks';
+import { CODE_MINUTES } from '../../../types/accounts';
+import { CodeForm } from '../../../components/account/CodeForm';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { CheckAddress } from './CheckAddress';
+import { CorrectAddress } from './CorrectAddress';
+
+export function ConfirmEmailScreen() {
+  const navigator = useNavigator();
+  const user = useUser();
+  const now = useNow();
+  const [confirm] = useConfirmEmailMutation();
+  const [requestCode] = useRequestConfirmationMutation();
+  // A new account still has the code from signing up.
+  const [hasCode, setHasCode] = useState(
+    () => user !== null && now < Date.parse(user.createdAt) + CODE_MINUTES * MINUTE,
+  );
+  const [correcting, setCorrecting] = useState(false);
+  if (!user) return null;
+
+  if (user.emailConfirmedAt) {
+    return (
+      <Page footer={<Button label="Done" onPress={navigator.goBack} />}>
+        <Notice kind="success" message={`${user.email} is confirmed.`} />
+      </Page>
+    );
+  }
+  if (correcting) {
+    const corrected = (): void => {
+      setHasCode(true);
+      setCorrecting(false);
+    };
+    return (
+      <CorrectAddress
+        email={user.email}
+        onSaved={corrected}
+        onCancel={() => setCorrecting(false)}
+      />
+    );
+  }
+  if (!hasCode) {
+    return (
+      <CheckAddress
+        email={user.email}
+        onSent={() => setHasCode(true)}
+        onChangeAddress={() => setCorrecting(true)}
+      />
+    );
+  }
+  return (
+    <CodeForm
+      intro={`A code is on its way to ${user.email}.`}
+      help="No email? Check the address above, and look in your spam folder."
+      submitLabel="Confirm"
+      onCode={(code) => confirm({ body: { code } }).unwrap()}
+      onResend={() => requestCode().unwrap()}
+      onChangeAddress={() => setCorrecting(true)}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../../components/ui/Button';
+import { EmailField, PasswordField } from '../../../components/account/AccountFields';
+import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { useSubmit } from '../../../components/ui/form/useSubmit';
+import { Page } from '../../../components/ui/Page';
+import { Text } from '../../../components/ui/Text';
+import { useCorrectEmailMutation } from '../../../store/accounts';
+import { accountRoutes, type User } from '../../../types/accounts';
+
+interface Props {
+  email: string;
+  intro?: string;
+  submitLabel?: string;
+  onSaved: (user: User) => void;
+  onCancel: () => void;
+}
+
+export function CorrectAddress({
+  email,
+  intro = 'You will sign in with the new address from now on.',
+  submitLabel = 'Save and send a code',
+  onSaved,
+  onCancel,
+}: Props) {
+  const [correct] = useCorrectEmailMutation();
+  const form = useForm({
+    resolver: zodResolver(accountRoutes.changeEmail.body),
+    defaultValues: { email, password: '' },
+  });
+  const submission = useSubmit(form, (body) => correct({ body }).unwrap().then(onSaved));
+
+  return (
+    <Page footer={<SubmitButton label={submitLabel} submission={submission} />}>
+      <Text>{intro}</Text>
+      <EmailField control={form.control} name="email" onSubmit={() => form.setFocus('password')} />
+      <PasswordField control={form.control} name="password" onSubmit={submission.submit} />
+      <Button kind="quiet" label="Keep the address" onPress={onCancel} />
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { ChoiceField } from '../../../components/ui/form/Choices';
+import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { useSubmit } from '../../../components/ui/form/useSubmit';
+import { Notice } from '../../../components/ui/Notice';
+import { Page } from '../../../components/ui/Page';
+import { useRegisterMutation } from '../../../store/accounts';
+import { accountRoutes } from '../../../types/accounts';
+import { NewAccountFields } from '../../../components/account/NewAccountFields';
+import { PrivacyLink } from '../../../components/account/PrivacyLink';
+import { useBeginSignIn } from '../../../components/account/useBeginSignIn';
+
+const ROLES = [
+  { value: 'parent', label: 'Parent or guardian' },
+  { value: 'therapist', label: 'Therapist' },
+];
+
+export function CreateAccountScreen() {
+  const [register] = useRegisterMutation();
+  const begin = useBeginSignIn();
+  const form = useForm({
+    resolver: zodResolver(accountRoutes.register.body),
+    defaultValues: { role: 'parent' as const, displayName: '', email: '', password: '' },
+  });
+  const submission = useSubmit(form, (body) => begin(register({ body })));
+
+  return (
+    <Page footer={<SubmitButton label="Create account" submission={submission} />}>
+      <ChoiceField control={form.control} name="role" label="I am a" options={ROLES} />
+      {form.watch('role') === 'therapist' && (
+        <Notice message="The school reviews each therapist before families can book." />
+      )}
+      <NewAccountFields control={form.control} onSubmit={submission.submit} />
+      <PrivacyLink />
+    </Page>
+  );
+}

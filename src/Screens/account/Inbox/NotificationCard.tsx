@@ -1,0 +1,134 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MailX from 'lucide-react-native/icons/mail-x';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { Card } from '../../../components/ui/Card';
+import { LinkRow } from '../../../components/ui/LinkRow';
+import { Row, Stack } from '../../../components/ui/Stack';
+import { Tag, type TagLook } from '../../../components/ui/Tag';
+import { Text } from '../../../components/ui/Text';
+import { Tile } from '../../../components/ui/Tile';
+import { therapyName } from '../../../components/therapists/therapies';
+import { whenLabel } from '../../../components/ui/times';
+import { useUser } from '../../../store/hooks';
+import type { Notification, NotificationKind } from '../../../types/notifications';
+import {
+  screenOfKind,
+  useOpenNotification,
+} from '../../../components/notifications/useOpenNotification';
+
+type Look = Required<TagLook> & { detail?: string };
+
+const looks: Record<NotificationKind, Look> = {
+  session_booked: { label: 'Session booked', icon: CalendarCheck, tint: 'leaf' },
+  session_moved: { label: 'Session moved to a new time', icon: CalendarClock, tint: 'marigold' },
+  session_cancelled: { label: 'Session cancelled', icon: CalendarX, tint: 'coral' },
+  reminder_24h: { label: 'Session reminder', icon: Bell, tint: 'sky' },
+  reminder_15m: { label: '15-minute reminder', icon: AlarmClock, tint: 'sky' },
+  note_posted: { label: 'Session note ready', icon: NotebookPen, tint: 'lilac' },
+  note_corrected: { label: 'Session note corrected', icon: NotebookPen, tint: 'marigold' },
+  therapist_applied: { label: 'A therapist has applied', icon: UserRound, tint: 'sky' },
+  badge_needs_check: {
+    label: 'A badge needs checking again',
+    detail: 'The name or the qualifications have changed.',
+    icon: BadgeCheck,
+    tint: 'marigold',
+  },
+  therapist_approved: { label: 'Your profile is approved', icon: CircleCheck, tint: 'leaf' },
+  therapist_rejected: { label: 'Your profile was not approved', icon: CircleX, tint: 'coral' },
+  therapist_suspended: { label: 'Your account was suspended', icon: CirclePause, tint: 'coral' },
+  badge_given: { label: 'You were given the verified badge', icon: BadgeCheck, tint: 'leaf' },
+  badge_removed: { label: 'Your verified badge was removed', icon: BadgeCheck, tint: 'sand' },
+  booking_suspended: {
+    label: 'The school paused booking for you',
+    detail: 'Your coming sessions were cancelled. You can write to the school.',
+    icon: CirclePause,
+    tint: 'coral',
+  },
+  booking_restored: { label: 'You can book again', icon: CalendarCheck, tint: 'leaf' },
+  ticket_answered: { label: 'The school has replied', icon: MessagesSquare, tint: 'leaf' },
+  password_link_made: {
+    label: 'The school made a password link for you',
+    detail: 'If you did not ask for one, tell the school at once.',
+    icon: KeyRound,
+    tint: 'marigold',
+  },
+  address_freed: {
+    label: 'Your email address was removed',
+    detail:
+      'Someone else says that it is theirs. Nothing else has changed. Please give your own address.',
+    icon: MailX,
+    tint: 'marigold',
+  },
+  ticket_waiting: { label: 'A ticket needs a reply', icon: MessagesSquare, tint: 'marigold' },
+  deletion_requested: { label: 'Data deletion requested', icon: UserRoundX, tint: 'coral' },
+};
+
+/** For a kind that a newer server sends. */
+const otherLook: Look = { label: 'News from the school', icon: Bell, tint: 'sand' };
+
+interface Props {
+  notification: Notification;
+  isNew: boolean;
+  now: number;
+}
+
+export function NotificationCard({ notification, isNew, now }: Props) {
+  const open = useOpenNotification();
+  const isParent = useUser()?.role === 'parent';
+  const { kind, session, sessionAt, movedFrom, ticketId, therapist, at } = notification;
+  const { label, detail, icon, tint } = looks[kind] ?? otherLook;
+  const startAt = session?.startAt ?? sessionAt;
+  const picture = <Tile icon={icon} tint={tint} size={44} />;
+
+  const words = (
+    <>
+      <Row wrap gap="sm" style={{ rowGap: 0 }}>
+        <Text variant="strong">{label}</Text>
+        {isNew && <Tag label="New" tint="plum" />}
+      </Row>
+      {detail && <Text variant="small">{detail}</Text>}
+      {startAt && <Text>{whenLabel(startAt, now)}</Text>}
+      {movedFrom && <Text variant="small">Was: {whenLabel(movedFrom, now)}</Text>}
+      {therapist && <Text>{therapist.name}</Text>}
+      {session && (
+        <Text variant="small">
+          {therapyName(session.therapyType)}
+          {session.childName && ` for ${session.childName}`}
+          {isParent && ` with ${session.therapistName}`}
+        </Text>
+      )}
+      <Text variant="small" tone="muted">
+        Sent: {whenLabel(at, now)}
+      </Text>
+    </>
+  );
+
+  return (
+    <Card>
+      {session || ticketId || screenOfKind[kind] ? (
+        <LinkRow picture={picture} onPress={() => open(notification)}>
+          {words}
+        </LinkRow>
+      ) : (
+        <Row>
+          {picture}
+          <Stack grow gap="xs">
+            {words}
+          </Stack>
+        </Row>
+      )}
+    </Card>
+  );
+}

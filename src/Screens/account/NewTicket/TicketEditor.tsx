@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { TextField } from '../../../components/ui/form/TextField';
+import { useSubmit } from '../../../components/ui/form/useSubmit';
+import { Page } from '../../../components/ui/Page';
+import { useBookingQuery } from '../../../store/bookings';
+import { useNow } from '../../../store/hooks';
+import { newTicket, type NewTicket } from '../../../types/tickets';
+import { DraftStatus } from '../../../components/offline/DraftStatus';
+import { useDraft } from '../../../components/offline/useDraft';
+import { AboutSession } from '../../../components/tickets/AboutSession';
+import { NotForEmergencies } from '../../../components/tickets/NotForEmergencies';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+
+const titleOf = ({ subject }: NewTicket): string => subject.trim() || 'Message to the school';
+
+export function TicketEditor({ start }: { start: () => NewTicket }) {
+  const navigator = useNavigator();
+  const now = useNow();
+  const [initial] = useState(start);
+  const { id, bookingId } = initial;
+  const session = useBookingQuery(
+    bookingId ? { params: { id: bookingId } } : skipToken,
+  ).currentData;
+
+  const form = useForm({ resolver: zodResolver(newTicket), defaultValues: initial });
+  const send = useDraft(form, id, (values) => ({
+    id,
+    kind: 'ticket',
+    title: titleOf(values),
+    values,
+  }));
+  const submission = useSubmit(form, () => send(() => navigator.popTo('Support')));
+
+  // With the draft in the address, reloading the page brings the text back.
+  useEffect(() => navigator.setParams({ draftId: id }), [navigator, id]);
+
+  return (
+    <Page footer={<SubmitButton label="Send" submission={submission} />}>
+      <NotForEmergencies />
+      {session && <AboutSession session={session} now={now} />}
+      <TextField control={form.control} name="subject" label="Subject" />
+      <TextField
+        control={form.control}
+        name="body"
+        label="Message"
+        hint="The school's staff read this, and reply here in the app."
+        multiline
+      />
+      <DraftStatus id={id} onDiscard={navigator.goBack} />
+    </Page>
+  );
+}

@@ -1,0 +1,54 @@
+import { Card } from '../../../components/ui/Card';
+import { Fact } from '../../../components/ui/Fact';
+import { Loaded } from '../../../components/ui/Loaded';
+import { Page } from '../../../components/ui/Page';
+import { Section } from '../../../components/ui/Section';
+import { Text } from '../../../components/ui/Text';
+import { useSchoolQuery } from '../../../store/school';
+import type { Processor } from '../../../types/school';
+import { collected, deleting, processorWording, readers, type Topic } from './wording';
+
+export function PrivacyScreen() {
+  const school = useSchoolQuery();
+  return (
+    <Page>
+      <Text>
+        Your school runs this service, and uses your data only to provide therapy. Nothing is sold,
+        and nothing goes to advertisers or analytics companies.
+      </Text>
+      <TopicCard {...collected} />
+      <TopicCard {...readers} />
+      <Card>
+        <Section title="Who handles it for the school">
+          <Loaded query={school}>
+            {({ processors }) => <Processors processors={processors} />}
+          </Loaded>
+        </Section>
+      </Card>
+      <TopicCard {...deleting} />
+    </Page>
+  );
+}
+
+function TopicCard({ title, facts }: Topic) {
+  return (
+    <Card>
+      <Section title={title}>
+        {facts.map(([label, value]) => (
+          <Fact key={label} label={label} value={value} />
+        ))}
+      </Section>
+    </Card>
+  );
+}
+
+function Processors({ processors }: { processors: Processor[] }) {
+  if (processors.length === 0) {
+    return <Text>No outside service is set up. Your data stays on the school’s server.</Text>;
+  }
+  return processors.map(({ kind, host }) => {
+    const { name, receives } = processorWording[kind];
+    const label = host ? `${name}: ${host}` : name;
+    return <Fact key={label} label={label} value={receives} />;
+  });
+}

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../../components/ui/Button';
+import { Dialog } from '../../../components/ui/Dialog';
+import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { TextField } from '../../../components/ui/form/TextField';
+import { useSubmit } from '../../../components/ui/form/useSubmit';
+import { Notice } from '../../../components/ui/Notice';
+import { Stack } from '../../../components/ui/Stack';
+import { useChangeNameMutation } from '../../../store/accounts';
+import { accountRoutes } from '../../../types/accounts';
+
+interface Props {
+  name: string;
+  hasBadge: boolean;
+  onClose: () => void;
+}
+
+export function NameDialog({ name, hasBadge, onClose }: Props) {
+  const [change] = useChangeNameMutation();
+  const form = useForm({
+    resolver: zodResolver(accountRoutes.changeName.body),
+    defaultValues: { displayName: name },
+  });
+  const submission = useSubmit(form, (body) => change({ body }).unwrap().then(onClose));
+
+  return (
+    <Dialog title="Change your name" onClose={onClose}>
+      {hasBadge && (
+        <Notice
+          kind="warning"
+          message="Changing your name removes your verified badge until the school has checked it again."
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={submission.submit}
+      />
+      <Stack gap="sm">
+        <SubmitButton label="Save name" submission={submission} />
+        <Button kind="quiet" label="Cancel" onPress={onClose} />
+      </Stack>
+    </Dialog>
+  );
+}

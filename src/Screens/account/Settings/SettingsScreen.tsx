@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Card } from '../../../components/ui/Card';
+import { LinkRow } from '../../../components/ui/LinkRow';
+import { Page } from '../../../components/ui/Page';
+import { Row, Stack } from '../../../components/ui/Stack';
+import { Text } from '../../../components/ui/Text';
+import { Tile } from '../../../components/ui/Tile';
+import { useUser } from '../../../store/hooks';
+import { useMyProfileQuery } from '../../../store/therapists';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useNeedsConfirming } from '../../../components/account/useNeedsConfirming';
+import { DataDeletion } from './DataDeletion';
+import { NameDialog } from './NameDialog';
+import { NotificationPreferences } from './NotificationPreferences';
+import { SignOutButton } from './SignOutButton';
+
+export function SettingsScreen() {
+  const { navigate } = useNavigator();
+  const user = useUser();
+  const needsConfirming = useNeedsConfirming();
+  const [renaming, setRenaming] = useState(false);
+  const profile = useMyProfileQuery(user?.role === 'therapist' ? undefined : skipToken).currentData;
+  if (!user) return null;
+
+  return (
+    <Page>
+      <Card>
+        <Row>
+          <Avatar name={user.displayName} photoUrl={profile?.photoUrl} />
+          <Stack grow style={{ gap: 0 }}>
+            <Text variant="heading">{user.displayName}</Text>
+            <Text tone="muted">{user.email}</Text>
+          </Stack>
+        </Row>
+        {needsConfirming && (
+          <Entry
+            icon={Mail}
+            label="Confirm your email address"
+            onPress={() => navigate('ConfirmEmail')}
+          />
+        )}
+        {user.role === 'therapist' && (
+          <Entry
+            icon={UserRound}
+            label="Your profile"
+            onPress={() => navigate('TherapistProfile')}
+          />
+        )}
+        <Entry icon={Pencil} label="Change name" onPress={() => setRenaming(true)} />
+        {!needsConfirming && (
+          <Entry icon={Mail} label="Change email address" onPress={() => navigate('ChangeEmail')} />
+        )}
+        <Entry icon={KeyRound} label="Change password" onPress={() => navigate('ChangePassword')} />
+      </Card>
+      <NotificationPreferences />
+      <Card>
+        {user.role !== 'admin' && (
+          <Entry icon={CircleQuestionMark} label="Support" onPress={() => navigate('Support')} />
+        )}
+        <Entry icon={ShieldCheck} label="Privacy" onPress={() => navigate('Privacy')} />
+      </Card>
+      <SignOutButton />
+      <DataDeletion user={user} />
+      {renaming && (
+        <NameDialog
+          name={user.displayName}
+          hasBadge={Boolean(profile?.verified)}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+function Entry({ icon, label, onPress }: { icon: LucideIcon; label: string; onPress: () => void }) {
+  return (
+    <LinkRow picture={<Tile icon={icon} tint="sand" size={40} />} onPress={onPress}>
+      <Text variant="strong">{label}</Text>
+    </LinkRow>
+  );
+}

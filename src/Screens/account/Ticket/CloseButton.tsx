@@ -1,0 +1,33 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Stack } from '../../../components/ui/Stack';
+import { useCloseTicketMutation } from '../../../store/tickets';
+import type { SupportTicket } from '../../../types/tickets';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+
+/** It asks nothing first, since a reply undoes it. */
+export function CloseButton({ ticket: { id, revision } }: { ticket: SupportTicket }) {
+  const offline = useOfflineReason('close it');
+  const [close, { error, isLoading }] = useCloseTicketMutation();
+  return (
+    <Stack gap="sm">
+      <Button
+        kind="quiet"
+        icon={CircleCheck}
+        label="Close ticket"
+        busy={isLoading}
+        disabledReason={offline}
+        onPress={() => close({ params: { id }, body: { baseRevision: revision } })}
+      />
+      <Notice
+        kind="error"
+        message={
+          error?.code === 'stale'
+            ? 'Not closed, because there is a new message. Please read it first.'
+            : error?.message
+        }
+      />
+    </Stack>
+  );
+}

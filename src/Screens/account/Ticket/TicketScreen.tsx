@@ -1,0 +1,72 @@
+import { Pending, shownData } from '../../../components/ui/Loaded';
+import { Page } from '../../../components/ui/Page';
+import { Row, Stack } from '../../../components/ui/Stack';
+import { Text } from '../../../components/ui/Text';
+import { canCancel } from '../../../rules/sessions';
+import { useNow, useUser } from '../../../store/hooks';
+import { replyDraftId } from '../../../store/offline/replyDraftId';
+import { useTicketQuery } from '../../../store/tickets';
+import type { ScreenProps } from '../../../types/navigation';
+import type { SupportTicket, TicketStatus } from '../../../types/tickets';
+import { useStoredDraft } from '../../../components/offline/useDraft';
+import { OutcomeButton } from '../../../components/outcomes/OutcomeButton';
+import { StaffCancelButton } from '../../../components/sessions/StaffCancelButton';
+import { AboutSession } from '../../../components/tickets/AboutSession';
+import { TicketStatusTag } from '../../../components/tickets/TicketStatusTag';
+import { useFresh } from '../../../components/requests/useFresh';
+import { CloseButton } from './CloseButton';
+import { Conversation } from './Conversation';
+import { Reply } from './Reply';
+
+const meanings: Record<TicketStatus, string> = {
+  open: 'We will tell you when the school replies.',
+  answered: 'Reply if you need more help.',
+  closed: 'A reply opens it again.',
+};
+
+function Story({ ticket, isStaff }: { ticket: SupportTicket; isStaff: boolean }) {
+  const now = useNow();
+  const { subject, status, session, userName, userRole, userEmail } = ticket;
+  return (
+    <>
+      <Stack gap="sm">
+        <Text variant="heading">{subject}</Text>
+        <Row wrap gap="sm">
+          <TicketStatusTag status={status} />
+          <Text variant="small" tone="muted" selectable>
+            {isStaff ? `${userName}, ${userRole} · ${userEmail}` : meanings[status]}
+          </Text>
+        </Row>
+      </Stack>
+      {session && (
+        <AboutSession session={session} now={now}>
+          {isStaff && canCancel(session, 'admin', now).allowed && (
+            <StaffCancelButton session={session} now={now} />
+          )}
+          {isStaff && <OutcomeButton session={session} now={now} />}
+        </AboutSession>
+      )}
+      <Conversation ticket={ticket} now={now} />
+    </>
+  );
+}
+
+export function TicketScreen({ route }: ScreenProps<'Ticket'>) {
+  const { id } = route.params;
+  const isStaff = useUser()?.role === 'admin';
+  const query = useFresh(useTicketQuery({ params: { id } }));
+  const ticket = shownData(query);
+  const draft = useStoredDraft(replyDraftId(id));
+  // A draft stays within reach when its ticket cannot be loaded.
+  const title = ticket ? `Reply: ${ticket.subject}` : draft?.title;
+
+  return (
+    <Page key={id}>
+      {ticket ? <Story ticket={ticket} isStaff={isStaff} /> : <Pending query={query} />}
+      <Stack gap="sm">
+        {title && <Reply ticketId={id} title={title} />}
+        {ticket && ticket.status !== 'closed' && <CloseButton ticket={ticket} />}
+      </Stack>
+    </Page>
+  );
+}

@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../../components/ui/Button';
+import { EmailField, PasswordField } from '../../../components/account/AccountFields';
+import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { useSubmit } from '../../../components/ui/form/useSubmit';
+import { Notice } from '../../../components/ui/Notice';
+import { Stack } from '../../../components/ui/Stack';
+import { useLoginMutation } from '../../../store/accounts';
+import { emailTyped } from '../../../store/authSlice';
+import { useAppDispatch } from '../../../store/hooks';
+import { useSchoolQuery } from '../../../store/school';
+import { accountRoutes } from '../../../types/accounts';
+import { KeepSignedIn } from '../../../components/account/KeepSignedIn';
+import { useBeginSignIn } from '../../../components/account/useBeginSignIn';
+import { useFresh } from '../../../components/requests/useFresh';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+
+export function PasswordSignIn() {
+  const navigator = useNavigator();
+  const dispatch = useAppDispatch();
+  const hasMail = useFresh(useSchoolQuery()).data?.email;
+  const [login] = useLoginMutation();
+  const begin = useBeginSignIn();
+  const [forgotten, setForgotten] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(accountRoutes.login.body),
+    defaultValues: { email: '', password: '' },
+  });
+  const submission = useSubmit(form, (body) => begin(login({ body })));
+
+  function open(screen: 'CodeSignIn' | 'ForgotPassword'): void {
+    dispatch(emailTyped(form.getValues('email')));
+    navigator.navigate(screen);
+  }
+
+  return (
+    <Stack gap="lg">
+      <EmailField control={form.control} name="email" onSubmit={() => form.setFocus('password')} />
+      <PasswordField control={form.control} name="password" onSubmit={submission.submit} />
+      <Stack gap="xs">
+        <KeepSignedIn />
+        <SubmitButton label="Sign in" submission={submission} />
+        {hasMail && (
+          <Button
+            kind="quiet"
+            label="Sign in with an email code"
+            onPress={() => open('CodeSignIn')}
+          />
+        )}
+        <Button
+          kind="quiet"
+          label="Forgot password"
+          onPress={() => (hasMail ? open('ForgotPassword') : setForgotten(true))}
+        />
+        {forgotten && !hasMail && (
+          <Notice message="Ask the school for a link to set a new password." />
+        )}
+      </Stack>
+    </Stack>
+  );
+}

@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
+import { Card } from '../../../components/ui/Card';
+import { ChoiceField } from '../../../components/ui/form/Choices';
+import { DateField } from '../../../components/ui/form/DateField';
+import { LinesField } from '../../../components/ui/form/LinesField';
+import { RewordingField } from '../../../components/ui/form/RewordingField';
+import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { TextField } from '../../../components/ui/form/TextField';
+import { useRevisedForm } from '../../../components/ui/form/useRevisedForm';
+import { Page } from '../../../components/ui/Page';
+import { useToast } from '../../../components/ui/ToastProvider';
+import { isUnanswered } from '../../../rules/failures';
+import { useAddChildMutation, useEditChildMutation } from '../../../store/children';
+import { useAsk, useNow } from '../../../store/hooks';
+import { childRoutes, MAX_ACTIVE_GOALS, type Child } from '../../../types/children';
+import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../../../components/files/PhotoField';
+import { useLeaveGuard } from '../../../components/navigation/useLeaveGuard';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import {
+  childForm,
+  childShape,
+  COMMON_CONDITIONS,
+  isReworded,
+  newChild,
+  revisedChild,
+} from './childForm';
+import { DeleteProfile } from './DeleteProfile';
+
+const MAY_BE_ADDED =
+  'Your last save got no answer, so the child may have been added. Look under Children before you add them again.';
+
+export function ChildProfileForm(props: { child?: Child }) {
+  const navigator = useNavigator();
+  const toast = useToast();
+  const ask = useAsk();
+  const [add, addition] = useAddChildMutation();
+  const [edit] = useEditChildMutation();
+  const [blank] = useState(() => ({ id: uuid(), ...newChild() }));
+  // A new child is already stored if only the photo has failed.
+  const child = props.child ?? addition.data;
+  const params = { id: child?.id ?? blank.id };
+  const photo = usePhotoChoice(child?.photoUrl);
+
+  const { form, submission, adopt, changes } = useRevisedForm({
+    schema: childForm(child, useNow()),
+    shape: childShape,
+    latest: child ? revisedChild(child) : blank,
+    fetchLatest: () => ask(childRoutes.child, { params }).then(revisedChild),
+    async save(profile, baseRevision): Promise<void> {
+      const saving = child
+        ? edit({ params, body: { ...profile, baseRevision } })
+        : add({ body: { ...profile, ...params } });
+      const saved = await saving.unwrap();
+      adopt(revisedChild(saved));
+      await photo.save(saved.id);
+      toast('Profile saved.');
+      leave(navigator.goBack);
+    },
+  });
+  const { control, formState } = form;
+  const lost = formState.isDirty ? undefined : PHOTO_UNSAVED;
+  const leave = useLeaveGuard(
+    formState.isDirty || photo.isDirty,
+    isUnanswered(addition.error) ? MAY_BE_ADDED : lost,
+  );
+  const [name, goals] = useWatch({ control, name: ['name', 'goals'] });
+
+  const conditions = [...new Set([...COMMON_CONDITIONS, ...(child?.conditions ?? [])])];
+
+  return (
+    <Page footer={<SubmitButton label="Save" submission={submission} />}>
+      {changes}
+      <TextField control={control} name="name" label="Child's name" autoCapitalize="words" />
+      <PhotoField
+        choice={photo}
+        name={name}
+        hint="Only you and your child's therapists see this photo."
+      />
+      <DateField
+        control={control}
+        name="dateOfBirth"
+        label="Date of birth"
+        hint="For example, 27 3 2020."
+      />
+      <ChoiceField
+        control={control}
+        name="conditions"
+        label="Conditions"
+        hint="Optional. Choose any that apply."
+        options={conditions.map((value) => ({ value, label: value }))}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label="Other conditions and notes"
+        hint="Optional. Anything a therapist should know, such as what calms or upsets your child."
+        multiline
+      />
+      <LinesField
+        control={control}
+        name="goals"
+        label="Goals"
+        hint='Optional. Therapists score each from 0 to 10. For example, "Ask for help with words".'
+        noun="goal"
+        max={MAX_ACTIVE_GOALS}
+        long
+        renderBelow={(index) =>
+          goals[index] &&
+          isReworded(child, goals[index]) && (
+            <Card>
+              <RewordingField control={control} name={`goals.${index}.rewording`} />
+            </Card>
+          )
+        }
+      />
+      {child && <DeleteProfile child={child} onDeleted={() => leave(navigator.goBack)} />}
+    </Page>
+  );
+}

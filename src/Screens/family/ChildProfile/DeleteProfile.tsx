@@ -1,0 +1,56 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { Button } from '../../../components/ui/Button';
+import { useConfirm } from '../../../components/ui/ConfirmProvider';
+import { Notice } from '../../../components/ui/Notice';
+import { useToast } from '../../../components/ui/ToastProvider';
+import { useDeleteChildMutation } from '../../../store/children';
+import type { Child } from '../../../types/children';
+import { DELETION_DAYS } from '../../../types/deletion';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+
+export function DeleteProfile({
+  child: { id, name },
+  onDeleted,
+}: {
+  child: Child;
+  onDeleted: () => void;
+}) {
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  const offline = useOfflineReason('delete it');
+  const [remove, { error, isLoading }] = useDeleteChildMutation();
+
+  async function askAndDelete(): Promise<void> {
+    const sure = await confirm({
+      title: `Delete ${name}'s profile?`,
+      message: [
+        `${name} leaves your app at once. All coming sessions are cancelled, even those in the next 24 hours, and the therapists are told.`,
+        `If ${name} has never had a session, everything is erased now, for good.`,
+        `Otherwise the school erases the goals, scores, notes and files within ${DELETION_DAYS} days. Until it does, you can undo this under Children, and therapists keep only the notes that they wrote.`,
+      ].join('\n\n'),
+      yes: 'Delete profile',
+      no: 'Keep it',
+    });
+    if (!sure) return;
+    // After a lost reply, the profile is already gone.
+    const failure = (await remove({ params: { id } })).error;
+    if (failure && failure.code !== 'not_found') return;
+    toast('Profile deleted.');
+    onDeleted();
+  }
+
+  return (
+    <>
+      <Notice kind="error" message={error?.message} />
+      <Button
+        kind="danger"
+        icon={Trash}
+        label="Delete this profile"
+        busy={isLoading}
+        disabledReason={offline}
+        onPress={askAndDelete}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { LinkRow } from '../../../components/ui/LinkRow';
+import { List } from '../../../components/ui/List';
+import { Text } from '../../../components/ui/Text';
+import { counted } from '../../../components/ui/counted';
+import { ageLabel } from '../../../components/ui/times';
+import { useChildrenQuery } from '../../../store/children';
+import { useNow } from '../../../store/hooks';
+import { FilesLink } from '../../../components/files/FilesLink';
+import { UploadSummary } from '../../../components/files/UploadSummary';
+import { useFresh } from '../../../components/requests/useFresh';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { DeletedChildren } from './DeletedChildren';
+
+export function ChildrenTab() {
+  const navigator = useNavigator();
+  const now = useNow();
+
+  return (
+    <List
+      query={useFresh(useChildrenQuery())}
+      items={(data) => data.items}
+      keyOf={(child) => child.id}
+      renderItem={(child) => (
+        <Card
+          actions={
+            <FilesLink
+              childId={child.id}
+              label="Files"
+              accessibilityLabel={`Files for ${child.name}`}
+            />
+          }
+        >
+          <LinkRow
+            picture={<Avatar name={child.name} photoUrl={child.photoUrl} />}
+            onPress={() => navigator.navigate('EditChild', { id: child.id })}
+          >
+            <Text variant="heading">{child.name}</Text>
+            <Text tone="muted">
+              {ageLabel(child.dateOfBirth, now)} ·{' '}
+              {counted(child.goals.filter((goal) => goal.active).length, 'goal')}
+            </Text>
+          </LinkRow>
+          <UploadSummary childId={child.id} />
+        </Card>
+      )}
+      empty={
+        <EmptyState
+          icon={Sprout}
+          tint="leaf"
+          title="Tell us about your child"
+          message="A name and a date of birth are enough to start."
+        />
+      }
+      after={<DeletedChildren />}
+      footer={
+        <Button icon={Plus} label="Add a child" onPress={() => navigator.navigate('AddChild')} />
+      }
+    />
+  );
+}

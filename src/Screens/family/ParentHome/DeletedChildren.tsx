@@ -1,0 +1,50 @@
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
+import { Text } from '../../../components/ui/Text';
+import { useToast } from '../../../components/ui/ToastProvider';
+import { dueDateLabel } from '../../../components/account/deletionWording';
+import { useMyChildDeletionsQuery, useUndoChildDeletionMutation } from '../../../store/deletion';
+import { useNow } from '../../../store/hooks';
+import type { ChildDeletion } from '../../../types/deletion';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+import { useFresh } from '../../../components/requests/useFresh';
+
+function Deleted({ deletion: { id, name, deletionRequestedAt } }: { deletion: ChildDeletion }) {
+  const now = useNow();
+  const toast = useToast();
+  const offline = useOfflineReason('undo it');
+  const [undo, { error, isLoading }] = useUndoChildDeletionMutation();
+
+  async function bringBack(): Promise<void> {
+    if (!(await undo({ params: { id } })).error)
+      toast(`${name}'s profile is back. Cancelled sessions stay cancelled.`);
+  }
+
+  return (
+    <Card
+      actions={
+        <Button
+          kind="secondary"
+          label="Undo deletion"
+          accessibilityLabel={`Undo deletion of ${name}`}
+          busy={isLoading}
+          disabledReason={offline}
+          onPress={bringBack}
+        />
+      }
+    >
+      <Text tone="muted">
+        The school will erase {name}'s record by {dueDateLabel(deletionRequestedAt, now)}. You can
+        undo this until it does.
+      </Text>
+      <Notice kind="error" message={error?.message} />
+    </Card>
+  );
+}
+
+/** The children whose deletion still waits for the school. */
+export function DeletedChildren() {
+  const deletions = useFresh(useMyChildDeletionsQuery()).currentData?.items ?? [];
+  return deletions.map((deletion) => <Deleted key={deletion.id} deletion={deletion} />);
+}

@@ -1,0 +1,104 @@
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { allItems, List } from '../../../components/ui/List';
+import { useNarrow } from '../../../components/ui/theme';
+import { localDate } from '../../../components/ui/times';
+import { canJoin, isOver, isSettled } from '../../../rules/sessions';
+import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../../store/bookings';
+import { useChildrenQuery } from '../../../store/children';
+import { useNow, useUser } from '../../../store/hooks';
+import type { Booking } from '../../../types/bookings';
+import { BookAgainButton } from '../../../components/sessions/BookAgainButton';
+import { JoinButton } from '../../../components/sessions/JoinButton';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+import { childAndTherapistKey } from '../../../components/sessions/childAndTherapistKey';
+import { PastSessionsLink } from '../../../components/sessions/PastSessionsLink';
+import { SessionCard } from '../../../components/sessions/SessionCard';
+import { useFresh } from '../../../components/requests/useFresh';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { BookAgainList } from './BookAgainList';
+import { useUnbooked } from './useUnbooked';
+
+export function UpcomingTab() {
+  const navigator = useNavigator();
+  const now = useNow();
+  const narrow = useNarrow();
+  const offline = useOfflineReason('book');
+  const user = useUser();
+  const bookings = useFresh(useBookingsInfiniteQuery(CURRENT_SESSIONS));
+
+  // A session that someone else cancelled stays in view, or the family would wait for it.
+  const upcoming = allItems(bookings.currentData ?? { pages: [] }).filter(
+    (booking) => !isOver(booking, now) && booking.cancelledBy !== user?.id,
+  );
+  const unbooked = useUnbooked(upcoming, now);
+  const joinable = upcoming.some((booking) => canJoin(booking, now).allowed);
+  const next = upcoming.find((booking) => !isSettled(booking));
+
+  // An inactive Join on every card would leave room for only two sessions on a screen.
+  function actionOf(booking: Booking) {
+    if (booking.status === 'cancelled') {
+      const rebooked = upcoming.some(
+        (other) =>
+          !isSettled(other) && childAndTherapistKey(other) === childAndTherapistKey(booking),
+      );
+      return !rebooked && <BookAgainButton booking={booking} />;
+    }
+    const near = booking === next || localDate(booking.startAt) === localDate(now);
+    return (near || canJoin(booking, now).allowed) && <JoinButton booking={booking} now={now} />;
+  }
+
+  return (
+    <List
+      query={bookings}
+      items={() => upcoming}
+      keyOf={(booking) => booking.id}
+      renderItem={(booking) => (
+        <SessionCard booking={booking} now={now} action={actionOf(booking)} />
+      )}
+      empty={unbooked.length ? <></> : <NoSessions />}
+      after={
+        <>
+          <BookAgainList sessions={unbooked} />
+          <PastSessionsLink />
+        </>
+      }
+      // Disabled and with its reason, it would take the room of the saved sessions.
+      footer={
+        !(offline && narrow) && (
+          <Button
+            kind={joinable || unbooked.length ? 'secondary' : 'primary'}
+            icon={Search}
+            label="Find a therapist"
+            disabledReason={offline}
+            onPress={() => navigator.navigate('FindTherapist')}
+          />
+        )
+      }
+    />
+  );
+}
+
+function NoSessions() {
+  const navigator = useNavigator();
+  const isNew = useChildrenQuery().currentData?.items.length === 0;
+  return (
+    <EmptyState
+      icon={CalendarHeart}
+      title="No sessions yet"
+      message={`${isNew ? 'First tell us about your child. Then choose' : 'Choose'} a therapist and a time that suits you. You join by video, from home.`}
+    >
+      {isNew && (
+        <Button
+          kind="secondary"
+          icon={Plus}
+          label="Add your child"
+          onPress={() => navigator.navigate('AddChild')}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,151 @@
+import { useState } from 'react';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Choices } from '../../../components/ui/form/Choices';
+import { Field } from '../../../components/ui/form/Field';
+import { Select } from '../../../components/ui/form/Select';
+import { Loaded } from '../../../components/ui/Loaded';
+import { Notice } from '../../../components/ui/Notice';
+import { Page } from '../../../components/ui/Page';
+import { Section } from '../../../components/ui/Section';
+import { SlotPicker } from '../../../components/sessions/SlotPicker';
+import { Row, Stack } from '../../../components/ui/Stack';
+import { Text } from '../../../components/ui/Text';
+import { useShort } from '../../../components/ui/theme';
+import { TherapistFacts } from '../../../components/therapists/TherapistFacts';
+import { TherapistSummary } from '../../../components/therapists/TherapistSummary';
+import { therapyOptions } from '../../../components/therapists/therapies';
+import { deviceZone, otherZoneLabel, whenLabel, zoneLabel } from '../../../components/ui/times';
+import { isShortNotice } from '../../../rules/sessions';
+import { useMeQuery } from '../../../store/accounts';
+import { useNow } from '../../../store/hooks';
+import { useSlotsQuery } from '../../../store/therapists';
+import { BOOKING_SUSPENDED, type Booking } from '../../../types/bookings';
+import type { Child } from '../../../types/children';
+import type { TherapistProfile, TherapyType } from '../../../types/therapists';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+import { useChosenSlot } from '../../../components/sessions/useChosenSlot';
+import { useFresh } from '../../../components/requests/useFresh';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useBook } from './useBook';
+import { useUsualTime } from './useUsualTime';
+
+const NOBODY = { value: '', label: 'Choose a child' };
+
+interface Props {
+  therapist: TherapistProfile;
+  family: Child[];
+
+  wantedTherapy: TherapyType | undefined;
+  /** The session to repeat. */
+  last: Booking | undefined;
+}
+
+export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
+  const navigator = useNavigator();
+  const short = useShort();
+  const now = useNow();
+  const offline = useOfflineReason('book');
+  const isSuspended = Boolean(useMeQuery().data?.suspendedAt);
+  const [childId, setChildId] = useState(last?.childId);
+  const [chosenTherapy, setChosenTherapy] = useState(wantedTherapy);
+  const { therapyTypes, displayName, userId } = therapist;
+  // Between siblings there is no safe guess.
+  const child = family.length === 1 ? family[0] : family.find(({ id }) => id === childId);
+
+  const query = useFresh(useSlotsQuery({ params: { id: userId }, query: { childId: child?.id } }));
+  // The last child's times stay in view while the next one's are fetched.
+  const slots = { ...query, currentData: query.data };
+  const open = query.data?.items;
+  const usual = useUsualTime(last, slots.isFetching ? undefined : open);
+  const chosen = useChosenSlot(open, usual?.startAt);
+  const { startAt, choose } = chosen;
+  const book = useBook(chosen);
+  const therapyType = therapyTypes.find((type) => type === chosenTherapy) ?? therapyTypes[0];
+  const zonesDiffer = otherZoneLabel(now, therapist.timezone);
+
+  const missing = !child ? 'Choose who it is for' : !startAt ? 'Choose a time first' : undefined;
+
+  const action = family.length ? (
+    <>
+      <Notice kind="error" message={chosen.problem} />
+      <Notice kind="warning" message={chosen.doubt} />
+      {startAt && isShortNotice(startAt, now) && (
+        <Notice kind="warning" message="This is under 24 hours away, so it cannot be cancelled." />
+      )}
+      {startAt && child && (
+        <Text variant="small" tone="muted">
+          {displayName} will see {child.name}'s profile, goals and notes until 90 days after your
+          last session.
+        </Text>
+      )}
+      <Button
+        label={startAt ? `Confirm ${whenLabel(startAt, now)}` : 'Confirm'}
+        busy={chosen.busy}
+        disabledReason={
+          isSuspended ? BOOKING_SUSPENDED : chosen.busy ? undefined : (offline ?? missing)
+        }
+        onPress={() =>
+          child &&
+          startAt &&
+          therapyType &&
+          book({ childId: child.id, therapistId: userId, therapyType, startAt })
+        }
+      />
+    </>
+  ) : (
+    <Button label="Add your child to book" onPress={() => navigator.navigate('AddChild')} />
+  );
+
+  // On a short screen Confirm ends the page, so nothing may come between it and the times.
+  const about = (
+    <Card>
+      <TherapistFacts therapist={therapist} />
+    </Card>
+  );
+
+  return (
+    <Page footer={action}>
+      <Row>
+        <Avatar name={displayName} photoUrl={therapist.photoUrl} size={short ? 48 : 72} />
+        <Stack grow style={{ gap: 2 }}>
+          <TherapistSummary therapist={therapist} />
+        </Stack>
+      </Row>
+      {short && !last && about}
+      {usual && startAt === usual.startAt && (
+        <Notice kind={usual.exact ? 'info' : 'warning'} message={usual.message} />
+      )}
+      {family.length > 1 && (
+        <Field label="Who is it for?">
+          <Select
+            label="Who is it for?"
+            options={[NOBODY, ...family.map(({ id, name }) => ({ value: id, label: name }))]}
+            value={child?.id ?? NOBODY.value}
+            onChange={setChildId}
+          />
+        </Field>
+      )}
+      {therapyTypes.length > 1 && (
+        <Field label="Which therapy?">
+          <Choices
+            label="Which therapy?"
+            options={therapyOptions.filter(({ value }) => therapyTypes.includes(value))}
+            selected={therapyType ? [therapyType] : []}
+            onPress={setChosenTherapy}
+          />
+        </Field>
+      )}
+      <Section
+        title="Choose a time"
+        hint={`${therapist.sessionMinutes} minutes, by video.${zonesDiffer ? ` Shown in ${zoneLabel(deviceZone())}.` : ''}`}
+      >
+        <Loaded query={slots}>
+          {({ items }) => <SlotPicker slots={items} now={now} value={startAt} onChange={choose} />}
+        </Loaded>
+      </Section>
+      {!short && about}
+    </Page>
+  );
+}

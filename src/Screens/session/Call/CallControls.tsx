@@ -1,0 +1,88 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import Video from 'lucide-react-native/icons/video';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../../components/ui/Icon';
+import { useCrowdedScale } from '../../../components/ui/Pinned';
+import { Row } from '../../../components/ui/Stack';
+import { Text } from '../../../components/ui/Text';
+import { leaf, makeStyles, pressed, space, useColors } from '../../../components/ui/theme';
+import type { Device, Sending } from '../../../types/calls';
+
+interface Props extends Sending {
+  onSetDevice(device: Device, on: boolean): void;
+  /** Absent where there is only one camera. */
+  onFlip?(): void;
+  onHangUp(): void;
+}
+
+export function CallControls({ microphone, camera, onSetDevice, onFlip, onHangUp }: Props) {
+  return (
+    <Row gap="xs" style={useStyles().bar}>
+      <Control
+        label={microphone ? 'Mute' : 'Unmute'}
+        icon={microphone ? Mic : MicOff}
+        look={microphone ? 'on' : 'off'}
+        onPress={() => onSetDevice('microphone', !microphone)}
+      />
+      <Control
+        label={camera ? 'Stop camera' : 'Start camera'}
+        icon={camera ? Video : VideoOff}
+        look={camera ? 'on' : 'off'}
+        onPress={() => onSetDevice('camera', !camera)}
+      />
+      {onFlip && (
+        <Control
+          label="Flip camera"
+          icon={SwitchCamera}
+          look="on"
+          disabled={!camera}
+          onPress={onFlip}
+        />
+      )}
+      <Control label="Hang up" icon={PhoneOff} look="danger" onPress={onHangUp} />
+    </Row>
+  );
+}
+
+interface ControlProps {
+  label: string;
+  icon: LucideIcon;
+  look: 'on' | 'off' | 'danger';
+  disabled?: boolean;
+  onPress(): void;
+}
+
+function Control({ label, icon, look, disabled, onPress }: ControlProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={(state) => [styles.control, state.pressed && pressed, disabled && styles.disabled]}
+    >
+      <View style={[styles.face, styles[look]]}>
+        <Icon icon={icon} size={26} color={look === 'on' ? colors.ink : colors.onAccent} />
+      </View>
+      <Text variant="label" maxFontSizeMultiplier={useCrowdedScale()} centered>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { justifyContent: 'center', alignItems: 'flex-start', paddingVertical: space.xs },
+  control: { flex: 1, maxWidth: 120, alignItems: 'center', gap: space.xs },
+  face: { ...leaf, width: 72, height: 56, alignItems: 'center', justifyContent: 'center' },
+  disabled: { opacity: 0.4 },
+  on: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.edge },
+  off: { backgroundColor: colors.ink },
+  danger: { backgroundColor: colors.danger },
+}));

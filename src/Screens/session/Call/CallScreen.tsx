@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { Button } from '../../../components/ui/Button';
+import { video } from '../../../services/video/video';
+import { useCallProviderQuery, useJoinMutation } from '../../../store/calls';
+import { useUser } from '../../../store/hooks';
+import type { ScreenProps } from '../../../types/navigation';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { CallMessage } from './CallMessage';
+import { JoinAndHoldCall } from './JoinAndHoldCall';
+import { HandOff } from './HandOff';
+import { CANNOT_JOIN, JOINING } from './wording';
+
+export function CallScreen({ route }: ScreenProps<'Call'>) {
+  const { id } = route.params;
+  const navigator = useNavigator();
+  const isTherapist = useUser()?.role === 'therapist';
+  const [requestJoin] = useJoinMutation();
+  const join = useCallback(() => requestJoin({ params: { id } }).unwrap(), [requestJoin, id]);
+  const { openInBrowser } = video;
+  const school = useCallProviderQuery(undefined, { skip: !openInBrowser });
+
+  // A screen that is covered or sliding away stays mounted, and must not stay on the air.
+  if (!useIsFocused()) return null;
+
+  const goBack = () => (navigator.canGoBack() ? navigator.goBack() : navigator.replace('Home'));
+  const writeNote = () => navigator.replace('WriteNote', { id });
+  const back = <Button kind="quiet" label="Back" onPress={goBack} />;
+
+  if (!openInBrowser || school.data?.provider === 'zego') {
+    return (
+      <JoinAndHoldCall
+        key={id}
+        join={join}
+        onHangUp={isTherapist ? writeNote : goBack}
+        exit={back}
+      />
+    );
+  }
+  if (school.data) {
+    return (
+      <HandOff key={id} bookingId={id} openInBrowser={openInBrowser}>
+        {isTherapist && <Button kind="secondary" label="Write note" onPress={writeNote} />}
+        {back}
+      </HandOff>
+    );
+  }
+  if (!school.error) return <CallMessage {...JOINING}>{back}</CallMessage>;
+  return (
+    <CallMessage title={CANNOT_JOIN} detail={school.error.message ?? ''}>
+      <Button label="Try again" busy={school.isFetching} onPress={school.refetch} />
+      {back}
+    </CallMessage>
+  );
+}

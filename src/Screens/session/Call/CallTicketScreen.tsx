@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { callMemory } from '../../../services/video/callMemory';
+import { watchTickets } from '../../../services/video/watchTickets';
+import { useJoinAgainMutation, useJoinWithTicketMutation } from '../../../store/calls';
+import { CallMessage } from './CallMessage';
+import { JoinAndHoldCall } from './JoinAndHoldCall';
+
+/** Where the phone app's Join lands in the browser. The ticket stands in for a sign-in. */
+export function CallTicketScreen() {
+  const [ticket, setTicket] = useState<string | null>();
+  const [redeem] = useJoinWithTicketMutation();
+  const [rejoin] = useJoinAgainMutation();
+  const [tokenBeforeReload] = useState(callMemory.token);
+  const isFocused = useIsFocused();
+
+  useEffect(() => watchTickets(setTicket), []);
+
+  // A ticket works once, so every later join shows the token that it was traded for.
+  const join = useMemo(() => {
+    let token = ticket ? undefined : tokenBeforeReload;
+    return async () => {
+      const request = token
+        ? rejoin({ body: { token } })
+        : redeem({ body: { ticket: ticket ?? '' } });
+      const access = await request.unwrap();
+      token = access.token;
+      callMemory.keepToken(token);
+      return access;
+    };
+  }, [redeem, rejoin, ticket, tokenBeforeReload]);
+
+  if (ticket === undefined || !isFocused) return null;
+  if (ticket || tokenBeforeReload) {
+    return (
+      <JoinAndHoldCall key={ticket} join={join} onHangUp={() => callMemory.keepToken(undefined)} />
+    );
+  }
+  return (
+    <CallMessage
+      title="Open the call from the app"
+      detail="A link to a call works only once. Go back to the app and choose “Open the call again”."
+    />
+  );
+}

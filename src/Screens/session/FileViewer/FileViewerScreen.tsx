@@ -1,0 +1,35 @@
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Loaded, Pending } from '../../../components/ui/Loaded';
+import { Page } from '../../../components/ui/Page';
+import { percentOf, ProgressBar } from '../../../components/ui/ProgressBar';
+import { fileLooks, sizeLabel } from '../../../components/files/fileWording';
+import { downloadName } from '../../../rules/files';
+import { useFileQuery } from '../../../store/files';
+import type { FileItem } from '../../../types/files';
+import type { ScreenProps } from '../../../types/navigation';
+import { useFresh } from '../../../components/requests/useFresh';
+import { OpenFile } from './OpenFile';
+import { useDownload } from './useDownload';
+
+/** The details are asked for again while it is open, so a file that is unshared closes. */
+export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>) {
+  const query = useFresh(useFileQuery({ params: route.params }));
+  return <Loaded query={query}>{(file) => <Fetched key={file.id} file={file} />}</Loaded>;
+}
+
+function Fetched({ file }: { file: FileItem }) {
+  const name = downloadName(file);
+  const { uri, error, receivedBytes, retry } = useDownload(file.url, name);
+  if (error) return <Pending query={{ error, isFetching: false, refetch: retry }} />;
+  if (uri) return <OpenFile file={file} copy={{ uri, name, mime: file.mime }} />;
+
+  const { icon, tint } = fileLooks[file.kind];
+  const percent = percentOf(receivedBytes, file.sizeBytes);
+  const message = `Opening, ${percent}% of ${sizeLabel(file.sizeBytes)}`;
+  return (
+    <Page>
+      <EmptyState icon={icon} tint={tint} title={file.name} message={message} />
+      <ProgressBar label="Opening" percent={percent} />
+    </Page>
+  );
+}

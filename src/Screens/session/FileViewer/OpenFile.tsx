@@ -1,0 +1,74 @@
+import Download from 'lucide-react-native/icons/download';
+import { useCallback, useState, type ComponentType } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Footer } from '../../../components/ui/Footer';
+import { Notice } from '../../../components/ui/Notice';
+import { Page } from '../../../components/ui/Page';
+import { Text } from '../../../components/ui/Text';
+import { useColors } from '../../../components/ui/theme';
+import { fileLooks } from '../../../components/files/fileWording';
+import { PdfViewer } from '../../../services/files/PdfViewer';
+import { shelf } from '../../../services/files/shelf';
+import { VideoViewer } from '../../../services/files/VideoViewer';
+import type { LocalFile, ViewerProps } from '../../../types/deviceFiles';
+import type { FileItem } from '../../../types/files';
+import { PhotoViewer } from './PhotoViewer';
+
+function viewerFor({ kind, mime }: FileItem): ComponentType<ViewerProps> | undefined {
+  if (kind === 'photo') return PhotoViewer;
+  if (kind === 'video') return VideoViewer;
+  return mime === 'application/pdf' ? PdfViewer : undefined;
+}
+
+const NO_APP = 'No app on this device opens this kind of file. Install one, then try again.';
+
+export function OpenFile({ file, copy }: { file: FileItem; copy: Required<LocalFile> }) {
+  const colors = useColors();
+  const [failed, setFailed] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const onFail = useCallback(() => setFailed(true), []);
+  const Viewer = failed ? undefined : viewerFor(file);
+
+  const actions = (
+    <>
+      <Notice kind="error" message={problem} />
+      <Button
+        kind={Viewer ? 'secondary' : 'primary'}
+        icon={Download}
+        label={shelf.handOverLabel}
+        onPress={() => {
+          setProblem(undefined);
+          shelf.handOver(copy).catch(() => setProblem(NO_APP));
+        }}
+      />
+    </>
+  );
+
+  if (!Viewer) {
+    const { icon, tint } = fileLooks[file.kind];
+    const cannot = file.kind === 'video' ? 'This video cannot play' : 'This file cannot be shown';
+    const message = failed
+      ? `${cannot} here. Another app may open it.`
+      : 'Word files open in another app.';
+    return (
+      <Page footer={actions}>
+        <EmptyState icon={icon} tint={tint} title={file.name} message={message} />
+      </Page>
+    );
+  }
+  return (
+    <View style={{ flex: 1 }}>
+      <View style={{ flex: 1, backgroundColor: colors.sunken }}>
+        <Viewer file={copy} onFail={onFail} />
+      </View>
+      <Footer>
+        <Text variant="strong" centered numberOfLines={2}>
+          {file.name}
+        </Text>
+        {actions}
+      </Footer>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { useConfirm } from '../../../components/ui/ConfirmProvider';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Notice } from '../../../components/ui/Notice';
+import { Row, Stack } from '../../../components/ui/Stack';
+import { Tag } from '../../../components/ui/Tag';
+import { audienceLabel } from '../../../components/files/fileWording';
+import { useDeleteFileMutation } from '../../../store/files';
+import { useOnline } from '../../../store/hooks';
+import type { ChildTherapist, FileItem } from '../../../types/files';
+import { FileLink } from '../../../components/files/FileLink';
+import { ShareDialog } from './ShareDialog';
+
+interface Props {
+  file: FileItem;
+  therapists: ChildTherapist[];
+  now: number;
+}
+
+/** Says who can see a file, and lets its owner change that or delete it. */
+export function OwnFileCard({ file, therapists, now }: Props) {
+  const confirm = useConfirm();
+  const online = useOnline();
+  const [remove, removal] = useDeleteFileMutation();
+  const [sharing, setSharing] = useState(false);
+  const isShared = file.sharedWith.length > 0;
+  const action = isShared ? 'Change sharing' : 'Share';
+
+  async function deleteFile(): Promise<void> {
+    const sure = await confirm({
+      title: 'Delete this file?',
+      message: `${file.name} is removed for good, for you and for any therapist who can see it.`,
+      yes: 'Delete file',
+      no: 'Keep it',
+    });
+    if (sure) await remove({ params: { id: file.id } });
+  }
+
+  return (
+    <Card
+      actions={
+        <Row gap="sm">
+          <Stack grow>
+            <Button
+              kind="secondary"
+              label={action}
+              accessibilityLabel={`${action}: ${file.name}`}
+              onPress={() => setSharing(true)}
+            />
+          </Stack>
+          {online && <IconButton icon={Trash} label={`Delete ${file.name}`} onPress={deleteFile} />}
+        </Row>
+      }
+    >
+      <FileLink file={file} now={now} />
+      <Tag
+        icon={isShared ? UsersRound : Lock}
+        tint={isShared ? 'plum' : 'sand'}
+        label={audienceLabel(file, therapists)}
+      />
+      <Notice kind="error" message={removal.error?.message} />
+      {sharing && <ShareDialog file={file} onClose={() => setSharing(false)} />}
+    </Card>
+  );
+}

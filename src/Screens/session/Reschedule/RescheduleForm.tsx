@@ -1,0 +1,103 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Fact } from '../../../components/ui/Fact';
+import { Loaded } from '../../../components/ui/Loaded';
+import { Notice } from '../../../components/ui/Notice';
+import { Page } from '../../../components/ui/Page';
+import { Section } from '../../../components/ui/Section';
+import { SlotPicker } from '../../../components/sessions/SlotPicker';
+import { useToast } from '../../../components/ui/ToastProvider';
+import { deviceZone, otherZoneLabel, whenLabel, zoneLabel } from '../../../components/ui/times';
+import { bookedMinutes, canReschedule, isShortNotice } from '../../../rules/sessions';
+import { useRescheduleMutation } from '../../../store/bookings';
+import { useAsk, useNow, useUser } from '../../../store/hooks';
+import { useSlotsQuery } from '../../../store/therapists';
+import { bookingRoutes, type Booking } from '../../../types/bookings';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+import { useChosenSlot } from '../../../components/sessions/useChosenSlot';
+import { useFresh } from '../../../components/requests/useFresh';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+
+export function RescheduleForm({ booking }: { booking: Booking }) {
+  const { id, therapistId } = booking;
+  const navigator = useNavigator();
+  const toast = useToast();
+  const now = useNow();
+  const offline = useOfflineReason('move it');
+  const isTherapist = useUser()?.role === 'therapist';
+  const slots = useFresh(
+    useSlotsQuery(therapistId ? { params: { id: therapistId }, query: { moving: id } } : skipToken),
+  );
+  const ask = useAsk();
+  const [send] = useRescheduleMutation();
+  const otherTimes = slots.currentData?.items.filter((slot) => slot.startAt !== booking.startAt);
+  const { startAt, choose, confirm, busy, doubt, problem } = useChosenSlot(otherTimes);
+
+  const verdict = canReschedule(booking, now);
+  // A move whose reply was lost may itself be what closed the door.
+  const refusal = verdict.allowed || busy ? undefined : verdict.reason;
+  const zonesDiffer = otherZoneLabel(now, booking.therapistTimezone);
+
+  async function move(): Promise<void> {
+    if (!startAt) return;
+    const params = { id };
+    await confirm(
+      () => send({ params, body: { startAt } }).unwrap(),
+      () =>
+        ask(bookingRoutes.booking, { params }).then((seen) =>
+          seen.startAt === startAt ? seen : undefined,
+        ),
+      () => {
+        toast('Session moved.');
+        navigator.popTo('SessionDetail', { id });
+      },
+    );
+  }
+
+  return (
+    <Page
+      footer={
+        <>
+          <Notice kind="error" message={refusal ? undefined : problem} />
+          <Notice kind="warning" message={doubt} />
+          {startAt && isShortNotice(startAt, now) && (
+            <Notice
+              kind="warning"
+              message={`This is under 24 hours away, so it cannot be moved again${isTherapist ? '' : ' or cancelled'}.`}
+            />
+          )}
+          <Button
+            label={startAt ? `Move to ${whenLabel(startAt, now)}` : 'Move session'}
+            busy={busy}
+            disabledReason={
+              busy
+                ? undefined
+                : (refusal ?? offline ?? (startAt ? undefined : 'Choose a new time first'))
+            }
+            onPress={move}
+          />
+        </>
+      }
+    >
+      <Card>
+        <Fact
+          label={`Current time for ${booking.childName ?? 'a deleted profile'}`}
+          value={whenLabel(booking.startAt, now)}
+        />
+      </Card>
+      {!refusal && (
+        <Section
+          title="Choose a new time"
+          hint={`It stays ${bookedMinutes(booking)} minutes long. We will tell ${isTherapist ? booking.parentName : booking.therapistName}.${zonesDiffer ? ` Shown in ${zoneLabel(deviceZone())}.` : ''}`}
+        >
+          <Loaded query={slots}>
+            {() => (
+              <SlotPicker slots={otherTimes ?? []} now={now} value={startAt} onChange={choose} />
+            )}
+          </Loaded>
+        </Section>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,70 @@
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { allItems } from '../../../components/ui/List';
+import { shownData } from '../../../components/ui/Loaded';
+import { Section } from '../../../components/ui/Section';
+import { Text } from '../../../components/ui/Text';
+import { useFilesInfiniteQuery } from '../../../store/files';
+import { useUser } from '../../../store/hooks';
+import type { Booking } from '../../../types/bookings';
+import { AddFilesButton } from '../../../components/files/AddFilesButton';
+import { FileLink } from '../../../components/files/FileLink';
+import { FilesLink } from '../../../components/files/FilesLink';
+import { UploadCard, useUploads } from '../../../components/files/UploadCard';
+import { useFresh } from '../../../components/requests/useFresh';
+
+interface Props {
+  booking: Booking;
+  childId: string;
+  now: number;
+}
+
+/** The child's files that this session's therapist may see. */
+export function Attachments({ booking, childId, now }: Props) {
+  const isParent = useUser()?.role === 'parent';
+  const { therapistId, therapistName } = booking;
+  const query = useFresh(
+    useFilesInfiniteQuery({ params: { id: childId }, query: { bookingId: booking.id } }),
+  );
+  const uploads = useUploads(childId).filter(({ shareWith }) => shareWith === therapistId);
+  const data = shownData(query);
+  const files = data ? allItems(data) : [];
+  if (!therapistId || query.error?.code === 'not_found') return null;
+
+  const audience = isParent ? therapistName : 'you';
+  const nothing = data ? `No files are shared with ${audience}.` : query.error?.message;
+
+  return (
+    <Section
+      title="Attachments"
+      hint={files.length ? `Files that are shared with ${audience}.` : undefined}
+    >
+      {uploads.map((upload) => (
+        <UploadCard key={upload.id} upload={upload} />
+      ))}
+      {files.length ? (
+        <Card>
+          {files.map((file) => (
+            <FileLink key={file.id} file={file} now={now} />
+          ))}
+          {query.hasNextPage && (
+            <Button
+              kind="quiet"
+              label="Show more"
+              busy={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          )}
+        </Card>
+      ) : (
+        <Text tone="muted">{nothing ?? 'Loading files…'}</Text>
+      )}
+      {isParent && booking.status !== 'cancelled' && (
+        <>
+          <AddFilesButton childId={childId} therapist={{ id: therapistId, name: therapistName }} />
+          <FilesLink childId={childId} label="Share from your files" />
+        </>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import { Button } from '../../../components/ui/Button';
+import { useConfirm } from '../../../components/ui/ConfirmProvider';
+import { Notice } from '../../../components/ui/Notice';
+import { whenLabel } from '../../../components/ui/times';
+import { canCancel, isOver, isSettled, wasHeld } from '../../../rules/sessions';
+import { useCancelBookingMutation } from '../../../store/bookings';
+import { useUser } from '../../../store/hooks';
+import type { Booking } from '../../../types/bookings';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+import { AskToCancel } from './AskToCancel';
+
+export function CancelButton({ booking, now }: { booking: Booking; now: number }) {
+  const confirm = useConfirm();
+  const offline = useOfflineReason('cancel');
+  const role = useUser()?.role ?? 'parent';
+  const [cancel, { error, isLoading }] = useCancelBookingMutation();
+
+  const verdict = canCancel(booking, role, now);
+  if (isSettled(booking) || wasHeld(booking, now) || (!verdict.allowed && isOver(booking, now)))
+    return null;
+
+  async function askAndCancel(): Promise<void> {
+    const other = role === 'parent' ? booking.therapistName : booking.parentName;
+    const sure = await confirm({
+      title: 'Cancel this session?',
+      message: `${booking.childName}, ${whenLabel(booking.startAt, now)}. We will tell ${other}. This cannot be undone.`,
+      yes: 'Yes, cancel it',
+      no: 'Keep it',
+    });
+    if (sure) await cancel({ params: { id: booking.id } });
+  }
+
+  return (
+    <>
+      <Button
+        kind="danger"
+        label="Cancel session"
+        busy={isLoading}
+        disabledReason={verdict.allowed ? offline : verdict.reason}
+        onPress={askAndCancel}
+      />
+      {!verdict.allowed && <AskToCancel bookingId={booking.id} />}
+      <Notice kind="error" message={error?.message} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { Avatar } from '../../../components/ui/Avatar';
+import { Card } from '../../../components/ui/Card';
+import { LinkRow } from '../../../components/ui/LinkRow';
+import { Text } from '../../../components/ui/Text';
+import { useChildrenQuery } from '../../../store/children';
+import type { Booking } from '../../../types/bookings';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+
+/** Leads a parent from a session to the two people in it. */
+export function FamilyLinks({ booking }: { booking: Booking }) {
+  const navigator = useNavigator();
+  const { childId, therapistId, therapistName } = booking;
+  const child = useChildrenQuery().currentData?.items.find(({ id }) => id === childId);
+  if (!child && !therapistId) return null;
+
+  return (
+    <Card>
+      {therapistId && (
+        <LinkRow
+          picture={<Avatar name={therapistName} size={44} />}
+          onPress={() => navigator.navigate('TherapistDetail', { id: therapistId })}
+        >
+          <Text variant="strong">About {therapistName}</Text>
+        </LinkRow>
+      )}
+      {child && (
+        <LinkRow
+          picture={<Avatar name={child.name} photoUrl={child.photoUrl} size={44} />}
+          onPress={() => navigator.navigate('EditChild', { id: child.id })}
+        >
+          <Text variant="strong">{child.name}'s profile and goals</Text>
+        </LinkRow>
+      )}
+    </Card>
+  );
+}

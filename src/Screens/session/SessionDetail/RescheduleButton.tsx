@@ -1,0 +1,28 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { Button } from '../../../components/ui/Button';
+import { canCancel, canReschedule } from '../../../rules/sessions';
+import { useUser } from '../../../store/hooks';
+import type { Booking } from '../../../types/bookings';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+
+/** Shown until the session starts. */
+export function RescheduleButton({ booking, now }: { booking: Booking; now: number }) {
+  const navigator = useNavigator();
+  const offline = useOfflineReason('move it');
+  const role = useUser()?.role ?? 'parent';
+  if (booking.status !== 'booked' || now >= Date.parse(booking.startAt)) return null;
+
+  const verdict = canReschedule(booking, now);
+  const reason = verdict.allowed ? offline : verdict.reason;
+  const cancelExplainsTheRule = !canCancel(booking, role, now).allowed;
+  return (
+    <Button
+      kind="secondary"
+      icon={CalendarClock}
+      label="Reschedule"
+      disabledReason={cancelExplainsTheRule ? 'It is too close to the start to move it.' : reason}
+      onPress={() => navigator.navigate('Reschedule', { id: booking.id })}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { AccountSummary } from '../../../components/account/AccountSummary';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Card } from '../../../components/ui/Card';
+import { Fact } from '../../../components/ui/Fact';
+import { Loaded } from '../../../components/ui/Loaded';
+import { Page } from '../../../components/ui/Page';
+import { Row, Stack } from '../../../components/ui/Stack';
+import { localDate, longDateLabel } from '../../../components/ui/times';
+import { useNow } from '../../../store/hooks';
+import { useAccountQuery } from '../../../store/staff';
+import type { ScreenProps } from '../../../types/navigation';
+import { FreeAddress } from './FreeAddress';
+import { PasswordHelp } from './PasswordHelp';
+import { Suspension } from './Suspension';
+
+export function AccountScreen({ route }: ScreenProps<'Account'>) {
+  const now = useNow();
+  return (
+    <Loaded query={useAccountQuery({ params: route.params })}>
+      {(account) => (
+        <Page>
+          <Card>
+            <Row>
+              <Avatar name={account.displayName} />
+              <Stack grow style={{ gap: 2 }}>
+                <AccountSummary account={account} />
+              </Stack>
+            </Row>
+            <Fact label="Signed up" value={longDateLabel(localDate(account.createdAt), now)} />
+            <Fact
+              label="Email address"
+              value={account.emailConfirmedAt ? 'Confirmed' : 'Not confirmed'}
+            />
+          </Card>
+          <PasswordHelp account={account} />
+          {!account.emailConfirmedAt && <FreeAddress account={account} />}
+          {account.role === 'parent' && <Suspension account={account} />}
+        </Page>
+      )}
+    </Loaded>
+  );
+}

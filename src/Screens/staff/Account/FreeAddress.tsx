@@ -1,0 +1,45 @@
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { useConfirm } from '../../../components/ui/ConfirmProvider';
+import { Notice } from '../../../components/ui/Notice';
+import { Section } from '../../../components/ui/Section';
+import { useFreeAddressMutation } from '../../../store/staff';
+import type { User } from '../../../types/accounts';
+import { NO_ADDRESS } from '../../../types/staff';
+
+export function FreeAddress({ account }: { account: User }) {
+  const confirm = useConfirm();
+  const [free, { error, isLoading }] = useFreeAddressMutation();
+  const { id, displayName, email } = account;
+
+  async function ask(): Promise<void> {
+    const agreed = await confirm({
+      title: `Free ${email}?`,
+      message: `Its real owner can then create an account with it. ${displayName} keeps this account, its password and all its data under a temporary address, and is asked in the app for their own.`,
+      yes: 'Free the address',
+      no: 'Leave it',
+    });
+    if (agreed) await free({ params: { id }, body: { email } });
+  }
+
+  if (email.endsWith(NO_ADDRESS)) {
+    return (
+      <Notice
+        kind="success"
+        message={`The earlier address is free for its owner. Until ${displayName} gives a new one, they sign in as ${email} with the same password.`}
+      />
+    );
+  }
+  return (
+    <Card
+      actions={<Button kind="danger" label="Free this address" busy={isLoading} onPress={ask} />}
+    >
+      <Section
+        title="Is this someone else's address?"
+        hint="If it was typed by mistake, its real owner cannot sign up until you free it."
+      >
+        <Notice kind="error" message={error?.message} />
+      </Section>
+    </Card>
+  );
+}

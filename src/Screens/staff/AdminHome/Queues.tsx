@@ -1,0 +1,52 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { Card } from '../../../components/ui/Card';
+import type { TagLook } from '../../../components/ui/Tag';
+import { counted } from '../../../components/ui/counted';
+import { daysLeftLabel } from '../../../components/account/deletionWording';
+import { useNow } from '../../../store/hooks';
+import type { Overview } from '../../../types/staff';
+import { Destination } from './Destination';
+
+const tag = (label: string): TagLook => ({ label, tint: 'marigold' });
+
+export function Queues({ overview }: { overview: Overview }) {
+  const now = useNow();
+  const { pendingTherapists, openTickets, deletions, firstDeletionRequestedAt } = overview;
+
+  function deletionTags(firstRequestedAt: string): TagLook[] {
+    const timeLeft = daysLeftLabel(firstRequestedAt, now);
+    const label = deletions > 1 ? `Most urgent: ${timeLeft}` : timeLeft;
+    return [tag(counted(deletions, 'request')), { label, tint: 'coral' }];
+  }
+
+  return (
+    <Card>
+      <Destination
+        screen="ReviewTherapists"
+        icon={UsersRound}
+        tint="sky"
+        title="Therapists"
+        detail="Nobody to review"
+        waiting={pendingTherapists > 0 ? [tag(`${pendingTherapists} to review`)] : []}
+      />
+      <Destination
+        screen="SupportQueue"
+        icon={MessagesSquare}
+        tint="marigold"
+        title="Support"
+        detail="No open tickets"
+        waiting={openTickets > 0 ? [tag(counted(openTickets, 'open ticket'))] : []}
+      />
+      <Destination
+        screen="Deletions"
+        icon={UserRoundX}
+        tint="coral"
+        title="Data deletion"
+        detail="No requests"
+        waiting={firstDeletionRequestedAt ? deletionTags(firstDeletionRequestedAt) : []}
+      />
+    </Card>
+  );
+}

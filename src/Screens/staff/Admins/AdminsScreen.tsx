@@ -1,0 +1,41 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { useState } from 'react';
+import { Button } from '../../../components/ui/Button';
+import { SearchField } from '../../../components/ui/form/SearchField';
+import { allItems, List } from '../../../components/ui/List';
+import { NoMatches } from '../../../components/ui/NoMatches';
+import { Notice } from '../../../components/ui/Notice';
+import { useAccountsInfiniteQuery, useInviteAdminMutation } from '../../../store/staff';
+import { LinkDialog } from '../../../components/account/LinkDialog';
+import { useFresh } from '../../../components/requests/useFresh';
+import { AdminCard } from './AdminCard';
+
+export function AdminsScreen() {
+  const [search, setSearch] = useState('');
+  const [invite, { data: link, error, isLoading, reset }] = useInviteAdminMutation();
+
+  return (
+    <List
+      query={useFresh(useAccountsInfiniteQuery({ query: { role: 'admin', search, limit: 30 } }))}
+      items={(data) => allItems(data)}
+      keyOf={({ id }) => id}
+      header={<SearchField label="Search by name or email" onSearch={setSearch} />}
+      renderItem={(admin) => <AdminCard admin={admin} />}
+      empty={<NoMatches />}
+      footer={
+        <>
+          <Notice kind="error" message={error?.message} />
+          <Button icon={UserRoundPlus} label="Invite an admin" busy={isLoading} onPress={invite} />
+          {link && (
+            <LinkDialog
+              title="Invitation link"
+              advice="Whoever opens this can create an admin account, so give it to your colleague only."
+              link={link}
+              onClose={reset}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

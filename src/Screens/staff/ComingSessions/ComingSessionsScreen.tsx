@@ -1,0 +1,66 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { Card } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { SearchField } from '../../../components/ui/form/SearchField';
+import { allItems, List } from '../../../components/ui/List';
+import { NoMatches } from '../../../components/ui/NoMatches';
+import { Notice } from '../../../components/ui/Notice';
+import { SessionStatus } from '../../../components/sessions/SessionStatus';
+import { Stack } from '../../../components/ui/Stack';
+import { Text } from '../../../components/ui/Text';
+import { timeLabel, whenLabel } from '../../../components/ui/times';
+import { useNow } from '../../../store/hooks';
+import { useComingSessionsInfiniteQuery } from '../../../store/staff';
+import { StaffCancelButton } from '../../../components/sessions/StaffCancelButton';
+import { useFresh } from '../../../components/requests/useFresh';
+
+export function ComingSessionsScreen() {
+  const now = useNow();
+  const [search, setSearch] = useState('');
+  const [cancelled, setCancelled] = useState<string>();
+
+  return (
+    <List
+      query={useFresh(useComingSessionsInfiniteQuery({ query: { search, limit: 30 } }))}
+      items={(data) => allItems(data)}
+      keyOf={({ id }) => id}
+      header={<SearchField label="Search by child, parent or therapist" onSearch={setSearch} />}
+      renderItem={(session) => (
+        <Card
+          actions={<StaffCancelButton session={session} now={now} onCancelled={setCancelled} />}
+        >
+          <Stack style={{ gap: 2 }}>
+            <Text variant="strong">
+              {whenLabel(session.startAt, now)} to {timeLabel(session.endAt)}
+            </Text>
+            <Text>
+              {session.childName} with {session.therapistName}
+            </Text>
+            <Text variant="small" tone="muted">
+              Parent: {session.parentName}
+            </Text>
+            {session.status !== 'booked' && <SessionStatus session={session} now={now} />}
+          </Stack>
+        </Card>
+      )}
+      footer={
+        cancelled && (
+          <Notice kind="success" message={`Cancelled: ${cancelled}. Both sides are told.`} />
+        )
+      }
+      empty={
+        search ? (
+          <NoMatches />
+        ) : (
+          <EmptyState
+            icon={CalendarDays}
+            tint="leaf"
+            title="No upcoming sessions"
+            message="Sessions appear here as families book them."
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useConfirm } from '../../../components/ui/ConfirmProvider';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { SearchField } from '../../../components/ui/form/SearchField';
+import { List } from '../../../components/ui/List';
+import { NoMatches } from '../../../components/ui/NoMatches';
+import { Notice } from '../../../components/ui/Notice';
+import {
+  useCompleteChildDeletionMutation,
+  useCompleteDeletionMutation,
+} from '../../../store/deletion';
+import { useNow } from '../../../store/hooks';
+import { DELETION_DAYS } from '../../../types/deletion';
+import { RequestCard } from './RequestCard';
+import { useRequests, type DeletionRequest } from './useRequests';
+
+export function DeletionsScreen() {
+  const [search, setSearch] = useState('');
+  const requests = useRequests(search);
+  const [eraseAccount, accountErasure] = useCompleteDeletionMutation();
+  const [eraseChild, childErasure] = useCompleteChildDeletionMutation();
+  const [chosen, setChosen] = useState<DeletionRequest>();
+  const { error, isLoading, isSuccess } = chosen?.of === 'Child' ? childErasure : accountErasure;
+  const confirm = useConfirm();
+  const now = useNow();
+
+  async function askAndComplete(request: DeletionRequest): Promise<void> {
+    const { id, of, name, consequence } = request;
+    const sure = await confirm({
+      title: `Delete ${name}’s data?`,
+      message: `${consequence}\n\nIt cannot be undone.`,
+      yes: 'Delete for good',
+      no: 'Not now',
+    });
+    if (!sure) return;
+    setChosen(request);
+    await (of === 'Child'
+      ? eraseChild({ params: { id } })
+      : eraseAccount({ params: { userId: id } }));
+  }
+
+  const outcome = isSuccess ? (
+    <Notice kind="success" message={`${chosen?.name}’s data is deleted.`} />
+  ) : (
+    error && (
+      <Notice
+        kind="error"
+        message={
+          error.code === 'not_found'
+            ? 'That request was withdrawn or is already completed.'
+            : error.message
+        }
+      />
+    )
+  );
+
+  return (
+    <List
+      query={requests}
+      items={(data) => data}
+      keyOf={({ id }) => id}
+      header={<SearchField label="Search by name or email" onSearch={setSearch} />}
+      renderItem={(request) => (
+        <RequestCard
+          request={request}
+          now={now}
+          busy={isLoading && chosen?.id === request.id}
+          onComplete={() => askAndComplete(request)}
+        />
+      )}
+      empty={
+        search ? (
+          <NoMatches />
+        ) : (
+          <EmptyState
+            icon={CircleCheck}
+            tint="leaf"
+            title="No deletion requests"
+            message={`When someone asks, you have ${DELETION_DAYS} days to complete it here.`}
+          />
+        )
+      }
+      footer={outcome}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { Avatar } from '../../../components/ui/Avatar';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Row, Stack } from '../../../components/ui/Stack';
+import { Tag } from '../../../components/ui/Tag';
+import { Text } from '../../../components/ui/Text';
+import { daysLeftLabel, dueDateLabel } from '../../../components/account/deletionWording';
+import { daysLeft } from '../../../rules/deletion';
+import type { DeletionRequest } from './useRequests';
+
+const URGENT_DAYS = 7;
+
+interface Props {
+  request: DeletionRequest;
+  now: number;
+  busy: boolean;
+  onComplete: () => void;
+}
+
+export function RequestCard({ request, now, busy, onComplete }: Props) {
+  const { of, name, detail, requestedAt } = request;
+
+  return (
+    <Card
+      actions={
+        <Button
+          kind="danger"
+          label="Complete deletion"
+          accessibilityLabel={`Complete deletion for ${name}`}
+          busy={busy}
+          onPress={onComplete}
+        />
+      }
+    >
+      <Row>
+        <Avatar name={name} />
+        <Stack grow style={{ gap: 0 }}>
+          <Text variant="heading">{name}</Text>
+          <Text tone="muted">{detail}</Text>
+        </Stack>
+      </Row>
+      <Row wrap gap="sm">
+        <Tag
+          label={daysLeftLabel(requestedAt, now)}
+          tint={daysLeft(requestedAt, now) > URGENT_DAYS ? 'sand' : 'coral'}
+        />
+        <Text variant="small" tone="muted">
+          {of} · due {dueDateLabel(requestedAt, now)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}

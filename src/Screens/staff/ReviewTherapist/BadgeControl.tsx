@@ -1,0 +1,29 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { Button } from '../../../components/ui/Button';
+import { Text } from '../../../components/ui/Text';
+import type { PrivateProfile } from '../../../types/therapists';
+import type { Reviewing } from './useReviewing';
+
+export function BadgeControl({
+  therapist: { verified },
+  reviewing,
+}: {
+  therapist: PrivateProfile;
+  reviewing: Reviewing;
+}) {
+  return (
+    <>
+      <Text variant="small" tone="muted" centered>
+        The verified badge tells families that the school has checked these qualifications.
+      </Text>
+
+      <Button
+        kind={verified ? 'secondary' : 'primary'}
+        icon={verified ? undefined : BadgeCheck}
+        label={verified ? 'Remove the badge' : 'Give the badge'}
+        busy={reviewing.busy}
+        onPress={() => reviewing.send({ verified: !verified })}
+      />
+    </>
+  );
+}

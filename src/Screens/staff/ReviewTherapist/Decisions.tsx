@@ -1,0 +1,43 @@
+import { Button } from '../../../components/ui/Button';
+import { Row, Stack } from '../../../components/ui/Stack';
+import { canApprove } from '../../../rules/badge';
+import type { PrivateProfile, TherapistStatus } from '../../../types/therapists';
+import { refusals, type RefusedStatus } from './ReasonDialog';
+import type { Reviewing } from './useReviewing';
+
+const choices: Record<TherapistStatus, { accept?: string; refuse: RefusedStatus[] }> = {
+  pending: { accept: 'Approve', refuse: ['rejected'] },
+  approved: { refuse: ['suspended', 'rejected'] },
+  rejected: { accept: 'Approve', refuse: [] },
+  suspended: { accept: 'Reinstate', refuse: [] },
+};
+
+interface Props {
+  therapist: PrivateProfile;
+  reviewing: Reviewing;
+  onRefuse: (status: RefusedStatus) => void;
+}
+
+export function Decisions({ therapist, reviewing, onRefuse }: Props) {
+  const { accept, refuse } = choices[therapist.status];
+  const verdict = canApprove(therapist);
+  return (
+    <Row style={{ alignItems: 'flex-start' }}>
+      {refuse.map((status) => (
+        <Stack key={status} grow>
+          <Button kind="danger" label={refusals[status].verb} onPress={() => onRefuse(status)} />
+        </Stack>
+      ))}
+      {accept && (
+        <Stack grow>
+          <Button
+            label={accept}
+            busy={reviewing.busy}
+            disabledReason={verdict.allowed ? undefined : verdict.reason}
+            onPress={() => reviewing.send({ status: 'approved' })}
+          />
+        </Stack>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { Button } from '../../../components/ui/Button';
+import { Dialog } from '../../../components/ui/Dialog';
+import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { TextField } from '../../../components/ui/form/TextField';
+import { useSubmit } from '../../../components/ui/form/useSubmit';
+import { Notice } from '../../../components/ui/Notice';
+import { statusReason, type PrivateProfile } from '../../../types/therapists';
+import type { Reviewing } from './useReviewing';
+
+const reasonForm = z.object({ reason: statusReason });
+
+export const refusals = {
+  rejected: { verb: 'Reject', hint: 'The therapist reads this, and can apply again.' },
+  suspended: {
+    verb: 'Suspend',
+    hint: 'The therapist reads this; families do not. Only an admin can end a suspension.',
+  },
+};
+export type RefusedStatus = keyof typeof refusals;
+
+interface Props {
+  therapist: PrivateProfile;
+  status: RefusedStatus;
+  reviewing: Reviewing;
+  onClose: () => void;
+}
+
+export function ReasonDialog({ therapist, status, reviewing, onClose }: Props) {
+  const { verb, hint } = refusals[status];
+  const form = useForm({ resolver: zodResolver(reasonForm), defaultValues: { reason: '' } });
+  const submission = useSubmit(form, async ({ reason }) => {
+    if (await reviewing.send({ status, reason })) onClose();
+  });
+
+  return (
+    <Dialog title={`${verb} ${therapist.displayName}?`} onClose={onClose}>
+      {therapist.status === 'approved' && (
+        <Notice
+          kind="warning"
+          message="They lose access to children's records and calls at once. Their coming sessions are cancelled for good, and the families are told."
+        />
+      )}
+      <TextField control={form.control} name="reason" label="Reason" hint={hint} multiline />
+      <Notice kind="error" message={reviewing.problem} />
+      <SubmitButton kind="danger" label={`${verb} therapist`} submission={submission} />
+      <Button kind="quiet" label="Go back" onPress={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,23 @@
+import { useReviewTherapistMutation } from '../../../store/therapists';
+import type { PrivateProfile, Review } from '../../../types/therapists';
+
+const CHANGED =
+  'Nothing was saved, because this profile or its status has just changed. Please read it again.';
+
+export interface Reviewing {
+  /** Says whether it was saved. */
+  send(review: Omit<Review, 'baseRevision'>): Promise<boolean>;
+  busy: boolean;
+  problem: string | undefined;
+}
+
+/** Every decision names the version that was read, and is refused if there is a newer one. */
+export function useReviewing({ userId, revision }: PrivateProfile): Reviewing {
+  const [save, { error, isLoading }] = useReviewTherapistMutation();
+  return {
+    send: async (review) =>
+      !(await save({ params: { id: userId }, body: { ...review, baseRevision: revision } })).error,
+    busy: isLoading,
+    problem: error?.code === 'stale' ? CHANGED : error?.message,
+  };
+}

@@ -1,0 +1,55 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Card } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { SearchField } from '../../../components/ui/form/SearchField';
+import { LinkRow } from '../../../components/ui/LinkRow';
+import { allItems, List } from '../../../components/ui/List';
+import { NoMatches } from '../../../components/ui/NoMatches';
+import { PersonLines } from '../../../components/ui/PersonLines';
+import { TherapistStatusTag } from '../../../components/therapists/TherapistStatusTag';
+import { VerifiedBadge } from '../../../components/therapists/VerifiedBadge';
+import { useAllTherapistsInfiniteQuery } from '../../../store/therapists';
+import { useFresh } from '../../../components/requests/useFresh';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+
+export function ReviewTherapistsScreen() {
+  const navigator = useNavigator();
+  const [search, setSearch] = useState('');
+  return (
+    <List
+      query={useFresh(useAllTherapistsInfiniteQuery({ query: { search, limit: 30 } }))}
+      items={(data) => allItems(data)}
+      keyOf={({ userId }) => userId}
+      header={<SearchField label="Search by name or email" onSearch={setSearch} />}
+      renderItem={(therapist) => (
+        <Card>
+          <LinkRow
+            picture={
+              <Avatar name={therapist.displayName} photoUrl={therapist.photoUrl} size={44} />
+            }
+            onPress={() => navigator.navigate('ReviewTherapist', { id: therapist.userId })}
+          >
+            <PersonLines person={therapist}>
+              <TherapistStatusTag status={therapist.status} />
+              <VerifiedBadge therapist={therapist} />
+            </PersonLines>
+          </LinkRow>
+        </Card>
+      )}
+      empty={
+        search ? (
+          <NoMatches />
+        ) : (
+          <EmptyState
+            icon={UsersRound}
+            tint="sky"
+            title="No therapists yet"
+            message="Ask your therapists to create an account. They wait here for your approval."
+          />
+        )
+      }
+    />
+  );
+}

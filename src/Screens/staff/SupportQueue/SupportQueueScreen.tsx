@@ -1,0 +1,43 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useState } from 'react';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { SearchField } from '../../../components/ui/form/SearchField';
+import { allItems, List } from '../../../components/ui/List';
+import { NoMatches } from '../../../components/ui/NoMatches';
+import { useNow } from '../../../store/hooks';
+import { useTicketQueueInfiniteQuery } from '../../../store/tickets';
+import { TicketCard } from '../../../components/tickets/TicketCard';
+import { UnsentReplies } from '../../../components/tickets/UnsentReplies';
+import { useFresh } from '../../../components/requests/useFresh';
+
+export function SupportQueueScreen() {
+  const now = useNow();
+  const [search, setSearch] = useState('');
+  const query = useFresh(useTicketQueueInfiniteQuery({ query: { search, limit: 30 } }));
+
+  return (
+    <List
+      query={query}
+      items={(data) => allItems(data)}
+      keyOf={({ id }) => id}
+      renderItem={(ticket) => <TicketCard ticket={ticket} now={now} />}
+      header={
+        <>
+          <SearchField label="Search by subject, name or email" onSearch={setSearch} />
+          <UnsentReplies />
+        </>
+      }
+      empty={
+        search ? (
+          <NoMatches />
+        ) : (
+          <EmptyState
+            icon={LifeBuoy}
+            title="No tickets yet"
+            message="Questions from parents and therapists appear here, the longest wait first."
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { Card } from '../../../components/ui/Card';
+import { ChildFacts } from '../../../components/children/ChildFacts';
+import { Loaded } from '../../../components/ui/Loaded';
+import { useChildQuery } from '../../../store/children';
+import { useNow } from '../../../store/hooks';
+import type { ScreenProps } from '../../../types/navigation';
+import { FilesLink } from '../../../components/files/FilesLink';
+import { ProgressList } from '../../../components/notes/ProgressList';
+import { useFresh } from '../../../components/requests/useFresh';
+import { GoalDialog } from './GoalDialog';
+
+export function ClientRecordScreen({ route }: ScreenProps<'ClientRecord'>) {
+  const now = useNow();
+  const [goalId, setGoalId] = useState<string>();
+  return (
+    <Loaded query={useFresh(useChildQuery({ params: route.params }))}>
+      {(child) => (
+        <>
+          <ProgressList
+            childId={child.id}
+            onEditGoal={setGoalId}
+            header={
+              <Card>
+                <ChildFacts child={child} now={now} />
+                <FilesLink childId={child.id} label="Shared files" />
+              </Card>
+            }
+          />
+          {goalId && (
+            <GoalDialog child={child} goalId={goalId} onClose={() => setGoalId(undefined)} />
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import * as z from 'zod';
+import { Button } from '../../../components/ui/Button';
+import { Dialog } from '../../../components/ui/Dialog';
+import {
+  REWORDING_HINT,
+  RewordingField,
+  rewordings,
+} from '../../../components/ui/form/RewordingField';
+import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { TextField } from '../../../components/ui/form/TextField';
+import { useRevisedForm } from '../../../components/ui/form/useRevisedForm';
+import { Notice } from '../../../components/ui/Notice';
+import { Stack } from '../../../components/ui/Stack';
+import { useToast } from '../../../components/ui/ToastProvider';
+import { rewordsHistory } from '../../../rules/goals';
+import { useAddGoalMutation, useEditGoalMutation } from '../../../store/children';
+import { useAsk } from '../../../store/hooks';
+import { childRoutes, goalTitle, type Child, type Goal } from '../../../types/children';
+import type { Revised, Shape } from '../../../types/revisions';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+
+const goalFields = z.object({ title: goalTitle, rewording: z.enum(rewordings).optional() });
+type GoalValues = z.infer<typeof goalFields>;
+
+const goalForm = (goal: Goal | undefined) =>
+  goalFields.refine(({ title, rewording }) => rewording || !goal || !rewordsHistory(goal, title), {
+    path: ['rewording'],
+    error: REWORDING_HINT,
+  });
+
+const goalShape: Shape<GoalValues> = {
+  split: (value) => ({ goal: { label: 'Goal', text: value.title.trim(), value } }),
+  join: (parts) => parts.goal?.value as GoalValues,
+};
+
+function revisedGoal({ goals }: Child, id: string): Revised<GoalValues> {
+  const goal = goals.find((each) => each.id === id);
+  const standing =
+    goal?.active === false
+      ? 'This goal has been retired.'
+      : goal?.scored
+        ? 'This goal has scores.'
+        : undefined;
+  return { revision: goal?.revision ?? 0, standing, values: { title: goal?.title ?? '' } };
+}
+
+interface Props {
+  child: Child;
+  /** One of the child's goals, or the id for a new one. */
+  goalId: string;
+  onClose: () => void;
+}
+
+export function GoalDialog({ child, goalId, onClose }: Props) {
+  const toast = useToast();
+  const ask = useAsk();
+  const offline = useOfflineReason('change a goal');
+  const [add] = useAddGoalMutation();
+  const [edit] = useEditGoalMutation();
+  const [setActive, activation] = useEditGoalMutation();
+  const [successorId] = useState(() => uuid());
+  const goal = child.goals.find(({ id }) => id === goalId);
+  const params = { id: child.id };
+
+  function finish(message: string): void {
+    toast(message);
+    onClose();
+  }
+
+  const { form, submission, changes } = useRevisedForm({
+    schema: goalForm(goal),
+    shape: goalShape,
+    latest: revisedGoal(child, goalId),
+    fetchLatest: async () => revisedGoal(await ask(childRoutes.child, { params }), goalId),
+    async save({ title, rewording }, baseRevision) {
+      if (!goal) await add({ params, body: { id: goalId, title } }).unwrap();
+      else if (rewording === 'replaces' && rewordsHistory(goal, title)) {
+        await add({
+          params,
+          body: { id: successorId, title, replaces: goalId, baseRevision },
+        }).unwrap();
+      } else await edit({ params: { id: goalId }, body: { title, baseRevision } }).unwrap();
+      finish('Goal saved.');
+    },
+  });
+
+  async function toggle({ id, active, revision }: Goal): Promise<void> {
+    const { data } = await setActive({
+      params: { id },
+      body: { active: !active, baseRevision: revision },
+    });
+    if (data)
+      finish(
+        active ? 'Goal retired. Its scores stay, and you can bring it back.' : 'Goal brought back.',
+      );
+  }
+
+  return (
+    <Dialog title={goal ? 'Edit goal' : 'Add a goal'} onClose={onClose}>
+      {changes}
+      <TextField
+        control={form.control}
+        name="title"
+        label="Goal"
+        hint="The family sees this."
+        multiline
+      />
+      {goal && rewordsHistory(goal, form.watch('title')) && (
+        <RewordingField control={form.control} name="rewording" />
+      )}
+      <Stack gap="sm">
+        <SubmitButton label="Save goal" submission={submission} disabledReason={offline} />
+        <Notice kind="error" message={activation.error?.message} />
+        {goal && (
+          <Button
+            kind="secondary"
+            label={goal.active ? 'Retire this goal' : 'Bring this goal back'}
+            busy={activation.isLoading}
+            disabledReason={offline}
+            onPress={() => toggle(goal)}
+          />
+        )}
+        <Button kind="quiet" label="Cancel" onPress={onClose} />
+      </Stack>
+    </Dialog>
+  );
+}

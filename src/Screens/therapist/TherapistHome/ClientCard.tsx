@@ -1,0 +1,60 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Card } from '../../../components/ui/Card';
+import { IconButton } from '../../../components/ui/IconButton';
+import { LinkRow } from '../../../components/ui/LinkRow';
+import { Row, Stack } from '../../../components/ui/Stack';
+import { Tag } from '../../../components/ui/Tag';
+import { Text } from '../../../components/ui/Text';
+import { counted } from '../../../components/ui/counted';
+import { whenLabel } from '../../../components/ui/times';
+import { canWriteNote, hasBegun, isSettled } from '../../../rules/sessions';
+import type { Client } from '../../../types/bookings';
+import { NoteButton } from '../../../components/sessions/NoteButton';
+import { NoteDueTag } from '../../../components/sessions/NoteDueTag';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+
+interface Props {
+  client: Client;
+  photoUrl: string | null | undefined;
+  now: number;
+}
+
+/** Only a note that is still to write gets a large button, so that those stand out. */
+export function ClientCard({ client, photoUrl, now }: Props) {
+  const navigator = useNavigator();
+  const { childId, childName, session, notesDue } = client;
+  const isOpen = canWriteNote(session, now).allowed;
+  const written = isOpen && session.status === 'completed';
+
+  return (
+    <Card actions={isOpen && !isSettled(session) && <NoteButton booking={session} now={now} />}>
+      <Row gap="xs">
+        <Stack grow>
+          <LinkRow
+            picture={<Avatar name={childName} photoUrl={photoUrl} size={44} />}
+            onPress={() => navigator.navigate('ClientRecord', { id: childId })}
+          >
+            <Text variant="strong">{childName}</Text>
+            <Text variant="small" tone="muted">
+              {hasBegun(session, now) ? '' : 'First session: '}
+              {whenLabel(session.startAt, now)}
+            </Text>
+            {notesDue > 1 ? (
+              <Tag label={`${counted(notesDue, 'note')} to write`} tint="marigold" icon={PenLine} />
+            ) : (
+              <NoteDueTag session={session} now={now} />
+            )}
+          </LinkRow>
+        </Stack>
+        {written && (
+          <IconButton
+            icon={PenLine}
+            label={`Edit note for ${childName}`}
+            onPress={() => navigator.navigate('WriteNote', { id: session.id })}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { Card } from '../../../components/ui/Card';
+import { LinkRow } from '../../../components/ui/LinkRow';
+import { Tag } from '../../../components/ui/Tag';
+import { Text } from '../../../components/ui/Text';
+import { Tile } from '../../../components/ui/Tile';
+import { counted } from '../../../components/ui/counted';
+import { daysLabel } from '../../../components/hours/daysOff';
+import { useNow } from '../../../store/hooks';
+import { useMyTimeOffQuery } from '../../../store/timeOff';
+import { WeeklyHoursEditor } from '../../../components/hours/WeeklyHoursEditor';
+import { useFresh } from '../../../components/requests/useFresh';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+
+export function ScheduleTab() {
+  return <WeeklyHoursEditor header={<TimeOffLink />} />;
+}
+
+function TimeOffLink() {
+  const navigator = useNavigator();
+  const now = useNow();
+  const planned = useFresh(useMyTimeOffQuery()).data?.items ?? [];
+  const stillBooked = planned.flatMap((period) => period.bookings).length;
+
+  return (
+    <Card>
+      <LinkRow
+        picture={<Tile icon={TreePalm} tint="marigold" size={48} />}
+        onPress={() => navigator.navigate('TimeOff')}
+      >
+        <Text variant="strong">Time off</Text>
+        <Text variant="small" tone="muted">
+          {planned[0] ? `Next: ${daysLabel(planned[0], now)}` : 'Close days to booking'}
+        </Text>
+        {stillBooked > 0 && (
+          <Tag label={`${counted(stillBooked, 'session')} still booked`} tint="coral" />
+        )}
+      </LinkRow>
+    </Card>
+  );
+}

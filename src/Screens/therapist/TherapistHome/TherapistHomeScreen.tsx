@@ -1,0 +1,20 @@
+import { Loaded } from '../../../components/ui/Loaded';
+import { useMyProfileQuery } from '../../../store/therapists';
+import { HomeTabs } from '../../../components/navigation/HomeTabs';
+import { useFresh } from '../../../components/requests/useFresh';
+import { Application } from './Application';
+import { ClientsTab } from './ClientsTab';
+import { ScheduleTab } from './ScheduleTab';
+import { TodayTab } from './TodayTab';
+
+const tabs = { Today: TodayTab, Schedule: ScheduleTab, Clients: ClientsTab };
+
+export function TherapistHomeScreen() {
+  return (
+    <Loaded query={useFresh(useMyProfileQuery())}>
+      {(profile) =>
+        profile.status === 'approved' ? <HomeTabs tabs={tabs} /> : <Application profile={profile} />
+      }
+    </Loaded>
+  );
+}

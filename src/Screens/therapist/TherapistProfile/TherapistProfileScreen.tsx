@@ -1,0 +1,111 @@
+import { useWatch } from 'react-hook-form';
+import { ChoiceField } from '../../../components/ui/form/Choices';
+import { LinesField } from '../../../components/ui/form/LinesField';
+import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { TextField } from '../../../components/ui/form/TextField';
+import { useRevisedForm } from '../../../components/ui/form/useRevisedForm';
+import { Loaded } from '../../../components/ui/Loaded';
+import { Page } from '../../../components/ui/Page';
+import { useToast } from '../../../components/ui/ToastProvider';
+import { supportAreaOptions, therapyOptions } from '../../../components/therapists/therapies';
+import { useAsk } from '../../../store/hooks';
+import {
+  useMyAvailabilityQuery,
+  useMyProfileQuery,
+  useSaveProfileMutation,
+} from '../../../store/therapists';
+import { sessionLengths, therapistRoutes, type PrivateProfile } from '../../../types/therapists';
+import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../../../components/files/PhotoField';
+import { TooShort } from '../../../components/hours/TooShort';
+import { useHeld } from '../../../components/requests/useHeld';
+import { useLeaveGuard } from '../../../components/navigation/useLeaveGuard';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { BadgeWarning } from './BadgeWarning';
+import { profileForm, profileShape, revisedProfile } from './profileForm';
+
+const LENGTHS = sessionLengths.map((value) => ({ value, label: `${value} minutes` }));
+
+export function TherapistProfileScreen() {
+  const profile = useHeld(useMyProfileQuery());
+  return <Loaded query={profile}>{(data) => <Form profile={data} />}</Loaded>;
+}
+
+function Form({ profile }: { profile: PrivateProfile }) {
+  const navigator = useNavigator();
+  const toast = useToast();
+  const [save] = useSaveProfileMutation();
+  const ask = useAsk();
+  const hours = useMyAvailabilityQuery().currentData?.items;
+  const photo = usePhotoChoice(profile.photoUrl);
+  const { form, submission, adopt, changes } = useRevisedForm({
+    schema: profileForm,
+    shape: profileShape,
+    latest: revisedProfile(profile),
+    fetchLatest: () => ask(therapistRoutes.myProfile, {}).then(revisedProfile),
+    async save(values, baseRevision): Promise<void> {
+      adopt(revisedProfile(await save({ body: { ...values, baseRevision } }).unwrap()));
+      await photo.save();
+      toast('Profile saved.');
+      leave(navigator.goBack);
+    },
+  });
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
+  const leave = useLeaveGuard(isDirty || photo.isDirty, isDirty ? undefined : PHOTO_UNSAVED);
+  const sessionMinutes = useWatch({ control, name: 'sessionMinutes' });
+  const action = profile.status === 'rejected' ? 'Save and apply again' : 'Save profile';
+
+  return (
+    <Page footer={<SubmitButton label={action} submission={submission} />}>
+      {changes}
+      <PhotoField
+        choice={photo}
+        name={profile.displayName}
+        hint="Families see this photo before they book."
+      />
+      <ChoiceField
+        control={control}
+        name="therapyTypes"
+        label="Therapies you offer"
+        options={therapyOptions}
+      />
+      <ChoiceField
+        control={control}
+        name="supportAreas"
+        label="Support areas"
+        options={supportAreaOptions}
+      />
+      <ChoiceField
+        control={control}
+        name="sessionMinutes"
+        label="Session length"
+        hint="Sessions that are already booked keep their length."
+        options={LENGTHS}
+      />
+      <TooShort blocks={hours} sessionMinutes={sessionMinutes} />
+      <TextField
+        control={control}
+        name="bio"
+        label="About you"
+        hint="Families read this before they book."
+        multiline
+      />
+      <BadgeWarning profile={profile} />
+      <LinesField
+        control={control}
+        name="qualifications"
+        label="Qualifications"
+        noun="qualification"
+        max={20}
+      />
+      <TextField
+        control={control}
+        name="languages"
+        label="Languages"
+        hint="With commas between them, such as English, Spanish."
+      />
+    </Page>
+  );
+}

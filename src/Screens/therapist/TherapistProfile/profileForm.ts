@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import { titlesOf } from '../../../components/ui/form/formSchemas';
+import { toLines } from '../../../components/ui/form/LinesField';
+import { memberParts, prosePart, textPart, valuesUnder } from '../../../rules/merge';
+import type { Revised, Shape } from '../../../types/revisions';
+import { profileInput, type PrivateProfile } from '../../../types/therapists';
+
+export const profileForm = profileInput.extend({
+  qualifications: titlesOf(profileInput.shape.qualifications.element),
+  languages: z
+    .string()
+    .transform((typed) => typed.split(/[,;，、،]/).filter((language) => language.trim()))
+    .superRefine((languages, context) => {
+      const issue = profileInput.shape.languages.safeParse(languages).error?.issues[0];
+      if (issue) context.addIssue(issue.message);
+    }),
+});
+type ProfileValues = z.input<typeof profileForm>;
+
+export const revisedProfile = ({
+  revision,
+  bio,
+  therapyTypes,
+  supportAreas,
+  sessionMinutes,
+  qualifications,
+  languages,
+  status,
+  statusReason,
+}: PrivateProfile): Revised<ProfileValues> => ({
+  revision,
+  standing:
+    status === 'rejected'
+      ? `The school has not approved your profile, and says: “${statusReason}”.`
+      : undefined,
+  values: {
+    bio,
+    therapyTypes,
+    supportAreas,
+    sessionMinutes,
+    qualifications: toLines(qualifications.length ? qualifications : ['']),
+    languages: languages.join(', '),
+  },
+});
+
+export const profileShape: Shape<ProfileValues> = {
+  split: ({ bio, therapyTypes, supportAreas, sessionMinutes, qualifications, languages }) => ({
+    bio: prosePart('About you', bio),
+    languages: textPart('Languages', languages),
+    length: { label: 'Session length', text: `${sessionMinutes} minutes`, value: sessionMinutes },
+    qualifications: {
+      label: 'Qualifications',
+      text: qualifications.flatMap(({ title }) => title.trim() || []).join('\n'),
+      value: qualifications,
+    },
+    ...memberParts('therapy ', 'Therapies', therapyTypes),
+    ...memberParts('area ', 'Support areas', supportAreas),
+  }),
+  join: (parts) => ({
+    bio: parts.bio?.value as string,
+    languages: parts.languages?.value as string,
+    sessionMinutes: parts.length?.value as ProfileValues['sessionMinutes'],
+    qualifications: parts.qualifications?.value as ProfileValues['qualifications'],
+    therapyTypes: valuesUnder(parts, 'therapy '),
+    supportAreas: valuesUnder(parts, 'area '),
+  }),
+};

@@ -1,0 +1,31 @@
+import { Card } from '../../../components/ui/Card';
+import { Fact } from '../../../components/ui/Fact';
+import { Notice } from '../../../components/ui/Notice';
+import { Page } from '../../../components/ui/Page';
+import { Text } from '../../../components/ui/Text';
+import type { NoteDraft } from '../../../types/drafts';
+import { DraftStatus } from '../../../components/offline/DraftStatus';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+
+/** A draft whose session can no longer take a note. Its text can still be read and copied. */
+export function StrandedDraft({ draft, reason }: { draft: NoteDraft; reason: string | undefined }) {
+  const navigator = useNavigator();
+  const { summary, homeActivities, goals } = draft.values;
+  const scores = goals.filter((goal) => goal.score !== null);
+
+  return (
+    <Page>
+      <Notice kind="warning" message={`This note cannot be sent. ${reason ?? ''}`} />
+      <Card>
+        <Text variant="heading">{draft.title}</Text>
+        <Fact label="Session summary" value={summary} />
+        <Fact
+          label="Scores"
+          value={scores.map((goal) => `${goal.title}: ${goal.score}`).join('\n')}
+        />
+        <Fact label="Home activities" value={homeActivities} />
+      </Card>
+      <DraftStatus id={draft.id} onDiscard={navigator.goBack} />
+    </Page>
+  );
+}

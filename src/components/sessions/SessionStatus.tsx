@@ -1,0 +1,41 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import Video from 'lucide-react-native/icons/video';
+import { bothJoined, isOver, statusAt } from '../../rules/sessions';
+import type { BookingStatus, Session } from '../../types/bookings';
+import { Tag, type TagLook } from '../ui/Tag';
+import { outcomeLabels } from '../outcomes/attendance';
+
+const looks: Record<BookingStatus, TagLook> = {
+  booked: { label: 'Booked', tint: 'plum', icon: CalendarCheck },
+  in_call: { label: 'In call', tint: 'sky', icon: Video },
+  completed: { label: 'Completed', tint: 'leaf', icon: CircleCheck },
+  cancelled: { label: 'Cancelled', tint: 'coral', icon: CircleX },
+  no_show: { label: 'Missed', tint: 'sand', icon: Clock },
+};
+
+const started: TagLook = { label: 'Started', tint: 'plum', icon: Clock };
+const ended: TagLook = { label: 'Ended', tint: 'sand', icon: Clock };
+
+/** The stored status stays `in_call` once anyone has joined, so the rest is read from what is known. */
+function lookOf(session: Session, now: number): TagLook {
+  const { status, outcome } = session;
+  if (status === 'completed' || status === 'cancelled') return looks[status];
+  if (session.callActive && !isOver(session, now)) return looks.in_call;
+  if (outcome)
+    return {
+      label: outcomeLabels[outcome],
+      tint: outcome === 'held' ? 'leaf' : 'sand',
+      icon: Clock,
+    };
+  if (now < Date.parse(session.startAt)) return looks.booked;
+  // "Missed" would blame whoever came.
+  if (status === 'in_call') return bothJoined(session) || isOver(session, now) ? ended : started;
+  return looks[statusAt(session, now)];
+}
+
+export function SessionStatus({ session, now }: { session: Session; now: number }) {
+  return <Tag {...lookOf(session, now)} />;
+}

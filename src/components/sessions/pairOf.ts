@@ -1,4 +1,0 @@
-import type { Booking } from '../../types/bookings';
-
-/** The same for every session of one child with one therapist. */
-export const pairOf = ({ childId, therapistId }: Booking): string => `${childId} ${therapistId}`;

@@ -1,0 +1,29 @@
+import type { TherapistProfile } from '../../types/therapists';
+import { Row } from '../ui/Stack';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { VerifiedBadge } from './VerifiedBadge';
+import { therapyLooks } from './therapies';
+
+/** A therapist's name, badge, languages and therapies, to stand beside their picture. */
+export function TherapistSummary({ therapist }: { therapist: TherapistProfile }) {
+  return (
+    <>
+      <Row wrap gap="sm" style={{ rowGap: 0 }}>
+        <Text variant="heading">{therapist.displayName}</Text>
+        <VerifiedBadge therapist={therapist} />
+      </Row>
+      {therapist.languages.length > 0 && (
+        <Text variant="small" tone="muted">
+          Speaks {therapist.languages.join(', ')}
+        </Text>
+      )}
+      <Row wrap gap="xs" style={{ marginTop: space.xs }}>
+        {therapist.therapyTypes.map((type) => (
+          <Tag key={type} {...therapyLooks[type]} />
+        ))}
+      </Row>
+    </>
+  );
+}
