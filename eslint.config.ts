@@ -6,17 +6,20 @@ import { defineConfig } from 'eslint/config';
 import { readdirSync } from 'node:fs';
 import { relative } from 'node:path';
 import tseslint from 'typescript-eslint';
+import { noBareStrings } from './scripts/messages/noBareStrings';
+import { wholeMessages } from './scripts/messages/wholeMessages';
 
 const tests = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**'];
 
 /** The folders of `src` that each folder may import, besides itself. */
 const layers = {
-  'src/types': [],
-  'src/rules': ['types'],
-  'src/services': ['types'],
-  'src/store': ['types', 'rules', 'services'],
-  'src/components': ['types', 'rules', 'services', 'store'],
-  server: ['types', 'rules'],
+  'src/locales': [],
+  'src/types': ['locales'],
+  'src/rules': ['locales', 'types'],
+  'src/services': ['locales', 'types'],
+  'src/store': ['locales', 'types', 'rules', 'services'],
+  'src/components': ['locales', 'types', 'rules', 'services', 'store'],
+  server: ['locales', 'types', 'rules'],
 };
 
 const layerZones = Object.entries(layers).map(([target, allowed]) => ({
@@ -92,8 +95,13 @@ export default defineConfig(
         'error',
         {
           selector:
-            "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.raw=/^'/])",
+            "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.raw=/^'/], JSXExpressionContainer[expression.callee.name='t'])",
           message: 'On phones, a string outside <Text> is an error.',
+        },
+        {
+          selector:
+            "Property:matches([key.name=/^(left|right|(margin|padding|border)\\w*(Left|Right)\\w*)$/], [key.name='textAlign'][value.value=/^(left|right)$/])",
+          message: 'Say start and end, which follow the direction of the language.',
         },
       ],
     },
@@ -107,6 +115,13 @@ export default defineConfig(
         { patterns: [{ group: deviceLibraries, message: 'Reach it through src/services.' }] },
       ],
     },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...tests, 'src/locales/**'],
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { messages: { rules: { 'no-bare-strings': noBareStrings, whole: wholeMessages } } },
+    rules: { 'messages/no-bare-strings': 'error', 'messages/whole': 'error' },
   },
   {
     files: tests,

@@ -1,4 +1,5 @@
 import 'react-native-get-random-values';
+import './services/pluralRules';
 // A call's ticket is in the page's address, which navigation is about to rewrite.
 import './services/video/watchTickets';
 import { registerRootComponent } from 'expo';

@@ -1,3 +1,4 @@
+import { t, type Message } from '../../src/locales/messages';
 import { errorStatus, type ErrorCode, type Verdict } from '../../src/types/errors';
 
 /** A request that the server turns down. Its message is shown to the user as it is. */
@@ -6,16 +7,19 @@ export class Refusal extends Error {
 
   constructor(
     readonly code: ErrorCode,
-    message: string,
+    message: Message | string,
     readonly fields?: Record<string, string>,
   ) {
-    super(message);
+    super(inWords(message));
     this.status = errorStatus[code];
   }
 }
 
-export const invalidField = (path: string, message: string): Refusal =>
-  new Refusal('invalid', message, { [path]: message });
+export const invalidField = (path: string, message: Message | string): Refusal =>
+  new Refusal('invalid', message, { [path]: inWords(message) });
+
+const inWords = (message: Message | string): string =>
+  typeof message === 'string' ? message : t(message);
 
 /** Someone else's record gets the same answer as one that does not exist. */
 export const notFound = (what: string): Refusal =>

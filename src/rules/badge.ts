@@ -1,3 +1,4 @@
+import { msg } from '../locales/messages';
 import type { Verdict } from '../types/errors';
 import type { TherapistProfile } from '../types/therapists';
 import { allowed, refused } from './verdict';
@@ -6,7 +7,9 @@ export const showsBadge = (therapist: Pick<TherapistProfile, 'verified' | 'statu
   therapist.verified && therapist.status === 'approved';
 
 export const canApprove = ({ therapyTypes }: Pick<TherapistProfile, 'therapyTypes'>): Verdict =>
-  therapyTypes.length > 0 ? allowed : refused('This therapist has not filled in a profile yet.');
+  therapyTypes.length > 0
+    ? allowed
+    : refused(msg('This therapist has not filled in a profile yet.'));
 
 /** The badge vouches for a set of qualifications, in whatever order they are listed. */
 export const sameQualifications = (some: string[], others: string[]): boolean =>

@@ -1,3 +1,4 @@
+import { msg } from '../locales/messages';
 import type { Verdict } from '../types/errors';
 import { HOUR } from './time';
 import { allowed, refused } from './verdict';
@@ -8,11 +9,15 @@ const dateAt = (instant: number): string => new Date(instant).toISOString().slic
 
 /** "Today" is any date that it is somewhere on Earth, so no family's zone refuses a true date. */
 export function checkBirthDate(dateOfBirth: string, now: number): Verdict {
-  if (dateOfBirth > dateAt(now + 14 * HOUR)) return refused('Enter a date that has passed.');
+  if (dateOfBirth > dateAt(now + 14 * HOUR)) return refused(msg('Enter a date that has passed.'));
   const today = dateAt(now - 12 * HOUR);
   const earliest = `${Number(today.slice(0, 4)) - MAX_AGE}${today.slice(4)}`;
   return dateOfBirth < earliest
-    ? refused(`Enter a date within the last ${MAX_AGE} years.`)
+    ? refused(
+        msg('Enter a date within the last {years, plural, one {year} other {# years}}.', {
+          years: MAX_AGE,
+        }),
+      )
     : allowed;
 }
 

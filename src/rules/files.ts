@@ -1,3 +1,4 @@
+import { msg, type Message } from '../locales/messages';
 import type { Verdict } from '../types/errors';
 import type { FileItem, FileKind } from '../types/files';
 import { allowed, refused } from './verdict';
@@ -50,13 +51,23 @@ const fileFormats: readonly FileFormat[] = [
   { mime: DOCX, kind: 'document', extensions: ['docx'] },
 ];
 
-const PHOTOS = 'a photo (JPEG, PNG, HEIC, WebP, AVIF, TIFF or GIF)';
-
-export const PHOTO_KINDS_HINT = `That kind of file cannot be used here. Choose ${PHOTOS}.`;
-export const FILE_KINDS_HINT = `That kind of file cannot be added. Choose ${PHOTOS}, a video (MP4, MOV, WebM or 3GP) or a document (PDF, DOC or DOCX).`;
-export const PHOTO_SIZE_HINT = `That photo is too large. Photos can be up to ${OTHER_MB} MB.`;
-export const FILE_SIZE_HINT = `That file is too large. Videos can be up to ${VIDEO_MB} MB, and photos and documents up to ${OTHER_MB} MB.`;
-export const EMPTY_FILE_HINT = 'That file is empty. Check that it opens, then choose it again.';
+export const PHOTO_KINDS_HINT = msg(
+  'That kind of file cannot be used here. Choose a photo (JPEG, PNG, HEIC, WebP, AVIF, TIFF or GIF).',
+);
+export const FILE_KINDS_HINT = msg(
+  'That kind of file cannot be added. Choose a photo (JPEG, PNG, HEIC, WebP, AVIF, TIFF or GIF), a video (MP4, MOV, WebM or 3GP) or a document (PDF, DOC or DOCX).',
+);
+export const PHOTO_SIZE_HINT = msg(
+  'That photo is too large. Photos can be up to {photo, number} MB.',
+  { photo: OTHER_MB },
+);
+export const FILE_SIZE_HINT = msg(
+  'That file is too large. Videos can be up to {video, number} MB, and photos and documents up to {others, number} MB.',
+  { video: VIDEO_MB, others: OTHER_MB },
+);
+export const EMPTY_FILE_HINT = msg(
+  'That file is empty. Check that it opens, then choose it again.',
+);
 
 export function formatOf(mime: string | null | undefined): FileFormat | undefined {
   // A browser's recording has a type such as `video/webm;codecs=vp8`.
@@ -80,9 +91,9 @@ const guessFormat = ({ name, mime }: FileClaims): FileFormat | undefined =>
 const claimsNothing = ({ name, mime }: FileClaims): boolean =>
   (!mime || mime === 'application/octet-stream') && !/^[a-z][a-z\d]{1,4}$/.test(extensionOf(name));
 
-function checkSize({ sizeBytes }: FileClaims, kind: FileKind, hint: string): Verdict {
+function checkSize({ sizeBytes }: FileClaims, kind: FileKind, tooLarge: Message): Verdict {
   if (sizeBytes === 0) return refused(EMPTY_FILE_HINT);
-  return (sizeBytes ?? 0) > maxBytes[kind] ? refused(hint) : allowed;
+  return (sizeBytes ?? 0) > maxBytes[kind] ? refused(tooLarge) : allowed;
 }
 
 /** Whether a file is worth sending. */

@@ -1,3 +1,4 @@
+import { t } from '../locales/messages';
 import type { GoalRow, NoteValues } from '../types/drafts';
 import { MAX_SCORE, type NoteInput, type NoteVersion } from '../types/notes';
 import type { Parts, Revised, Shape } from '../types/revisions';
@@ -45,22 +46,27 @@ export function goalAt({ goals }: NoteValues, path: string): GoalRow | undefined
 export const noteShape: Shape<NoteValues> = {
   split({ summary, homeActivities, goals }) {
     const parts: Parts = {
-      summary: prosePart('Session summary', summary),
-      homeActivities: prosePart('Home activities', homeActivities),
+      summary: prosePart(t('Session summary'), summary),
+      homeActivities: prosePart(t('Home activities'), homeActivities),
     };
     for (const row of goals) {
       const { goalId, title, score } = row;
-      if (row.isNew) parts[`new ${goalId}`] = { label: 'New goal', text: title.trim(), value: row };
+      if (row.isNew)
+        parts[`new:${goalId}`] = { label: t('New goal'), text: title.trim(), value: row };
       if (score !== null)
-        parts[`score ${goalId}`] = { label: title, text: `${score} of ${MAX_SCORE}`, value: row };
+        parts[`score:${goalId}`] = {
+          label: title,
+          text: t('{score, number} of {max, number}', { score, max: MAX_SCORE }),
+          value: row,
+        };
     }
     return parts;
   },
   join(parts) {
     const rows = new Map<string, GoalRow>();
-    for (const row of valuesUnder<GoalRow>(parts, 'new '))
+    for (const row of valuesUnder<GoalRow>(parts, 'new:'))
       rows.set(row.goalId, { ...row, score: null });
-    for (const row of valuesUnder<GoalRow>(parts, 'score ')) {
+    for (const row of valuesUnder<GoalRow>(parts, 'score:')) {
       rows.set(row.goalId, { ...row, ...rows.get(row.goalId), score: row.score });
     }
     return {

@@ -1,3 +1,4 @@
+import { msg } from '../locales/messages';
 import type { BookingStatus, Outcome, Session } from '../types/bookings';
 import type { Verdict } from '../types/errors';
 import type { Role } from '../types/route';
@@ -13,7 +14,7 @@ export const THERAPIST_ACCESS_AFTER = 90 * DAY;
 /** All that a call's rules ask about a session. */
 type Timed = Pick<Session, 'startAt' | 'endAt' | 'status'>;
 
-const CANCELLED = 'This session was cancelled.';
+const CANCELLED = msg('This session was cancelled.');
 
 export function joinWindow(session: Timed): { opensAt: number; closesAt: number } {
   return {
@@ -70,9 +71,9 @@ export function isNoteDue(session: Session, now: number): boolean {
 export function canJoin(session: Timed, now: number): Verdict {
   if (session.status === 'cancelled') return refused(CANCELLED);
   if (now < joinWindow(session).opensAt) {
-    return refused('You can join from 10 minutes before the start.');
+    return refused(msg('You can join from 10 minutes before the start.'));
   }
-  return isOver(session, now) ? refused('This session has ended.') : allowed;
+  return isOver(session, now) ? refused(msg('This session has ended.')) : allowed;
 }
 
 export function isShortNotice(startAt: string, now: number): boolean {
@@ -81,10 +82,12 @@ export function isShortNotice(startAt: string, now: number): boolean {
 
 export function canCancel(session: Session, role: Role, now: number): Verdict {
   if (session.status === 'cancelled') return refused(CANCELLED);
-  if (wasHeld(session, now)) return refused('This session has already taken place.');
+  if (wasHeld(session, now)) return refused(msg('This session has already taken place.'));
   if (role === 'parent' && isShortNotice(session.startAt, now)) {
     return refused(
-      'Sessions can be cancelled up to 24 hours before they start. If you cannot come, please tell the school.',
+      msg(
+        'Sessions can be cancelled up to 24 hours before they start. If you cannot come, please tell the school.',
+      ),
     );
   }
   return allowed;
@@ -93,7 +96,7 @@ export function canCancel(session: Session, role: Role, now: number): Verdict {
 export function canReschedule(session: Session, now: number): Verdict {
   if (session.status === 'cancelled') return refused(CANCELLED);
   if (session.status !== 'booked' || isShortNotice(session.startAt, now)) {
-    return refused('Sessions can be moved up to 24 hours before they start.');
+    return refused(msg('Sessions can be moved up to 24 hours before they start.'));
   }
   return allowed;
 }
@@ -101,30 +104,31 @@ export function canReschedule(session: Session, now: number): Verdict {
 export function canWriteNote(session: Session, now: number): Verdict {
   if (session.status === 'cancelled') return refused(CANCELLED);
   if (!hasBegun(session, now)) {
-    return refused('You can write the note once the session has started.');
+    return refused(msg('You can write the note once the session has started.'));
   }
   return isRecent(session, now)
     ? allowed
-    : refused('A note can be written or changed up to 90 days after its session.');
+    : refused(msg('A note can be written or changed up to 90 days after its session.'));
 }
 
 /** Whether `role` may say what became of the session at all. */
 export function canRecordOutcome(session: Session, role: Role, now: number): Verdict {
-  if (role === 'parent') return refused('The therapist or the school records this.');
+  if (role === 'parent') return refused(msg('The therapist or the school records this.'));
   if (session.status !== 'cancelled' && !hasBegun(session, now)) {
-    return refused('You can record what happened once the session has started.');
+    return refused(msg('You can record what happened once the session has started.'));
   }
   return role === 'admin' || isRecent(session, now)
     ? allowed
-    : refused('After 90 days, only the school can change what is recorded.');
+    : refused(msg('After 90 days, only the school can change what is recorded.'));
 }
 
 /** Whether `outcome` agrees with what is known of the session. */
 export function outcomeFits(session: Session, outcome: Outcome): Verdict {
   if (outcome === 'held') return session.status === 'cancelled' ? refused(CANCELLED) : allowed;
-  if (session.status === 'completed') return refused('This session has a note, so it was held.');
+  if (session.status === 'completed')
+    return refused(msg('This session has a note, so it was held.'));
   if (outcome === 'child_absent' && session.parentJoined && !session.therapistJoined) {
-    return refused('The family joined the call, so this is not their absence.');
+    return refused(msg('The family joined the call, so this is not their absence.'));
   }
   return allowed;
 }

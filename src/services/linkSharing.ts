@@ -1,8 +1,9 @@
 import { Share } from 'react-native';
+import { msg } from '../locales/messages';
 import type { LinkSharing } from '../types/linkSharing';
 
 export const linkSharing: LinkSharing = {
-  action: 'Share link',
+  action: msg('Share link'),
   async pass(url) {
     await Share.share({ message: url });
   },

@@ -1,7 +1,8 @@
+import { msg } from '../locales/messages';
 import type { LinkSharing } from '../types/linkSharing';
 
 export const linkSharing: LinkSharing = {
-  action: 'Copy link',
-  done: 'The link is copied.',
+  action: msg('Copy link'),
+  done: msg('The link is copied.'),
   pass: async (url) => navigator.clipboard.writeText(url),
 };

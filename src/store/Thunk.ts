@@ -1,7 +1,7 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
-import type { StoreExtra } from './api';
-import type { Persistence } from './offline/persistence';
-import type { AppState } from './reducer';
+import type { StoreExtra } from './endpoints/api';
+import type { Persistence } from './storage/persistence';
+import type { AppState } from './state/reducer';
 
 export type Thunk<Result = void> = ThunkAction<
   Promise<Result>,

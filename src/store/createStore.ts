@@ -2,15 +2,15 @@ import { configureStore } from '@reduxjs/toolkit';
 import type { Credentials } from '../types/credentials';
 import type { DeviceStorage } from '../types/device';
 import type { FileShelf } from '../types/deviceFiles';
-import { api, type StoreExtra } from './api';
-import { createClient } from './client';
-import { clockOffsetSeen } from './clockSlice';
-import { connectionSeen } from './offline/connectionSlice';
-import { createPersistence, type Persistence } from './offline/persistence';
-import { reducer } from './reducer';
+import { api, type StoreExtra } from './endpoints/api';
+import { createClient } from './connection/client';
+import { clockOffsetSeen } from './connection/clockSlice';
+import { connectionSeen } from './connection/connectionSlice';
+import { createPersistence, type Persistence } from './storage/persistence';
+import { reducer } from './state/reducer';
 import { forgetUser } from './signIn';
-import { createTransfers } from './transfers/createTransfers';
-import { createTransport } from './transport';
+import { createTransfers } from './connection/createTransfers';
+import { createTransport } from './connection/transport';
 
 interface Device {
   serverUrl: string;

@@ -1,11 +1,12 @@
-import { useEffect, useReducer } from 'react';
+import { useEffect, useMemo, useReducer } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { MINUTE } from '../rules/time';
 import type { User } from '../types/accounts';
 import type { Route, RouteInput, RouteReply } from '../types/route';
 import { ask } from './ask';
+import type { Transfers } from './connection/createTransfers';
 import type { AppDispatch } from './createStore';
-import type { AppState } from './reducer';
+import type { AppState } from './state/reducer';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<AppState>();
@@ -33,4 +34,9 @@ export function useNow(): number {
   }, [offset, ticks]);
 
   return Date.now() + offset;
+}
+
+export function useTransfers(): Transfers {
+  const dispatch = useAppDispatch();
+  return useMemo(() => dispatch((_, __, { transfers }) => transfers), [dispatch]);
 }

@@ -1,7 +1,7 @@
 import type { Signed } from '../types/accounts';
-import { api } from './api';
-import { signedIn, signedOut } from './authSlice';
-import type { Ending } from './client';
+import { api } from './endpoints/api';
+import { signedIn, signedOut } from './connection/authSlice';
+import type { Ending } from './connection/client';
 import type { Thunk } from './Thunk';
 
 export const restoreSignIn =

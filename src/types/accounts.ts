@@ -1,9 +1,10 @@
 import * as z from 'zod';
+import { hint } from '../locales/messages';
 import { id, instant, text } from './fields';
 import { anyoneSignedIn, roles, type Routes } from './route';
 import { plainDigits, withoutInvisibles } from './typedText';
 
-const EMAIL_HINT = 'Enter an email address, such as name@example.com.';
+const EMAIL_HINT = hint('Enter an email address, such as name@example.com.');
 
 export const email = z
   .string(EMAIL_HINT)
@@ -14,18 +15,18 @@ export const email = z
   .regex(/^[^\s@,;:<>()"\\\p{C}]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u, EMAIL_HINT);
 
 const newPassword = z
-  .string('Choose a password.')
-  .min(8, 'Use at least 8 characters.')
-  .max(128, 'Use 128 characters or fewer.');
+  .string(hint('Choose a password.'))
+  .min(8, hint('Use at least 8 characters.'))
+  .max(128, hint('Use 128 characters or fewer.'));
 
 const currentPassword = z
-  .string('Enter your password.')
-  .min(1, 'Enter your password.')
-  .max(128, 'Use 128 characters or fewer.');
+  .string(hint('Enter your password.'))
+  .min(1, hint('Enter your password.'))
+  .max(128, hint('Use 128 characters or fewer.'));
 
 export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 10;
-const CODE_HINT = 'Enter the six digits from the email.';
+const CODE_HINT = hint('Enter the six digits from the email.');
 
 /** A string, since a code may begin with zeros. A pasted one may hold spaces or a dash. */
 const code = z
@@ -34,8 +35,8 @@ const code = z
   .overwrite((typed) => plainDigits(typed).replace(/[\s\p{Pd}]/gu, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_HINT);
 
-export const displayName = text(80, 'Enter your name.');
-export const token = text(400, 'The token is missing.');
+export const displayName = text(80, hint('Enter your name.'));
+export const token = text(400, hint('The token is missing.'));
 
 export const user = z.object({
   id,
@@ -85,7 +86,7 @@ export const accountRoutes = {
     summary: 'Create a parent or therapist account',
     access: 'public',
     body: newAccount.extend({
-      role: z.enum(['parent', 'therapist'], 'Choose parent or therapist.'),
+      role: z.enum(['parent', 'therapist'], hint('Choose parent or therapist.')),
     }),
     reply: signed,
     status: 201,
@@ -116,7 +117,7 @@ export const accountRoutes = {
       .object({ refreshToken: token.optional(), signInId: id.optional() })
       .refine((body) => body.refreshToken ?? body.signInId, {
         path: ['refreshToken'],
-        error: 'The token is missing.',
+        ...hint('The token is missing.'),
       }),
   },
   checkLink: {

@@ -1,19 +1,20 @@
 import * as z from 'zod';
+import { hint, t } from '../locales/messages';
 import { byId, fromRevision, id, instant, listOf, page, revision, text } from './fields';
 import type { Routes } from './route';
 
 const minuteOfDay = z
-  .int('Give minutes after midnight, from 0 to 1440.')
-  .min(0, 'Give minutes after midnight, from 0 to 1440.')
-  .max(1440, 'End by midnight. Enter hours across midnight as two blocks.');
+  .int(hint('Give minutes after midnight, from 0 to 1440.'))
+  .min(0, hint('Give minutes after midnight, from 0 to 1440.'))
+  .max(1440, hint('End by midnight. Enter hours across midnight as two blocks.'));
 
-const WEEKDAY_HINT = 'Give a weekday from 0 (Sunday) to 6 (Saturday).';
+const WEEKDAY_HINT = hint('Give a weekday from 0 (Sunday) to 6 (Saturday).');
 
 export const availabilityBlock = z.object({
   weekday: z.int(WEEKDAY_HINT).min(0, WEEKDAY_HINT).max(6, WEEKDAY_HINT),
   startMinute: minuteOfDay,
   endMinute: minuteOfDay,
-  timezone: text(64, 'Give a time zone, such as Europe/London.'),
+  timezone: text(64, hint('Give a time zone, such as Europe/London.')),
 });
 export type AvailabilityBlock = z.infer<typeof availabilityBlock>;
 
@@ -27,11 +28,11 @@ export const weeklyHours = listOf(availabilityBlock, 100).superRefine((blocks, c
       block.startMinute < other.endMinute;
 
     if (block.endMinute <= block.startMinute) {
-      refuse('endMinute', 'End after the start. Enter hours across midnight as two blocks.');
+      refuse('endMinute', t('End after the start. Enter hours across midnight as two blocks.'));
     } else if (block.timezone !== blocks[0]?.timezone) {
-      refuse('timezone', 'Use the same time zone for all your hours.');
+      refuse('timezone', t('Use the same time zone for all your hours.'));
     } else if (blocks.slice(0, index).some(overlaps)) {
-      refuse('startMinute', 'These hours overlap others on the same day. Change or join them.');
+      refuse('startMinute', t('These hours overlap others on the same day. Change or join them.'));
     }
   });
 });

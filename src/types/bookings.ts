@@ -1,12 +1,14 @@
 import * as z from 'zod';
+import { hint, msg } from '../locales/messages';
 import { byId, fromRevision, id, instant, page, pageQuery, revision } from './fields';
 import type { Routes } from './route';
 import { therapyType } from './therapists';
 
 export const MAX_COMING_BOOKINGS = 30;
 export const MAX_FAMILY_BOOKINGS = 50;
-export const BOOKING_SUSPENDED =
-  'The school has paused booking for your account. Please write to the school from Support.';
+export const BOOKING_SUSPENDED = msg(
+  'The school has paused booking for your account. Please write to the school from Support.',
+);
 
 export const bookingStatuses = ['booked', 'in_call', 'completed', 'cancelled', 'no_show'] as const;
 export type BookingStatus = (typeof bookingStatuses)[number];
@@ -18,11 +20,13 @@ export const missedOutcomes = [
   'school_closed',
 ] as const;
 export type MissedOutcome = (typeof missedOutcomes)[number];
-export const outcome = z.enum(['held', ...missedOutcomes], 'Choose what happened.');
+export const outcome = z.enum(['held', ...missedOutcomes], hint('Choose what happened.'));
 export type Outcome = z.infer<typeof outcome>;
 
 export const MAX_MINUTES = 240;
-const MINUTES_HINT = `Give a whole number of minutes from 1 to ${MAX_MINUTES}.`;
+const MINUTES_HINT = hint('Give a whole number of minutes from 1 to {max, number}.', {
+  max: MAX_MINUTES,
+});
 export const heldMinutes = z.int(MINUTES_HINT).min(1, MINUTES_HINT).max(MAX_MINUTES, MINUTES_HINT);
 
 const outcomeInput = z.object({ outcome, minutes: heldMinutes.nullish(), ...fromRevision });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { hint, msg } from '../locales/messages';
 import {
   byId,
   calendarDate,
@@ -16,9 +17,12 @@ export const MAX_CHILDREN = 20;
 export const MAX_ACTIVE_GOALS = 10;
 /** Retired ones included. */
 export const MAX_GOALS = 500;
-export const GOAL_LIMIT_HINT = `Keep to ${MAX_ACTIVE_GOALS} goals at a time.`;
+export const GOAL_LIMIT_HINT = msg(
+  'Keep to {max, plural, one {# goal} other {# goals}} at a time.',
+  { max: MAX_ACTIVE_GOALS },
+);
 
-export const goalTitle = text(500, 'Describe the goal, or remove it.');
+export const goalTitle = text(500, hint('Describe the goal, or remove it.'));
 
 export const goal = z.object({
   id,
@@ -49,14 +53,14 @@ export const child = z.object({
 export type Child = z.infer<typeof child>;
 
 export const childInput = z.object({
-  name: text(60, "Enter your child's name."),
+  name: text(60, hint("Enter your child's name.")),
   dateOfBirth: calendarDate,
-  conditions: listOf(text(100, 'Name the condition, or remove it.'), 30),
+  conditions: listOf(text(100, hint('Name the condition, or remove it.')), 30),
   notes: optionalText(4000),
   /** The active goals. One that is left out is archived if it has scores, and deleted if not. */
   goals: z
-    .array(z.object({ id: id.optional(), title: goalTitle }), 'Give a list of goals.')
-    .max(MAX_ACTIVE_GOALS, GOAL_LIMIT_HINT),
+    .array(z.object({ id: id.optional(), title: goalTitle }), hint('Give a list of goals.'))
+    .max(MAX_ACTIVE_GOALS, hint(GOAL_LIMIT_HINT)),
 });
 export type ChildInput = z.infer<typeof childInput>;
 
@@ -122,7 +126,7 @@ export const childRoutes = {
     params: byId,
     body: z.object({
       title: goalTitle.optional(),
-      active: z.boolean('Give true or false.').optional(),
+      active: z.boolean(hint('Give true or false.')).optional(),
       ...fromRevision,
     }),
     reply: goal,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { msg } from '../locales/messages';
 import { user } from './accounts';
 import { byId, id, instant, listOf, page } from './fields';
 import { anyoneSignedIn, type Routes } from './route';
@@ -6,8 +7,9 @@ import { searchQuery } from './search';
 
 export const DELETION_DAYS = 30;
 
-export const BOOKING_PAUSED =
-  'You have asked us to delete your data. To book, withdraw that request in Settings.';
+export const BOOKING_PAUSED = msg(
+  'You have asked us to delete your data. To book, withdraw that request in Settings.',
+);
 
 export const childDeletion = z.object({
   /** The child's. */

@@ -1,3 +1,5 @@
+import type { Message } from '../locales/messages';
+
 export type FileSource = 'gallery' | 'photoCamera' | 'videoCamera' | 'documents';
 
 /** A file on this device. Its `uri` is `file:` on a phone and `blob:` in a browser. */
@@ -43,7 +45,7 @@ export interface FileShelf {
   has(uri: string): Promise<boolean>;
   /** Gives the file to the system: its viewer on a phone, the downloads folder in a browser. */
   handOver(file: Required<LocalFile>): Promise<void>;
-  handOverLabel: string;
+  handOverLabel: Message;
   /** Removes a download or a picker's copy, and never the user's own file. */
   discard(uri: string): Promise<void>;
   /** Removes them all, or only the downloads while uploads still need the pickers' copies. */

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Message } from '../locales/messages';
 
 /** Every refusal that the server gives, with its HTTP status. */
 export const errorStatus = {
@@ -39,4 +40,4 @@ export interface ApiFailure extends z.infer<typeof errorReply> {
 }
 
 /** What a rule says: yes, or no with a reason that is fit to show. */
-export type Verdict = { allowed: true } | { allowed: false; reason: string };
+export type Verdict = { allowed: true } | { allowed: false; reason: Message };

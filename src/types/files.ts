@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { hint } from '../locales/messages';
 import { byId, fromRevision, id, instant, listOf, page, pageQuery, revision } from './fields';
 import type { Routes } from './route';
 
@@ -8,15 +9,21 @@ export type FileKind = (typeof fileKinds)[number];
 const MAX_FILE_NAME = 255;
 const MAX_SHARES = 50;
 
-const NAME_HINT = 'Give the file a name.';
+const NAME_HINT = hint('Give the file a name.');
 
 /** Kept exactly as it is given, so it is not trimmed. */
 const fileName = z
   .string(NAME_HINT)
   .regex(/\S/, NAME_HINT)
-  .max(MAX_FILE_NAME, `Shorten the file's name to ${MAX_FILE_NAME} characters or fewer.`)
+  .max(
+    MAX_FILE_NAME,
+    hint(
+      "Shorten the file's name to {max, plural, one {# character} other {# characters}} or fewer.",
+      { max: MAX_FILE_NAME },
+    ),
+  )
   // eslint-disable-next-line no-control-regex
-  .refine((name) => !/[\u0000-\u001f\u007f]/.test(name), 'Rename the file on one line.');
+  .refine((name) => !/[\u0000-\u001f\u007f]/.test(name), hint('Rename the file on one line.'));
 
 /** An address such as `url` starts with `/api/`, and needs the caller's token like any other. */
 export const fileItem = z.object({

@@ -1,8 +1,10 @@
+import type { Message } from '../locales/messages';
+
 /** The platform's way to pass a link on: the share sheet on a phone, the clipboard in a browser. */
 export interface LinkSharing {
-  action: string;
+  action: Message;
   /** What to say afterwards, where the platform shows nothing itself. */
-  done?: string;
+  done?: Message;
   /** Rejects where it is not allowed, such as on a page without https. */
   pass(url: string): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { hint } from '../locales/messages';
 import { goal, goalTitle, MAX_ACTIVE_GOALS } from './children';
 import {
   byId,
@@ -16,11 +17,11 @@ import type { Routes } from './route';
 import { therapyType } from './therapists';
 
 export const MAX_SCORE = 10;
-const SCORE_HINT = `Give a whole number from 0 to ${MAX_SCORE}.`;
+const SCORE_HINT = hint('Give a whole number from 0 to {max, number}.', { max: MAX_SCORE });
 const score = z.int(SCORE_HINT).min(0, SCORE_HINT).max(MAX_SCORE, SCORE_HINT);
 
 export const noteInput = z.object({
-  summary: text(10_000, 'Write a short summary of the session.'),
+  summary: text(10_000, hint('Write a short summary of the session.')),
   homeActivities: optionalText(10_000).default(''),
   /** A goal that is left out, or scored null, was not worked on. `goalTitle` is what was seen. */
   scores: listOf(

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { hint } from '../locales/messages';
 import { booking } from './bookings';
 import { byId, id, instant, listOf, page, pageQuery } from './fields';
 import { anyoneSignedIn, type Routes } from './route';
@@ -58,14 +59,14 @@ export const channels = ['push', 'email'] as const;
 export type Channel = (typeof channels)[number];
 
 export const preferences = z.object({
-  push: z.boolean('Give true or false.'),
-  email: z.boolean('Give true or false.'),
+  push: z.boolean(hint('Give true or false.')),
+  email: z.boolean(hint('Give true or false.')),
 });
 export type Preferences = z.infer<typeof preferences>;
 
 export const deviceToken = z.object({
-  token: z.string().regex(/^[\w:.-]{1,1000}$/, 'That is not a push token.'),
-  platform: z.enum(['ios', 'android'], 'Choose ios or android.'),
+  token: z.string().regex(/^[\w:.-]{1,1000}$/, hint('That is not a push token.')),
+  platform: z.enum(['ios', 'android'], hint('Choose ios or android.')),
 });
 export type DeviceToken = z.infer<typeof deviceToken>;
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { hint } from '../locales/messages';
 import { email, user } from './accounts';
 import { booking, sessionState } from './bookings';
 import { byId, instant, page } from './fields';
@@ -32,7 +33,7 @@ export const oneTimeLink = z.object({
 export type OneTimeLink = z.infer<typeof oneTimeLink>;
 
 const accountsQuery = searchQuery.extend({
-  role: z.enum(roles, 'Choose parent, therapist or admin.').optional(),
+  role: z.enum(roles, hint('Choose parent, therapist or admin.')).optional(),
 });
 export type AccountsQuery = z.output<typeof accountsQuery>;
 

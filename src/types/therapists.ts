@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { hint, msg } from '../locales/messages';
 import {
   byId,
   fromRevision,
@@ -20,7 +21,7 @@ export const therapyTypes = [
   'play',
   'music_dance',
 ] as const;
-export const therapyType = z.enum(therapyTypes, 'Choose a type of therapy.');
+export const therapyType = z.enum(therapyTypes, hint('Choose a type of therapy.'));
 export type TherapyType = z.infer<typeof therapyType>;
 
 export const supportAreas = [
@@ -29,7 +30,7 @@ export const supportAreas = [
   'physical_rehab',
   'healthcare',
 ] as const;
-export const supportArea = z.enum(supportAreas, 'Choose a support area.');
+export const supportArea = z.enum(supportAreas, hint('Choose a support area.'));
 export type SupportArea = z.infer<typeof supportArea>;
 
 export const therapistStatuses = ['pending', 'approved', 'rejected', 'suspended'] as const;
@@ -39,11 +40,14 @@ export const sessionLengths = [30, 45, 60] as const;
 
 export const profileInput = z.object({
   bio: optionalText(2000),
-  qualifications: listOf(text(200, 'Enter a qualification, or remove this line.'), 20),
-  therapyTypes: listOf(therapyType, therapyTypes.length).min(1, 'Choose at least one therapy.'),
+  qualifications: listOf(text(200, hint('Enter a qualification, or remove this line.')), 20),
+  therapyTypes: listOf(therapyType, therapyTypes.length).min(
+    1,
+    hint('Choose at least one therapy.'),
+  ),
   supportAreas: listOf(supportArea, supportAreas.length),
-  languages: listOf(text(40, 'Enter a language, or remove this line.'), 20),
-  sessionMinutes: z.literal(sessionLengths, 'Choose 30, 45 or 60 minutes.'),
+  languages: listOf(text(40, hint('Enter a language, or remove this line.')), 20),
+  sessionMinutes: z.literal(sessionLengths, hint('Choose 30, 45 or 60 minutes.')),
 });
 export type ProfileInput = z.infer<typeof profileInput>;
 
@@ -79,15 +83,15 @@ export interface TherapistFilters {
   supportArea?: SupportArea;
 }
 
-export const REASON_HINT = 'Give a reason. The therapist will read it.';
-export const statusReason = text(500, REASON_HINT);
+export const REASON_HINT = msg('Give a reason. The therapist will read it.');
+export const statusReason = text(500, hint(REASON_HINT));
 
 const review = z
   .object({
     status: z
-      .enum(['approved', 'rejected', 'suspended'], 'Choose approved, rejected or suspended.')
+      .enum(['approved', 'rejected', 'suspended'], hint('Choose approved, rejected or suspended.'))
       .optional(),
-    verified: z.boolean('Give true or false.').optional(),
+    verified: z.boolean(hint('Give true or false.')).optional(),
     reason: statusReason.optional(),
     /** The qualifications that the admin saw. If they have changed since, nothing is saved. */
     seenQualifications: profileInput.shape.qualifications.optional(),
@@ -95,7 +99,7 @@ const review = z
   })
   .refine(({ status, verified }) => status !== undefined || verified !== undefined, {
     path: ['status'],
-    error: 'Give a status, or say whether the therapist is verified.',
+    ...hint('Give a status, or say whether the therapist is verified.'),
   });
 export type Review = z.infer<typeof review>;
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { hint } from '../locales/messages';
 import { booking, sessionState } from './bookings';
 import { byId, fromRevision, id, instant, page, pageQuery, revision, text } from './fields';
 import { anyoneSignedIn, roles, type Routes } from './route';
@@ -12,10 +13,10 @@ export const MAX_MESSAGES = 200;
 export const ticketStatuses = ['open', 'answered', 'closed'] as const;
 export type TicketStatus = (typeof ticketStatuses)[number];
 
-const messageFields = z.object({ body: text(MAX_MESSAGE, 'Write your message.') });
+const messageFields = z.object({ body: text(MAX_MESSAGE, hint('Write your message.')) });
 
 const ticketFields = messageFields.extend({
-  subject: text(MAX_SUBJECT, 'Say in a few words what this is about.'),
+  subject: text(MAX_SUBJECT, hint('Say in a few words what this is about.')),
 });
 
 export const newMessage = messageFields.extend({ id });

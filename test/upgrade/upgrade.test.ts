@@ -10,7 +10,7 @@ import { latestVersion, migrate, schemaVersion } from '../../server/platform/dat
 import { dbOn, openDatabase } from '../../server/platform/database/openDatabase';
 import { openEmbedded } from '../../server/platform/database/openEmbedded';
 import { folderStorage } from '../../server/providers/storage/folderStorage';
-import { draftTyped } from '../../src/store/offline/draftsSlice';
+import { draftTyped } from '../../src/store/state/draftsSlice';
 import { sendWaitingDrafts } from '../../src/store/offline/sendDraft';
 import { accountRoutes } from '../../src/types/accounts';
 import { noteRoutes } from '../../src/types/notes';

@@ -1,11 +1,12 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Settings from 'lucide-react-native/icons/settings';
-import { IconButton } from '../../components/ui/IconButton';
-import { useUser } from '../../store/hooks';
-import { AdminHomeScreen } from '../staff/AdminHome/AdminHomeScreen';
-import { ParentHomeScreen } from '../family/ParentHome/ParentHomeScreen';
 import { ConfirmEmailBanner } from '../../components/account/ConfirmEmailBanner';
 import { useNavigator } from '../../components/navigation/useNavigator';
+import { IconButton } from '../../components/ui/IconButton';
+import { t } from '../../locales/messages';
+import { useUser } from '../../store/hooks';
+import { ParentHomeScreen } from '../family/ParentHome/ParentHomeScreen';
+import { AdminHomeScreen } from '../staff/AdminHome/AdminHomeScreen';
 import { TherapistHomeScreen } from '../therapist/TherapistHome/TherapistHomeScreen';
 import { InboxButton } from './InboxButton';
 import { ScreenHeader } from './ScreenHeader';
@@ -29,14 +30,14 @@ export function HomeScreen() {
             {user.role !== 'admin' && (
               <IconButton
                 icon={CircleQuestionMark}
-                label="Get help"
+                label={t('Get help')}
                 onPress={() => navigator.navigate('Support')}
               />
             )}
             <InboxButton />
             <IconButton
               icon={Settings}
-              label="Settings"
+              label={t('Settings')}
               onPress={() => navigator.navigate('Settings')}
             />
           </>

@@ -1,11 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { View } from 'react-native';
+import { useNavigator } from '../../components/navigation/useNavigator';
+import { useFresh } from '../../components/requests/useFresh';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { makeStyles, useColors } from '../../components/ui/theme';
-import { useUnreadQuery } from '../../store/notifications';
-import { useFresh } from '../../components/requests/useFresh';
-import { useNavigator } from '../../components/navigation/useNavigator';
+import { t } from '../../locales/messages';
+import { useUnreadQuery } from '../../store/endpoints/notifications';
 
 const MOST_SHOWN = 9;
 
@@ -20,7 +21,7 @@ export function InboxButton() {
     <View>
       <IconButton
         icon={Bell}
-        label={count > 0 ? `Notifications, ${shown} unread` : 'Notifications'}
+        label={count > 0 ? `Notifications, ${shown} unread` : t('Notifications')}
         onPress={() => navigator.navigate('Inbox')}
       />
       {count > 0 && (

@@ -1,7 +1,6 @@
 import { useCallback, type ReactNode } from 'react';
 import { PhotoLoader } from '../../components/ui/Photo';
-import { useOnline } from '../../store/hooks';
-import { useTransfers } from '../../store/transfers/useTransfers';
+import { useOnline, useTransfers } from '../../store/hooks';
 
 export function PhotoProvider({ children }: { children: ReactNode }) {
   const { picture } = useTransfers();

@@ -1,15 +1,18 @@
 import { useEffect, useState, type ComponentType } from 'react';
 import { Pending } from '../../components/ui/Loaded';
+import { msg } from '../../locales/messages';
 import { SECOND } from '../../rules/time';
 import { useOnline } from '../../store/hooks';
-import { OFFLINE } from '../../store/transport';
+import { OFFLINE } from '../../store/connection/transport';
 import type * as laterScreens from './laterScreens';
 
 type Later = typeof laterScreens;
 
 const PREFETCH_AFTER = SECOND / 4;
 const RETRY_EVERY = 5 * SECOND;
-const NOT_FETCHED = { message: 'The app may have been updated. Trying again loads the latest.' };
+const NOT_FETCHED = {
+  message: msg('The app may have been updated. Trying again loads the latest.'),
+};
 
 let fetched: Later | undefined;
 

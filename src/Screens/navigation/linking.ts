@@ -1,4 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { t } from '../../locales/messages';
 import type { HomeTab, ScreenName, ScreenParams } from '../../types/navigation';
 import { screens, type Viewer } from './screens';
 
@@ -28,7 +29,7 @@ export const mayOpen = (viewer: Viewer, { name }: Destination): boolean =>
 
 /** A destination on top of the viewer's first screen, so that Back always has somewhere to go. */
 export function stateFor(viewer: Viewer, destination: Destination | undefined) {
-  const first = { name: viewer === 'guest' ? 'Welcome' : 'Home' };
+  const first = { name: viewer === 'guest' ? t('Welcome') : t('Home') };
   if (!destination || !mayOpen(viewer, destination)) return { routes: [first] };
   return { routes: destination.name === first.name ? [destination] : [first, destination] };
 }

@@ -2,7 +2,7 @@ import { useEffect, useReducer } from 'react';
 import { SECOND } from '../../rules/time';
 import { pushService } from '../../services/push';
 import { useAppDispatch, useUser } from '../../store/hooks';
-import { pushArrived, useMarkReadMutation } from '../../store/notifications';
+import { pushArrived, useMarkReadMutation } from '../../store/endpoints/notifications';
 import { onForeground } from '../../components/notifications/onForeground';
 import { useOpenNotification } from '../../components/notifications/useOpenNotification';
 import { usePushAddress } from '../../components/notifications/usePushAddress';

@@ -3,11 +3,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { IconButton } from '../ui/IconButton';
-import { MIN_TARGET } from '../ui/theme';
+import { t } from '../../locales/messages';
 import { Field } from '../ui/form/Field';
 import { Input } from '../ui/form/Input';
 import { TextField, type Bound } from '../ui/form/TextField';
+import { IconButton } from '../ui/IconButton';
+import { MIN_TARGET } from '../ui/theme';
 
 type Props<Values extends FieldValues> = Omit<Bound<Values>, 'label'> & {
   label?: string;
@@ -17,7 +18,7 @@ type Props<Values extends FieldValues> = Omit<Bound<Values>, 'label'> & {
 export function EmailField<Values extends FieldValues>({ onSubmit, ...bound }: Props<Values>) {
   return (
     <TextField
-      label="Email"
+      label={t('Email')}
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"
@@ -29,9 +30,9 @@ export function EmailField<Values extends FieldValues>({ onSubmit, ...bound }: P
 }
 
 export function PasswordField<Values extends FieldValues>({
-  label = 'Password',
+  label = t('Password'),
   isNew,
-  hint = isNew ? 'At least 8 characters.' : undefined,
+  hint = isNew ? t('At least 8 characters.') : undefined,
   onSubmit,
   ...bound
 }: Props<Values> & { isNew?: boolean }) {
@@ -56,7 +57,7 @@ export function PasswordField<Values extends FieldValues>({
         <View style={{ position: 'absolute', right: 2 }}>
           <IconButton
             icon={shown ? EyeOff : Eye}
-            label={shown ? 'Hide what you typed' : 'Show what you typed'}
+            label={shown ? t('Hide what you typed') : t('Show what you typed')}
             repeats
             onPress={() => setShown(!shown)}
           />

@@ -1,12 +1,13 @@
+import { msg, t } from '../../locales/messages';
 import type { User } from '../../types/accounts';
 import type { Role } from '../../types/route';
 import { PersonLines } from '../ui/PersonLines';
 import { Tag, type TagLook } from '../ui/Tag';
 
 const looks: Record<Role, TagLook> = {
-  parent: { label: 'Parent', tint: 'leaf' },
-  therapist: { label: 'Therapist', tint: 'sky' },
-  admin: { label: 'Admin', tint: 'plum' },
+  parent: { label: msg('Parent'), tint: 'leaf' },
+  therapist: { label: msg('Therapist'), tint: 'sky' },
+  admin: { label: msg('Admin'), tint: 'plum' },
 };
 
 /** An account's name, address and role, to stand beside its picture. */
@@ -14,8 +15,8 @@ export function AccountSummary({ account }: { account: User }) {
   return (
     <PersonLines person={account}>
       <Tag {...looks[account.role]} />
-      {account.suspendedAt && <Tag label="Suspended" tint="coral" />}
-      {account.deletionRequestedAt && <Tag label="Asked for deletion" tint="coral" />}
+      {account.suspendedAt && <Tag label={t('Suspended')} tint="coral" />}
+      {account.deletionRequestedAt && <Tag label={t('Asked for deletion')} tint="coral" />}
     </PersonLines>
   );
 }

@@ -1,6 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { t } from '../../locales/messages';
+import { accountRoutes, CODE_MINUTES } from '../../types/accounts';
+import type { ApiFailure } from '../../types/errors';
 import { Button } from '../ui/Button';
 import { CodeField } from '../ui/form/CodeField';
 import { SubmitButton } from '../ui/form/SubmitButton';
@@ -9,8 +12,6 @@ import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { accountRoutes, CODE_MINUTES } from '../../types/accounts';
-import type { ApiFailure } from '../../types/errors';
 
 interface Props {
   /** Says where the code went. */
@@ -31,7 +32,7 @@ const sharesLine = { flexGrow: 1, flexShrink: 1 };
 export function CodeForm({
   intro,
   help,
-  resentMessage = 'A new code is on its way.',
+  resentMessage = t('A new code is on its way.'),
   submitLabel,
   onCode,
   onResend,
@@ -68,7 +69,7 @@ export function CodeForm({
       <CodeField
         control={form.control}
         name="code"
-        label="Six-digit code"
+        label={t('Six-digit code')}
         hint={`Type or paste it. It works for ${CODE_MINUTES} minutes.`}
         onEdit={() => form.clearErrors()}
         onFull={submission.submit}
@@ -80,10 +81,15 @@ export function CodeForm({
         {resent && <Notice {...resent} />}
         <Row wrap gap="sm">
           <Stack style={sharesLine}>
-            <Button kind="secondary" label="Send a new code" busy={resending} onPress={resend} />
+            <Button
+              kind="secondary"
+              label={t('Send a new code')}
+              busy={resending}
+              onPress={resend}
+            />
           </Stack>
           <Stack style={sharesLine}>
-            <Button kind="quiet" label="Change the address" onPress={onChangeAddress} />
+            <Button kind="quiet" label={t('Change the address')} onPress={onChangeAddress} />
           </Stack>
         </Row>
       </Stack>

@@ -1,11 +1,12 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { View } from 'react-native';
+import { t } from '../../locales/messages';
+import { useNavigator } from '../navigation/useNavigator';
 import { Icon } from '../ui/Icon';
 import { LinkRow } from '../ui/LinkRow';
 import { Pinned } from '../ui/Pinned';
 import { Text } from '../ui/Text';
 import { column, radius, space, useColors, useNarrow } from '../ui/theme';
-import { useNavigator } from '../navigation/useNavigator';
 import { useNeedsConfirming } from './useNeedsConfirming';
 
 const box = {
@@ -29,11 +30,11 @@ export function ConfirmEmailBanner() {
             onPress={() => navigator.navigate('ConfirmEmail')}
           >
             <Text variant="label" color={ink}>
-              {narrow ? 'Confirm email' : 'Confirm your email address'}
+              {narrow ? t('Confirm email') : t('Confirm your email address')}
             </Text>
             {!narrow && (
               <Text variant="small" color={ink}>
-                So that the school can reach you.
+                {t('So that the school can reach you.')}
               </Text>
             )}
           </LinkRow>

@@ -1,4 +1,9 @@
 import { useState } from 'react';
+import { t } from '../../locales/messages';
+import { linkSharing } from '../../services/linkSharing';
+import { serverUrl } from '../../services/serverUrl';
+import { useNow } from '../../store/hooks';
+import type { OneTimeLink } from '../../types/staff';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Input } from '../ui/form/Input';
@@ -6,10 +11,6 @@ import { Notice } from '../ui/Notice';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { whenLabel } from '../ui/times';
-import { linkSharing } from '../../services/linkSharing';
-import { serverUrl } from '../../services/serverUrl';
-import { useNow } from '../../store/hooks';
-import type { OneTimeLink } from '../../types/staff';
 
 interface Props {
   title: string;
@@ -32,18 +33,21 @@ export function LinkDialog({ title, advice, link, onClose }: Props) {
     <Dialog title={title} onClose={onClose}>
       <Text>{advice} It works once, and is not shown again.</Text>
       <Stack gap="xs">
-        <Input label="Link" value={url} readOnly multiline selectTextOnFocus />
+        <Input label={t('Link')} value={url} readOnly multiline selectTextOnFocus />
         <Text variant="small" tone="muted">
           Expires: {whenLabel(link.expiresAt, now)}
         </Text>
       </Stack>
       {passed && <Notice kind="success" message={linkSharing.done} />}
       {passed === false && (
-        <Notice kind="error" message="That did not work. Select the link and copy it yourself." />
+        <Notice
+          kind="error"
+          message={t('That did not work. Select the link and copy it yourself.')}
+        />
       )}
       <Stack gap="sm">
         <Button label={linkSharing.action} onPress={pass} />
-        <Button kind="quiet" label="Done" onPress={onClose} />
+        <Button kind="quiet" label={t('Done')} onPress={onClose} />
       </Stack>
     </Dialog>
   );

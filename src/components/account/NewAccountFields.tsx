@@ -1,6 +1,7 @@
 import type { Control, FieldValues, Path } from 'react-hook-form';
-import { EmailField, PasswordField } from './AccountFields';
+import { t } from '../../locales/messages';
 import { TextField } from '../ui/form/TextField';
+import { EmailField, PasswordField } from './AccountFields';
 
 interface Props<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
@@ -15,7 +16,7 @@ export function NewAccountFields<
     <>
       <TextField
         {...field('displayName')}
-        label="Your name"
+        label={t('Your name')}
         autoComplete="name"
         autoCapitalize="words"
       />

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
-import { PasswordField } from './AccountFields';
+import { t } from '../../locales/messages';
 import { SubmitButton } from '../ui/form/SubmitButton';
 import type { Bound } from '../ui/form/TextField';
 import type { Submission } from '../ui/form/useSubmit';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
+import { PasswordField } from './AccountFields';
 
 interface Props<Values extends { password: string }> {
   control: Bound<Values>['control'];
@@ -28,16 +29,16 @@ export function NewPasswordPage<Values extends { password: string }>({
       footer={
         <>
           <Notice kind="warning" message={doubt} />
-          <SubmitButton label="Save password" submission={submission} />
+          <SubmitButton label={t('Save password')} submission={submission} />
         </>
       }
     >
-      <Text>Saving a new password signs you out on every other device.</Text>
+      <Text>{t('Saving a new password signs you out on every other device.')}</Text>
       {children}
       <PasswordField
         control={control}
         name={'password' as Path<Values>}
-        label="New password"
+        label={t('New password')}
         isNew
         onSubmit={submission.submit}
       />

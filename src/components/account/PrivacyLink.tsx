@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { Button } from '../ui/Button';
+import { t } from '../../locales/messages';
 import { useNavigator } from '../navigation/useNavigator';
+import { Button } from '../ui/Button';
 
 export function PrivacyLink() {
   const navigator = useNavigator();
@@ -8,7 +9,7 @@ export function PrivacyLink() {
     <Button
       kind="quiet"
       icon={ShieldCheck}
-      label="How we look after your data"
+      label={t('How we look after your data')}
       onPress={() => navigator.navigate('Privacy')}
     />
   );

@@ -1,12 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
+import { t } from '../../locales/messages';
+import { useLinkQuery } from '../../store/endpoints/accounts';
+import type { LinkDetails } from '../../types/accounts';
+import { useHeld } from '../requests/useHeld';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
 import { Page } from '../ui/Page';
-import { useLinkQuery } from '../../store/accounts';
-import type { LinkDetails } from '../../types/accounts';
-import { useHeld } from '../requests/useHeld';
 
 interface Props {
   token: string | undefined;
@@ -24,14 +25,16 @@ export function WorkingLink({ token, children }: Props) {
   const link = useHeld(useLinkQuery(token ? { body: { token } } : skipToken));
   if (!token) {
     return problem(
-      'This link is not complete',
-      'Open the whole link that you were given, or ask the school for a new one.',
+      t('This link is not complete'),
+      t('Open the whole link that you were given, or ask the school for a new one.'),
     );
   }
   if (link.error?.code === 'not_allowed') {
     return problem(
-      'This link no longer works',
-      'It has expired or was already used. If you used it, go back and sign in. Otherwise ask the school for a new one.',
+      t('This link no longer works'),
+      t(
+        'It has expired or was already used. If you used it, go back and sign in. Otherwise ask the school for a new one.',
+      ),
     );
   }
   return <Loaded query={link}>{(details) => children({ ...details, token })}</Loaded>;

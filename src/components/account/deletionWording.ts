@@ -1,3 +1,4 @@
+import { t } from '../../locales/messages';
 import { daysLeft, deletionDueAt } from '../../rules/deletion';
 import { counted } from '../ui/counted';
 import { localDate, longDateLabel } from '../ui/times';
@@ -5,7 +6,7 @@ import { localDate, longDateLabel } from '../ui/times';
 /** "12 days left" or "Overdue" */
 export function daysLeftLabel(requestedAt: string, now: number): string {
   const days = daysLeft(requestedAt, now);
-  return days > 0 ? `${counted(days, 'day')} left` : 'Overdue';
+  return days > 0 ? `${counted(days, 'day')} left` : t('Overdue');
 }
 
 /** "Wednesday 31 March" */

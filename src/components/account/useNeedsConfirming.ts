@@ -1,5 +1,5 @@
-import { useMeQuery } from '../../store/accounts';
-import { useSchoolQuery } from '../../store/school';
+import { useMeQuery } from '../../store/endpoints/accounts';
+import { useSchoolQuery } from '../../store/endpoints/school';
 
 /** Goes by the server's word alone, since the address may have been confirmed on another device. */
 export function useNeedsConfirming(): boolean {

@@ -1,8 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { t } from '../../locales/messages';
 import { maxBytes } from '../../rules/files';
-import { sizeLabel } from './fileWording';
 import { useAppDispatch } from '../../store/hooks';
-import { addUploads } from '../../store/transfers/uploads';
+import { addUploads } from '../../store/uploads';
+import { sizeLabel } from './fileWording';
 import { PickButton } from './PickButton';
 
 const LIMITS = `Videos can be up to ${sizeLabel(maxBytes.video)}, and other files up to ${sizeLabel(maxBytes.document)}.`;
@@ -17,12 +18,12 @@ export function AddFilesButton({ childId, therapist }: Props) {
   const dispatch = useAppDispatch();
   const audience = therapist
     ? `${therapist.name} will be able to see it.`
-    : 'Only you can see it until you share it.';
+    : t('Only you can see it until you share it.');
   return (
     <PickButton
       icon={Plus}
       kind={therapist ? 'secondary' : 'primary'}
-      label={therapist ? 'Add and share a file' : 'Add a file'}
+      label={therapist ? t('Add and share a file') : t('Add a file')}
       wanted="anyFiles"
       hint={`${audience} ${LIMITS}`}
       onPicked={(files) => dispatch(addUploads({ childId, shareWith: therapist?.id }, files))}

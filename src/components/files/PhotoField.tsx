@@ -1,17 +1,20 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useEffect, useState } from 'react';
+import { msg, t } from '../../locales/messages';
+import { checkPhoto } from '../../rules/files';
+import { useChangePhotoMutation } from '../../store/endpoints/files';
+import { useTransfers } from '../../store/hooks';
+import type { PickedFile } from '../../types/deviceFiles';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { checkPhoto } from '../../rules/files';
-import { useChangePhotoMutation } from '../../store/files';
-import { useTransfers } from '../../store/transfers/useTransfers';
-import type { PickedFile } from '../../types/deviceFiles';
 import { PickButton } from './PickButton';
 
-export const PHOTO_UNSAVED = 'The change of photo will be lost. All that is already saved stays.';
+export const PHOTO_UNSAVED = msg(
+  'The change of photo will be lost. All that is already saved stays.',
+);
 
 /** A form's photo, which like its other fields changes only on Save. */
 export function usePhotoChoice(savedUrl: string | null | undefined) {
@@ -66,17 +69,17 @@ export function PhotoField({ choice, name, hint }: Props) {
           <PickButton
             kind="secondary"
             icon={Camera}
-            label={choice.url ? 'Change photo' : 'Add a photo'}
+            label={choice.url ? t('Change photo') : t('Add a photo')}
             wanted="onePhoto"
             hint={hint}
             onPicked={take}
           />
-          {choice.url && <Button kind="quiet" label="Remove photo" onPress={choice.remove} />}
+          {choice.url && <Button kind="quiet" label={t('Remove photo')} onPress={choice.remove} />}
         </Row>
       </Row>
       {choice.isDirty && (
         <Text variant="small" tone="muted">
-          The photo changes when you save.
+          {t('The photo changes when you save.')}
         </Text>
       )}
       <Notice kind="error" message={problem} />

@@ -3,15 +3,16 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ComponentProps } from 'react';
+import { msg, t } from '../../locales/messages';
+import { picker } from '../../services/files/picker';
+import { permissions } from '../../services/permissions';
+import type { FileSource, PickedFile } from '../../types/deviceFiles';
+import { useOfflineReason } from '../offline/useOfflineReason';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { picker } from '../../services/files/picker';
-import { permissions } from '../../services/permissions';
-import type { FileSource, PickedFile } from '../../types/deviceFiles';
-import { useOfflineReason } from '../offline/useOfflineReason';
 
 type Wanted = Parameters<typeof picker.pick>[1];
 
@@ -19,18 +20,18 @@ const icons = { gallery: Images, photoCamera: Camera, videoCamera: Video, docume
 
 const labels: Record<Wanted, Partial<Record<FileSource, string>>> = {
   anyFiles: {
-    gallery: 'Choose photos or videos',
-    photoCamera: 'Take a photo',
-    videoCamera: 'Record a video',
-    documents: 'Choose documents',
+    gallery: msg('Choose photos or videos'),
+    photoCamera: msg('Take a photo'),
+    videoCamera: msg('Record a video'),
+    documents: msg('Choose documents'),
   },
-  onePhoto: { gallery: 'Choose a photo', photoCamera: 'Take a photo' },
+  onePhoto: { gallery: msg('Choose a photo'), photoCamera: msg('Take a photo') },
 };
 
 const problems = {
-  photos: 'This app is not allowed to see your photos. Allow it in Settings, then try again.',
-  camera: 'This app is not allowed to use the camera. Allow it in Settings, then try again.',
-  failed: 'That did not work. Check that this device has free space, or try another way.',
+  photos: msg('This app is not allowed to see your photos. Allow it in Settings, then try again.'),
+  camera: msg('This app is not allowed to use the camera. Allow it in Settings, then try again.'),
+  failed: msg('That did not work. Check that this device has free space, or try another way.'),
 };
 
 interface Props extends Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'kind'> {
@@ -73,7 +74,7 @@ export function PickButton({ wanted, hint, onPicked, ...button }: Props) {
           <Text tone="muted">{hint}</Text>
           <Notice kind="error" message={problem && problems[problem]} />
           {problem && problem !== 'failed' && permissions.openSettings && (
-            <Button label="Open Settings" onPress={permissions.openSettings} />
+            <Button label={t('Open Settings')} onPress={permissions.openSettings} />
           )}
           <Stack gap="sm">
             {picker.sources.map((source) => {
@@ -90,7 +91,7 @@ export function PickButton({ wanted, hint, onPicked, ...button }: Props) {
                 />
               );
             })}
-            <Button kind="quiet" label="Not now" onPress={close} />
+            <Button kind="quiet" label={t('Not now')} onPress={close} />
           </Stack>
         </Dialog>
       )}

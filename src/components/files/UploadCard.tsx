@@ -1,5 +1,10 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
+import { t } from '../../locales/messages';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { cancelUpload, resumeUpload } from '../../store/uploads';
+import type { Upload } from '../../types/drafts';
+import { useOfflineReason } from '../offline/useOfflineReason';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -8,10 +13,6 @@ import { percentOf, ProgressBar } from '../ui/ProgressBar';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { sizeLabel } from './fileWording';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { cancelUpload, resumeUpload } from '../../store/transfers/uploads';
-import type { Upload } from '../../types/drafts';
-import { useOfflineReason } from '../offline/useOfflineReason';
 
 export const useUploads = (childId: string): Upload[] =>
   useAppSelector((state) => state.uploads).filter((upload) => upload.childId === childId);
@@ -22,12 +23,12 @@ export function UploadCard({ upload }: { upload: Upload }) {
   const { file, status, problem } = upload;
   const percent = percentOf(upload.sentBytes, file.sizeBytes);
   const state = {
-    waiting: 'Waiting',
-    sending: percent < 100 ? `Sending, ${percent}%` : 'Checking',
-    stopped: 'Paused until the school can be reached',
-    cancelling: 'Cancelling',
-    failed: 'Not finished',
-    refused: 'Not added',
+    waiting: t('Waiting'),
+    sending: percent < 100 ? `Sending, ${percent}%` : t('Checking'),
+    stopped: t('Paused until the school can be reached'),
+    cancelling: t('Cancelling'),
+    failed: t('Not finished'),
+    refused: t('Not added'),
   }[status];
 
   return (
@@ -53,7 +54,7 @@ export function UploadCard({ upload }: { upload: Upload }) {
         <Button
           kind="secondary"
           icon={RotateCw}
-          label="Try again"
+          label={t('Try again')}
           accessibilityLabel={`Try again to send ${file.name}`}
           disabledReason={offlineReason}
           onPress={() => dispatch(resumeUpload(upload))}

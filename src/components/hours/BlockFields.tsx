@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useController, type Control, type FieldValues } from 'react-hook-form';
+import { t } from '../../locales/messages';
 import { FieldError } from '../ui/form/Field';
 import { Input } from '../ui/form/Input';
 import { IconButton } from '../ui/IconButton';
@@ -42,7 +43,7 @@ export function BlockFields({ control, index, name, onRemove }: Props) {
     <Stack gap="xs">
       <Row gap="xs" wrap={narrow} style={!narrow && { marginRight: -space.md }}>
         {input(start, `${name} from`)}
-        <Text style={{ flexShrink: 0 }}>to</Text>
+        <Text style={{ flexShrink: 0 }}>{t('to')}</Text>
         {input(end, `${name} until`)}
         <IconButton icon={X} label={`Remove ${name} hours`} onPress={onRemove} />
       </Row>

@@ -1,6 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { t } from '../../locales/messages';
+import { useAsk } from '../../store/hooks';
+import {
+  useMyAvailabilityQuery,
+  useMyProfileQuery,
+  useSaveAvailabilityMutation,
+} from '../../store/endpoints/therapists';
+import { availabilityRoutes, type SavedHours } from '../../types/availability';
+import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { useFresh } from '../requests/useFresh';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { SubmitButton } from '../ui/form/SubmitButton';
@@ -12,15 +22,6 @@ import { Section } from '../ui/Section';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { clockLabel, WEEKDAYS } from '../ui/times';
-import { useAsk } from '../../store/hooks';
-import {
-  useMyAvailabilityQuery,
-  useMyProfileQuery,
-  useSaveAvailabilityMutation,
-} from '../../store/therapists';
-import { availabilityRoutes, type SavedHours } from '../../types/availability';
-import { useFresh } from '../requests/useFresh';
-import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { BlockFields } from './BlockFields';
 import { hoursForm, hoursShape, revisedHours } from './hoursForm';
 import { TooShort } from './TooShort';
@@ -73,17 +74,19 @@ function Form({ saved, header }: { saved: SavedHours; header: ReactNode }) {
     <Page
       footer={
         <>
-          {isSuccess && !isDirty && <Notice kind="success" message="Your hours are saved." />}
+          {isSuccess && !isDirty && <Notice kind="success" message={t('Your hours are saved.')} />}
           {!isDirty && <TooShort blocks={saved.items} sessionMinutes={sessionMinutes} />}
-          <SubmitButton label="Save hours" submission={submission} />
+          <SubmitButton label={t('Save hours')} submission={submission} />
         </>
       }
     >
       {header}
       {changes}
       <Section
-        title="Weekly hours"
-        hint="Families can book these up to 14 days ahead. Changes never move a booked session."
+        title={t('Weekly hours')}
+        hint={t(
+          'Families can book these up to 14 days ahead. Changes never move a booked session.',
+        )}
       >
         <ZoneField
           value={timezone}
@@ -102,7 +105,7 @@ function Form({ saved, header }: { saved: SavedHours; header: ReactNode }) {
                 <Button
                   kind="quiet"
                   icon={Plus}
-                  label="Add hours"
+                  label={t('Add hours')}
                   accessibilityLabel={`Add hours on ${day}`}
                   onPress={() => addHours(weekday)}
                 />

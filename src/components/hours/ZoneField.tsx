@@ -1,17 +1,21 @@
+import { msg, t } from '../../locales/messages';
+import { useNow } from '../../store/hooks';
 import { Field } from '../ui/form/Field';
 import { Select } from '../ui/form/Select';
 import { deviceZone, otherZoneLabel, zoneLabel } from '../ui/times';
-import { useNow } from '../../store/hooks';
 
 // Phones cannot list the zones that they know. The device's own and the saved one are always added.
 const COMMON_ZONES = Object.entries({
-  Africa: 'Cairo Johannesburg Lagos Nairobi',
-  America:
+  Africa: msg('Cairo Johannesburg Lagos Nairobi'),
+  America: msg(
     'Anchorage Bogota Chicago Denver Halifax Los_Angeles Mexico_City New_York Phoenix Sao_Paulo Toronto',
-  Asia: 'Bangkok Dhaka Dubai Jakarta Karachi Kathmandu Kolkata Manila Riyadh Shanghai Singapore Tokyo',
-  Australia: 'Adelaide Brisbane Perth Sydney',
-  Europe: 'Athens Berlin Istanbul Lisbon London Madrid Paris',
-  Pacific: 'Auckland Honolulu',
+  ),
+  Asia: msg(
+    'Bangkok Dhaka Dubai Jakarta Karachi Kathmandu Kolkata Manila Riyadh Shanghai Singapore Tokyo',
+  ),
+  Australia: msg('Adelaide Brisbane Perth Sydney'),
+  Europe: msg('Athens Berlin Istanbul Lisbon London Madrid Paris'),
+  Pacific: msg('Auckland Honolulu'),
 }).flatMap(([region, cities]) => cities.split(' ').map((city) => `${region}/${city}`));
 
 interface Props {
@@ -32,10 +36,10 @@ export function ZoneField({ value, saved, onChange }: Props) {
 
   return (
     <Field
-      label="Time zone"
+      label={t('Time zone')}
       hint={`Your hours follow its clock changes. Families see them in their own time.${there ? ` It is now ${there}.` : ''}`}
     >
-      <Select label="Time zone" options={options} value={value} onChange={onChange} />
+      <Select label={t('Time zone')} options={options} value={value} onChange={onChange} />
     </Field>
   );
 }

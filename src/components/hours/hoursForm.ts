@@ -1,10 +1,11 @@
 import { uses24HourClock } from 'react-native-localize';
 import * as z from 'zod';
-import { clockLabel, deviceZone, WEEKDAYS } from '../ui/times';
+import { t } from '../../locales/messages';
 import { textPart, valuesUnder } from '../../rules/merge';
 import { readTypedTime } from '../../rules/typedTime';
 import { weeklyHours, type SavedHours } from '../../types/availability';
 import type { Revised, Shape } from '../../types/revisions';
+import { clockLabel, deviceZone, WEEKDAYS } from '../ui/times';
 
 const typedTime = z.string().transform((typed, context) => {
   const reading = readTypedTime(typed, uses24HourClock());
@@ -62,7 +63,7 @@ export const hoursShape: Shape<HoursValues> = {
       );
       return [`day ${weekday}`, { label, text: spans.sort().join(', '), value }];
     });
-    return { timezone: textPart('Time zone', timezone), ...Object.fromEntries(days) };
+    return { timezone: textPart(t('Time zone'), timezone), ...Object.fromEntries(days) };
   },
   join: (parts) => ({
     timezone: parts.timezone?.value as string,

@@ -1,12 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useConfirm } from '../ui/ConfirmProvider';
+import { t } from '../../locales/messages';
 import { guardPageExit } from '../../services/pageExit';
+import { useConfirm } from '../ui/ConfirmProvider';
 
 /** Asks before typed text is left behind. Returns how to leave unasked, once it is saved. */
 export function useLeaveGuard(
   unsaved: boolean,
-  message = 'What you changed here will be lost.',
+  message = t('What you changed here will be lost.'),
 ): (leave: () => void) => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -16,10 +17,10 @@ export function useLeaveGuard(
     const leaving =
       saved.current ||
       (await confirm({
-        title: 'Leave without saving?',
+        title: t('Leave without saving?'),
         message,
-        yes: 'Leave',
-        no: 'Keep editing',
+        yes: t('Leave'),
+        no: t('Keep editing'),
       }));
     if (leaving) navigation.dispatch(data.action);
   });

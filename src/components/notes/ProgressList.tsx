@@ -3,21 +3,22 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
+import { t } from '../../locales/messages';
+import { MINUTE } from '../../rules/time';
+import { useNow } from '../../store/hooks';
+import { NOTES_PER_PAGE, useProgressInfiniteQuery } from '../../store/endpoints/notes';
+import type { Progress } from '../../types/notes';
+import { AdviceBanner } from '../progress/AdviceBanner';
+import { GoalChart } from '../progress/GoalChart';
+import { NoteCard } from '../progress/NoteCard';
+import { useFresh } from '../requests/useFresh';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { List } from '../ui/List';
 import { shownData } from '../ui/Loaded';
-import { AdviceBanner } from '../progress/AdviceBanner';
-import { GoalChart } from '../progress/GoalChart';
-import { NoteCard } from '../progress/NoteCard';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { MINUTE } from '../../rules/time';
-import { useNow } from '../../store/hooks';
-import { NOTES_PER_PAGE, useProgressInfiniteQuery } from '../../store/notes';
-import type { Progress } from '../../types/notes';
-import { useFresh } from '../requests/useFresh';
 import { useOpenHistory } from './useOpenHistory';
 
 interface Props {
@@ -45,7 +46,7 @@ const Charts = memo(function Charts({ goals, charts, now, onEditGoal }: ChartsPr
     .sort((a, b) => Number(b.goal.active) - Number(a.goal.active));
   if (!shown.length && !onEditGoal) return null;
   return (
-    <Section title="Goals">
+    <Section title={t('Goals')}>
       {shown.map(({ goal, scores }) => (
         <GoalChart
           key={goal.id}
@@ -67,7 +68,7 @@ const Charts = memo(function Charts({ goals, charts, now, onEditGoal }: ChartsPr
         <Button
           kind="secondary"
           icon={Plus}
-          label="Add a goal"
+          label={t('Add a goal')}
           onPress={() => onEditGoal(uuid())}
         />
       )}
@@ -97,15 +98,17 @@ export function ProgressList({ childId, header, onEditGoal }: Props) {
           {first && (
             <Charts goals={first.goals} charts={first.charts} now={now} onEditGoal={onEditGoal} />
           )}
-          {Boolean(first?.notes.length) && <Text variant="heading">Session notes</Text>}
+          {Boolean(first?.notes.length) && <Text variant="heading">{t('Session notes')}</Text>}
         </>
       }
       empty={
         <EmptyState
           icon={NotebookPen}
           tint="leaf"
-          title="No notes yet"
-          message="After each session the therapist writes a note and scores the goals. They appear here."
+          title={t('No notes yet')}
+          message={t(
+            'After each session the therapist writes a note and scores the goals. They appear here.',
+          )}
         />
       }
     />

@@ -1,10 +1,11 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useEffect, useState } from 'react';
+import { t } from '../../locales/messages';
+import { permissions } from '../../services/permissions';
+import { usePreferencesQuery } from '../../store/endpoints/notifications';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { permissions } from '../../services/permissions';
-import { usePreferencesQuery } from '../../store/notifications';
 import { onForeground } from './onForeground';
 import { usePushAddress } from './usePushAddress';
 
@@ -36,17 +37,21 @@ function Offer({ register }: { register: () => Promise<void> }) {
     <Card>
       <Text>
         {refused
-          ? "Notifications are off in this phone's settings. Reminders still show in the app, under the bell."
-          : 'Get a reminder on this phone a day before each session, and again 15 minutes before.'}
+          ? t(
+              "Notifications are off in this phone's settings. Reminders still show in the app, under the bell.",
+            )
+          : t(
+              'Get a reminder on this phone a day before each session, and again 15 minutes before.',
+            )}
       </Text>
       {refused ? (
         <Button
           kind="secondary"
-          label="Open settings"
+          label={t('Open settings')}
           onPress={() => permissions.openSettings?.()}
         />
       ) : (
-        <Button kind="secondary" icon={BellRing} label="Turn on reminders" onPress={ask} />
+        <Button kind="secondary" icon={BellRing} label={t('Turn on reminders')} onPress={ask} />
       )}
     </Card>
   );

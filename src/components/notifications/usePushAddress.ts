@@ -1,8 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import { permissions } from '../../services/permissions';
 import { pushService } from '../../services/push';
-import { useRegisterDeviceMutation } from '../../store/notifications';
-import { useSchoolQuery } from '../../store/school';
+import { useRegisterDeviceMutation } from '../../store/endpoints/notifications';
+import { useSchoolQuery } from '../../store/endpoints/school';
 import { onForeground } from './onForeground';
 
 /**

@@ -1,10 +1,11 @@
+import { t } from '../../locales/messages';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { draftDropped } from '../../store/state/draftsSlice';
 import { Button } from '../ui/Button';
 import { useConfirm } from '../ui/ConfirmProvider';
 import { Notice } from '../ui/Notice';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { draftDropped } from '../../store/offline/draftsSlice';
 import { draftLook, whereDraftIs } from './draftWording';
 import { useStoredDraft } from './useDraft';
 
@@ -18,12 +19,12 @@ export function DraftStatus({ id, onDiscard }: { id: string; onDiscard: () => vo
 
   async function discard(): Promise<void> {
     const sure = await confirm({
-      title: 'Discard this draft?',
+      title: t('Discard this draft?'),
       message: draft?.queued
-        ? 'All of it will be lost, also the version that is waiting to be sent.'
-        : 'What you typed has not been sent, and will be lost.',
-      yes: 'Discard',
-      no: 'Keep it',
+        ? t('All of it will be lost, also the version that is waiting to be sent.')
+        : t('What you typed has not been sent, and will be lost.'),
+      yes: t('Discard'),
+      no: t('Keep it'),
     });
     if (!sure) return;
     dispatch(draftDropped(id));
@@ -36,14 +37,14 @@ export function DraftStatus({ id, onDiscard }: { id: string; onDiscard: () => vo
       {storageFailed ? (
         <Notice
           kind="error"
-          message="This device could not store the draft. Keep the app open until it is sent."
+          message={t('This device could not store the draft. Keep the app open until it is sent.')}
         />
       ) : (
         <Text variant="small" tone="muted" centered>
           {whereDraftIs()}
         </Text>
       )}
-      <Button kind="quiet" label="Discard draft" onPress={discard} />
+      <Button kind="quiet" label={t('Discard draft')} onPress={discard} />
     </Stack>
   );
 }

@@ -1,11 +1,12 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
+import { t } from '../../locales/messages';
+import { useAppSelector, useOnline, useUser } from '../../store/hooks';
 import { Notice } from '../ui/Notice';
 import { Pinned } from '../ui/Pinned';
 import { column, space, useNarrow } from '../ui/theme';
 import { useAnnouncement } from '../ui/useAnnouncement';
-import { useAppSelector, useOnline, useUser } from '../../store/hooks';
 
 export function OfflineBanner() {
   const online = useOnline();
@@ -13,7 +14,7 @@ export function OfflineBanner() {
   const role = useUser()?.role;
   const hasSavedData = role === 'parent' || role === 'therapist';
   const narrow = useNarrow();
-  const cause = hasNetwork ? 'We cannot reach the school just now.' : "You're offline.";
+  const cause = hasNetwork ? t('We cannot reach the school just now.') : t("You're offline.");
   const message = online
     ? undefined
     : `${cause}${hasSavedData && !narrow ? ' You can only see what is saved on this device.' : ''}`;

@@ -1,13 +1,14 @@
+import { t } from '../../locales/messages';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { erasuresSeen } from '../../store/state/draftsSlice';
+import type { Draft, DraftKind } from '../../types/drafts';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { counted } from '../ui/counted';
 import { LinkRow } from '../ui/LinkRow';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { Tile } from '../ui/Tile';
-import { counted } from '../ui/counted';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { erasuresSeen } from '../../store/offline/draftsSlice';
-import type { Draft, DraftKind } from '../../types/drafts';
 import { draftLook } from './draftWording';
 
 function ErasedNotice({ kind }: { kind: DraftKind }) {
@@ -21,7 +22,7 @@ function ErasedNotice({ kind }: { kind: DraftKind }) {
       <Notice
         message={`We removed ${counted(count, 'unsent draft')}, because the family's records were deleted.`}
       />
-      <Button kind="quiet" label="Dismiss" onPress={() => dispatch(erasuresSeen())} />
+      <Button kind="quiet" label={t('Dismiss')} onPress={() => dispatch(erasuresSeen())} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { copyOf } from '../ui/form/useRevisedForm';
 import { SECOND } from '../../rules/time';
 import { useAppDispatch, useAppSelector, useOnline } from '../../store/hooks';
-import { draftQueued, draftTyped } from '../../store/offline/draftsSlice';
+import { draftQueued, draftTyped } from '../../store/state/draftsSlice';
 import { sendDraft } from '../../store/offline/sendDraft';
 import type { Draft } from '../../types/drafts';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';

@@ -1,15 +1,16 @@
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { msg } from '../../locales/messages';
 import { canRecordOutcome, outcomeFits, seemsMissed } from '../../rules/sessions';
 import type { MissedOutcome, Session } from '../../types/bookings';
 import { useOfflineReason } from '../offline/useOfflineReason';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 import { useRecordOutcome } from './useRecordOutcome';
 
 const labels: Record<MissedOutcome, string> = {
-  child_absent: 'The child did not come',
-  therapist_absent: 'I could not come',
-  technical_failure: 'The call did not work',
-  school_closed: 'The school was closed',
+  child_absent: msg('The child did not come'),
+  therapist_absent: msg('I could not come'),
+  technical_failure: msg('The call did not work'),
+  school_closed: msg('The school was closed'),
 };
 
 interface Props {

@@ -2,6 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
+import { t } from '../../locales/messages';
+import { canRecordOutcome, outcomeFits } from '../../rules/sessions';
+import { useUser } from '../../store/hooks';
+import { heldMinutes, outcome, type Session } from '../../types/bookings';
+import { plainDigits } from '../../types/typedText';
+import { useOfflineReason } from '../offline/useOfflineReason';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Fact } from '../ui/Fact';
@@ -11,11 +17,6 @@ import { TextField } from '../ui/form/TextField';
 import { useSubmit } from '../ui/form/useSubmit';
 import { Stack } from '../ui/Stack';
 import { outcomeLabel, outcomeLabels } from './attendance';
-import { canRecordOutcome, outcomeFits } from '../../rules/sessions';
-import { useUser } from '../../store/hooks';
-import { heldMinutes, outcome, type Session } from '../../types/bookings';
-import { plainDigits } from '../../types/typedText';
-import { useOfflineReason } from '../offline/useOfflineReason';
 import { useRecordOutcome } from './useRecordOutcome';
 
 const outcomeForm = z
@@ -47,23 +48,25 @@ function OutcomeDialog({ session, onClose }: { session: Session; onClose: () => 
     .map((value) => ({ value, label: outcomeLabels[value] }));
 
   return (
-    <Dialog title="What happened?" onClose={onClose}>
-      <Fact label="Recorded now" value={outcomeLabel(seen)} />
+    <Dialog title={t('What happened?')} onClose={onClose}>
+      <Fact label={t('Recorded now')} value={outcomeLabel(seen)} />
       {options.length > 1 && (
-        <ChoiceField control={form.control} name="outcome" label="Outcome" options={options} />
+        <ChoiceField control={form.control} name="outcome" label={t('Outcome')} options={options} />
       )}
       {form.watch('outcome') === 'held' && (
         <TextField
           control={form.control}
           name="minutes"
-          label="Minutes"
-          hint="Left empty, it is the time that both sides were connected, or else the booked length."
+          label={t('Minutes')}
+          hint={t(
+            'Left empty, it is the time that both sides were connected, or else the booked length.',
+          )}
           inputMode="numeric"
         />
       )}
       <Stack gap="sm">
-        <SubmitButton label="Save" submission={submission} />
-        <Button kind="quiet" label="Go back" onPress={onClose} />
+        <SubmitButton label={t('Save')} submission={submission} />
+        <Button kind="quiet" label={t('Go back')} onPress={onClose} />
       </Stack>
     </Dialog>
   );
@@ -75,12 +78,12 @@ export function OutcomeButton({ session, now }: { session: Session; now: number 
   const offline = useOfflineReason('record this');
   const [open, setOpen] = useState(false);
   if (!canRecordOutcome(session, role, now).allowed) return null;
-  const other = session.outcome ? 'Change what happened' : 'Record another outcome';
+  const other = session.outcome ? t('Change what happened') : t('Record another outcome');
   return (
     <>
       <Button
         kind="quiet"
-        label={session.status === 'completed' ? 'Correct the minutes' : other}
+        label={session.status === 'completed' ? t('Correct the minutes') : other}
         disabledReason={offline}
         onPress={() => setOpen(true)}
       />

@@ -1,13 +1,14 @@
+import { msg, t } from '../../locales/messages';
 import { isOver, isSettled } from '../../rules/sessions';
 import type { Booking, Outcome, Session } from '../../types/bookings';
 import { counted } from '../ui/counted';
 
 export const outcomeLabels: Record<Outcome, string> = {
-  held: 'Held',
-  child_absent: 'Child absent',
-  therapist_absent: 'Therapist absent',
-  technical_failure: 'Technical problem',
-  school_closed: 'School closed',
+  held: msg('Held'),
+  child_absent: msg('Child absent'),
+  therapist_absent: msg('Therapist absent'),
+  technical_failure: msg('Technical problem'),
+  school_closed: msg('School closed'),
 };
 
 /** "Held, 45 minutes" or "Child absent" */
@@ -28,5 +29,5 @@ export function attendanceLabel(booking: Booking, now: number): string | undefin
     return `${came} joined. ${other} ${mayStillJoin ? 'has not joined yet' : 'did not join'}.`;
   }
   if (booking.status !== 'no_show') return undefined;
-  return mayStillJoin ? 'Nobody has joined yet. You can still join.' : 'Nobody joined.';
+  return mayStillJoin ? t('Nobody has joined yet. You can still join.') : t('Nobody joined.');
 }

@@ -1,6 +1,6 @@
 import { useToast } from '../ui/ToastProvider';
 import { outcomeLabels } from './attendance';
-import { useSetOutcomeMutation } from '../../store/bookings';
+import { useSetOutcomeMutation } from '../../store/endpoints/bookings';
 import type { OutcomeInput, Session } from '../../types/bookings';
 
 /** Its function throws the server's refusal. */

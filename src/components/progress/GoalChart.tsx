@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { t } from '../../locales/messages';
 import { DAY } from '../../rules/time';
 import type { Goal } from '../../types/children';
 import { MAX_SCORE, type ChartPoint } from '../../types/notes';
@@ -51,9 +52,9 @@ export function GoalChart({ goal, scores, now, action }: Props) {
         <Stack style={{ gap: 2, flexGrow: 1, flexShrink: 1, flexBasis: 170 }}>
           <Text variant="strong">{goal.title}</Text>
           <Text variant="small" tone="muted">
-            {first && latest ? trend(first, latest, now) : 'No scores yet'}
+            {first && latest ? trend(first, latest, now) : t('No scores yet')}
           </Text>
-          {!goal.active && <Tag label="Earlier goal" tint="sand" />}
+          {!goal.active && <Tag label={t('Earlier goal')} tint="sand" />}
         </Stack>
         {latest && <Tag label={`${latest.score} of ${MAX_SCORE}`} tint="plum" />}
         {action && <View style={{ margin: -space.sm }}>{action}</View>}
@@ -74,7 +75,7 @@ export function GoalChart({ goal, scores, now, action }: Props) {
           </Text>
           <Button
             kind="quiet"
-            label={listed ? 'Hide scores' : 'List scores'}
+            label={listed ? t('Hide scores') : t('List scores')}
             onPress={() => setListed(!listed)}
           />
           <Text variant="small" tone="muted" maxFontSizeMultiplier={1}>

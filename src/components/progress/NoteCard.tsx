@@ -1,5 +1,7 @@
 import History from 'lucide-react-native/icons/history';
+import { t } from '../../locales/messages';
 import { MAX_SCORE, type NoteVersion, type SessionNote } from '../../types/notes';
+import { therapyLooks, therapyName } from '../therapists/therapies';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
@@ -7,7 +9,6 @@ import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useNarrow } from '../ui/theme';
 import { Tile } from '../ui/Tile';
-import { therapyLooks, therapyName } from '../therapists/therapies';
 import { localDate, longDateLabel } from '../ui/times';
 import { AdviceBanner } from './AdviceBanner';
 
@@ -36,7 +37,7 @@ export function NoteCard({ note, now, onOpenHistory }: Props) {
         <Button
           kind="quiet"
           icon={History}
-          label="Earlier versions"
+          label={t('Earlier versions')}
           onPress={() => onOpenHistory(note)}
         />
       )}
@@ -49,7 +50,7 @@ export function NoteContent({ note }: { note: Omit<NoteVersion, 'savedAt'> }) {
   return (
     <>
       <Text selectable>{note.summary}</Text>
-      <Fact label="To try at home" value={note.homeActivities} />
+      <Fact label={t('To try at home')} value={note.homeActivities} />
       {note.scores.map(({ goalId, goalTitle, score }) => (
         <Row key={goalId} accessible>
           <Text variant="small" style={{ flex: 1 }}>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import { t } from '../../locales/messages';
 import { MAX_SCORE, type ChartPoint } from '../../types/notes';
 import { useColors } from '../ui/theme';
 
@@ -34,7 +35,7 @@ export function ScoreLine({ scores }: { scores: ChartPoint[] }) {
               x={18}
               y={yOf(level) + 4}
               textAnchor="end"
-              fontFamily="Atkinson"
+              fontFamily={t('Atkinson')}
               fontSize={13}
               fill={colors.muted}
             >

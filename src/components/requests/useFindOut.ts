@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { t } from '../../locales/messages';
 import { isUnanswered } from '../../rules/failures';
 import { SECOND } from '../../rules/time';
 import type { ApiFailure } from '../../types/errors';
@@ -58,7 +59,7 @@ export function useFindOut(): FindOut {
         return settle(attempt, check).finally(() => setDoubting(false));
       }),
     doubt: doubting
-      ? 'No answer yet, so this may or may not have worked. We are finding out.'
+      ? t('No answer yet, so this may or may not have worked. We are finding out.')
       : undefined,
   };
 }

@@ -1,9 +1,10 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { Button } from '../ui/Button';
+import { t } from '../../locales/messages';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
-import { useOfflineReason } from '../offline/useOfflineReason';
 import { useNavigator } from '../navigation/useNavigator';
+import { useOfflineReason } from '../offline/useOfflineReason';
+import { Button } from '../ui/Button';
 
 /** For the parent, while the child and the therapist are both still there. */
 export function BookAgainButton({ booking }: { booking: Booking }) {
@@ -15,7 +16,7 @@ export function BookAgainButton({ booking }: { booking: Booking }) {
     <Button
       kind="secondary"
       icon={Repeat}
-      label="Book again"
+      label={t('Book again')}
       disabledReason={offline}
       onPress={() => navigator.navigate('TherapistDetail', { id: therapistId, again: id })}
     />

@@ -1,10 +1,11 @@
 import Video from 'lucide-react-native/icons/video';
-import { Button } from '../ui/Button';
-import { localDate, timeLabel } from '../ui/times';
+import { t } from '../../locales/messages';
 import { canJoin, isOver, joinWindow } from '../../rules/sessions';
 import type { Booking } from '../../types/bookings';
-import { useOfflineReason } from '../offline/useOfflineReason';
 import { useNavigator } from '../navigation/useNavigator';
+import { useOfflineReason } from '../offline/useOfflineReason';
+import { Button } from '../ui/Button';
+import { localDate, timeLabel } from '../ui/times';
 
 export const hasJoin = (booking: Booking, now: number): boolean =>
   booking.status !== 'cancelled' && !isOver(booking, now);
@@ -21,7 +22,7 @@ export function JoinButton({ booking, now }: { booking: Booking; now: number }) 
   const day = localDate(opensAt) === localDate(now) ? '' : ' on the day';
   return (
     <Button
-      label="Join"
+      label={t('Join')}
       icon={Video}
       kind={ended ? 'secondary' : 'primary'}
       disabledReason={

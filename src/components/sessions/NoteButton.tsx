@@ -1,9 +1,10 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { Button } from '../ui/Button';
+import { t } from '../../locales/messages';
 import { canWriteNote, isNoteDue, isSettled, seemsMissed } from '../../rules/sessions';
 import type { Booking } from '../../types/bookings';
-import { useStoredDraft } from '../offline/useDraft';
 import { useNavigator } from '../navigation/useNavigator';
+import { useStoredDraft } from '../offline/useDraft';
+import { Button } from '../ui/Button';
 
 /** For the therapist, while the session can have a note, or has a draft of one. */
 export function NoteButton({ booking, now }: { booking: Booking; now: number }) {
@@ -14,7 +15,7 @@ export function NoteButton({ booking, now }: { booking: Booking; now: number }) 
   if (!isWanted && !draft) return null;
   return (
     <Button
-      label={written || draft?.queued ? 'Edit note' : 'Write note'}
+      label={written || draft?.queued ? t('Edit note') : t('Write note')}
       icon={PenLine}
       kind={
         isNoteDue(booking, now) && !seemsMissed(booking, now) && !draft?.queued

@@ -1,10 +1,11 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { Tag } from '../ui/Tag';
+import { t } from '../../locales/messages';
 import { isNoteDue, seemsMissed } from '../../rules/sessions';
 import { useUser } from '../../store/hooks';
 import type { Session } from '../../types/bookings';
 import { draftLook } from '../offline/draftWording';
 import { useStoredDraft } from '../offline/useDraft';
+import { Tag } from '../ui/Tag';
 
 /** Only the therapist sees it. */
 export function NoteDueTag({ session, now }: { session: Session; now: number }) {
@@ -17,7 +18,7 @@ export function NoteDueTag({ session, now }: { session: Session; now: number }) 
   if (!isTherapist || !isNoteDue(session, now)) return null;
   return (
     <Tag
-      label={seemsMissed(session, now) ? 'What happened?' : 'Note due'}
+      label={seemsMissed(session, now) ? t('What happened?') : t('Note due')}
       tint="marigold"
       icon={PenLine}
     />

@@ -1,6 +1,7 @@
 import History from 'lucide-react-native/icons/history';
-import { Button } from '../ui/Button';
+import { t } from '../../locales/messages';
 import { useNavigator } from '../navigation/useNavigator';
+import { Button } from '../ui/Button';
 
 export function PastSessionsLink() {
   const navigator = useNavigator();
@@ -8,7 +9,7 @@ export function PastSessionsLink() {
     <Button
       kind="quiet"
       icon={History}
-      label="Past sessions"
+      label={t('Past sessions')}
       onPress={() => navigator.navigate('PastSessions')}
     />
   );

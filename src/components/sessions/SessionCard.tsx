@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
-import { Card } from '../ui/Card';
-import { LinkRow } from '../ui/LinkRow';
-import { SessionStatus } from './SessionStatus';
-import { Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
-import { Tile } from '../ui/Tile';
-import { therapyLooks, therapyName } from '../therapists/therapies';
-import { whenLabel } from '../ui/times';
+import { t } from '../../locales/messages';
 import { canWriteNote, isSettled } from '../../rules/sessions';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
+import { useNavigator } from '../navigation/useNavigator';
+import { AbsenceButtons } from '../outcomes/MissedButtons';
+import { therapyLooks, therapyName } from '../therapists/therapies';
+import { Card } from '../ui/Card';
+import { LinkRow } from '../ui/LinkRow';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Tile } from '../ui/Tile';
+import { whenLabel } from '../ui/times';
 import { NoteButton } from './NoteButton';
 import { NoteDueTag } from './NoteDueTag';
-import { AbsenceButtons } from '../outcomes/MissedButtons';
-import { useNavigator } from '../navigation/useNavigator';
+import { SessionStatus } from './SessionStatus';
 
 interface Props {
   booking: Booking;
@@ -46,7 +47,7 @@ export function SessionCard({ booking, now, action }: Props) {
       >
         <Text variant="heading">{whenLabel(booking.startAt, now)}</Text>
         <Text>
-          {booking.childName ?? 'Deleted profile'}
+          {booking.childName ?? t('Deleted profile')}
           {isTherapist ? `, with ${booking.parentName}` : ` with ${booking.therapistName}`}
         </Text>
         <Row wrap gap="sm" style={{ rowGap: 2 }}>

@@ -3,21 +3,22 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Video from 'lucide-react-native/icons/video';
+import { msg } from '../../locales/messages';
 import { bothJoined, isOver, statusAt } from '../../rules/sessions';
 import type { BookingStatus, Session } from '../../types/bookings';
-import { Tag, type TagLook } from '../ui/Tag';
 import { outcomeLabels } from '../outcomes/attendance';
+import { Tag, type TagLook } from '../ui/Tag';
 
 const looks: Record<BookingStatus, TagLook> = {
-  booked: { label: 'Booked', tint: 'plum', icon: CalendarCheck },
-  in_call: { label: 'In call', tint: 'sky', icon: Video },
-  completed: { label: 'Completed', tint: 'leaf', icon: CircleCheck },
-  cancelled: { label: 'Cancelled', tint: 'coral', icon: CircleX },
-  no_show: { label: 'Missed', tint: 'sand', icon: Clock },
+  booked: { label: msg('Booked'), tint: 'plum', icon: CalendarCheck },
+  in_call: { label: msg('In call'), tint: 'sky', icon: Video },
+  completed: { label: msg('Completed'), tint: 'leaf', icon: CircleCheck },
+  cancelled: { label: msg('Cancelled'), tint: 'coral', icon: CircleX },
+  no_show: { label: msg('Missed'), tint: 'sand', icon: Clock },
 };
 
-const started: TagLook = { label: 'Started', tint: 'plum', icon: Clock };
-const ended: TagLook = { label: 'Ended', tint: 'sand', icon: Clock };
+const started: TagLook = { label: msg('Started'), tint: 'plum', icon: Clock };
+const ended: TagLook = { label: msg('Ended'), tint: 'sand', icon: Clock };
 
 /** The stored status stays `in_call` once anyone has joined, so the rest is read from what is known. */
 function lookOf(session: Session, now: number): TagLook {

@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
+import { t } from '../../locales/messages';
+import { useUser } from '../../store/hooks';
+import type { Booking } from '../../types/bookings';
+import { attendanceLabel, outcomeLabel } from '../outcomes/attendance';
+import { therapyLooks, therapyName } from '../therapists/therapies';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
-import { SessionStatus } from './SessionStatus';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useNarrow } from '../ui/theme';
 import { Tile } from '../ui/Tile';
-import { attendanceLabel, outcomeLabel } from '../outcomes/attendance';
-import { therapyLooks, therapyName } from '../therapists/therapies';
 import { localDate, longDateLabel, otherZoneLabel, timeLabel } from '../ui/times';
-import { useUser } from '../../store/hooks';
-import type { Booking } from '../../types/bookings';
 import { NoteDueTag } from './NoteDueTag';
+import { SessionStatus } from './SessionStatus';
 
 function cancelledBy(booking: Booking): string | undefined {
   if (booking.status !== 'cancelled') return undefined;
   if (booking.cancelledBy === booking.parentId) return booking.parentName;
-  return booking.cancelledBy === booking.therapistId ? booking.therapistName : 'The school';
+  return booking.cancelledBy === booking.therapistId ? booking.therapistName : t('The school');
 }
 
 interface Props {
@@ -43,19 +44,19 @@ export function SessionSummary({ booking, now, actions }: Props) {
           </Row>
         </Stack>
       </Row>
-      <Fact label="Child" value={booking.childName ?? 'Deleted profile'} />
-      <Fact label="Parent" value={isTherapist ? booking.parentName : undefined} />
+      <Fact label={t('Child')} value={booking.childName ?? t('Deleted profile')} />
+      <Fact label={t('Parent')} value={isTherapist ? booking.parentName : undefined} />
       <Fact label={therapyName(booking.therapyType)} value={`With ${booking.therapistName}`} />
       <Fact
-        label={isTherapist ? 'In your weekly hours' : "The therapist's time"}
+        label={isTherapist ? t('In your weekly hours') : t("The therapist's time")}
         value={otherZoneLabel(booking.startAt, booking.therapistTimezone)}
       />
-      <Fact label="Video call" value={attendanceLabel(booking, now)} />
+      <Fact label={t('Video call')} value={attendanceLabel(booking, now)} />
       <Fact
-        label={booking.status === 'cancelled' ? 'Recorded as' : 'Outcome'}
+        label={booking.status === 'cancelled' ? t('Recorded as') : t('Outcome')}
         value={outcomeLabel(booking)}
       />
-      <Fact label="Cancelled by" value={cancelledBy(booking)} />
+      <Fact label={t('Cancelled by')} value={cancelledBy(booking)} />
     </Card>
   );
 }

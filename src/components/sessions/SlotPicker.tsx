@@ -1,13 +1,14 @@
 import { useMemo, useState } from 'react';
 import { Pressable } from 'react-native';
+import { t } from '../../locales/messages';
 import type { Slot } from '../../types/availability';
 import { Choices } from '../ui/form/Choices';
 import { Notice } from '../ui/Notice';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { makeStyles, pressed, radius, space, useColors } from '../ui/theme';
-import { useEvenCells } from '../ui/useEvenCells';
 import { dateParts, localDate, longDateLabel, shortDateLabel, timeLabel } from '../ui/times';
+import { useEvenCells } from '../ui/useEvenCells';
 
 interface Props {
   slots: Slot[];
@@ -37,11 +38,12 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
   const day = [value ? localDate(value) : '', chosenDay, ...days.keys()].find((date) =>
     days.has(date),
   );
-  if (!day) return <Notice message="No open times in the next 14 days. Please look again soon." />;
+  if (!day)
+    return <Notice message={t('No open times in the next 14 days. Please look again soon.')} />;
 
   return (
     <Stack>
-      <Row wrap gap="sm" role="group" aria-label="Day" onLayout={onLayout}>
+      <Row wrap gap="sm" role="group" aria-label={t('Day')} onLayout={onLayout}>
         {[...days.keys()].map((date) => (
           <Pressable
             key={date}
@@ -71,7 +73,7 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
       </Row>
       <Text variant="strong">{longDateLabel(day, now)}</Text>
       <Choices
-        label="Time"
+        label={t('Time')}
         cellWidth={100}
         options={(days.get(day) ?? []).map((start) => ({ value: start, label: timeLabel(start) }))}
         selected={value ? [value] : []}

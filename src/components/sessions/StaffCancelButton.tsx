@@ -1,9 +1,10 @@
+import { t } from '../../locales/messages';
+import { useCancelForFamilyMutation } from '../../store/endpoints/staff';
+import type { StaffSession } from '../../types/staff';
 import { Button } from '../ui/Button';
 import { useConfirm } from '../ui/ConfirmProvider';
 import { Notice } from '../ui/Notice';
 import { whenLabel } from '../ui/times';
-import { useCancelForFamilyMutation } from '../../store/staff';
-import type { StaffSession } from '../../types/staff';
 
 interface Props {
   session: Pick<StaffSession, 'id' | 'startAt' | 'childName' | 'therapistName'>;
@@ -20,10 +21,10 @@ export function StaffCancelButton({ session, now, onCancelled }: Props) {
 
   async function ask(): Promise<void> {
     const agreed = await confirm({
-      title: 'Cancel this session?',
+      title: t('Cancel this session?'),
       message: `${description}. The family and the therapist are both told.`,
-      yes: 'Cancel session',
-      no: 'Keep it',
+      yes: t('Cancel session'),
+      no: t('Keep it'),
     });
     if (agreed && (await cancel({ params: { id } })).data) onCancelled?.(description);
   }
@@ -33,7 +34,7 @@ export function StaffCancelButton({ session, now, onCancelled }: Props) {
       <Notice kind="error" message={error?.message} />
       <Button
         kind="danger"
-        label="Cancel for the family"
+        label={t('Cancel for the family')}
         accessibilityLabel={`Cancel for the family: ${description}`}
         busy={isLoading}
         onPress={ask}

@@ -1,3 +1,4 @@
+import { t } from '../../locales/messages';
 import type { TherapistProfile } from '../../types/therapists';
 import { Fact } from '../ui/Fact';
 import { supportAreaLabels } from './therapies';
@@ -6,10 +7,10 @@ export function TherapistFacts({ therapist }: { therapist: TherapistProfile }) {
   const areas = therapist.supportAreas.map((area) => supportAreaLabels[area]);
   return (
     <>
-      <Fact label="About" value={therapist.bio} />
-      <Fact label="Qualifications" value={therapist.qualifications.join('\n')} />
-      <Fact label="Can help with" value={areas.join('\n')} />
-      <Fact label="Session length" value={`${therapist.sessionMinutes} minutes`} />
+      <Fact label={t('About')} value={therapist.bio} />
+      <Fact label={t('Qualifications')} value={therapist.qualifications.join('\n')} />
+      <Fact label={t('Can help with')} value={areas.join('\n')} />
+      <Fact label={t('Session length')} value={`${therapist.sessionMinutes} minutes`} />
     </>
   );
 }

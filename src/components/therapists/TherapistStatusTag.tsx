@@ -1,11 +1,12 @@
+import { msg } from '../../locales/messages';
 import type { TherapistStatus } from '../../types/therapists';
 import { Tag, type TagLook } from '../ui/Tag';
 
 const looks: Record<TherapistStatus, TagLook> = {
-  pending: { label: 'Pending', tint: 'marigold' },
-  approved: { label: 'Approved', tint: 'leaf' },
-  rejected: { label: 'Rejected', tint: 'coral' },
-  suspended: { label: 'Suspended', tint: 'coral' },
+  pending: { label: msg('Pending'), tint: 'marigold' },
+  approved: { label: msg('Approved'), tint: 'leaf' },
+  rejected: { label: msg('Rejected'), tint: 'coral' },
+  suspended: { label: msg('Suspended'), tint: 'coral' },
 };
 
 export function TherapistStatusTag({ status }: { status: TherapistStatus }) {

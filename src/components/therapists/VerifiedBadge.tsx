@@ -1,4 +1,5 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { t } from '../../locales/messages';
 import { showsBadge } from '../../rules/badge';
 import type { TherapistProfile } from '../../types/therapists';
 import { Stack } from '../ui/Stack';
@@ -8,7 +9,7 @@ export function VerifiedBadge({ therapist }: { therapist: TherapistProfile }) {
   if (!showsBadge(therapist)) return null;
   return (
     <Stack>
-      <Tag label="Verified" tint="plum" icon={BadgeCheck} />
+      <Tag label={t('Verified')} tint="plum" icon={BadgeCheck} />
     </Stack>
   );
 }

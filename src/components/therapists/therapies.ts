@@ -3,15 +3,16 @@ import Hand from 'lucide-react-native/icons/hand';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Music from 'lucide-react-native/icons/music';
+import { msg } from '../../locales/messages';
 import type { SupportArea, TherapyType } from '../../types/therapists';
 import type { TagLook } from '../ui/Tag';
 
 export const therapyLooks: Record<TherapyType, Required<TagLook>> = {
-  speech: { label: 'Speech', tint: 'sky', icon: MessageCircle },
-  occupational: { label: 'Occupational', tint: 'leaf', icon: Hand },
-  behavioral: { label: 'Behavioral', tint: 'lilac', icon: HeartHandshake },
-  play: { label: 'Play', tint: 'marigold', icon: Blocks },
-  music_dance: { label: 'Music and dance', tint: 'coral', icon: Music },
+  speech: { label: msg('Speech'), tint: 'sky', icon: MessageCircle },
+  occupational: { label: msg('Occupational'), tint: 'leaf', icon: Hand },
+  behavioral: { label: msg('Behavioral'), tint: 'lilac', icon: HeartHandshake },
+  play: { label: msg('Play'), tint: 'marigold', icon: Blocks },
+  music_dance: { label: msg('Music and dance'), tint: 'coral', icon: Music },
 };
 
 export const therapyName = (type: TherapyType): string => `${therapyLooks[type].label} therapy`;
@@ -23,10 +24,10 @@ export const therapyOptions = Object.entries(therapyLooks).map(([value, { label,
 }));
 
 export const supportAreaLabels: Record<SupportArea, string> = {
-  conditions: 'Managing conditions',
-  mental_behavioral: 'Mental and behavioral health',
-  physical_rehab: 'Physical therapy and rehabilitation',
-  healthcare: 'General child healthcare',
+  conditions: msg('Managing conditions'),
+  mental_behavioral: msg('Mental and behavioral health'),
+  physical_rehab: msg('Physical therapy and rehabilitation'),
+  healthcare: msg('General child healthcare'),
 };
 
 export const supportAreaOptions = Object.entries(supportAreaLabels).map(([value, label]) => ({

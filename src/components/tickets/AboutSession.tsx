@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Card } from '../ui/Card';
+import { t } from '../../locales/messages';
+import type { TicketSession } from '../../types/tickets';
 import { SessionStatus } from '../sessions/SessionStatus';
+import { Card } from '../ui/Card';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { whenLabel } from '../ui/times';
-import type { TicketSession } from '../../types/tickets';
 
 interface Props {
   session: TicketSession;
@@ -17,14 +18,14 @@ export function AboutSession({ session, now, children }: Props) {
     <Card>
       <Stack gap="xs">
         <Text variant="label" tone="muted">
-          About this session
+          {t('About this session')}
         </Text>
         <Row wrap gap="sm">
           <Text variant="strong">{whenLabel(session.startAt, now)}</Text>
           <SessionStatus session={session} now={now} />
         </Row>
         <Text>
-          {session.childName ?? 'A session'} with {session.therapistName}
+          {session.childName ?? t('A session')} with {session.therapistName}
         </Text>
       </Stack>
       {children}

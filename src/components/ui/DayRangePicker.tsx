@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { msg, t } from '../../locales/messages';
 import { includesDay } from '../../rules/timeOff';
 import type { DayRange } from '../../types/timeOff';
 import { IconButton } from './IconButton';
@@ -20,7 +21,7 @@ interface Props {
   now: number;
 }
 
-const WEEK = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const WEEK = [msg('Mon'), msg('Tue'), msg('Wed'), msg('Thu'), msg('Fri'), msg('Sat'), msg('Sun')];
 
 const monthOf = (date: string): string => date.slice(0, 7);
 
@@ -93,7 +94,7 @@ export function DayRangePicker({ limits, taken, value, onChange, now }: Props) {
           {month > monthOf(limits.firstDay) && (
             <IconButton
               icon={ChevronLeft}
-              label="Previous month"
+              label={t('Previous month')}
               repeats
               onPress={() => turn(-1)}
             />
@@ -104,7 +105,12 @@ export function DayRangePicker({ limits, taken, value, onChange, now }: Props) {
         </Text>
         <View style={styles.arrow}>
           {month < monthOf(limits.lastDay) && (
-            <IconButton icon={ChevronRight} label="Next month" repeats onPress={() => turn(1)} />
+            <IconButton
+              icon={ChevronRight}
+              label={t('Next month')}
+              repeats
+              onPress={() => turn(1)}
+            />
           )}
         </View>
       </Row>

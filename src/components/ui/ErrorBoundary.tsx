@@ -1,13 +1,14 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { Component, type ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { msg, t } from '../../locales/messages';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Page } from './Page';
 import { useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
-const TITLE = 'Something went wrong';
+const TITLE = msg('Something went wrong');
 
 function Fault({ onRestart }: { onRestart: () => void }) {
   const { ground } = useColors();
@@ -19,9 +20,11 @@ function Fault({ onRestart }: { onRestart: () => void }) {
           icon={LifeBuoy}
           tint="sand"
           title={TITLE}
-          message="Anything that you have saved is safe. If this keeps happening, please tell the school."
+          message={t(
+            'Anything that you have saved is safe. If this keeps happening, please tell the school.',
+          )}
         >
-          <Button label="Start again" onPress={onRestart} />
+          <Button label={t('Start again')} onPress={onRestart} />
         </EmptyState>
       </Page>
     </SafeAreaView>

@@ -2,6 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../locales/messages';
 import { IconButton } from './IconButton';
 import { MOST_PINNED_SCALE, useCrowdedScale } from './Pinned';
 import { Row } from './Stack';
@@ -21,7 +22,7 @@ export function Header({ title, onBack, actions }: Props) {
   return (
     <View ref={useScreenFocus()} style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
       <Row gap="xs" style={[styles.row, { paddingLeft: onBack ? space.xs : space.lg }]}>
-        {onBack && <IconButton icon={ArrowLeft} label="Back" repeats onPress={onBack} />}
+        {onBack && <IconButton icon={ArrowLeft} label={t('Back')} repeats onPress={onBack} />}
         <Text
           variant="heading"
           aria-level={1}

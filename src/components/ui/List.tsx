@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../locales/messages';
 import { Button } from './Button';
 import { Footer } from './Footer';
 import { Pending, shownData, type Query } from './Loaded';
@@ -70,7 +71,7 @@ export function List<Data, Item>({ query, keyOf, renderItem, ...props }: Props<D
             {query.hasNextPage && (
               <Button
                 kind="quiet"
-                label="Show more"
+                label={t('Show more')}
                 busy={query.isFetchingNextPage}
                 onPress={loadMore}
               />

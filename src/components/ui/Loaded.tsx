@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { t } from '../../locales/messages';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { KeyboardAwareScroll } from './KeyboardAwareScroll';
@@ -20,20 +21,25 @@ export function Pending({ query }: { query: Query<unknown> }) {
   if (!query.error) {
     return (
       <View style={{ padding: space.xxl }}>
-        <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
+        <ActivityIndicator aria-label={t('Loading')} size="large" color={colors.accent} />
       </View>
     );
   }
-  const message = query.error.message ?? 'Please try again.';
+  const message = query.error.message ?? t('Please try again.');
   return (
     <View style={{ paddingHorizontal: space.lg }}>
       {query.error.code === 'not_found' ? (
-        <EmptyState icon={SearchX} tint="sand" title="This is not available" message={message} />
+        <EmptyState
+          icon={SearchX}
+          tint="sand"
+          title={t('This is not available')}
+          message={message}
+        />
       ) : (
-        <EmptyState icon={CloudOff} tint="sand" title="This did not load" message={message}>
+        <EmptyState icon={CloudOff} tint="sand" title={t('This did not load')} message={message}>
           <Button
             kind="secondary"
-            label="Try again"
+            label={t('Try again')}
             busy={query.isFetching}
             onPress={query.refetch}
           />

@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import { t } from '../../locales/messages';
 import { EmptyState } from './EmptyState';
 
 /** The empty state of a list while it is searched. */
@@ -7,8 +8,8 @@ export function NoMatches() {
     <EmptyState
       icon={SearchX}
       tint="sand"
-      title="Nothing matches"
-      message="Check the spelling, or search for fewer words."
+      title={t('Nothing matches')}
+      message={t('Check the spelling, or search for fewer words.')}
     />
   );
 }

@@ -1,15 +1,19 @@
 import { getTimeZone, uses24HourClock } from 'react-native-localize';
+import { msg, t } from '../../locales/messages';
 import { ageOn } from '../../rules/birthDate';
 import { DAY } from '../../rules/time';
 
 type Instant = string | number;
 
-export const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
-const MONTHS =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
-const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+export const WEEKDAYS = msg('Sunday Monday Tuesday Wednesday Thursday Friday Saturday').split(' ');
+const MONTHS = msg(
+  'January February March April May June July August September October November December',
+).split(' ');
+const NEAR_DAYS: Record<number, string> = {
+  [-1]: msg('Yesterday'),
+  0: msg('Today'),
+  1: msg('Tomorrow'),
+};
 
 export const deviceZone = (): string => getTimeZone();
 
@@ -100,5 +104,5 @@ export function otherZoneLabel(instant: Instant, zone: string | null): string | 
 
 export function ageLabel(dateOfBirth: string, now: number): string {
   const age = ageOn(dateOfBirth, localDate(now));
-  return age ? `Age ${age}` : 'Under 1';
+  return age ? `Age ${age}` : t('Under 1');
 }

@@ -24,7 +24,7 @@ export const picker: FilePicker = {
       input.type = 'file';
       input.hidden = true;
       input.accept = wanted === 'onePhoto' ? PHOTOS : accepts[source];
-      if (source.endsWith('Camera')) input.setAttribute('capture', 'environment');
+      if (/Camera$/.test(source)) input.setAttribute('capture', 'environment');
       else input.multiple = wanted === 'anyFiles';
 
       const finish = () => {

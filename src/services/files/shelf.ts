@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
 import CropPicker from 'react-native-image-crop-picker';
 import { v4 as uuid } from 'uuid';
+import { msg } from '../../locales/messages';
 import type { FileShelf, Transfer, TransferReply } from '../../types/deviceFiles';
 import { SERVER_TIME_HEADER } from '../../types/route';
 import { encodePath, pathOf, uriOf } from './phonePaths';
@@ -83,7 +84,7 @@ export const shelf: FileShelf = {
 
   has: (uri) => fs.exists(pathOf(uri)),
 
-  handOverLabel: 'Open in another app',
+  handOverLabel: msg('Open in another app'),
   async handOver({ uri, mime }) {
     const path = pathOf(uri);
     if (!isIos) await BlobUtil.android.actionViewIntent(path, mime);

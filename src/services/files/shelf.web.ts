@@ -1,4 +1,5 @@
 import axios, { type AxiosResponse } from 'axios';
+import { msg } from '../../locales/messages';
 import type { FileShelf, Transfer, TransferReply } from '../../types/deviceFiles';
 import { SERVER_TIME_HEADER } from '../../types/route';
 import { browserBlobs, holdBlob, releaseBlob } from './browserBlobs';
@@ -45,7 +46,7 @@ export const shelf: FileShelf = {
         .catch(() => null),
     ),
 
-  handOverLabel: 'Download',
+  handOverLabel: msg('Download'),
   async handOver({ uri, name }) {
     Object.assign(document.createElement('a'), { href: uri, download: name }).click();
   },

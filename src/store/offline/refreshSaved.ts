@@ -1,11 +1,11 @@
 import type { Child, Goal } from '../../types/children';
 import type { Role } from '../../types/route';
-import { bookingsApi, CURRENT_SESSIONS, NOTES_DUE, PAST_SESSIONS } from '../bookings';
-import { childrenApi } from '../children';
-import { NOTES_PER_PAGE, notesApi } from '../notes';
-import { therapistsApi } from '../therapists';
+import { bookingsApi, CURRENT_SESSIONS, NOTES_DUE, PAST_SESSIONS } from '../endpoints/bookings';
+import { childrenApi } from '../endpoints/children';
+import { NOTES_PER_PAGE, notesApi } from '../endpoints/notes';
+import { therapistsApi } from '../endpoints/therapists';
 import type { Thunk } from '../Thunk';
-import { MOST_NOTES_SAVED, type SavedProgress } from './Saved';
+import { MOST_NOTES_SAVED, type SavedProgress } from '../endpoints/Saved';
 
 const afresh = { subscribe: false, forceRefetch: true } as const;
 

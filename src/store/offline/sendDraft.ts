@@ -1,3 +1,4 @@
+import { msg, t } from '../../locales/messages';
 import { isPassing } from '../../rules/failures';
 import { mergeThrough } from '../../rules/merge';
 import { goalAt, noteShape, revisedNote, toNoteInput } from '../../rules/noteValues';
@@ -5,21 +6,21 @@ import type { Draft, DraftKind, NoteDraft, NoteValues } from '../../types/drafts
 import type { ApiFailure } from '../../types/errors';
 import { noteRoutes, type SessionNote } from '../../types/notes';
 import { ticketRoutes } from '../../types/tickets';
-import { api, type Tag } from '../api';
 import { ask } from '../ask';
-import { notesApi } from '../notes';
+import { api, type Tag } from '../endpoints/api';
+import { notesApi } from '../endpoints/notes';
+import { draftAnswered, sameValues } from '../state/draftsSlice';
+import { noteSeen } from '../state/savedSlice';
 import type { Thunk } from '../Thunk';
-import { draftAnswered, sameValues } from './draftsSlice';
 import { ticketIdOf } from './replyDraftId';
-import { noteSeen } from './savedSlice';
 import { wipeErasedDrafts } from './wipeErasedDrafts';
 
-const CHANGED_ELSEWHERE = 'It was changed on another device. Open it to see both versions.';
+const CHANGED_ELSEWHERE = msg('It was changed on another device. Open it to see both versions.');
 
 const changes: Record<DraftKind, Tag[]> = {
-  note: ['Notes', 'Bookings', 'Children'],
-  ticket: ['Tickets'],
-  reply: ['Tickets'],
+  note: ['notes', 'bookings', 'children'],
+  ticket: ['tickets'],
+  reply: ['tickets'],
 };
 
 /** Names the goal that a refusal is about, as a field of the note's form. */
@@ -56,7 +57,7 @@ const sendNote =
         newer,
       ]);
       const isWithdrawn = !sameValues(getState().drafts.byId[id]?.queued, queued);
-      if (!merged || isWithdrawn) throw { ...failure, message: CHANGED_ELSEWHERE };
+      if (!merged || isWithdrawn) throw { ...failure, message: t(CHANGED_ELSEWHERE) };
       return save(merged, newer.revision).catch(saveOverNewer);
     }
 

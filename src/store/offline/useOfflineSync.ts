@@ -1,14 +1,13 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
 import { HOUR, MINUTE, SECOND } from '../../rules/time';
-import { firstPaint } from '../../services/firstPaint';
 import type { WatchNetwork } from '../../types/device';
 import { healthRoutes } from '../../types/health';
-import { api, tagTypes } from '../api';
+import { networkSeen } from '../connection/connectionSlice';
+import { api, tagTypes } from '../endpoints/api';
 import { useAppDispatch, useAppSelector, useOnline } from '../hooks';
 import type { Thunk } from '../Thunk';
-import { resumeUploads } from '../transfers/uploads';
-import { networkSeen } from './connectionSlice';
+import { resumeUploads } from '../uploads';
 import { refreshSaved } from './refreshSaved';
 import { sendWaitingDrafts } from './sendDraft';
 import { wipeErasedDrafts } from './wipeErasedDrafts';
@@ -40,7 +39,6 @@ function createSync(): Thunk {
     wanted = true;
     if (running) return;
     running = true;
-    await firstPaint();
     while (wanted && getState().connection.online) {
       wanted = false;
       const all = Date.now() - allNotesAt > HOUR;

@@ -2,7 +2,7 @@ import { deletionRoutes, MAX_ASKED_ABOUT } from '../../types/deletion';
 import type { Draft } from '../../types/drafts';
 import { ask } from '../ask';
 import type { Thunk } from '../Thunk';
-import { draftErased } from './draftsSlice';
+import { draftErased } from '../state/draftsSlice';
 import { ticketIdOf } from './replyDraftId';
 
 /** The session or the ticket that a draft is written for. A new ticket is its writer's own. */

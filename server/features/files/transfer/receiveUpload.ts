@@ -2,6 +2,7 @@ import { createWriteStream } from 'node:fs';
 import type { IncomingMessage } from 'node:http';
 import { finished, Transform } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import type { Message } from '../../../../src/locales/messages';
 import { EMPTY_FILE_HINT, maxBytes, MEGABYTE } from '../../../../src/rules/files';
 import { MINUTE } from '../../../../src/rules/time';
 import type { FileKind } from '../../../../src/types/files';
@@ -12,8 +13,8 @@ export const STALL_LIMIT = 2 * MINUTE;
 
 export interface Accepted {
   kinds: readonly FileKind[];
-  kindHint: string;
-  sizeHint: string;
+  kindHint: Message;
+  sizeHint: Message;
 }
 
 export interface Received {

@@ -1,15 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../../components/ui/Button';
 import { PasswordField } from '../../../components/account/AccountFields';
+import { NewPasswordPage } from '../../../components/account/NewPasswordPage';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useFindOut } from '../../../components/requests/useFindOut';
+import { Button } from '../../../components/ui/Button';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
-import { useChangePasswordMutation } from '../../../store/accounts';
+import { t } from '../../../locales/messages';
+import { useChangePasswordMutation } from '../../../store/endpoints/accounts';
 import { accountRoutes } from '../../../types/accounts';
-import { NewPasswordPage } from '../../../components/account/NewPasswordPage';
-import { useFindOut } from '../../../components/requests/useFindOut';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 export function ChangePasswordScreen() {
   const navigator = useNavigator();
@@ -23,10 +24,10 @@ export function ChangePasswordScreen() {
 
   if (isSuccess) {
     return (
-      <Page footer={<Button label="Done" onPress={navigator.goBack} />}>
+      <Page footer={<Button label={t('Done')} onPress={navigator.goBack} />}>
         <Notice
           kind="success"
-          message="Your password is changed, and other devices are signed out."
+          message={t('Your password is changed, and other devices are signed out.')}
         />
       </Page>
     );
@@ -36,8 +37,8 @@ export function ChangePasswordScreen() {
       <PasswordField
         control={form.control}
         name="currentPassword"
-        label="Current password"
-        hint="If you have forgotten it, sign out and choose Forgot password."
+        label={t('Current password')}
+        hint={t('If you have forgotten it, sign out and choose Forgot password.')}
         onSubmit={() => form.setFocus('password')}
       />
     </NewPasswordPage>

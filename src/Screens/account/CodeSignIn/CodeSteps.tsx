@@ -2,14 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { EmailField } from '../../../components/account/AccountFields';
+import { CodeForm } from '../../../components/account/CodeForm';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Page } from '../../../components/ui/Page';
 import { Text } from '../../../components/ui/Text';
-import { useRequestCodeMutation, useVerifyCodeMutation } from '../../../store/accounts';
+import { t } from '../../../locales/messages';
+import { useRequestCodeMutation, useVerifyCodeMutation } from '../../../store/endpoints/accounts';
 import { useAppSelector } from '../../../store/hooks';
 import { accountRoutes, type Signed } from '../../../types/accounts';
-import { CodeForm } from '../../../components/account/CodeForm';
 
 interface Props {
   intro: string;
@@ -36,8 +37,10 @@ export function CodeSteps({ intro, submitLabel, onSigned }: Props) {
     return (
       <CodeForm
         intro={`We send a code to ${email} only if it belongs to an account and was confirmed in the app.`}
-        help="No email, even in your spam folder? Then the address may never have been confirmed. Confirm it on a device where you are still signed in, or ask the school for a link that sets a new password."
-        resentMessage="If the address is confirmed, a new code is on its way."
+        help={t(
+          'No email, even in your spam folder? Then the address may never have been confirmed. Confirm it on a device where you are still signed in, or ask the school for a link that sets a new password.',
+        )}
+        resentMessage={t('If the address is confirmed, a new code is on its way.')}
         submitLabel={submitLabel}
         onCode={async (code) => onSigned(await verifyCode({ body: { email, code } }).unwrap())}
         onResend={() => requestCode({ body: { email } }).unwrap()}
@@ -46,7 +49,7 @@ export function CodeSteps({ intro, submitLabel, onSigned }: Props) {
     );
   }
   return (
-    <Page footer={<SubmitButton label="Email me a code" submission={submission} />}>
+    <Page footer={<SubmitButton label={t('Email me a code')} submission={submission} />}>
       <Text>{intro}</Text>
       <EmailField control={form.control} name="email" onSubmit={submission.submit} />
     </Page>

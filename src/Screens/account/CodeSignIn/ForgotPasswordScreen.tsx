@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../locales/messages';
 import type { Signed } from '../../../types/accounts';
 import { CodeSteps } from './CodeSteps';
 import { NewPasswordStep } from './NewPasswordStep';
@@ -17,10 +18,12 @@ export function ForgotPasswordScreen() {
     <CodeSteps
       intro={
         tooLate
-          ? 'That code has run out. Ask for a new one to choose your password.'
-          : 'If you have confirmed your address, we will email you a code, and you can choose a new password. If you never did, ask the school for a password link.'
+          ? t('That code has run out. Ask for a new one to choose your password.')
+          : t(
+              'If you have confirmed your address, we will email you a code, and you can choose a new password. If you never did, ask the school for a password link.',
+            )
       }
-      submitLabel="Continue"
+      submitLabel={t('Continue')}
       onSigned={setSigned}
     />
   );

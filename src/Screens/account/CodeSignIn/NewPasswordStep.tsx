@@ -1,4 +1,4 @@
-import { useReplaceForgottenPasswordMutation } from '../../../store/accounts';
+import { useReplaceForgottenPasswordMutation } from '../../../store/endpoints/accounts';
 import type { Signed } from '../../../types/accounts';
 import type { ApiFailure } from '../../../types/errors';
 import { NewPasswordForm } from '../../../components/account/NewPasswordForm';

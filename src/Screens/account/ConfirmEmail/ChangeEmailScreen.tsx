@@ -1,16 +1,17 @@
 import { useState } from 'react';
+import { CodeForm } from '../../../components/account/CodeForm';
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
+import { t } from '../../../locales/messages';
 import {
   useConfirmEmailMutation,
   useMeQuery,
   useRequestConfirmationMutation,
-} from '../../../store/accounts';
+} from '../../../store/endpoints/accounts';
 import { useUser } from '../../../store/hooks';
-import { useSchoolQuery } from '../../../store/school';
-import { CodeForm } from '../../../components/account/CodeForm';
-import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useSchoolQuery } from '../../../store/endpoints/school';
 import { CorrectAddress } from './CorrectAddress';
 
 export function ChangeEmailScreen() {
@@ -27,7 +28,7 @@ export function ChangeEmailScreen() {
 
   if (user.email !== before) {
     return (
-      <Page footer={<Button label="Done" onPress={navigator.goBack} />}>
+      <Page footer={<Button label={t('Done')} onPress={navigator.goBack} />}>
         <Notice kind="success" message={`You now sign in with ${user.email}.`} />
       </Page>
     );
@@ -36,8 +37,8 @@ export function ChangeEmailScreen() {
     return (
       <CodeForm
         intro={`Enter the code that we sent to ${user.pendingEmail}. Until then your address stays ${user.email}.`}
-        help="No email? Check the address above, and look in your spam folder."
-        submitLabel="Change address"
+        help={t('No email? Check the address above, and look in your spam folder.')}
+        submitLabel={t('Change address')}
         onCode={(code) => confirm({ body: { code } }).unwrap()}
         onResend={() => requestCode().unwrap()}
         onChangeAddress={() => setEditing(true)}
@@ -49,10 +50,12 @@ export function ChangeEmailScreen() {
       email={user.email}
       intro={
         hasMail && user.emailConfirmedAt
-          ? 'Your address changes once you enter the code that we send to the new one. We then tell the old one.'
+          ? t(
+              'Your address changes once you enter the code that we send to the new one. We then tell the old one.',
+            )
           : undefined
       }
-      submitLabel={hasMail ? undefined : 'Save address'}
+      submitLabel={hasMail ? undefined : t('Save address')}
       onSaved={({ email, pendingEmail }) =>
         pendingEmail || email !== before ? setEditing(false) : navigator.goBack()
       }

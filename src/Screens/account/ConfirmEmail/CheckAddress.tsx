@@ -5,7 +5,8 @@ import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Page } from '../../../components/ui/Page';
 import { Text } from '../../../components/ui/Text';
-import { useRequestConfirmationMutation } from '../../../store/accounts';
+import { t } from '../../../locales/messages';
+import { useRequestConfirmationMutation } from '../../../store/endpoints/accounts';
 
 interface Props {
   email: string;
@@ -18,15 +19,16 @@ export function CheckAddress({ email, onSent, onChangeAddress }: Props) {
   const submission = useSubmit(useForm(), () => requestCode().unwrap().then(onSent));
 
   return (
-    <Page footer={<SubmitButton label="Email me a code" submission={submission} />}>
+    <Page footer={<SubmitButton label={t('Email me a code')} submission={submission} />}>
       <Text>
-        With a confirmed address you can get reminders by email, and get back in if you forget your
-        password.
+        {t(
+          'With a confirmed address you can get reminders by email, and get back in if you forget your password.',
+        )}
       </Text>
       <Card>
-        <Text tone="muted">Is this right?</Text>
+        <Text tone="muted">{t('Is this right?')}</Text>
         <Text variant="heading">{email}</Text>
-        <Button kind="secondary" label="Change the address" onPress={onChangeAddress} />
+        <Button kind="secondary" label={t('Change the address')} onPress={onChangeAddress} />
       </Card>
     </Page>
   );

@@ -1,13 +1,17 @@
 import { useState } from 'react';
+import { CodeForm } from '../../../components/account/CodeForm';
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
+import { t } from '../../../locales/messages';
 import { MINUTE } from '../../../rules/time';
-import { useConfirmEmailMutation, useRequestConfirmationMutation } from '../../../store/accounts';
+import {
+  useConfirmEmailMutation,
+  useRequestConfirmationMutation,
+} from '../../../store/endpoints/accounts';
 import { useNow, useUser } from '../../../store/hooks';
 import { CODE_MINUTES } from '../../../types/accounts';
-import { CodeForm } from '../../../components/account/CodeForm';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 import { CheckAddress } from './CheckAddress';
 import { CorrectAddress } from './CorrectAddress';
 
@@ -26,7 +30,7 @@ export function ConfirmEmailScreen() {
 
   if (user.emailConfirmedAt) {
     return (
-      <Page footer={<Button label="Done" onPress={navigator.goBack} />}>
+      <Page footer={<Button label={t('Done')} onPress={navigator.goBack} />}>
         <Notice kind="success" message={`${user.email} is confirmed.`} />
       </Page>
     );
@@ -56,8 +60,8 @@ export function ConfirmEmailScreen() {
   return (
     <CodeForm
       intro={`A code is on its way to ${user.email}.`}
-      help="No email? Check the address above, and look in your spam folder."
-      submitLabel="Confirm"
+      help={t('No email? Check the address above, and look in your spam folder.')}
+      submitLabel={t('Confirm')}
       onCode={(code) => confirm({ body: { code } }).unwrap()}
       onResend={() => requestCode().unwrap()}
       onChangeAddress={() => setCorrecting(true)}

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../../components/ui/Button';
 import { EmailField, PasswordField } from '../../../components/account/AccountFields';
+import { Button } from '../../../components/ui/Button';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Page } from '../../../components/ui/Page';
 import { Text } from '../../../components/ui/Text';
-import { useCorrectEmailMutation } from '../../../store/accounts';
+import { t } from '../../../locales/messages';
+import { useCorrectEmailMutation } from '../../../store/endpoints/accounts';
 import { accountRoutes, type User } from '../../../types/accounts';
 
 interface Props {
@@ -19,8 +20,8 @@ interface Props {
 
 export function CorrectAddress({
   email,
-  intro = 'You will sign in with the new address from now on.',
-  submitLabel = 'Save and send a code',
+  intro = t('You will sign in with the new address from now on.'),
+  submitLabel = t('Save and send a code'),
   onSaved,
   onCancel,
 }: Props) {
@@ -36,7 +37,7 @@ export function CorrectAddress({
       <Text>{intro}</Text>
       <EmailField control={form.control} name="email" onSubmit={() => form.setFocus('password')} />
       <PasswordField control={form.control} name="password" onSubmit={submission.submit} />
-      <Button kind="quiet" label="Keep the address" onPress={onCancel} />
+      <Button kind="quiet" label={t('Keep the address')} onPress={onCancel} />
     </Page>
   );
 }

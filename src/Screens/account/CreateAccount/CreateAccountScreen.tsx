@@ -1,19 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { NewAccountFields } from '../../../components/account/NewAccountFields';
+import { PrivacyLink } from '../../../components/account/PrivacyLink';
+import { useBeginSignIn } from '../../../components/account/useBeginSignIn';
 import { ChoiceField } from '../../../components/ui/form/Choices';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
-import { useRegisterMutation } from '../../../store/accounts';
+import { msg, t } from '../../../locales/messages';
+import { useRegisterMutation } from '../../../store/endpoints/accounts';
 import { accountRoutes } from '../../../types/accounts';
-import { NewAccountFields } from '../../../components/account/NewAccountFields';
-import { PrivacyLink } from '../../../components/account/PrivacyLink';
-import { useBeginSignIn } from '../../../components/account/useBeginSignIn';
 
 const ROLES = [
-  { value: 'parent', label: 'Parent or guardian' },
-  { value: 'therapist', label: 'Therapist' },
+  { value: 'parent', label: msg('Parent or guardian') },
+  { value: 'therapist', label: msg('Therapist') },
 ];
 
 export function CreateAccountScreen() {
@@ -26,10 +27,10 @@ export function CreateAccountScreen() {
   const submission = useSubmit(form, (body) => begin(register({ body })));
 
   return (
-    <Page footer={<SubmitButton label="Create account" submission={submission} />}>
-      <ChoiceField control={form.control} name="role" label="I am a" options={ROLES} />
+    <Page footer={<SubmitButton label={t('Create account')} submission={submission} />}>
+      <ChoiceField control={form.control} name="role" label={t('I am a')} options={ROLES} />
       {form.watch('role') === 'therapist' && (
-        <Notice message="The school reviews each therapist before families can book." />
+        <Notice message={t('The school reviews each therapist before families can book.')} />
       )}
       <NewAccountFields control={form.control} onSubmit={submission.submit} />
       <PrivacyLink />

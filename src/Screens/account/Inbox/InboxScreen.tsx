@@ -1,19 +1,20 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useEffect, useState } from 'react';
+import { PushOffer } from '../../../components/notifications/PushOffer';
+import { usePushAddress } from '../../../components/notifications/usePushAddress';
+import { useFresh } from '../../../components/requests/useFresh';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { allItems, List } from '../../../components/ui/List';
+import { t } from '../../../locales/messages';
 import { useNow, useUser } from '../../../store/hooks';
 import {
   useMarkReadMutation,
   useMarkSeenMutation,
   useNotificationsInfiniteQuery,
   useUnreadQuery,
-} from '../../../store/notifications';
+} from '../../../store/endpoints/notifications';
 import type { Notification } from '../../../types/notifications';
-import { PushOffer } from '../../../components/notifications/PushOffer';
-import { usePushAddress } from '../../../components/notifications/usePushAddress';
-import { useFresh } from '../../../components/requests/useFresh';
 import { NotificationCard } from './NotificationCard';
 
 const PAGE = 30;
@@ -27,7 +28,7 @@ function MarkAllRead({ items }: { items: Notification[] }) {
   return (
     <Button
       kind="quiet"
-      label="Mark the older ones as read"
+      label={t('Mark the older ones as read')}
       busy={isLoading}
       onPress={() => markRead({ params: { id: latest.id }, body: { andEarlier: true } })}
     />
@@ -77,11 +78,13 @@ export function InboxScreen() {
       empty={
         <EmptyState
           icon={Bell}
-          title="Nothing yet"
+          title={t('Nothing yet')}
           message={
             isAdmin
-              ? 'New applications, tickets and deletion requests will appear here.'
-              : 'Reminders, new notes, changes to your sessions and replies from the school will appear here.'
+              ? t('New applications, tickets and deletion requests will appear here.')
+              : t(
+                  'Reminders, new notes, changes to your sessions and replies from the school will appear here.',
+                )
           }
         />
       }

@@ -13,70 +13,80 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import {
+  screenOfKind,
+  useOpenNotification,
+} from '../../../components/notifications/useOpenNotification';
+import { therapyName } from '../../../components/therapists/therapies';
 import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Tag, type TagLook } from '../../../components/ui/Tag';
 import { Text } from '../../../components/ui/Text';
 import { Tile } from '../../../components/ui/Tile';
-import { therapyName } from '../../../components/therapists/therapies';
 import { whenLabel } from '../../../components/ui/times';
+import { msg, t } from '../../../locales/messages';
 import { useUser } from '../../../store/hooks';
 import type { Notification, NotificationKind } from '../../../types/notifications';
-import {
-  screenOfKind,
-  useOpenNotification,
-} from '../../../components/notifications/useOpenNotification';
 
 type Look = Required<TagLook> & { detail?: string };
 
 const looks: Record<NotificationKind, Look> = {
-  session_booked: { label: 'Session booked', icon: CalendarCheck, tint: 'leaf' },
-  session_moved: { label: 'Session moved to a new time', icon: CalendarClock, tint: 'marigold' },
-  session_cancelled: { label: 'Session cancelled', icon: CalendarX, tint: 'coral' },
-  reminder_24h: { label: 'Session reminder', icon: Bell, tint: 'sky' },
+  session_booked: { label: msg('Session booked'), icon: CalendarCheck, tint: 'leaf' },
+  session_moved: {
+    label: msg('Session moved to a new time'),
+    icon: CalendarClock,
+    tint: 'marigold',
+  },
+  session_cancelled: { label: msg('Session cancelled'), icon: CalendarX, tint: 'coral' },
+  reminder_24h: { label: msg('Session reminder'), icon: Bell, tint: 'sky' },
   reminder_15m: { label: '15-minute reminder', icon: AlarmClock, tint: 'sky' },
-  note_posted: { label: 'Session note ready', icon: NotebookPen, tint: 'lilac' },
-  note_corrected: { label: 'Session note corrected', icon: NotebookPen, tint: 'marigold' },
-  therapist_applied: { label: 'A therapist has applied', icon: UserRound, tint: 'sky' },
+  note_posted: { label: msg('Session note ready'), icon: NotebookPen, tint: 'lilac' },
+  note_corrected: { label: msg('Session note corrected'), icon: NotebookPen, tint: 'marigold' },
+  therapist_applied: { label: msg('A therapist has applied'), icon: UserRound, tint: 'sky' },
   badge_needs_check: {
-    label: 'A badge needs checking again',
-    detail: 'The name or the qualifications have changed.',
+    label: msg('A badge needs checking again'),
+    detail: msg('The name or the qualifications have changed.'),
     icon: BadgeCheck,
     tint: 'marigold',
   },
-  therapist_approved: { label: 'Your profile is approved', icon: CircleCheck, tint: 'leaf' },
-  therapist_rejected: { label: 'Your profile was not approved', icon: CircleX, tint: 'coral' },
-  therapist_suspended: { label: 'Your account was suspended', icon: CirclePause, tint: 'coral' },
-  badge_given: { label: 'You were given the verified badge', icon: BadgeCheck, tint: 'leaf' },
-  badge_removed: { label: 'Your verified badge was removed', icon: BadgeCheck, tint: 'sand' },
-  booking_suspended: {
-    label: 'The school paused booking for you',
-    detail: 'Your coming sessions were cancelled. You can write to the school.',
+  therapist_approved: { label: msg('Your profile is approved'), icon: CircleCheck, tint: 'leaf' },
+  therapist_rejected: { label: msg('Your profile was not approved'), icon: CircleX, tint: 'coral' },
+  therapist_suspended: {
+    label: msg('Your account was suspended'),
     icon: CirclePause,
     tint: 'coral',
   },
-  booking_restored: { label: 'You can book again', icon: CalendarCheck, tint: 'leaf' },
-  ticket_answered: { label: 'The school has replied', icon: MessagesSquare, tint: 'leaf' },
+  badge_given: { label: msg('You were given the verified badge'), icon: BadgeCheck, tint: 'leaf' },
+  badge_removed: { label: msg('Your verified badge was removed'), icon: BadgeCheck, tint: 'sand' },
+  booking_suspended: {
+    label: msg('The school paused booking for you'),
+    detail: msg('Your coming sessions were cancelled. You can write to the school.'),
+    icon: CirclePause,
+    tint: 'coral',
+  },
+  booking_restored: { label: msg('You can book again'), icon: CalendarCheck, tint: 'leaf' },
+  ticket_answered: { label: msg('The school has replied'), icon: MessagesSquare, tint: 'leaf' },
   password_link_made: {
-    label: 'The school made a password link for you',
-    detail: 'If you did not ask for one, tell the school at once.',
+    label: msg('The school made a password link for you'),
+    detail: msg('If you did not ask for one, tell the school at once.'),
     icon: KeyRound,
     tint: 'marigold',
   },
   address_freed: {
-    label: 'Your email address was removed',
-    detail:
+    label: msg('Your email address was removed'),
+    detail: msg(
       'Someone else says that it is theirs. Nothing else has changed. Please give your own address.',
+    ),
     icon: MailX,
     tint: 'marigold',
   },
-  ticket_waiting: { label: 'A ticket needs a reply', icon: MessagesSquare, tint: 'marigold' },
-  deletion_requested: { label: 'Data deletion requested', icon: UserRoundX, tint: 'coral' },
+  ticket_waiting: { label: msg('A ticket needs a reply'), icon: MessagesSquare, tint: 'marigold' },
+  deletion_requested: { label: msg('Data deletion requested'), icon: UserRoundX, tint: 'coral' },
 };
 
 /** For a kind that a newer server sends. */
-const otherLook: Look = { label: 'News from the school', icon: Bell, tint: 'sand' };
+const otherLook: Look = { label: msg('News from the school'), icon: Bell, tint: 'sand' };
 
 interface Props {
   notification: Notification;
@@ -96,7 +106,7 @@ export function NotificationCard({ notification, isNew, now }: Props) {
     <>
       <Row wrap gap="sm" style={{ rowGap: 0 }}>
         <Text variant="strong">{label}</Text>
-        {isNew && <Tag label="New" tint="plum" />}
+        {isNew && <Tag label={t('New')} tint="plum" />}
       </Row>
       {detail && <Text variant="small">{detail}</Text>}
       {startAt && <Text>{whenLabel(startAt, now)}</Text>}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Loaded } from '../../../components/ui/Loaded';
-import { useBookingQuery } from '../../../store/bookings';
+import { useBookingQuery } from '../../../store/endpoints/bookings';
 import { useNow } from '../../../store/hooks';
 import type { ScreenProps } from '../../../types/navigation';
 import type { NewTicket } from '../../../types/tickets';

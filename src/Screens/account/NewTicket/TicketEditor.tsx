@@ -2,20 +2,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { SubmitButton } from '../../../components/ui/form/SubmitButton';
-import { TextField } from '../../../components/ui/form/TextField';
-import { useSubmit } from '../../../components/ui/form/useSubmit';
-import { Page } from '../../../components/ui/Page';
-import { useBookingQuery } from '../../../store/bookings';
-import { useNow } from '../../../store/hooks';
-import { newTicket, type NewTicket } from '../../../types/tickets';
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { DraftStatus } from '../../../components/offline/DraftStatus';
 import { useDraft } from '../../../components/offline/useDraft';
 import { AboutSession } from '../../../components/tickets/AboutSession';
 import { NotForEmergencies } from '../../../components/tickets/NotForEmergencies';
-import { useNavigator } from '../../../components/navigation/useNavigator';
+import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { TextField } from '../../../components/ui/form/TextField';
+import { useSubmit } from '../../../components/ui/form/useSubmit';
+import { Page } from '../../../components/ui/Page';
+import { t } from '../../../locales/messages';
+import { useBookingQuery } from '../../../store/endpoints/bookings';
+import { useNow } from '../../../store/hooks';
+import { newTicket, type NewTicket } from '../../../types/tickets';
 
-const titleOf = ({ subject }: NewTicket): string => subject.trim() || 'Message to the school';
+const titleOf = ({ subject }: NewTicket): string => subject.trim() || t('Message to the school');
 
 export function TicketEditor({ start }: { start: () => NewTicket }) {
   const navigator = useNavigator();
@@ -39,15 +40,15 @@ export function TicketEditor({ start }: { start: () => NewTicket }) {
   useEffect(() => navigator.setParams({ draftId: id }), [navigator, id]);
 
   return (
-    <Page footer={<SubmitButton label="Send" submission={submission} />}>
+    <Page footer={<SubmitButton label={t('Send')} submission={submission} />}>
       <NotForEmergencies />
       {session && <AboutSession session={session} now={now} />}
-      <TextField control={form.control} name="subject" label="Subject" />
+      <TextField control={form.control} name="subject" label={t('Subject')} />
       <TextField
         control={form.control}
         name="body"
-        label="Message"
-        hint="The school's staff read this, and reply here in the app."
+        label={t('Message')}
+        hint={t("The school's staff read this, and reply here in the app.")}
         multiline
       />
       <DraftStatus id={id} onDiscard={navigator.goBack} />

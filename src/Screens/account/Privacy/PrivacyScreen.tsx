@@ -4,7 +4,8 @@ import { Loaded } from '../../../components/ui/Loaded';
 import { Page } from '../../../components/ui/Page';
 import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
-import { useSchoolQuery } from '../../../store/school';
+import { t } from '../../../locales/messages';
+import { useSchoolQuery } from '../../../store/endpoints/school';
 import type { Processor } from '../../../types/school';
 import { collected, deleting, processorWording, readers, type Topic } from './wording';
 
@@ -13,13 +14,14 @@ export function PrivacyScreen() {
   return (
     <Page>
       <Text>
-        Your school runs this service, and uses your data only to provide therapy. Nothing is sold,
-        and nothing goes to advertisers or analytics companies.
+        {t(
+          'Your school runs this service, and uses your data only to provide therapy. Nothing is sold, and nothing goes to advertisers or analytics companies.',
+        )}
       </Text>
       <TopicCard {...collected} />
       <TopicCard {...readers} />
       <Card>
-        <Section title="Who handles it for the school">
+        <Section title={t('Who handles it for the school')}>
           <Loaded query={school}>
             {({ processors }) => <Processors processors={processors} />}
           </Loaded>
@@ -44,7 +46,9 @@ function TopicCard({ title, facts }: Topic) {
 
 function Processors({ processors }: { processors: Processor[] }) {
   if (processors.length === 0) {
-    return <Text>No outside service is set up. Your data stays on the school’s server.</Text>;
+    return (
+      <Text>{t('No outside service is set up. Your data stays on the school’s server.')}</Text>
+    );
   }
   return processors.map(({ kind, host }) => {
     const { name, receives } = processorWording[kind];

@@ -1,3 +1,4 @@
+import { msg } from '../../../locales/messages';
 import { DELETION_DAYS } from '../../../types/deletion';
 import type { Processor } from '../../../types/school';
 
@@ -7,62 +8,76 @@ export interface Topic {
 }
 
 export const collected: Topic = {
-  title: 'What we collect',
+  title: msg('What we collect'),
   facts: [
     [
-      'Your account',
-      'Your name, email address and notification choices. Your password is kept in a form that nobody can read.',
+      msg('Your account'),
+      msg(
+        'Your name, email address and notification choices. Your password is kept in a form that nobody can read.',
+      ),
     ],
     [
-      'Your children',
-      'Their names, dates of birth, conditions and goals, and the photos, videos and documents that you add. Photos and videos lose their location.',
+      msg('Your children'),
+      msg(
+        'Their names, dates of birth, conditions and goals, and the photos, videos and documents that you add. Photos and videos lose their location.',
+      ),
     ],
     [
-      'Sessions',
-      'Their times, who joined, for how long, and the therapist’s notes and scores, with their earlier versions. Calls are never recorded.',
+      msg('Sessions'),
+      msg(
+        'Their times, who joined, for how long, and the therapist’s notes and scores, with their earlier versions. Calls are never recorded.',
+      ),
     ],
-    ['Therapists', 'Their profile, photo, qualifications, working hours and time off.'],
-    ['Support', 'The messages that you and the school send each other.'],
+    [msg('Therapists'), msg('Their profile, photo, qualifications, working hours and time off.')],
+    [msg('Support'), msg('The messages that you and the school send each other.')],
     [
-      'Your devices',
-      'Which are signed in, and where to send alerts. A cookie marks a device that you have signed in on, so that a stranger’s guesses at your password cannot lock it out. Your device keeps a copy of sessions and notes until you sign out.',
+      msg('Your devices'),
+      msg(
+        'Which are signed in, and where to send alerts. A cookie marks a device that you have signed in on, so that a stranger’s guesses at your password cannot lock it out. Your device keeps a copy of sessions and notes until you sign out.',
+      ),
     ],
   ],
 };
 
 export const readers: Topic = {
-  title: 'Who can see it',
+  title: msg('Who can see it'),
   facts: [
     [
-      'Your child’s therapists',
-      'Your child’s profile, goals and notes, from booking until 90 days after their last session. They see only the files that you share with them, and keep the notes that they wrote.',
+      msg('Your child’s therapists'),
+      msg(
+        'Your child’s profile, goals and notes, from booking until 90 days after their last session. They see only the files that you share with them, and keep the notes that they wrote.',
+      ),
     ],
     [
-      'School staff',
-      'Accounts, support messages, and the times, names and outcomes of sessions. Their screens never show notes, goals, conditions or files.',
+      msg('School staff'),
+      msg(
+        'Accounts, support messages, and the times, names and outcomes of sessions. Their screens never show notes, goals, conditions or files.',
+      ),
     ],
   ],
 };
 
 export const deleting: Topic = {
-  title: 'Deleting your data',
+  title: msg('Deleting your data'),
   facts: [
     [
-      'How to ask',
+      msg('How to ask'),
       `Sign in, open Settings and choose “Request data deletion”. The school completes it within ${DELETION_DAYS} days, and until then you can change your mind.`,
     ],
-    ['Parents', 'Your account goes, with everything about your children.'],
+    [msg('Parents'), msg('Your account goes, with everything about your children.')],
     [
-      'One child',
+      msg('One child'),
       `Open the child’s profile and choose “Delete this profile”. If they have had a session, the school erases the record within ${DELETION_DAYS} days, and until then you can undo it.`,
     ],
     [
-      'Therapists',
-      'Your account and profile go. Your notes stay in each child’s record, under “Former therapist”.',
+      msg('Therapists'),
+      msg(
+        'Your account and profile go. Your notes stay in each child’s record, under “Former therapist”.',
+      ),
     ],
     [
-      'Backups',
-      'Ask the school how long it keeps its backups, since older ones still hold your data.',
+      msg('Backups'),
+      msg('Ask the school how long it keeps its backups, since older ones still hold your data.'),
     ],
   ],
 };
@@ -70,24 +85,26 @@ export const deleting: Topic = {
 export const processorWording: Record<Processor['kind'], { name: string; receives: string }> = {
   zegocloud: {
     name: 'ZEGOCLOUD',
-    receives:
+    receives: msg(
       'Carries the sound and picture of calls, and sees your device’s network address. It is given no names.',
+    ),
   },
   turn: {
-    name: 'Call server',
-    receives:
+    name: msg('Call server'),
+    receives: msg(
       'Helps calls to connect, and sees your device’s network address. It cannot see or hear a call.',
+    ),
   },
   firebase: {
-    name: 'Google Firebase',
-    receives: 'Delivers alerts to phones. An alert holds no name or health detail.',
+    name: msg('Google Firebase'),
+    receives: msg('Delivers alerts to phones. An alert holds no name or health detail.'),
   },
   mail: {
-    name: 'Mail server',
-    receives: 'Sends emails to your address. They hold no child’s name or health detail.',
+    name: msg('Mail server'),
+    receives: msg('Sends emails to your address. They hold no child’s name or health detail.'),
   },
   storage: {
-    name: 'File storage',
-    receives: 'Keeps the photos, videos and documents that you add.',
+    name: msg('File storage'),
+    receives: msg('Keeps the photos, videos and documents that you add.'),
   },
 };

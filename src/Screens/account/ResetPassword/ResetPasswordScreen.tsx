@@ -1,15 +1,16 @@
+import { KeepSignedIn } from '../../../components/account/KeepSignedIn';
+import { NewPasswordForm } from '../../../components/account/NewPasswordForm';
+import { useReplacePassword } from '../../../components/account/useReplacePassword';
+import { WorkingLink } from '../../../components/account/WorkingLink';
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Fact } from '../../../components/ui/Fact';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
-import { useResetPasswordMutation } from '../../../store/accounts';
+import { t } from '../../../locales/messages';
+import { useResetPasswordMutation } from '../../../store/endpoints/accounts';
 import { useUser } from '../../../store/hooks';
 import type { LinkDetails } from '../../../types/accounts';
 import type { ScreenProps } from '../../../types/navigation';
-import { KeepSignedIn } from '../../../components/account/KeepSignedIn';
-import { NewPasswordForm } from '../../../components/account/NewPasswordForm';
-import { useNavigator } from '../../../components/navigation/useNavigator';
-import { useReplacePassword } from '../../../components/account/useReplacePassword';
-import { WorkingLink } from '../../../components/account/WorkingLink';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   return (
@@ -19,7 +20,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
           <ResetForm token={token} account={account} />
         ) : (
           <Page>
-            <Notice message="This is not a password link." />
+            <Notice message={t('This is not a password link.')} />
           </Page>
         )
       }
@@ -49,7 +50,7 @@ function ResetForm({
   return (
     <NewPasswordForm onSave={save} doubt={doubt}>
       <Fact
-        label="This link opens the account of"
+        label={t('This link opens the account of')}
         value={`${account.displayName}\n${account.email}`}
       />
       {user && user.id !== account.id && (

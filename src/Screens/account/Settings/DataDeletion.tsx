@@ -1,27 +1,31 @@
+import { dueDateLabel } from '../../../components/account/deletionWording';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
-import { dueDateLabel } from '../../../components/account/deletionWording';
-import { useRequestDeletionMutation, useWithdrawDeletionMutation } from '../../../store/deletion';
+import { msg, t } from '../../../locales/messages';
+import {
+  useRequestDeletionMutation,
+  useWithdrawDeletionMutation,
+} from '../../../store/endpoints/deletion';
 import { useNow } from '../../../store/hooks';
 import type { User } from '../../../types/accounts';
 import { DELETION_DAYS } from '../../../types/deletion';
-import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 
 const wording = {
   parent: {
-    atOnce: 'Your future sessions will be cancelled straight away, and their therapists told.',
+    atOnce: msg('Your future sessions will be cancelled straight away, and their therapists told.'),
     later:
       'your account, your children’s profiles, and all their goals, notes, photos, videos and documents, with your support messages.',
-    meanwhile: 'Until then you cannot book sessions.',
+    meanwhile: msg('Until then you cannot book sessions.'),
   },
   therapist: {
-    atOnce: 'Your future sessions will be cancelled straight away, and the families told.',
+    atOnce: msg('Your future sessions will be cancelled straight away, and the families told.'),
     later:
       'your account, profile, photo, hours and support messages. Your notes stay in each child’s record, under “Former therapist”.',
-    meanwhile: 'Until then families cannot book you.',
+    meanwhile: msg('Until then families cannot book you.'),
   },
 };
 
@@ -52,27 +56,27 @@ function Offer({ role }: Props) {
     const { atOnce, later } = wording[role];
     const due = dueDateLabel(new Date(now).toISOString(), now);
     const sure = await confirm({
-      title: 'Delete your data?',
+      title: t('Delete your data?'),
       message: [
         atOnce,
         `By ${due}, the school deletes ${later}`,
-        'You can withdraw the request until the school completes it, which may be sooner.',
+        t('You can withdraw the request until the school completes it, which may be sooner.'),
       ].join('\n\n'),
-      yes: 'Request deletion',
-      no: 'Keep my data',
+      yes: t('Request deletion'),
+      no: t('Keep my data'),
     });
     if (sure) await request();
   }
 
   return (
     <Section
-      title="Delete your data"
+      title={t('Delete your data')}
       hint={`The school removes your account within ${DELETION_DAYS} days of your request.`}
     >
       <Notice kind="error" message={error?.message} />
       <Button
         kind="danger"
-        label="Request data deletion"
+        label={t('Request data deletion')}
         busy={isLoading}
         disabledReason={offline}
         onPress={askAndRequest}
@@ -87,8 +91,8 @@ function Requested({ role, requestedAt }: Props & { requestedAt: string }) {
 
   return (
     <Section
-      title="Deletion requested"
-      hint="Withdrawing keeps your data. Cancelled sessions stay cancelled."
+      title={t('Deletion requested')}
+      hint={t('Withdrawing keeps your data. Cancelled sessions stay cancelled.')}
     >
       <Notice
         kind="warning"
@@ -97,7 +101,7 @@ function Requested({ role, requestedAt }: Props & { requestedAt: string }) {
       <Notice kind="error" message={error?.message} />
       <Button
         kind="secondary"
-        label="Withdraw request"
+        label={t('Withdraw request')}
         busy={isLoading}
         onPress={() => withdraw()}
       />

@@ -7,7 +7,8 @@ import { TextField } from '../../../components/ui/form/TextField';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { Stack } from '../../../components/ui/Stack';
-import { useChangeNameMutation } from '../../../store/accounts';
+import { t } from '../../../locales/messages';
+import { useChangeNameMutation } from '../../../store/endpoints/accounts';
 import { accountRoutes } from '../../../types/accounts';
 
 interface Props {
@@ -25,24 +26,26 @@ export function NameDialog({ name, hasBadge, onClose }: Props) {
   const submission = useSubmit(form, (body) => change({ body }).unwrap().then(onClose));
 
   return (
-    <Dialog title="Change your name" onClose={onClose}>
+    <Dialog title={t('Change your name')} onClose={onClose}>
       {hasBadge && (
         <Notice
           kind="warning"
-          message="Changing your name removes your verified badge until the school has checked it again."
+          message={t(
+            'Changing your name removes your verified badge until the school has checked it again.',
+          )}
         />
       )}
       <TextField
         control={form.control}
         name="displayName"
-        label="Your name"
+        label={t('Your name')}
         autoComplete="name"
         autoCapitalize="words"
         onSubmitEditing={submission.submit}
       />
       <Stack gap="sm">
-        <SubmitButton label="Save name" submission={submission} />
-        <Button kind="quiet" label="Cancel" onPress={onClose} />
+        <SubmitButton label={t('Save name')} submission={submission} />
+        <Button kind="quiet" label={t('Cancel')} onPress={onClose} />
       </Stack>
     </Dialog>
   );

@@ -1,17 +1,23 @@
+import { useNeedsConfirming } from '../../../components/account/useNeedsConfirming';
+import { PushOffer } from '../../../components/notifications/PushOffer';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Choices } from '../../../components/ui/form/Choices';
 import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
+import { msg, t } from '../../../locales/messages';
 import { pushService } from '../../../services/push';
-import { usePreferencesQuery, useSavePreferencesMutation } from '../../../store/notifications';
-import { useSchoolQuery } from '../../../store/school';
+import {
+  usePreferencesQuery,
+  useSavePreferencesMutation,
+} from '../../../store/endpoints/notifications';
+import { useSchoolQuery } from '../../../store/endpoints/school';
 import { channels, type Preferences } from '../../../types/notifications';
-import { PushOffer } from '../../../components/notifications/PushOffer';
-import { useNeedsConfirming } from '../../../components/account/useNeedsConfirming';
 
-const labels = { push: 'Phone alerts', email: 'Email' };
-const IN_APP = 'Reminders, new notes and changes to sessions always show under the bell on Home.';
+const labels = { push: msg('Phone alerts'), email: msg('Email') };
+const IN_APP = msg(
+  'Reminders, new notes and changes to sessions always show under the bell on Home.',
+);
 
 export function NotificationPreferences() {
   const query = usePreferencesQuery();
@@ -23,15 +29,18 @@ export function NotificationPreferences() {
         query.error && (
           <Button
             kind="secondary"
-            label="Try again"
+            label={t('Try again')}
             busy={query.isFetching}
             onPress={query.refetch}
           />
         )
       }
     >
-      <Section title="Notifications" hint={IN_APP}>
-        <Notice kind="warning" message={query.error && 'Your notification choices did not load.'} />
+      <Section title={t('Notifications')} hint={IN_APP}>
+        <Notice
+          kind="warning"
+          message={query.error && t('Your notification choices did not load.')}
+        />
       </Section>
     </Card>
   );
@@ -50,13 +59,13 @@ function ChannelChoices({ saved }: { saved: Preferences }) {
     <>
       <Card>
         <Section
-          title="Notifications"
+          title={t('Notifications')}
           hint={usable.length > 0 ? `${IN_APP} Also send them by:` : IN_APP}
         >
           {usable.length > 0 && (
             <Choices
               multiple
-              label="Also send notifications by"
+              label={t('Also send notifications by')}
               options={usable.map((value) => ({ value, label: labels[value] }))}
               selected={usable.filter((channel) => shown[channel])}
               onPress={(channel) =>
@@ -65,7 +74,7 @@ function ChannelChoices({ saved }: { saved: Preferences }) {
             />
           )}
           {shown.email && needsConfirming && (
-            <Notice message="Emails start once you have confirmed your address." />
+            <Notice message={t('Emails start once you have confirmed your address.')} />
           )}
           <Notice kind="error" message={error?.message} />
         </Section>

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -6,7 +7,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { useNeedsConfirming } from '../../../components/account/useNeedsConfirming';
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
@@ -14,10 +16,9 @@ import { Page } from '../../../components/ui/Page';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { Tile } from '../../../components/ui/Tile';
+import { t } from '../../../locales/messages';
 import { useUser } from '../../../store/hooks';
-import { useMyProfileQuery } from '../../../store/therapists';
-import { useNavigator } from '../../../components/navigation/useNavigator';
-import { useNeedsConfirming } from '../../../components/account/useNeedsConfirming';
+import { useMyProfileQuery } from '../../../store/endpoints/therapists';
 import { DataDeletion } from './DataDeletion';
 import { NameDialog } from './NameDialog';
 import { NotificationPreferences } from './NotificationPreferences';
@@ -44,29 +45,41 @@ export function SettingsScreen() {
         {needsConfirming && (
           <Entry
             icon={Mail}
-            label="Confirm your email address"
+            label={t('Confirm your email address')}
             onPress={() => navigate('ConfirmEmail')}
           />
         )}
         {user.role === 'therapist' && (
           <Entry
             icon={UserRound}
-            label="Your profile"
+            label={t('Your profile')}
             onPress={() => navigate('TherapistProfile')}
           />
         )}
-        <Entry icon={Pencil} label="Change name" onPress={() => setRenaming(true)} />
+        <Entry icon={Pencil} label={t('Change name')} onPress={() => setRenaming(true)} />
         {!needsConfirming && (
-          <Entry icon={Mail} label="Change email address" onPress={() => navigate('ChangeEmail')} />
+          <Entry
+            icon={Mail}
+            label={t('Change email address')}
+            onPress={() => navigate('ChangeEmail')}
+          />
         )}
-        <Entry icon={KeyRound} label="Change password" onPress={() => navigate('ChangePassword')} />
+        <Entry
+          icon={KeyRound}
+          label={t('Change password')}
+          onPress={() => navigate('ChangePassword')}
+        />
       </Card>
       <NotificationPreferences />
       <Card>
         {user.role !== 'admin' && (
-          <Entry icon={CircleQuestionMark} label="Support" onPress={() => navigate('Support')} />
+          <Entry
+            icon={CircleQuestionMark}
+            label={t('Support')}
+            onPress={() => navigate('Support')}
+          />
         )}
-        <Entry icon={ShieldCheck} label="Privacy" onPress={() => navigate('Privacy')} />
+        <Entry icon={ShieldCheck} label={t('Privacy')} onPress={() => navigate('Privacy')} />
       </Card>
       <SignOutButton />
       <DataDeletion user={user} />

@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { Button } from '../../../components/ui/Button';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { counted } from '../../../components/ui/counted';
+import { t } from '../../../locales/messages';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { signOut } from '../../../store/signIn';
 
@@ -17,9 +18,9 @@ export function SignOutButton() {
     !uploading ||
     confirm({
       title: `You have ${counted(uploading, 'unfinished upload')}`,
-      message: 'Signing out stops them, and you will need to add those files again.',
-      yes: 'Stop uploads and sign out',
-      no: 'Stay signed in',
+      message: t('Signing out stops them, and you will need to add those files again.'),
+      yes: t('Stop uploads and sign out'),
+      no: t('Stay signed in'),
     });
 
   async function askAndSignOut(): Promise<void> {
@@ -27,12 +28,12 @@ export function SignOutButton() {
       !unsent ||
       (await confirm({
         title: `You have ${counted(unsent, 'unsent draft')}`,
-        message: 'Signing out wipes this device, and drafts that are not sent will be lost.',
-        yes: 'Sign out anyway',
-        no: 'Stay signed in',
+        message: t('Signing out wipes this device, and drafts that are not sent will be lost.'),
+        yes: t('Sign out anyway'),
+        no: t('Stay signed in'),
       }));
     if (sure && (await mayStopUploads())) await dispatch(signOut());
   }
 
-  return <Button kind="secondary" icon={LogOut} label="Sign out" onPress={askAndSignOut} />;
+  return <Button kind="secondary" icon={LogOut} label={t('Sign out')} onPress={askAndSignOut} />;
 }

@@ -1,16 +1,17 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { allItems, List } from '../../../components/ui/List';
-import { useNow } from '../../../store/hooks';
-import { useMyTicketsInfiniteQuery } from '../../../store/tickets';
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { UnsentDrafts } from '../../../components/offline/UnsentDrafts';
+import { useFresh } from '../../../components/requests/useFresh';
 import { NotForEmergencies } from '../../../components/tickets/NotForEmergencies';
 import { TicketCard } from '../../../components/tickets/TicketCard';
 import { UnsentReplies } from '../../../components/tickets/UnsentReplies';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { allItems, List } from '../../../components/ui/List';
+import { t } from '../../../locales/messages';
+import { useNow } from '../../../store/hooks';
+import { useMyTicketsInfiniteQuery } from '../../../store/endpoints/tickets';
 
 export function SupportScreen() {
   const navigator = useNavigator();
@@ -36,14 +37,16 @@ export function SupportScreen() {
       empty={
         <EmptyState
           icon={LifeBuoy}
-          title="How can we help?"
-          message="Ask the school about a session, your account or the app. We will tell you when they reply."
+          title={t('How can we help?')}
+          message={t(
+            'Ask the school about a session, your account or the app. We will tell you when they reply.',
+          )}
         />
       }
       footer={
         <Button
           icon={PenLine}
-          label="Write to the school"
+          label={t('Write to the school')}
           onPress={() => navigator.navigate('NewTicket')}
         />
       }

@@ -1,10 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Stack } from '../../../components/ui/Stack';
-import { useCloseTicketMutation } from '../../../store/tickets';
+import { t } from '../../../locales/messages';
+import { useCloseTicketMutation } from '../../../store/endpoints/tickets';
 import type { SupportTicket } from '../../../types/tickets';
-import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 
 /** It asks nothing first, since a reply undoes it. */
 export function CloseButton({ ticket: { id, revision } }: { ticket: SupportTicket }) {
@@ -15,7 +16,7 @@ export function CloseButton({ ticket: { id, revision } }: { ticket: SupportTicke
       <Button
         kind="quiet"
         icon={CircleCheck}
-        label="Close ticket"
+        label={t('Close ticket')}
         busy={isLoading}
         disabledReason={offline}
         onPress={() => close({ params: { id }, body: { baseRevision: revision } })}
@@ -24,7 +25,7 @@ export function CloseButton({ ticket: { id, revision } }: { ticket: SupportTicke
         kind="error"
         message={
           error?.code === 'stale'
-            ? 'Not closed, because there is a new message. Please read it first.'
+            ? t('Not closed, because there is a new message. Please read it first.')
             : error?.message
         }
       />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { Stack } from '../../../components/ui/Stack';
 import { whenLabel } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import { useUser } from '../../../store/hooks';
 import type { SupportTicket, TicketMessage } from '../../../types/tickets';
 import { Bubble } from './Bubble';
@@ -15,14 +16,16 @@ export function Conversation({ ticket, now }: { ticket: SupportTicket; now: numb
   const isStaff = (personId?: string | null): boolean => personId !== ticket.userId;
 
   function authorOf({ authorId, authorName }: TicketMessage): string {
-    if (authorId === readerId) return 'You';
-    if (!authorName) return 'School staff';
+    if (authorId === readerId) return t('You');
+    if (!authorName) return t('School staff');
     return isStaff(authorId) ? `${authorName}, school staff` : authorName;
   }
 
   return (
     <Stack gap="lg">
-      {from > 0 && <Button kind="quiet" label="Show earlier messages" onPress={() => setFrom(0)} />}
+      {from > 0 && (
+        <Button kind="quiet" label={t('Show earlier messages')} onPress={() => setFrom(0)} />
+      )}
       {ticket.messages.slice(from).map((message) => (
         <Bubble
           key={message.id}

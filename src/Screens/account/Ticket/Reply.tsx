@@ -2,19 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useReducer, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
+import { DraftStatus } from '../../../components/offline/DraftStatus';
+import { useDraft, useDraftEdition, useStoredDraft } from '../../../components/offline/useDraft';
 import { Button } from '../../../components/ui/Button';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { TextField } from '../../../components/ui/form/TextField';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { Stack } from '../../../components/ui/Stack';
+import { t } from '../../../locales/messages';
 import { useAppDispatch, useOnline } from '../../../store/hooks';
-import { draftUnqueued } from '../../../store/offline/draftsSlice';
+import { draftUnqueued } from '../../../store/state/draftsSlice';
 import { replyDraftId } from '../../../store/offline/replyDraftId';
 import type { Draft } from '../../../types/drafts';
 import { newMessage, type NewMessage } from '../../../types/tickets';
-import { DraftStatus } from '../../../components/offline/DraftStatus';
-import { useDraft, useDraftEdition, useStoredDraft } from '../../../components/offline/useDraft';
 import { Bubble } from './Bubble';
 
 interface Props {
@@ -33,9 +34,9 @@ function ReplyForm({ ticketId, title, onDiscard }: Props & { onDiscard: () => vo
 
   return (
     <Stack>
-      <TextField control={form.control} name="body" label="Your reply" multiline />
+      <TextField control={form.control} name="body" label={t('Your reply')} multiline />
       <Notice kind="error" message={draft?.refusal && `Not sent. ${draft.refusal}`} />
-      <SubmitButton label="Send reply" submission={submission} />
+      <SubmitButton label={t('Send reply')} submission={submission} />
       <DraftStatus id={id} onDiscard={onDiscard} />
     </Stack>
   );
@@ -43,11 +44,15 @@ function ReplyForm({ ticketId, title, onDiscard }: Props & { onDiscard: () => vo
 
 function OutgoingReply({ draft }: { draft: Draft }) {
   const dispatch = useAppDispatch();
-  const detail = useOnline() ? 'Sending…' : "Waiting to send when you're online";
+  const detail = useOnline() ? t('Sending…') : t("Waiting to send when you're online");
   return (
     <Stack>
-      <Bubble ours author="You" detail={detail} body={(draft.values as NewMessage).body} />
-      <Button kind="quiet" label="Edit reply" onPress={() => dispatch(draftUnqueued(draft.id))} />
+      <Bubble ours author={t('You')} detail={detail} body={(draft.values as NewMessage).body} />
+      <Button
+        kind="quiet"
+        label={t('Edit reply')}
+        onPress={() => dispatch(draftUnqueued(draft.id))}
+      />
     </Stack>
   );
 }

@@ -1,27 +1,28 @@
+import { useStoredDraft } from '../../../components/offline/useDraft';
+import { OutcomeButton } from '../../../components/outcomes/OutcomeButton';
+import { useFresh } from '../../../components/requests/useFresh';
+import { StaffCancelButton } from '../../../components/sessions/StaffCancelButton';
+import { AboutSession } from '../../../components/tickets/AboutSession';
+import { TicketStatusTag } from '../../../components/tickets/TicketStatusTag';
 import { Pending, shownData } from '../../../components/ui/Loaded';
 import { Page } from '../../../components/ui/Page';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
+import { msg } from '../../../locales/messages';
 import { canCancel } from '../../../rules/sessions';
 import { useNow, useUser } from '../../../store/hooks';
 import { replyDraftId } from '../../../store/offline/replyDraftId';
-import { useTicketQuery } from '../../../store/tickets';
+import { useTicketQuery } from '../../../store/endpoints/tickets';
 import type { ScreenProps } from '../../../types/navigation';
 import type { SupportTicket, TicketStatus } from '../../../types/tickets';
-import { useStoredDraft } from '../../../components/offline/useDraft';
-import { OutcomeButton } from '../../../components/outcomes/OutcomeButton';
-import { StaffCancelButton } from '../../../components/sessions/StaffCancelButton';
-import { AboutSession } from '../../../components/tickets/AboutSession';
-import { TicketStatusTag } from '../../../components/tickets/TicketStatusTag';
-import { useFresh } from '../../../components/requests/useFresh';
 import { CloseButton } from './CloseButton';
 import { Conversation } from './Conversation';
 import { Reply } from './Reply';
 
 const meanings: Record<TicketStatus, string> = {
-  open: 'We will tell you when the school replies.',
-  answered: 'Reply if you need more help.',
-  closed: 'A reply opens it again.',
+  open: msg('We will tell you when the school replies.'),
+  answered: msg('Reply if you need more help.'),
+  closed: msg('A reply opens it again.'),
 };
 
 function Story({ ticket, isStaff }: { ticket: SupportTicket; isStaff: boolean }) {

@@ -1,21 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../../components/ui/Button';
 import { EmailField, PasswordField } from '../../../components/account/AccountFields';
+import { KeepSignedIn } from '../../../components/account/KeepSignedIn';
+import { useBeginSignIn } from '../../../components/account/useBeginSignIn';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useFresh } from '../../../components/requests/useFresh';
+import { Button } from '../../../components/ui/Button';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { Stack } from '../../../components/ui/Stack';
-import { useLoginMutation } from '../../../store/accounts';
-import { emailTyped } from '../../../store/authSlice';
+import { t } from '../../../locales/messages';
+import { useLoginMutation } from '../../../store/endpoints/accounts';
+import { emailTyped } from '../../../store/connection/authSlice';
 import { useAppDispatch } from '../../../store/hooks';
-import { useSchoolQuery } from '../../../store/school';
+import { useSchoolQuery } from '../../../store/endpoints/school';
 import { accountRoutes } from '../../../types/accounts';
-import { KeepSignedIn } from '../../../components/account/KeepSignedIn';
-import { useBeginSignIn } from '../../../components/account/useBeginSignIn';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 export function PasswordSignIn() {
   const navigator = useNavigator();
@@ -41,21 +42,21 @@ export function PasswordSignIn() {
       <PasswordField control={form.control} name="password" onSubmit={submission.submit} />
       <Stack gap="xs">
         <KeepSignedIn />
-        <SubmitButton label="Sign in" submission={submission} />
+        <SubmitButton label={t('Sign in')} submission={submission} />
         {hasMail && (
           <Button
             kind="quiet"
-            label="Sign in with an email code"
+            label={t('Sign in with an email code')}
             onPress={() => open('CodeSignIn')}
           />
         )}
         <Button
           kind="quiet"
-          label="Forgot password"
+          label={t('Forgot password')}
           onPress={() => (hasMail ? open('ForgotPassword') : setForgotten(true))}
         />
         {forgotten && !hasMail && (
-          <Notice message="Ask the school for a link to set a new password." />
+          <Notice message={t('Ask the school for a link to set a new password.')} />
         )}
       </Stack>
     </Stack>

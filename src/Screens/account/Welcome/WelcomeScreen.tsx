@@ -1,4 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PrivacyLink } from '../../../components/account/PrivacyLink';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { therapyLooks } from '../../../components/therapists/therapies';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
@@ -6,10 +9,8 @@ import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { space } from '../../../components/ui/theme';
 import { Tile } from '../../../components/ui/Tile';
-import { therapyLooks } from '../../../components/therapists/therapies';
+import { t } from '../../../locales/messages';
 import { useAppSelector } from '../../../store/hooks';
-import { PrivacyLink } from '../../../components/account/PrivacyLink';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 import { PasswordSignIn } from './PasswordSignIn';
 
 export function WelcomeScreen() {
@@ -26,18 +27,20 @@ export function WelcomeScreen() {
           ))}
         </Row>
         <Stack gap="xs">
-          <Text variant="title">Online Kids Therapy</Text>
-          <Text tone="muted">Your school's therapists, by video, at home.</Text>
+          <Text variant="title">{t('Online Kids Therapy')}</Text>
+          <Text tone="muted">{t("Your school's therapists, by video, at home.")}</Text>
         </Stack>
-        {expired && <Notice message="You were signed out. Please sign in again." />}
+        {expired && <Notice message={t('You were signed out. Please sign in again.')} />}
         {deleted && (
-          <Notice message="Your account has been deleted, and its data is gone from this device." />
+          <Notice
+            message={t('Your account has been deleted, and its data is gone from this device.')}
+          />
         )}
         <PasswordSignIn />
         <Stack gap="sm">
           <Button
             kind="secondary"
-            label="Create account"
+            label={t('Create account')}
             onPress={() => navigator.navigate('CreateAccount')}
           />
           <PrivacyLink />

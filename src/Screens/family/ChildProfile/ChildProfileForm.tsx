@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
+import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../../../components/files/PhotoField';
+import { useLeaveGuard } from '../../../components/navigation/useLeaveGuard';
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Card } from '../../../components/ui/Card';
 import { ChoiceField } from '../../../components/ui/form/Choices';
 import { DateField } from '../../../components/ui/form/DateField';
@@ -11,13 +14,11 @@ import { TextField } from '../../../components/ui/form/TextField';
 import { useRevisedForm } from '../../../components/ui/form/useRevisedForm';
 import { Page } from '../../../components/ui/Page';
 import { useToast } from '../../../components/ui/ToastProvider';
+import { msg, t } from '../../../locales/messages';
 import { isUnanswered } from '../../../rules/failures';
-import { useAddChildMutation, useEditChildMutation } from '../../../store/children';
+import { useAddChildMutation, useEditChildMutation } from '../../../store/endpoints/children';
 import { useAsk, useNow } from '../../../store/hooks';
 import { childRoutes, MAX_ACTIVE_GOALS, type Child } from '../../../types/children';
-import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../../../components/files/PhotoField';
-import { useLeaveGuard } from '../../../components/navigation/useLeaveGuard';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 import {
   childForm,
   childShape,
@@ -28,8 +29,9 @@ import {
 } from './childForm';
 import { DeleteProfile } from './DeleteProfile';
 
-const MAY_BE_ADDED =
-  'Your last save got no answer, so the child may have been added. Look under Children before you add them again.';
+const MAY_BE_ADDED = msg(
+  'Your last save got no answer, so the child may have been added. Look under Children before you add them again.',
+);
 
 export function ChildProfileForm(props: { child?: Child }) {
   const navigator = useNavigator();
@@ -55,7 +57,7 @@ export function ChildProfileForm(props: { child?: Child }) {
       const saved = await saving.unwrap();
       adopt(revisedChild(saved));
       await photo.save(saved.id);
-      toast('Profile saved.');
+      toast(t('Profile saved.'));
       leave(navigator.goBack);
     },
   });
@@ -70,39 +72,43 @@ export function ChildProfileForm(props: { child?: Child }) {
   const conditions = [...new Set([...COMMON_CONDITIONS, ...(child?.conditions ?? [])])];
 
   return (
-    <Page footer={<SubmitButton label="Save" submission={submission} />}>
+    <Page footer={<SubmitButton label={t('Save')} submission={submission} />}>
       {changes}
-      <TextField control={control} name="name" label="Child's name" autoCapitalize="words" />
+      <TextField control={control} name="name" label={t("Child's name")} autoCapitalize="words" />
       <PhotoField
         choice={photo}
         name={name}
-        hint="Only you and your child's therapists see this photo."
+        hint={t("Only you and your child's therapists see this photo.")}
       />
       <DateField
         control={control}
         name="dateOfBirth"
-        label="Date of birth"
-        hint="For example, 27 3 2020."
+        label={t('Date of birth')}
+        hint={t('For example, 27 3 2020.')}
       />
       <ChoiceField
         control={control}
         name="conditions"
-        label="Conditions"
-        hint="Optional. Choose any that apply."
+        label={t('Conditions')}
+        hint={t('Optional. Choose any that apply.')}
         options={conditions.map((value) => ({ value, label: value }))}
       />
       <TextField
         control={control}
         name="notes"
-        label="Other conditions and notes"
-        hint="Optional. Anything a therapist should know, such as what calms or upsets your child."
+        label={t('Other conditions and notes')}
+        hint={t(
+          'Optional. Anything a therapist should know, such as what calms or upsets your child.',
+        )}
         multiline
       />
       <LinesField
         control={control}
         name="goals"
-        label="Goals"
-        hint='Optional. Therapists score each from 0 to 10. For example, "Ask for help with words".'
+        label={t('Goals')}
+        hint={t(
+          'Optional. Therapists score each from 0 to 10. For example, "Ask for help with words".',
+        )}
         noun="goal"
         max={MAX_ACTIVE_GOALS}
         long

@@ -1,5 +1,5 @@
 import { Loaded } from '../../../components/ui/Loaded';
-import { useChildQuery } from '../../../store/children';
+import { useChildQuery } from '../../../store/endpoints/children';
 import type { ScreenProps } from '../../../types/navigation';
 import { useFresh } from '../../../components/requests/useFresh';
 import { useHeld } from '../../../components/requests/useHeld';

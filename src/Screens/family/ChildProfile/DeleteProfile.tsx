@@ -1,12 +1,13 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 import { Button } from '../../../components/ui/Button';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { useToast } from '../../../components/ui/ToastProvider';
-import { useDeleteChildMutation } from '../../../store/children';
+import { t } from '../../../locales/messages';
+import { useDeleteChildMutation } from '../../../store/endpoints/children';
 import type { Child } from '../../../types/children';
 import { DELETION_DAYS } from '../../../types/deletion';
-import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 
 export function DeleteProfile({
   child: { id, name },
@@ -29,14 +30,14 @@ export function DeleteProfile({
         `If ${name} has never had a session, everything is erased now, for good.`,
         `Otherwise the school erases the goals, scores, notes and files within ${DELETION_DAYS} days. Until it does, you can undo this under Children, and therapists keep only the notes that they wrote.`,
       ].join('\n\n'),
-      yes: 'Delete profile',
-      no: 'Keep it',
+      yes: t('Delete profile'),
+      no: t('Keep it'),
     });
     if (!sure) return;
     // After a lost reply, the profile is already gone.
     const failure = (await remove({ params: { id } })).error;
     if (failure && failure.code !== 'not_found') return;
-    toast('Profile deleted.');
+    toast(t('Profile deleted.'));
     onDeleted();
   }
 
@@ -46,7 +47,7 @@ export function DeleteProfile({
       <Button
         kind="danger"
         icon={Trash}
-        label="Delete this profile"
+        label={t('Delete this profile')}
         busy={isLoading}
         disabledReason={offline}
         onPress={askAndDelete}

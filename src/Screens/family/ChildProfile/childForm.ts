@@ -2,6 +2,7 @@ import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
 import { lineTitle } from '../../../components/ui/form/formSchemas';
 import { REWORDING_HINT, rewordings } from '../../../components/ui/form/RewordingField';
+import { msg, t } from '../../../locales/messages';
 import { checkBirthDate } from '../../../rules/birthDate';
 import { rewordsHistory } from '../../../rules/goals';
 import { memberParts, prosePart, textPart, valuesUnder } from '../../../rules/merge';
@@ -10,12 +11,12 @@ import { id } from '../../../types/fields';
 import type { Revised, Shape } from '../../../types/revisions';
 
 export const COMMON_CONDITIONS = [
-  'Autism',
+  msg('Autism'),
   'ADHD',
-  'Down syndrome',
-  'Cerebral palsy',
-  'Global developmental delay',
-  'Learning disability',
+  msg('Down syndrome'),
+  msg('Cerebral palsy'),
+  msg('Global developmental delay'),
+  msg('Learning disability'),
 ];
 
 const goalLine = z.object({
@@ -91,14 +92,14 @@ export const revisedChild = ({
 
 export const childShape: Shape<ChildValues> = {
   split: ({ name, dateOfBirth, conditions, notes, goals }) => ({
-    name: textPart("Child's name", name),
-    dateOfBirth: textPart('Date of birth', dateOfBirth),
-    notes: prosePart('Other conditions and notes', notes),
-    ...memberParts('condition ', 'Conditions', conditions),
+    name: textPart(t("Child's name"), name),
+    dateOfBirth: textPart(t('Date of birth'), dateOfBirth),
+    notes: prosePart(t('Other conditions and notes'), notes),
+    ...memberParts('condition ', t('Conditions'), conditions),
     ...Object.fromEntries(
       goals.map((line) => [
         `goal ${line.id}`,
-        { label: 'Goals', text: line.title.trim(), value: line },
+        { label: t('Goals'), text: line.title.trim(), value: line },
       ]),
     ),
   }),

@@ -1,5 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useFresh } from '../../../components/requests/useFresh';
+import { supportAreaOptions, therapyOptions } from '../../../components/therapists/therapies';
+import { TherapistSummary } from '../../../components/therapists/TherapistSummary';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -9,18 +13,15 @@ import { Select } from '../../../components/ui/form/Select';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { allItems, List } from '../../../components/ui/List';
 import { useNarrow } from '../../../components/ui/theme';
-import { TherapistSummary } from '../../../components/therapists/TherapistSummary';
-import { supportAreaOptions, therapyOptions } from '../../../components/therapists/therapies';
-import { useFindTherapistsInfiniteQuery } from '../../../store/therapists';
+import { msg, t } from '../../../locales/messages';
+import { useFindTherapistsInfiniteQuery } from '../../../store/endpoints/therapists';
 import type { SupportArea, TherapistFilters, TherapyType } from '../../../types/therapists';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 const therapyFilter = {
-  label: 'Type of therapy',
-  options: [{ value: '' as const, label: 'All therapies' }, ...therapyOptions],
+  label: msg('Type of therapy'),
+  options: [{ value: '' as const, label: msg('All therapies') }, ...therapyOptions],
 };
-const AREAS = [{ value: '' as const, label: 'All support areas' }, ...supportAreaOptions];
+const AREAS = [{ value: '' as const, label: msg('All support areas') }, ...supportAreaOptions];
 
 export function FindTherapistScreen() {
   const navigator = useNavigator();
@@ -52,7 +53,7 @@ export function FindTherapistScreen() {
             />
           )}
           <Select<SupportArea | ''>
-            label="Support area"
+            label={t('Support area')}
             options={AREAS}
             value={supportArea ?? ''}
             onChange={(chosen) => setFilters({ therapyType, supportArea: chosen || undefined })}
@@ -78,15 +79,15 @@ export function FindTherapistScreen() {
         <EmptyState
           icon={SearchX}
           tint="sand"
-          title={filtered ? 'No therapist matches' : 'No therapists yet'}
+          title={filtered ? t('No therapist matches') : t('No therapists yet')}
           message={
             filtered
-              ? 'Try another therapy or support area.'
-              : 'They appear here once the school has approved them.'
+              ? t('Try another therapy or support area.')
+              : t('They appear here once the school has approved them.')
           }
         >
           {filtered && (
-            <Button kind="secondary" label="Show everyone" onPress={() => setFilters({})} />
+            <Button kind="secondary" label={t('Show everyone')} onPress={() => setFilters({})} />
           )}
         </EmptyState>
       }

@@ -1,20 +1,21 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Sprout from 'lucide-react-native/icons/sprout';
+import { FilesLink } from '../../../components/files/FilesLink';
+import { UploadSummary } from '../../../components/files/UploadSummary';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useFresh } from '../../../components/requests/useFresh';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
+import { counted } from '../../../components/ui/counted';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { List } from '../../../components/ui/List';
 import { Text } from '../../../components/ui/Text';
-import { counted } from '../../../components/ui/counted';
 import { ageLabel } from '../../../components/ui/times';
-import { useChildrenQuery } from '../../../store/children';
+import { t } from '../../../locales/messages';
+import { useChildrenQuery } from '../../../store/endpoints/children';
 import { useNow } from '../../../store/hooks';
-import { FilesLink } from '../../../components/files/FilesLink';
-import { UploadSummary } from '../../../components/files/UploadSummary';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 import { DeletedChildren } from './DeletedChildren';
 
 export function ChildrenTab() {
@@ -31,7 +32,7 @@ export function ChildrenTab() {
           actions={
             <FilesLink
               childId={child.id}
-              label="Files"
+              label={t('Files')}
               accessibilityLabel={`Files for ${child.name}`}
             />
           }
@@ -53,13 +54,17 @@ export function ChildrenTab() {
         <EmptyState
           icon={Sprout}
           tint="leaf"
-          title="Tell us about your child"
-          message="A name and a date of birth are enough to start."
+          title={t('Tell us about your child')}
+          message={t('A name and a date of birth are enough to start.')}
         />
       }
       after={<DeletedChildren />}
       footer={
-        <Button icon={Plus} label="Add a child" onPress={() => navigator.navigate('AddChild')} />
+        <Button
+          icon={Plus}
+          label={t('Add a child')}
+          onPress={() => navigator.navigate('AddChild')}
+        />
       }
     />
   );

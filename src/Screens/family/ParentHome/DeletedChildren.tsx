@@ -1,14 +1,18 @@
+import { dueDateLabel } from '../../../components/account/deletionWording';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+import { useFresh } from '../../../components/requests/useFresh';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/ToastProvider';
-import { dueDateLabel } from '../../../components/account/deletionWording';
-import { useMyChildDeletionsQuery, useUndoChildDeletionMutation } from '../../../store/deletion';
+import { t } from '../../../locales/messages';
+import {
+  useMyChildDeletionsQuery,
+  useUndoChildDeletionMutation,
+} from '../../../store/endpoints/deletion';
 import { useNow } from '../../../store/hooks';
 import type { ChildDeletion } from '../../../types/deletion';
-import { useOfflineReason } from '../../../components/offline/useOfflineReason';
-import { useFresh } from '../../../components/requests/useFresh';
 
 function Deleted({ deletion: { id, name, deletionRequestedAt } }: { deletion: ChildDeletion }) {
   const now = useNow();
@@ -26,7 +30,7 @@ function Deleted({ deletion: { id, name, deletionRequestedAt } }: { deletion: Ch
       actions={
         <Button
           kind="secondary"
-          label="Undo deletion"
+          label={t('Undo deletion')}
           accessibilityLabel={`Undo deletion of ${name}`}
           busy={isLoading}
           disabledReason={offline}

@@ -1,16 +1,17 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState } from 'react';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { ProgressList } from '../../../components/notes/ProgressList';
+import { AdviceBanner } from '../../../components/progress/AdviceBanner';
+import { useFresh } from '../../../components/requests/useFresh';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Choices } from '../../../components/ui/form/Choices';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Page } from '../../../components/ui/Page';
-import { AdviceBanner } from '../../../components/progress/AdviceBanner';
-import { useChildrenQuery } from '../../../store/children';
+import { t } from '../../../locales/messages';
+import { useChildrenQuery } from '../../../store/endpoints/children';
 import type { Child } from '../../../types/children';
-import { ProgressList } from '../../../components/notes/ProgressList';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 export function ProgressTab() {
   return (
@@ -32,10 +33,12 @@ function Progress({ family }: { family: Child[] }) {
         <EmptyState
           icon={ChartLine}
           tint="leaf"
-          title="Progress will show here"
-          message="Add your child and their goals. Each session then adds a point to the chart."
+          title={t('Progress will show here')}
+          message={t(
+            'Add your child and their goals. Each session then adds a point to the chart.',
+          )}
         >
-          <Button label="Add a child" onPress={() => navigator.navigate('AddChild')} />
+          <Button label={t('Add a child')} onPress={() => navigator.navigate('AddChild')} />
         </EmptyState>
       </Page>
     );
@@ -47,7 +50,7 @@ function Progress({ family }: { family: Child[] }) {
       header={
         family.length > 1 && (
           <Choices
-            label="Child"
+            label={t('Child')}
             options={family.map(({ id, name }) => ({ value: id, label: name }))}
             selected={[child.id]}
             onPress={setChosenId}

@@ -1,24 +1,25 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+import { useFresh } from '../../../components/requests/useFresh';
+import { BookAgainButton } from '../../../components/sessions/BookAgainButton';
+import { childAndTherapistKey } from '../../../components/sessions/childAndTherapistKey';
+import { JoinButton } from '../../../components/sessions/JoinButton';
+import { PastSessionsLink } from '../../../components/sessions/PastSessionsLink';
+import { SessionCard } from '../../../components/sessions/SessionCard';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { allItems, List } from '../../../components/ui/List';
 import { useNarrow } from '../../../components/ui/theme';
 import { localDate } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import { canJoin, isOver, isSettled } from '../../../rules/sessions';
-import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../../store/bookings';
-import { useChildrenQuery } from '../../../store/children';
+import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../../store/endpoints/bookings';
+import { useChildrenQuery } from '../../../store/endpoints/children';
 import { useNow, useUser } from '../../../store/hooks';
 import type { Booking } from '../../../types/bookings';
-import { BookAgainButton } from '../../../components/sessions/BookAgainButton';
-import { JoinButton } from '../../../components/sessions/JoinButton';
-import { useOfflineReason } from '../../../components/offline/useOfflineReason';
-import { childAndTherapistKey } from '../../../components/sessions/childAndTherapistKey';
-import { PastSessionsLink } from '../../../components/sessions/PastSessionsLink';
-import { SessionCard } from '../../../components/sessions/SessionCard';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 import { BookAgainList } from './BookAgainList';
 import { useUnbooked } from './useUnbooked';
 
@@ -72,7 +73,7 @@ export function UpcomingTab() {
           <Button
             kind={joinable || unbooked.length ? 'secondary' : 'primary'}
             icon={Search}
-            label="Find a therapist"
+            label={t('Find a therapist')}
             disabledReason={offline}
             onPress={() => navigator.navigate('FindTherapist')}
           />
@@ -88,14 +89,14 @@ function NoSessions() {
   return (
     <EmptyState
       icon={CalendarHeart}
-      title="No sessions yet"
+      title={t('No sessions yet')}
       message={`${isNew ? 'First tell us about your child. Then choose' : 'Choose'} a therapist and a time that suits you. You join by video, from home.`}
     >
       {isNew && (
         <Button
           kind="secondary"
           icon={Plus}
-          label="Add your child"
+          label={t('Add your child')}
           onPress={() => navigator.navigate('AddChild')}
         />
       )}

@@ -1,6 +1,6 @@
 import { allItems } from '../../../components/ui/List';
 import { DAY } from '../../../rules/time';
-import { PAST_SESSIONS, useBookingsInfiniteQuery } from '../../../store/bookings';
+import { PAST_SESSIONS, useBookingsInfiniteQuery } from '../../../store/endpoints/bookings';
 import type { Booking } from '../../../types/bookings';
 import { childAndTherapistKey } from '../../../components/sessions/childAndTherapistKey';
 

@@ -1,4 +1,12 @@
 import { useState } from 'react';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+import { useFresh } from '../../../components/requests/useFresh';
+import { SlotPicker } from '../../../components/sessions/SlotPicker';
+import { useChosenSlot } from '../../../components/sessions/useChosenSlot';
+import { therapyOptions } from '../../../components/therapists/therapies';
+import { TherapistFacts } from '../../../components/therapists/TherapistFacts';
+import { TherapistSummary } from '../../../components/therapists/TherapistSummary';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -9,29 +17,22 @@ import { Loaded } from '../../../components/ui/Loaded';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
 import { Section } from '../../../components/ui/Section';
-import { SlotPicker } from '../../../components/sessions/SlotPicker';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { useShort } from '../../../components/ui/theme';
-import { TherapistFacts } from '../../../components/therapists/TherapistFacts';
-import { TherapistSummary } from '../../../components/therapists/TherapistSummary';
-import { therapyOptions } from '../../../components/therapists/therapies';
 import { deviceZone, otherZoneLabel, whenLabel, zoneLabel } from '../../../components/ui/times';
+import { msg, t } from '../../../locales/messages';
 import { isShortNotice } from '../../../rules/sessions';
-import { useMeQuery } from '../../../store/accounts';
+import { useMeQuery } from '../../../store/endpoints/accounts';
 import { useNow } from '../../../store/hooks';
-import { useSlotsQuery } from '../../../store/therapists';
+import { useSlotsQuery } from '../../../store/endpoints/therapists';
 import { BOOKING_SUSPENDED, type Booking } from '../../../types/bookings';
 import type { Child } from '../../../types/children';
 import type { TherapistProfile, TherapyType } from '../../../types/therapists';
-import { useOfflineReason } from '../../../components/offline/useOfflineReason';
-import { useChosenSlot } from '../../../components/sessions/useChosenSlot';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 import { useBook } from './useBook';
 import { useUsualTime } from './useUsualTime';
 
-const NOBODY = { value: '', label: 'Choose a child' };
+const NOBODY = { value: '', label: msg('Choose a child') };
 
 interface Props {
   therapist: TherapistProfile;
@@ -65,14 +66,21 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
   const therapyType = therapyTypes.find((type) => type === chosenTherapy) ?? therapyTypes[0];
   const zonesDiffer = otherZoneLabel(now, therapist.timezone);
 
-  const missing = !child ? 'Choose who it is for' : !startAt ? 'Choose a time first' : undefined;
+  const missing = !child
+    ? t('Choose who it is for')
+    : !startAt
+      ? t('Choose a time first')
+      : undefined;
 
   const action = family.length ? (
     <>
       <Notice kind="error" message={chosen.problem} />
       <Notice kind="warning" message={chosen.doubt} />
       {startAt && isShortNotice(startAt, now) && (
-        <Notice kind="warning" message="This is under 24 hours away, so it cannot be cancelled." />
+        <Notice
+          kind="warning"
+          message={t('This is under 24 hours away, so it cannot be cancelled.')}
+        />
       )}
       {startAt && child && (
         <Text variant="small" tone="muted">
@@ -81,7 +89,7 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
         </Text>
       )}
       <Button
-        label={startAt ? `Confirm ${whenLabel(startAt, now)}` : 'Confirm'}
+        label={startAt ? `Confirm ${whenLabel(startAt, now)}` : t('Confirm')}
         busy={chosen.busy}
         disabledReason={
           isSuspended ? BOOKING_SUSPENDED : chosen.busy ? undefined : (offline ?? missing)
@@ -95,7 +103,7 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
       />
     </>
   ) : (
-    <Button label="Add your child to book" onPress={() => navigator.navigate('AddChild')} />
+    <Button label={t('Add your child to book')} onPress={() => navigator.navigate('AddChild')} />
   );
 
   // On a short screen Confirm ends the page, so nothing may come between it and the times.
@@ -118,9 +126,9 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
         <Notice kind={usual.exact ? 'info' : 'warning'} message={usual.message} />
       )}
       {family.length > 1 && (
-        <Field label="Who is it for?">
+        <Field label={t('Who is it for?')}>
           <Select
-            label="Who is it for?"
+            label={t('Who is it for?')}
             options={[NOBODY, ...family.map(({ id, name }) => ({ value: id, label: name }))]}
             value={child?.id ?? NOBODY.value}
             onChange={setChildId}
@@ -128,9 +136,9 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
         </Field>
       )}
       {therapyTypes.length > 1 && (
-        <Field label="Which therapy?">
+        <Field label={t('Which therapy?')}>
           <Choices
-            label="Which therapy?"
+            label={t('Which therapy?')}
             options={therapyOptions.filter(({ value }) => therapyTypes.includes(value))}
             selected={therapyType ? [therapyType] : []}
             onPress={setChosenTherapy}
@@ -138,7 +146,7 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
         </Field>
       )}
       <Section
-        title="Choose a time"
+        title={t('Choose a time')}
         hint={`${therapist.sessionMinutes} minutes, by video.${zonesDiffer ? ` Shown in ${zoneLabel(deviceZone())}.` : ''}`}
       >
         <Loaded query={slots}>

@@ -1,15 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useFresh } from '../../../components/requests/useFresh';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Loaded, Pending } from '../../../components/ui/Loaded';
 import { Page } from '../../../components/ui/Page';
-import { useBookingQuery } from '../../../store/bookings';
-import { useChildrenQuery } from '../../../store/children';
-import { useTherapistQuery } from '../../../store/therapists';
+import { t } from '../../../locales/messages';
+import { useBookingQuery } from '../../../store/endpoints/bookings';
+import { useChildrenQuery } from '../../../store/endpoints/children';
+import { useTherapistQuery } from '../../../store/endpoints/therapists';
 import type { ScreenProps } from '../../../types/navigation';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 import { BookingForm } from './BookingForm';
 
 export function TherapistDetailScreen({ route }: ScreenProps<'TherapistDetail'>) {
@@ -47,10 +48,13 @@ function Unavailable() {
       <EmptyState
         icon={UserRoundX}
         tint="sand"
-        title="This therapist is not available"
-        message="They are not taking bookings. Any notes that they wrote stay under Progress."
+        title={t('This therapist is not available')}
+        message={t('They are not taking bookings. Any notes that they wrote stay under Progress.')}
       >
-        <Button label="Find another therapist" onPress={() => navigator.popTo('FindTherapist')} />
+        <Button
+          label={t('Find another therapist')}
+          onPress={() => navigator.popTo('FindTherapist')}
+        />
       </EmptyState>
     </Page>
   );

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { v4 as uuid } from 'uuid';
-import { useBookMutation } from '../../../store/bookings';
+import { useBookMutation } from '../../../store/endpoints/bookings';
 import { useAsk } from '../../../store/hooks';
 import { bookingRoutes } from '../../../types/bookings';
 import type { RouteInput } from '../../../types/route';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { allItems } from '../../../components/ui/List';
-import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../../store/bookings';
+import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../../store/endpoints/bookings';
 import type { Slot } from '../../../types/availability';
 import type { Booking } from '../../../types/bookings';
 import { usualTime, type UsualTime } from './usualTime';

@@ -11,6 +11,7 @@ import { useCrowdedScale } from '../../../components/ui/Pinned';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { leaf, makeStyles, pressed, space, useColors } from '../../../components/ui/theme';
+import { t } from '../../../locales/messages';
 import type { Device, Sending } from '../../../types/calls';
 
 interface Props extends Sending {
@@ -24,27 +25,27 @@ export function CallControls({ microphone, camera, onSetDevice, onFlip, onHangUp
   return (
     <Row gap="xs" style={useStyles().bar}>
       <Control
-        label={microphone ? 'Mute' : 'Unmute'}
+        label={microphone ? t('Mute') : t('Unmute')}
         icon={microphone ? Mic : MicOff}
         look={microphone ? 'on' : 'off'}
         onPress={() => onSetDevice('microphone', !microphone)}
       />
       <Control
-        label={camera ? 'Stop camera' : 'Start camera'}
+        label={camera ? t('Stop camera') : t('Start camera')}
         icon={camera ? Video : VideoOff}
         look={camera ? 'on' : 'off'}
         onPress={() => onSetDevice('camera', !camera)}
       />
       {onFlip && (
         <Control
-          label="Flip camera"
+          label={t('Flip camera')}
           icon={SwitchCamera}
           look="on"
           disabled={!camera}
           onPress={onFlip}
         />
       )}
-      <Control label="Hang up" icon={PhoneOff} look="danger" onPress={onHangUp} />
+      <Control label={t('Hang up')} icon={PhoneOff} look="danger" onPress={onHangUp} />
     </Row>
   );
 }

@@ -1,14 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Button } from '../../../components/ui/Button';
+import { t } from '../../../locales/messages';
 import { video } from '../../../services/video/video';
-import { useCallProviderQuery, useJoinMutation } from '../../../store/calls';
+import { useCallProviderQuery, useJoinMutation } from '../../../store/endpoints/calls';
 import { useUser } from '../../../store/hooks';
 import type { ScreenProps } from '../../../types/navigation';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 import { CallMessage } from './CallMessage';
-import { JoinAndHoldCall } from './JoinAndHoldCall';
 import { HandOff } from './HandOff';
+import { JoinAndHoldCall } from './JoinAndHoldCall';
 import { CANNOT_JOIN, JOINING } from './wording';
 
 export function CallScreen({ route }: ScreenProps<'Call'>) {
@@ -25,7 +26,7 @@ export function CallScreen({ route }: ScreenProps<'Call'>) {
 
   const goBack = () => (navigator.canGoBack() ? navigator.goBack() : navigator.replace('Home'));
   const writeNote = () => navigator.replace('WriteNote', { id });
-  const back = <Button kind="quiet" label="Back" onPress={goBack} />;
+  const back = <Button kind="quiet" label={t('Back')} onPress={goBack} />;
 
   if (!openInBrowser || school.data?.provider === 'zego') {
     return (
@@ -40,7 +41,7 @@ export function CallScreen({ route }: ScreenProps<'Call'>) {
   if (school.data) {
     return (
       <HandOff key={id} bookingId={id} openInBrowser={openInBrowser}>
-        {isTherapist && <Button kind="secondary" label="Write note" onPress={writeNote} />}
+        {isTherapist && <Button kind="secondary" label={t('Write note')} onPress={writeNote} />}
         {back}
       </HandOff>
     );
@@ -48,7 +49,7 @@ export function CallScreen({ route }: ScreenProps<'Call'>) {
   if (!school.error) return <CallMessage {...JOINING}>{back}</CallMessage>;
   return (
     <CallMessage title={CANNOT_JOIN} detail={school.error.message ?? ''}>
-      <Button label="Try again" busy={school.isFetching} onPress={school.refetch} />
+      <Button label={t('Try again')} busy={school.isFetching} onPress={school.refetch} />
       {back}
     </CallMessage>
   );

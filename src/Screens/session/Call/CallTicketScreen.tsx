@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { t } from '../../../locales/messages';
 import { callMemory } from '../../../services/video/callMemory';
 import { watchTickets } from '../../../services/video/watchTickets';
-import { useJoinAgainMutation, useJoinWithTicketMutation } from '../../../store/calls';
+import { useJoinAgainMutation, useJoinWithTicketMutation } from '../../../store/endpoints/calls';
 import { CallMessage } from './CallMessage';
 import { JoinAndHoldCall } from './JoinAndHoldCall';
 
@@ -38,8 +39,10 @@ export function CallTicketScreen() {
   }
   return (
     <CallMessage
-      title="Open the call from the app"
-      detail="A link to a call works only once. Go back to the app and choose “Open the call again”."
+      title={t('Open the call from the app')}
+      detail={t(
+        'A link to a call works only once. Go back to the app and choose “Open the call again”.',
+      )}
     />
   );
 }

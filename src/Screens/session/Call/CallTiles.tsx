@@ -9,6 +9,7 @@ import { useCrowdedScale } from '../../../components/ui/Pinned';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { makeStyles, radius, space, useColors, useNarrow } from '../../../components/ui/theme';
+import { t } from '../../../locales/messages';
 import type { Call } from '../../../services/video/VideoService';
 import type { CallState } from '../../../types/calls';
 import { peerStatus } from './wording';
@@ -66,11 +67,11 @@ export function CallTiles({ state, peerName, Picture, action }: Props) {
       )}
       <View
         role="img"
-        aria-label={state.camera === 'on' ? 'Your video' : 'Your camera is off'}
+        aria-label={state.camera === 'on' ? t('Your video') : t('Your camera is off')}
         style={[styles.self, selfSize, state.camera === 'on' && styles.behindVideo]}
       >
         {state.camera === 'on' ? <Picture side="self" /> : <Icon icon={VideoOff} size={28} />}
-        <Caption muted={state.microphone !== 'on'} label="You" />
+        <Caption muted={state.microphone !== 'on'} label={t('You')} />
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Button } from '../../../components/ui/Button';
-import { useCallTicketMutation } from '../../../store/calls';
+import { t } from '../../../locales/messages';
+import { useCallTicketMutation } from '../../../store/endpoints/calls';
 import { CallMessage } from './CallMessage';
 import { CANNOT_JOIN } from './wording';
 
@@ -23,7 +24,7 @@ export function HandOff({ bookingId, openInBrowser, children }: Props) {
     if (!isShown.current) return;
     if (!data) return setProblem(error?.message);
     await openInBrowser(data.ticket).catch(() =>
-      setProblem('No browser could be opened. Install or enable one, and try again.'),
+      setProblem(t('No browser could be opened. Install or enable one, and try again.')),
     );
   }, [bookingId, openInBrowser, getTicket]);
 
@@ -35,14 +36,14 @@ export function HandOff({ bookingId, openInBrowser, children }: Props) {
 
   return (
     <CallMessage
-      title={problem ? CANNOT_JOIN : 'Your call opens in the browser'}
+      title={problem ? CANNOT_JOIN : t('Your call opens in the browser')}
       detail={
         problem ??
-        'Allow the camera and microphone when it asks. Come back here when the call is over.'
+        t('Allow the camera and microphone when it asks. Come back here when the call is over.')
       }
     >
       <Button
-        label={problem ? 'Try again' : 'Open the call again'}
+        label={problem ? t('Try again') : t('Open the call again')}
         busy={isLoading}
         onPress={open}
       />

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Button } from '../../../components/ui/Button';
+import { t } from '../../../locales/messages';
 import { canJoinAgain } from '../../../rules/callState';
 import { callMemory } from '../../../services/video/callMemory';
 import type { CallAccess, CallEnding, Sending } from '../../../types/calls';
@@ -56,14 +57,14 @@ export function JoinAndHoldCall({ join, onHangUp, exit }: Props) {
     case 'refused':
       return (
         <CallMessage title={CANNOT_JOIN} detail={step.failure.message}>
-          <Button label="Try again" onPress={joinAgain} />
+          <Button label={t('Try again')} onPress={joinAgain} />
           {exit}
         </CallMessage>
       );
     case 'ended':
       return (
         <CallMessage {...endings[step.ending]}>
-          {canJoinAgain(step.ending) && <Button label="Join again" onPress={joinAgain} />}
+          {canJoinAgain(step.ending) && <Button label={t('Join again')} onPress={joinAgain} />}
           {exit}
         </CallMessage>
       );

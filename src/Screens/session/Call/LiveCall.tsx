@@ -7,6 +7,7 @@ import { useCrowdedScale } from '../../../components/ui/Pinned';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { column, makeStyles, space } from '../../../components/ui/theme';
+import { t } from '../../../locales/messages';
 import { permissions } from '../../../services/permissions';
 import type { CallAccess, CallEnding, Device, Sending } from '../../../types/calls';
 import { CallControls } from './CallControls';
@@ -60,9 +61,9 @@ export function LiveCall({ access, sendingAtStart, onSetDevice, onRetry, onEnd }
           Picture={call.Picture}
           action={
             <>
-              {state.phase === 'unreachable' && <Button label="Try again" onPress={onRetry} />}
+              {state.phase === 'unreachable' && <Button label={t('Try again')} onPress={onRetry} />}
               {state.phase === 'unheard' && (
-                <Button label="Join anyway" onPress={call.joinUnheard} />
+                <Button label={t('Join anyway')} onPress={call.joinUnheard} />
               )}
             </>
           }
@@ -70,10 +71,14 @@ export function LiveCall({ access, sendingAtStart, onSetDevice, onRetry, onEnd }
         <Stack gap="sm" style={column}>
           <Notice kind="error" message={problem} />
           {isDenied && permissions.openSettings && (
-            <Button kind="secondary" label="Open settings" onPress={permissions.openSettings} />
+            <Button
+              kind="secondary"
+              label={t('Open settings')}
+              onPress={permissions.openSettings}
+            />
           )}
           {state.playbackBlocked && (
-            <Button label="Turn on sound" icon={Volume2} onPress={call.resumePlayback} />
+            <Button label={t('Turn on sound')} icon={Volume2} onPress={call.resumePlayback} />
           )}
           <CallControls
             microphone={state.microphone === 'on'}

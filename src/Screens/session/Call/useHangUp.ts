@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
+import { msg } from '../../../locales/messages';
 
 const question = {
-  title: 'Leave the call?',
-  message: 'You can join again until 15 minutes after the session.',
-  yes: 'Leave the call',
-  no: 'Stay',
+  title: msg('Leave the call?'),
+  message: msg('You can join again until 15 minutes after the session.'),
+  yes: msg('Leave the call'),
+  no: msg('Stay'),
 };
 
 /** A child may be holding the phone, so both Back and the returned function ask first. */

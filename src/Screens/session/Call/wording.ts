@@ -1,3 +1,4 @@
+import { msg, t } from '../../../locales/messages';
 import { permissions } from '../../../services/permissions';
 import type { CallEnding, CallState, DeviceProblem } from '../../../types/calls';
 
@@ -6,45 +7,55 @@ export interface Message {
   detail?: string;
 }
 
-export const CANNOT_JOIN = 'Could not join the call';
+export const CANNOT_JOIN = msg('Could not join the call');
 
-export const JOINING = { title: 'Joining…', detail: 'This takes a moment.' };
+export const JOINING = { title: msg('Joining…'), detail: msg('This takes a moment.') };
 
 export const endings: Record<CallEnding, Required<Message>> = {
-  left: { title: 'You left the call', detail: 'You can close this page and go back to the app.' },
-  replaced: {
-    title: 'The call moved to another device',
-    detail: 'You joined this session from another device or tab, so it has stopped here.',
+  left: {
+    title: msg('You left the call'),
+    detail: msg('You can close this page and go back to the app.'),
   },
-  over: { title: 'This session has ended', detail: 'A call closes 15 minutes after its session.' },
-  cancelled: { title: 'This session was cancelled', detail: 'Its call has closed.' },
+  replaced: {
+    title: msg('The call moved to another device'),
+    detail: msg('You joined this session from another device or tab, so it has stopped here.'),
+  },
+  over: {
+    title: msg('This session has ended'),
+    detail: msg('A call closes 15 minutes after its session.'),
+  },
+  cancelled: { title: msg('This session was cancelled'), detail: msg('Its call has closed.') },
   refused: {
-    title: 'You can no longer join this call',
-    detail: 'Your sign-in or your access to this session has ended. Check the session in the app.',
+    title: msg('You can no longer join this call'),
+    detail: msg(
+      'Your sign-in or your access to this session has ended. Check the session in the app.',
+    ),
   },
   lost: {
-    title: 'The connection was lost',
-    detail: 'The call could not reconnect. Check your internet connection, then join again.',
+    title: msg('The connection was lost'),
+    detail: msg('The call could not reconnect. Check your internet connection, then join again.'),
   },
   providerFailed: {
-    title: 'The video service did not connect',
-    detail:
+    title: msg('The video service did not connect'),
+    detail: msg(
       'Check your internet connection, then join again. Tell the school if it keeps happening.',
+    ),
   },
   insecure: {
-    title: 'Calls need a secure address',
-    detail:
+    title: msg('Calls need a secure address'),
+    detail: msg(
       'Browsers allow the camera and microphone only at addresses that start with https. Ask the school for its secure address.',
+    ),
   },
   unsupported: {
-    title: 'This browser cannot make video calls',
-    detail: 'Open the session in a current version of Chrome, Edge, Firefox or Safari.',
+    title: msg('This browser cannot make video calls'),
+    detail: msg('Open the session in a current version of Chrome, Edge, Firefox or Safari.'),
   },
 };
 
 const RECONNECTING: Message = {
-  title: 'Reconnecting…',
-  detail: 'A connection dropped. Please stay here: we keep trying for 5 minutes.',
+  title: msg('Reconnecting…'),
+  detail: msg('A connection dropped. Please stay here: we keep trying for 5 minutes.'),
 };
 
 /** What stands in place of the other person's picture, or null while it shows. */
@@ -53,20 +64,20 @@ export function peerStatus(state: CallState, name: string): Message | null {
   switch (state.phase) {
     case 'starting':
       return {
-        title: 'Getting ready…',
-        detail: 'If you are asked, allow the camera and microphone.',
+        title: t('Getting ready…'),
+        detail: t('If you are asked, allow the camera and microphone.'),
       };
     case 'unheard':
       return {
         title: `${name} will not hear you`,
-        detail: 'You can still join, and see and hear them.',
+        detail: t('You can still join, and see and hear them.'),
       };
     case 'waiting':
       return {
         title: `Waiting for ${name}…`,
         detail: state.hasMetPeer
-          ? 'They have left the call. It carries on if they come back.'
-          : 'The call starts by itself when they join.',
+          ? t('They have left the call. It carries on if they come back.')
+          : t('The call starts by itself when they join.'),
       };
     case 'connecting':
       return { title: `Connecting to ${name}…` };
@@ -75,11 +86,14 @@ export function peerStatus(state: CallState, name: string): Message | null {
     case 'unreachable':
       return {
         title: `Cannot connect to ${name}`,
-        detail:
+        detail: t(
           'A network is down or blocks video calls. Try other Wi-Fi or mobile data, and tell the school if it keeps happening.',
+        ),
       };
     case 'connected':
-      return state.peer?.camera === false ? { title: name, detail: 'Their camera is off.' } : null;
+      return state.peer?.camera === false
+        ? { title: name, detail: t('Their camera is off.') }
+        : null;
   }
 }
 

@@ -1,13 +1,14 @@
+import { fileLooks, sizeLabel } from '../../../components/files/fileWording';
+import { useFresh } from '../../../components/requests/useFresh';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Loaded, Pending } from '../../../components/ui/Loaded';
 import { Page } from '../../../components/ui/Page';
 import { percentOf, ProgressBar } from '../../../components/ui/ProgressBar';
-import { fileLooks, sizeLabel } from '../../../components/files/fileWording';
+import { t } from '../../../locales/messages';
 import { downloadName } from '../../../rules/files';
-import { useFileQuery } from '../../../store/files';
+import { useFileQuery } from '../../../store/endpoints/files';
 import type { FileItem } from '../../../types/files';
 import type { ScreenProps } from '../../../types/navigation';
-import { useFresh } from '../../../components/requests/useFresh';
 import { OpenFile } from './OpenFile';
 import { useDownload } from './useDownload';
 
@@ -29,7 +30,7 @@ function Fetched({ file }: { file: FileItem }) {
   return (
     <Page>
       <EmptyState icon={icon} tint={tint} title={file.name} message={message} />
-      <ProgressBar label="Opening" percent={percent} />
+      <ProgressBar label={t('Opening')} percent={percent} />
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import { useCallback, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
+import { fileLooks } from '../../../components/files/fileWording';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Footer } from '../../../components/ui/Footer';
@@ -8,7 +9,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
 import { Text } from '../../../components/ui/Text';
 import { useColors } from '../../../components/ui/theme';
-import { fileLooks } from '../../../components/files/fileWording';
+import { msg, t } from '../../../locales/messages';
 import { PdfViewer } from '../../../services/files/PdfViewer';
 import { shelf } from '../../../services/files/shelf';
 import { VideoViewer } from '../../../services/files/VideoViewer';
@@ -22,7 +23,7 @@ function viewerFor({ kind, mime }: FileItem): ComponentType<ViewerProps> | undef
   return mime === 'application/pdf' ? PdfViewer : undefined;
 }
 
-const NO_APP = 'No app on this device opens this kind of file. Install one, then try again.';
+const NO_APP = msg('No app on this device opens this kind of file. Install one, then try again.');
 
 export function OpenFile({ file, copy }: { file: FileItem; copy: Required<LocalFile> }) {
   const colors = useColors();
@@ -48,10 +49,11 @@ export function OpenFile({ file, copy }: { file: FileItem; copy: Required<LocalF
 
   if (!Viewer) {
     const { icon, tint } = fileLooks[file.kind];
-    const cannot = file.kind === 'video' ? 'This video cannot play' : 'This file cannot be shown';
+    const cannot =
+      file.kind === 'video' ? t('This video cannot play') : t('This file cannot be shown');
     const message = failed
       ? `${cannot} here. Another app may open it.`
-      : 'Word files open in another app.';
+      : t('Word files open in another app.');
     return (
       <Page footer={actions}>
         <EmptyState icon={icon} tint={tint} title={file.name} message={message} />

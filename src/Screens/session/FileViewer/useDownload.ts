@@ -1,5 +1,5 @@
 import { useEffect, useId, useReducer, useState } from 'react';
-import { useTransfers } from '../../../store/transfers/useTransfers';
+import { useTransfers } from '../../../store/hooks';
 import type { ApiFailure } from '../../../types/errors';
 
 interface Download {

@@ -1,5 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { AddFilesButton } from '../../../components/files/AddFilesButton';
+import { FileLink } from '../../../components/files/FileLink';
+import { UploadCard, useUploads } from '../../../components/files/UploadCard';
+import { UploadSummary } from '../../../components/files/UploadSummary';
+import { useFresh } from '../../../components/requests/useFresh';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -7,25 +12,23 @@ import { allItems, List } from '../../../components/ui/List';
 import { shownData } from '../../../components/ui/Loaded';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import { useChildQuery } from '../../../store/children';
-import { useChildTherapistsQuery, useFilesInfiniteQuery } from '../../../store/files';
+import { msg } from '../../../locales/messages';
+import { useChildQuery } from '../../../store/endpoints/children';
+import { useChildTherapistsQuery, useFilesInfiniteQuery } from '../../../store/endpoints/files';
 import { useNow, useUser } from '../../../store/hooks';
 import type { ScreenProps } from '../../../types/navigation';
-import { AddFilesButton } from '../../../components/files/AddFilesButton';
-import { FileLink } from '../../../components/files/FileLink';
-import { UploadCard, useUploads } from '../../../components/files/UploadCard';
-import { UploadSummary } from '../../../components/files/UploadSummary';
-import { useFresh } from '../../../components/requests/useFresh';
 import { OwnFileCard } from './OwnFileCard';
 
 const parentsEmpty = {
-  title: 'No files yet',
-  message: 'Add a report, a photo or a video from home. You choose which therapists see each one.',
+  title: msg('No files yet'),
+  message: msg(
+    'Add a report, a photo or a video from home. You choose which therapists see each one.',
+  ),
 };
 
 const therapistsEmpty = {
-  title: 'Nothing is shared with you',
-  message: 'Files appear here when the family shares them with you.',
+  title: msg('Nothing is shared with you'),
+  message: msg('Files appear here when the family shares them with you.'),
 };
 
 export function FilesScreen({ route }: ScreenProps<'Files'>) {

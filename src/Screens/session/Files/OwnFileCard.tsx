@@ -2,6 +2,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
+import { FileLink } from '../../../components/files/FileLink';
+import { audienceLabel } from '../../../components/files/fileWording';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
@@ -9,11 +11,10 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Notice } from '../../../components/ui/Notice';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Tag } from '../../../components/ui/Tag';
-import { audienceLabel } from '../../../components/files/fileWording';
-import { useDeleteFileMutation } from '../../../store/files';
+import { t } from '../../../locales/messages';
+import { useDeleteFileMutation } from '../../../store/endpoints/files';
 import { useOnline } from '../../../store/hooks';
 import type { ChildTherapist, FileItem } from '../../../types/files';
-import { FileLink } from '../../../components/files/FileLink';
 import { ShareDialog } from './ShareDialog';
 
 interface Props {
@@ -29,14 +30,14 @@ export function OwnFileCard({ file, therapists, now }: Props) {
   const [remove, removal] = useDeleteFileMutation();
   const [sharing, setSharing] = useState(false);
   const isShared = file.sharedWith.length > 0;
-  const action = isShared ? 'Change sharing' : 'Share';
+  const action = isShared ? t('Change sharing') : t('Share');
 
   async function deleteFile(): Promise<void> {
     const sure = await confirm({
-      title: 'Delete this file?',
+      title: t('Delete this file?'),
       message: `${file.name} is removed for good, for you and for any therapist who can see it.`,
-      yes: 'Delete file',
-      no: 'Keep it',
+      yes: t('Delete file'),
+      no: t('Keep it'),
     });
     if (sure) await remove({ params: { id: file.id } });
   }

@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { therapistLabel } from '../../../components/files/fileWording';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 import { Button } from '../../../components/ui/Button';
 import { Dialog } from '../../../components/ui/Dialog';
 import { ChoiceField } from '../../../components/ui/form/Choices';
@@ -7,19 +9,18 @@ import { useRevisedForm } from '../../../components/ui/form/useRevisedForm';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import { therapistLabel } from '../../../components/files/fileWording';
+import { t } from '../../../locales/messages';
 import { memberParts, valuesUnder } from '../../../rules/merge';
-import { useChildTherapistsQuery, useShareFileMutation } from '../../../store/files';
+import { useChildTherapistsQuery, useShareFileMutation } from '../../../store/endpoints/files';
 import { useAsk } from '../../../store/hooks';
 import { fileRoutes, type FileItem } from '../../../types/files';
 import type { Revised, Shape } from '../../../types/revisions';
-import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 
 const sharingForm = z.object({ sharedWith: z.array(z.string()) });
 type Sharing = z.infer<typeof sharingForm>;
 
 const sharingShape: Shape<Sharing> = {
-  split: ({ sharedWith }) => memberParts('therapist ', 'Who can see it', sharedWith),
+  split: ({ sharedWith }) => memberParts('therapist ', t('Who can see it'), sharedWith),
   join: (parts) => ({ sharedWith: valuesUnder(parts, 'therapist ') }),
 };
 
@@ -50,7 +51,7 @@ export function ShareDialog({ file, onClose }: { file: FileItem; onClose: () => 
     .map((therapist) => ({ value: therapist.userId, label: therapistLabel(therapist) }));
 
   return (
-    <Dialog title="Who can see this file?" onClose={onClose}>
+    <Dialog title={t('Who can see this file?')} onClose={onClose}>
       <Text variant="strong">{file.name}</Text>
       {changes}
       <Loaded query={therapists}>
@@ -59,21 +60,23 @@ export function ShareDialog({ file, onClose }: { file: FileItem; onClose: () => 
             <ChoiceField
               control={form.control}
               name="sharedWith"
-              label="Therapists"
-              hint="Choose those who may open it. You can change this at any time."
+              label={t('Therapists')}
+              hint={t('Choose those who may open it. You can change this at any time.')}
               options={options}
             />
           ) : (
-            <Text>Only you. Once you book a session, you can share it with that therapist.</Text>
+            <Text>
+              {t('Only you. Once you book a session, you can share it with that therapist.')}
+            </Text>
           )
         }
       </Loaded>
 
       <Stack gap="sm">
         {options.length > 0 && (
-          <SubmitButton label="Save" submission={submission} disabledReason={offlineReason} />
+          <SubmitButton label={t('Save')} submission={submission} disabledReason={offlineReason} />
         )}
-        <Button kind="quiet" label="Close" onPress={onClose} />
+        <Button kind="quiet" label={t('Close')} onPress={onClose} />
       </Stack>
     </Dialog>
   );

@@ -1,13 +1,14 @@
 import History from 'lucide-react-native/icons/history';
+import { NoteContent } from '../../../components/progress/NoteCard';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { List } from '../../../components/ui/List';
 import { Notice } from '../../../components/ui/Notice';
-import { NoteContent } from '../../../components/progress/NoteCard';
 import { Text } from '../../../components/ui/Text';
 import { whenLabel } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import { useNow } from '../../../store/hooks';
-import { useNoteHistoryQuery } from '../../../store/notes';
+import { useNoteHistoryQuery } from '../../../store/endpoints/notes';
 import type { ScreenProps } from '../../../types/navigation';
 
 export function NoteHistoryScreen({ route }: ScreenProps<'NoteHistory'>) {
@@ -20,7 +21,9 @@ export function NoteHistoryScreen({ route }: ScreenProps<'NoteHistory'>) {
       header={
         <Notice
           kind="warning"
-          message="The therapist has since corrected this note. These versions no longer apply."
+          message={t(
+            'The therapist has since corrected this note. These versions no longer apply.',
+          )}
         />
       }
       renderItem={(version) => (
@@ -33,8 +36,8 @@ export function NoteHistoryScreen({ route }: ScreenProps<'NoteHistory'>) {
         <EmptyState
           icon={History}
           tint="sand"
-          title="No earlier versions"
-          message="When a note is corrected, what it said before is kept here."
+          title={t('No earlier versions')}
+          message={t('When a note is corrected, what it said before is kept here.')}
         />
       }
     />

@@ -1,10 +1,11 @@
 import History from 'lucide-react-native/icons/history';
+import { useFresh } from '../../../components/requests/useFresh';
+import { SessionCard } from '../../../components/sessions/SessionCard';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { allItems, List } from '../../../components/ui/List';
-import { PAST_SESSIONS, useBookingsInfiniteQuery } from '../../../store/bookings';
+import { t } from '../../../locales/messages';
+import { PAST_SESSIONS, useBookingsInfiniteQuery } from '../../../store/endpoints/bookings';
 import { useNow } from '../../../store/hooks';
-import { SessionCard } from '../../../components/sessions/SessionCard';
-import { useFresh } from '../../../components/requests/useFresh';
 
 export function PastSessionsScreen() {
   const now = useNow();
@@ -18,8 +19,8 @@ export function PastSessionsScreen() {
         <EmptyState
           icon={History}
           tint="sand"
-          title="No past sessions"
-          message="Sessions appear here once they have started."
+          title={t('No past sessions')}
+          message={t('Sessions appear here once they have started.')}
         />
       }
     />

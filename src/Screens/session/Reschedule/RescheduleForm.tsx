@@ -1,4 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
+import { useFresh } from '../../../components/requests/useFresh';
+import { SlotPicker } from '../../../components/sessions/SlotPicker';
+import { useChosenSlot } from '../../../components/sessions/useChosenSlot';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Fact } from '../../../components/ui/Fact';
@@ -6,18 +11,14 @@ import { Loaded } from '../../../components/ui/Loaded';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
 import { Section } from '../../../components/ui/Section';
-import { SlotPicker } from '../../../components/sessions/SlotPicker';
-import { useToast } from '../../../components/ui/ToastProvider';
 import { deviceZone, otherZoneLabel, whenLabel, zoneLabel } from '../../../components/ui/times';
+import { useToast } from '../../../components/ui/ToastProvider';
+import { t } from '../../../locales/messages';
 import { bookedMinutes, canReschedule, isShortNotice } from '../../../rules/sessions';
-import { useRescheduleMutation } from '../../../store/bookings';
+import { useRescheduleMutation } from '../../../store/endpoints/bookings';
 import { useAsk, useNow, useUser } from '../../../store/hooks';
-import { useSlotsQuery } from '../../../store/therapists';
+import { useSlotsQuery } from '../../../store/endpoints/therapists';
 import { bookingRoutes, type Booking } from '../../../types/bookings';
-import { useOfflineReason } from '../../../components/offline/useOfflineReason';
-import { useChosenSlot } from '../../../components/sessions/useChosenSlot';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 export function RescheduleForm({ booking }: { booking: Booking }) {
   const { id, therapistId } = booking;
@@ -49,7 +50,7 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
           seen.startAt === startAt ? seen : undefined,
         ),
       () => {
-        toast('Session moved.');
+        toast(t('Session moved.'));
         navigator.popTo('SessionDetail', { id });
       },
     );
@@ -68,12 +69,12 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
             />
           )}
           <Button
-            label={startAt ? `Move to ${whenLabel(startAt, now)}` : 'Move session'}
+            label={startAt ? `Move to ${whenLabel(startAt, now)}` : t('Move session')}
             busy={busy}
             disabledReason={
               busy
                 ? undefined
-                : (refusal ?? offline ?? (startAt ? undefined : 'Choose a new time first'))
+                : (refusal ?? offline ?? (startAt ? undefined : t('Choose a new time first')))
             }
             onPress={move}
           />
@@ -88,7 +89,7 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
       </Card>
       {!refusal && (
         <Section
-          title="Choose a new time"
+          title={t('Choose a new time')}
           hint={`It stays ${bookedMinutes(booking)} minutes long. We will tell ${isTherapist ? booking.parentName : booking.therapistName}.${zonesDiffer ? ` Shown in ${zoneLabel(deviceZone())}.` : ''}`}
         >
           <Loaded query={slots}>

@@ -1,5 +1,5 @@
 import { Loaded } from '../../../components/ui/Loaded';
-import { useBookingQuery } from '../../../store/bookings';
+import { useBookingQuery } from '../../../store/endpoints/bookings';
 import type { ScreenProps } from '../../../types/navigation';
 import { useFresh } from '../../../components/requests/useFresh';
 import { RescheduleForm } from './RescheduleForm';

@@ -1,11 +1,12 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useDraftAbout } from '../../../components/offline/useDraft';
+import { useFresh } from '../../../components/requests/useFresh';
 import { Button } from '../../../components/ui/Button';
 import { allItems } from '../../../components/ui/List';
 import { Notice } from '../../../components/ui/Notice';
-import { useMyTicketsInfiniteQuery } from '../../../store/tickets';
-import { useDraftAbout } from '../../../components/offline/useDraft';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
+import { t } from '../../../locales/messages';
+import { useMyTicketsInfiniteQuery } from '../../../store/endpoints/tickets';
 
 /** Leads to the request that was already made, if there is one, so that it is made once. */
 export function AskToCancel({ bookingId }: { bookingId: string }) {
@@ -17,14 +18,16 @@ export function AskToCancel({ bookingId }: { bookingId: string }) {
 
   if (ticket) {
     const answer =
-      ticket.status === 'open' ? 'They have not answered yet.' : 'The session is not cancelled.';
+      ticket.status === 'open'
+        ? t('They have not answered yet.')
+        : t('The session is not cancelled.');
     return (
       <>
         <Notice message={`You asked the school to cancel. ${answer}`} />
         <Button
           kind="secondary"
           icon={LifeBuoy}
-          label="See your request"
+          label={t('See your request')}
           onPress={() => navigator.navigate('Ticket', { id: ticket.id })}
         />
       </>
@@ -33,12 +36,12 @@ export function AskToCancel({ bookingId }: { bookingId: string }) {
   return (
     <>
       {draft?.queued && (
-        <Notice kind="warning" message="Your request to cancel is waiting to be sent." />
+        <Notice kind="warning" message={t('Your request to cancel is waiting to be sent.')} />
       )}
       <Button
         kind="secondary"
         icon={LifeBuoy}
-        label={draft ? 'Open your request' : 'Ask the school to cancel'}
+        label={draft ? t('Open your request') : t('Ask the school to cancel')}
         onPress={write}
       />
     </>

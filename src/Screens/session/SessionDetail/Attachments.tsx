@@ -1,17 +1,18 @@
+import { AddFilesButton } from '../../../components/files/AddFilesButton';
+import { FileLink } from '../../../components/files/FileLink';
+import { FilesLink } from '../../../components/files/FilesLink';
+import { UploadCard, useUploads } from '../../../components/files/UploadCard';
+import { useFresh } from '../../../components/requests/useFresh';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { allItems } from '../../../components/ui/List';
 import { shownData } from '../../../components/ui/Loaded';
 import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
-import { useFilesInfiniteQuery } from '../../../store/files';
+import { t } from '../../../locales/messages';
+import { useFilesInfiniteQuery } from '../../../store/endpoints/files';
 import { useUser } from '../../../store/hooks';
 import type { Booking } from '../../../types/bookings';
-import { AddFilesButton } from '../../../components/files/AddFilesButton';
-import { FileLink } from '../../../components/files/FileLink';
-import { FilesLink } from '../../../components/files/FilesLink';
-import { UploadCard, useUploads } from '../../../components/files/UploadCard';
-import { useFresh } from '../../../components/requests/useFresh';
 
 interface Props {
   booking: Booking;
@@ -36,7 +37,7 @@ export function Attachments({ booking, childId, now }: Props) {
 
   return (
     <Section
-      title="Attachments"
+      title={t('Attachments')}
       hint={files.length ? `Files that are shared with ${audience}.` : undefined}
     >
       {uploads.map((upload) => (
@@ -50,19 +51,19 @@ export function Attachments({ booking, childId, now }: Props) {
           {query.hasNextPage && (
             <Button
               kind="quiet"
-              label="Show more"
+              label={t('Show more')}
               busy={query.isFetchingNextPage}
               onPress={query.fetchNextPage}
             />
           )}
         </Card>
       ) : (
-        <Text tone="muted">{nothing ?? 'Loading files…'}</Text>
+        <Text tone="muted">{nothing ?? t('Loading files…')}</Text>
       )}
       {isParent && booking.status !== 'cancelled' && (
         <>
           <AddFilesButton childId={childId} therapist={{ id: therapistId, name: therapistName }} />
-          <FilesLink childId={childId} label="Share from your files" />
+          <FilesLink childId={childId} label={t('Share from your files')} />
         </>
       )}
     </Section>

@@ -1,12 +1,13 @@
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 import { Button } from '../../../components/ui/Button';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { whenLabel } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import { canCancel, isOver, isSettled, wasHeld } from '../../../rules/sessions';
-import { useCancelBookingMutation } from '../../../store/bookings';
+import { useCancelBookingMutation } from '../../../store/endpoints/bookings';
 import { useUser } from '../../../store/hooks';
 import type { Booking } from '../../../types/bookings';
-import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 import { AskToCancel } from './AskToCancel';
 
 export function CancelButton({ booking, now }: { booking: Booking; now: number }) {
@@ -22,10 +23,10 @@ export function CancelButton({ booking, now }: { booking: Booking; now: number }
   async function askAndCancel(): Promise<void> {
     const other = role === 'parent' ? booking.therapistName : booking.parentName;
     const sure = await confirm({
-      title: 'Cancel this session?',
+      title: t('Cancel this session?'),
       message: `${booking.childName}, ${whenLabel(booking.startAt, now)}. We will tell ${other}. This cannot be undone.`,
-      yes: 'Yes, cancel it',
-      no: 'Keep it',
+      yes: t('Yes, cancel it'),
+      no: t('Keep it'),
     });
     if (sure) await cancel({ params: { id: booking.id } });
   }
@@ -34,7 +35,7 @@ export function CancelButton({ booking, now }: { booking: Booking; now: number }
     <>
       <Button
         kind="danger"
-        label="Cancel session"
+        label={t('Cancel session')}
         busy={isLoading}
         disabledReason={verdict.allowed ? offline : verdict.reason}
         onPress={askAndCancel}

@@ -1,12 +1,13 @@
-import { Card } from '../../../components/ui/Card';
 import { ChildFacts } from '../../../components/children/ChildFacts';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useFresh } from '../../../components/requests/useFresh';
+import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
-import { useChildQuery } from '../../../store/children';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
+import { t } from '../../../locales/messages';
+import { useChildQuery } from '../../../store/endpoints/children';
 
 export function ClientProfile({ childId, now }: { childId: string; now: number }) {
   const navigator = useNavigator();
@@ -14,7 +15,11 @@ export function ClientProfile({ childId, now }: { childId: string; now: number }
 
   if (child.error?.code === 'not_found') {
     return (
-      <Notice message="You can see a child's profile while you have a session with them that is coming or under 90 days past, unless the family has deleted it." />
+      <Notice
+        message={t(
+          "You can see a child's profile while you have a session with them that is coming or under 90 days past, unless the family has deleted it.",
+        )}
+      />
     );
   }
   return (
@@ -24,7 +29,7 @@ export function ClientProfile({ childId, now }: { childId: string; now: number }
           <ChildFacts child={data} now={now} />
           <LinkRow onPress={() => navigator.navigate('ClientRecord', { id: childId })}>
             <Text variant="strong" tone="accent">
-              Progress and earlier notes
+              {t('Progress and earlier notes')}
             </Text>
           </LinkRow>
         </Card>

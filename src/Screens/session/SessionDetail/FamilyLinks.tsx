@@ -2,7 +2,7 @@ import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Text } from '../../../components/ui/Text';
-import { useChildrenQuery } from '../../../store/children';
+import { useChildrenQuery } from '../../../store/endpoints/children';
 import type { Booking } from '../../../types/bookings';
 import { useNavigator } from '../../../components/navigation/useNavigator';
 

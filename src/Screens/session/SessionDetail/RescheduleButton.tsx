@@ -1,10 +1,11 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 import { Button } from '../../../components/ui/Button';
+import { t } from '../../../locales/messages';
 import { canCancel, canReschedule } from '../../../rules/sessions';
 import { useUser } from '../../../store/hooks';
 import type { Booking } from '../../../types/bookings';
-import { useOfflineReason } from '../../../components/offline/useOfflineReason';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 /** Shown until the session starts. */
 export function RescheduleButton({ booking, now }: { booking: Booking; now: number }) {
@@ -20,8 +21,10 @@ export function RescheduleButton({ booking, now }: { booking: Booking; now: numb
     <Button
       kind="secondary"
       icon={CalendarClock}
-      label="Reschedule"
-      disabledReason={cancelExplainsTheRule ? 'It is too close to the start to move it.' : reason}
+      label={t('Reschedule')}
+      disabledReason={
+        cancelExplainsTheRule ? t('It is too close to the start to move it.') : reason
+      }
       onPress={() => navigator.navigate('Reschedule', { id: booking.id })}
     />
   );

@@ -1,19 +1,20 @@
-import { Loaded } from '../../../components/ui/Loaded';
-import { Page } from '../../../components/ui/Page';
+import { useOpenHistory } from '../../../components/notes/useOpenHistory';
+import { AbsenceButtons } from '../../../components/outcomes/MissedButtons';
+import { OutcomeButton } from '../../../components/outcomes/OutcomeButton';
 import { NoteCard } from '../../../components/progress/NoteCard';
-import { Section } from '../../../components/ui/Section';
-import { useBookingQuery } from '../../../store/bookings';
-import { useNow, useUser } from '../../../store/hooks';
-import { useNoteQuery } from '../../../store/notes';
-import type { ScreenProps } from '../../../types/navigation';
+import { useFresh } from '../../../components/requests/useFresh';
 import { BookAgainButton } from '../../../components/sessions/BookAgainButton';
 import { JoinButton } from '../../../components/sessions/JoinButton';
 import { NoteButton } from '../../../components/sessions/NoteButton';
-import { AbsenceButtons } from '../../../components/outcomes/MissedButtons';
-import { OutcomeButton } from '../../../components/outcomes/OutcomeButton';
 import { SessionSummary } from '../../../components/sessions/SessionSummary';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useOpenHistory } from '../../../components/notes/useOpenHistory';
+import { Loaded } from '../../../components/ui/Loaded';
+import { Page } from '../../../components/ui/Page';
+import { Section } from '../../../components/ui/Section';
+import { t } from '../../../locales/messages';
+import { useBookingQuery } from '../../../store/endpoints/bookings';
+import { useNow, useUser } from '../../../store/hooks';
+import { useNoteQuery } from '../../../store/endpoints/notes';
+import type { ScreenProps } from '../../../types/navigation';
 import { Attachments } from './Attachments';
 import { CancelButton } from './CancelButton';
 import { ClientProfile } from './ClientProfile';
@@ -56,7 +57,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
 function Note({ bookingId, now }: { bookingId: string; now: number }) {
   const openHistory = useOpenHistory();
   return (
-    <Section title="Session note">
+    <Section title={t('Session note')}>
       <Loaded query={useFresh(useNoteQuery({ params: { id: bookingId } }))}>
         {(note) => <NoteCard onOpenHistory={openHistory} note={note} now={now} />}
       </Loaded>

@@ -6,8 +6,9 @@ import { Loaded } from '../../../components/ui/Loaded';
 import { Page } from '../../../components/ui/Page';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { localDate, longDateLabel } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import { useNow } from '../../../store/hooks';
-import { useAccountQuery } from '../../../store/staff';
+import { useAccountQuery } from '../../../store/endpoints/staff';
 import type { ScreenProps } from '../../../types/navigation';
 import { FreeAddress } from './FreeAddress';
 import { PasswordHelp } from './PasswordHelp';
@@ -26,10 +27,10 @@ export function AccountScreen({ route }: ScreenProps<'Account'>) {
                 <AccountSummary account={account} />
               </Stack>
             </Row>
-            <Fact label="Signed up" value={longDateLabel(localDate(account.createdAt), now)} />
+            <Fact label={t('Signed up')} value={longDateLabel(localDate(account.createdAt), now)} />
             <Fact
-              label="Email address"
-              value={account.emailConfirmedAt ? 'Confirmed' : 'Not confirmed'}
+              label={t('Email address')}
+              value={account.emailConfirmedAt ? t('Confirmed') : t('Not confirmed')}
             />
           </Card>
           <PasswordHelp account={account} />

@@ -3,7 +3,8 @@ import { Card } from '../../../components/ui/Card';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
-import { useFreeAddressMutation } from '../../../store/staff';
+import { t } from '../../../locales/messages';
+import { useFreeAddressMutation } from '../../../store/endpoints/staff';
 import type { User } from '../../../types/accounts';
 import { NO_ADDRESS } from '../../../types/staff';
 
@@ -16,8 +17,8 @@ export function FreeAddress({ account }: { account: User }) {
     const agreed = await confirm({
       title: `Free ${email}?`,
       message: `Its real owner can then create an account with it. ${displayName} keeps this account, its password and all its data under a temporary address, and is asked in the app for their own.`,
-      yes: 'Free the address',
-      no: 'Leave it',
+      yes: t('Free the address'),
+      no: t('Leave it'),
     });
     if (agreed) await free({ params: { id }, body: { email } });
   }
@@ -32,11 +33,13 @@ export function FreeAddress({ account }: { account: User }) {
   }
   return (
     <Card
-      actions={<Button kind="danger" label="Free this address" busy={isLoading} onPress={ask} />}
+      actions={
+        <Button kind="danger" label={t('Free this address')} busy={isLoading} onPress={ask} />
+      }
     >
       <Section
-        title="Is this someone else's address?"
-        hint="If it was typed by mistake, its real owner cannot sign up until you free it."
+        title={t("Is this someone else's address?")}
+        hint={t('If it was typed by mistake, its real owner cannot sign up until you free it.')}
       >
         <Notice kind="error" message={error?.message} />
       </Section>

@@ -1,11 +1,12 @@
+import { LinkDialog } from '../../../components/account/LinkDialog';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
-import { useMakePasswordLinkMutation } from '../../../store/staff';
+import { t } from '../../../locales/messages';
+import { useMakePasswordLinkMutation } from '../../../store/endpoints/staff';
 import type { User } from '../../../types/accounts';
-import { LinkDialog } from '../../../components/account/LinkDialog';
 
 export function PasswordHelp({ account }: { account: User }) {
   const confirm = useConfirm();
@@ -16,23 +17,25 @@ export function PasswordHelp({ account }: { account: User }) {
     const agreed = await confirm({
       title: `Is it really ${displayName} who asks?`,
       message: `Whoever has the link can open this account and all that it holds. Check in person, or on a phone number that the school already has.${emailConfirmedAt ? '' : ' An email proves nothing here, since the address is not confirmed.'}`,
-      yes: 'Make the link',
-      no: 'Not now',
+      yes: t('Make the link'),
+      no: t('Not now'),
     });
     if (agreed) await makeLink({ params: { id } });
   }
 
   return (
-    <Card actions={<Button label="Make a password link" busy={isLoading} onPress={ask} />}>
+    <Card actions={<Button label={t('Make a password link')} busy={isLoading} onPress={ask} />}>
       <Section
-        title="Locked out?"
-        hint="A one-time link lets them choose a new password, and signs them out everywhere else. They are told that you made one."
+        title={t('Locked out?')}
+        hint={t(
+          'A one-time link lets them choose a new password, and signs them out everywhere else. They are told that you made one.',
+        )}
       >
         <Notice kind="error" message={error?.message} />
       </Section>
       {link && (
         <LinkDialog
-          title="Password link"
+          title={t('Password link')}
           advice={`Give this to ${displayName} and nobody else.`}
           link={link}
           onClose={reset}

@@ -3,7 +3,11 @@ import { Card } from '../../../components/ui/Card';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
-import { useReinstateParentMutation, useSuspendParentMutation } from '../../../store/staff';
+import { t } from '../../../locales/messages';
+import {
+  useReinstateParentMutation,
+  useSuspendParentMutation,
+} from '../../../store/endpoints/staff';
 import type { User } from '../../../types/accounts';
 
 export function Suspension({ account: { id, displayName, suspendedAt } }: { account: User }) {
@@ -15,10 +19,11 @@ export function Suspension({ account: { id, displayName, suspendedAt } }: { acco
   async function askAndSuspend(): Promise<void> {
     const agreed = await confirm({
       title: `Suspend ${displayName}?`,
-      message:
+      message: t(
         'All their coming sessions are cancelled for good, and they and the therapists are told. They can still read their records and write to Support.',
-      yes: 'Suspend and cancel',
-      no: 'Not now',
+      ),
+      yes: t('Suspend and cancel'),
+      no: t('Not now'),
     });
     if (agreed) await suspend({ params: { id } });
   }
@@ -29,21 +34,26 @@ export function Suspension({ account: { id, displayName, suspendedAt } }: { acco
         suspendedAt ? (
           <Button
             kind="secondary"
-            label="Let them book again"
+            label={t('Let them book again')}
             busy={isLoading}
             onPress={() => reinstate({ params: { id } })}
           />
         ) : (
-          <Button kind="danger" label="Suspend booking" busy={isLoading} onPress={askAndSuspend} />
+          <Button
+            kind="danger"
+            label={t('Suspend booking')}
+            busy={isLoading}
+            onPress={askAndSuspend}
+          />
         )
       }
     >
       <Section
-        title={suspendedAt ? 'Booking is suspended' : 'Booking times that they do not need?'}
+        title={suspendedAt ? t('Booking is suspended') : t('Booking times that they do not need?')}
         hint={
           suspendedAt
-            ? 'This account cannot book sessions.'
-            : 'Suspending frees their times for other families, and stops them booking more.'
+            ? t('This account cannot book sessions.')
+            : t('Suspending frees their times for other families, and stops them booking more.')
         }
       >
         <Notice kind="error" message={error?.message} />

@@ -1,10 +1,11 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { Card } from '../../../components/ui/Card';
-import type { TagLook } from '../../../components/ui/Tag';
-import { counted } from '../../../components/ui/counted';
 import { daysLeftLabel } from '../../../components/account/deletionWording';
+import { Card } from '../../../components/ui/Card';
+import { counted } from '../../../components/ui/counted';
+import type { TagLook } from '../../../components/ui/Tag';
+import { t } from '../../../locales/messages';
 import { useNow } from '../../../store/hooks';
 import type { Overview } from '../../../types/staff';
 import { Destination } from './Destination';
@@ -27,24 +28,24 @@ export function Queues({ overview }: { overview: Overview }) {
         screen="ReviewTherapists"
         icon={UsersRound}
         tint="sky"
-        title="Therapists"
-        detail="Nobody to review"
+        title={t('Therapists')}
+        detail={t('Nobody to review')}
         waiting={pendingTherapists > 0 ? [tag(`${pendingTherapists} to review`)] : []}
       />
       <Destination
         screen="SupportQueue"
         icon={MessagesSquare}
         tint="marigold"
-        title="Support"
-        detail="No open tickets"
+        title={t('Support')}
+        detail={t('No open tickets')}
         waiting={openTickets > 0 ? [tag(counted(openTickets, 'open ticket'))] : []}
       />
       <Destination
         screen="Deletions"
         icon={UserRoundX}
         tint="coral"
-        title="Data deletion"
-        detail="No requests"
+        title={t('Data deletion')}
+        detail={t('No requests')}
         waiting={firstDeletionRequestedAt ? deletionTags(firstDeletionRequestedAt) : []}
       />
     </Card>

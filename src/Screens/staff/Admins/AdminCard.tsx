@@ -5,8 +5,9 @@ import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
+import { t } from '../../../locales/messages';
 import { useUser } from '../../../store/hooks';
-import { useRemoveAdminMutation } from '../../../store/staff';
+import { useRemoveAdminMutation } from '../../../store/endpoints/staff';
 import type { User } from '../../../types/accounts';
 
 const person = { flexGrow: 1, flexShrink: 1, flexBasis: 260 } as const;
@@ -20,10 +21,11 @@ export function AdminCard({ admin }: { admin: User }) {
   async function ask(): Promise<void> {
     const agreed = await confirm({
       title: `Remove ${displayName}?`,
-      message:
+      message: t(
         'Their account is deleted and they are signed out at once. Their replies to tickets stay. Their unused invitations stop working, and so do all unused password links.',
-      yes: 'Remove admin',
-      no: 'Keep them',
+      ),
+      yes: t('Remove admin'),
+      no: t('Keep them'),
     });
     if (agreed) await remove({ params: { id } });
   }
@@ -40,7 +42,7 @@ export function AdminCard({ admin }: { admin: User }) {
             </Text>
             {isMe && (
               <Text variant="small" tone="muted">
-                Only another admin can remove you.
+                {t('Only another admin can remove you.')}
               </Text>
             )}
           </Stack>
@@ -48,7 +50,7 @@ export function AdminCard({ admin }: { admin: User }) {
         {!isMe && (
           <Button
             kind="danger"
-            label="Remove"
+            label={t('Remove')}
             accessibilityLabel={`Remove ${displayName}`}
             busy={isLoading}
             onPress={ask}

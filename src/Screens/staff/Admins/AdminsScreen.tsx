@@ -1,13 +1,14 @@
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
+import { LinkDialog } from '../../../components/account/LinkDialog';
+import { useFresh } from '../../../components/requests/useFresh';
 import { Button } from '../../../components/ui/Button';
 import { SearchField } from '../../../components/ui/form/SearchField';
 import { allItems, List } from '../../../components/ui/List';
 import { NoMatches } from '../../../components/ui/NoMatches';
 import { Notice } from '../../../components/ui/Notice';
-import { useAccountsInfiniteQuery, useInviteAdminMutation } from '../../../store/staff';
-import { LinkDialog } from '../../../components/account/LinkDialog';
-import { useFresh } from '../../../components/requests/useFresh';
+import { t } from '../../../locales/messages';
+import { useAccountsInfiniteQuery, useInviteAdminMutation } from '../../../store/endpoints/staff';
 import { AdminCard } from './AdminCard';
 
 export function AdminsScreen() {
@@ -19,17 +20,24 @@ export function AdminsScreen() {
       query={useFresh(useAccountsInfiniteQuery({ query: { role: 'admin', search, limit: 30 } }))}
       items={(data) => allItems(data)}
       keyOf={({ id }) => id}
-      header={<SearchField label="Search by name or email" onSearch={setSearch} />}
+      header={<SearchField label={t('Search by name or email')} onSearch={setSearch} />}
       renderItem={(admin) => <AdminCard admin={admin} />}
       empty={<NoMatches />}
       footer={
         <>
           <Notice kind="error" message={error?.message} />
-          <Button icon={UserRoundPlus} label="Invite an admin" busy={isLoading} onPress={invite} />
+          <Button
+            icon={UserRoundPlus}
+            label={t('Invite an admin')}
+            busy={isLoading}
+            onPress={invite}
+          />
           {link && (
             <LinkDialog
-              title="Invitation link"
-              advice="Whoever opens this can create an admin account, so give it to your colleague only."
+              title={t('Invitation link')}
+              advice={t(
+                'Whoever opens this can create an admin account, so give it to your colleague only.',
+              )}
               link={link}
               onClose={reset}
             />

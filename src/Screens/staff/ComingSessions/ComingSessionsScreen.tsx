@@ -1,19 +1,20 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
+import { useFresh } from '../../../components/requests/useFresh';
+import { SessionStatus } from '../../../components/sessions/SessionStatus';
+import { StaffCancelButton } from '../../../components/sessions/StaffCancelButton';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SearchField } from '../../../components/ui/form/SearchField';
 import { allItems, List } from '../../../components/ui/List';
 import { NoMatches } from '../../../components/ui/NoMatches';
 import { Notice } from '../../../components/ui/Notice';
-import { SessionStatus } from '../../../components/sessions/SessionStatus';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { timeLabel, whenLabel } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import { useNow } from '../../../store/hooks';
-import { useComingSessionsInfiniteQuery } from '../../../store/staff';
-import { StaffCancelButton } from '../../../components/sessions/StaffCancelButton';
-import { useFresh } from '../../../components/requests/useFresh';
+import { useComingSessionsInfiniteQuery } from '../../../store/endpoints/staff';
 
 export function ComingSessionsScreen() {
   const now = useNow();
@@ -25,7 +26,9 @@ export function ComingSessionsScreen() {
       query={useFresh(useComingSessionsInfiniteQuery({ query: { search, limit: 30 } }))}
       items={(data) => allItems(data)}
       keyOf={({ id }) => id}
-      header={<SearchField label="Search by child, parent or therapist" onSearch={setSearch} />}
+      header={
+        <SearchField label={t('Search by child, parent or therapist')} onSearch={setSearch} />
+      }
       renderItem={(session) => (
         <Card
           actions={<StaffCancelButton session={session} now={now} onCancelled={setCancelled} />}
@@ -56,8 +59,8 @@ export function ComingSessionsScreen() {
           <EmptyState
             icon={CalendarDays}
             tint="leaf"
-            title="No upcoming sessions"
-            message="Sessions appear here as families book them."
+            title={t('No upcoming sessions')}
+            message={t('Sessions appear here as families book them.')}
           />
         )
       }

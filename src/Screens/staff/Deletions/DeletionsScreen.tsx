@@ -6,10 +6,11 @@ import { SearchField } from '../../../components/ui/form/SearchField';
 import { List } from '../../../components/ui/List';
 import { NoMatches } from '../../../components/ui/NoMatches';
 import { Notice } from '../../../components/ui/Notice';
+import { t } from '../../../locales/messages';
 import {
   useCompleteChildDeletionMutation,
   useCompleteDeletionMutation,
-} from '../../../store/deletion';
+} from '../../../store/endpoints/deletion';
 import { useNow } from '../../../store/hooks';
 import { DELETION_DAYS } from '../../../types/deletion';
 import { RequestCard } from './RequestCard';
@@ -30,8 +31,8 @@ export function DeletionsScreen() {
     const sure = await confirm({
       title: `Delete ${name}’s data?`,
       message: `${consequence}\n\nIt cannot be undone.`,
-      yes: 'Delete for good',
-      no: 'Not now',
+      yes: t('Delete for good'),
+      no: t('Not now'),
     });
     if (!sure) return;
     setChosen(request);
@@ -48,7 +49,7 @@ export function DeletionsScreen() {
         kind="error"
         message={
           error.code === 'not_found'
-            ? 'That request was withdrawn or is already completed.'
+            ? t('That request was withdrawn or is already completed.')
             : error.message
         }
       />
@@ -60,7 +61,7 @@ export function DeletionsScreen() {
       query={requests}
       items={(data) => data}
       keyOf={({ id }) => id}
-      header={<SearchField label="Search by name or email" onSearch={setSearch} />}
+      header={<SearchField label={t('Search by name or email')} onSearch={setSearch} />}
       renderItem={(request) => (
         <RequestCard
           request={request}
@@ -76,7 +77,7 @@ export function DeletionsScreen() {
           <EmptyState
             icon={CircleCheck}
             tint="leaf"
-            title="No deletion requests"
+            title={t('No deletion requests')}
             message={`When someone asks, you have ${DELETION_DAYS} days to complete it here.`}
           />
         )

@@ -1,10 +1,11 @@
+import { daysLeftLabel, dueDateLabel } from '../../../components/account/deletionWording';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Tag } from '../../../components/ui/Tag';
 import { Text } from '../../../components/ui/Text';
-import { daysLeftLabel, dueDateLabel } from '../../../components/account/deletionWording';
+import { t } from '../../../locales/messages';
 import { daysLeft } from '../../../rules/deletion';
 import type { DeletionRequest } from './useRequests';
 
@@ -25,7 +26,7 @@ export function RequestCard({ request, now, busy, onComplete }: Props) {
       actions={
         <Button
           kind="danger"
-          label="Complete deletion"
+          label={t('Complete deletion')}
           accessibilityLabel={`Complete deletion for ${name}`}
           busy={busy}
           onPress={onComplete}

@@ -1,5 +1,8 @@
 import { allItems, type ListQuery } from '../../../components/ui/List';
-import { useChildDeletionsInfiniteQuery, useDeletionsInfiniteQuery } from '../../../store/deletion';
+import {
+  useChildDeletionsInfiniteQuery,
+  useDeletionsInfiniteQuery,
+} from '../../../store/endpoints/deletion';
 import type { User } from '../../../types/accounts';
 import type { ChildDeletion } from '../../../types/deletion';
 import { useFresh } from '../../../components/requests/useFresh';

@@ -1,6 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
+import { t } from '../../../locales/messages';
 import type { PrivateProfile } from '../../../types/therapists';
 import type { Reviewing } from './useReviewing';
 
@@ -14,13 +15,13 @@ export function BadgeControl({
   return (
     <>
       <Text variant="small" tone="muted" centered>
-        The verified badge tells families that the school has checked these qualifications.
+        {t('The verified badge tells families that the school has checked these qualifications.')}
       </Text>
 
       <Button
         kind={verified ? 'secondary' : 'primary'}
         icon={verified ? undefined : BadgeCheck}
-        label={verified ? 'Remove the badge' : 'Give the badge'}
+        label={verified ? t('Remove the badge') : t('Give the badge')}
         busy={reviewing.busy}
         onPress={() => reviewing.send({ verified: !verified })}
       />

@@ -1,15 +1,16 @@
 import { Button } from '../../../components/ui/Button';
 import { Row, Stack } from '../../../components/ui/Stack';
+import { msg } from '../../../locales/messages';
 import { canApprove } from '../../../rules/badge';
 import type { PrivateProfile, TherapistStatus } from '../../../types/therapists';
 import { refusals, type RefusedStatus } from './ReasonDialog';
 import type { Reviewing } from './useReviewing';
 
 const choices: Record<TherapistStatus, { accept?: string; refuse: RefusedStatus[] }> = {
-  pending: { accept: 'Approve', refuse: ['rejected'] },
+  pending: { accept: msg('Approve'), refuse: ['rejected'] },
   approved: { refuse: ['suspended', 'rejected'] },
-  rejected: { accept: 'Approve', refuse: [] },
-  suspended: { accept: 'Reinstate', refuse: [] },
+  rejected: { accept: msg('Approve'), refuse: [] },
+  suspended: { accept: msg('Reinstate'), refuse: [] },
 };
 
 interface Props {

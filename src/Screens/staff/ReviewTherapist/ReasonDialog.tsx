@@ -7,16 +7,17 @@ import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { TextField } from '../../../components/ui/form/TextField';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
+import { msg, t } from '../../../locales/messages';
 import { statusReason, type PrivateProfile } from '../../../types/therapists';
 import type { Reviewing } from './useReviewing';
 
 const reasonForm = z.object({ reason: statusReason });
 
 export const refusals = {
-  rejected: { verb: 'Reject', hint: 'The therapist reads this, and can apply again.' },
+  rejected: { verb: msg('Reject'), hint: msg('The therapist reads this, and can apply again.') },
   suspended: {
-    verb: 'Suspend',
-    hint: 'The therapist reads this; families do not. Only an admin can end a suspension.',
+    verb: msg('Suspend'),
+    hint: msg('The therapist reads this; families do not. Only an admin can end a suspension.'),
   },
 };
 export type RefusedStatus = keyof typeof refusals;
@@ -40,13 +41,15 @@ export function ReasonDialog({ therapist, status, reviewing, onClose }: Props) {
       {therapist.status === 'approved' && (
         <Notice
           kind="warning"
-          message="They lose access to children's records and calls at once. Their coming sessions are cancelled for good, and the families are told."
+          message={t(
+            "They lose access to children's records and calls at once. Their coming sessions are cancelled for good, and the families are told.",
+          )}
         />
       )}
-      <TextField control={form.control} name="reason" label="Reason" hint={hint} multiline />
+      <TextField control={form.control} name="reason" label={t('Reason')} hint={hint} multiline />
       <Notice kind="error" message={reviewing.problem} />
       <SubmitButton kind="danger" label={`${verb} therapist`} submission={submission} />
-      <Button kind="quiet" label="Go back" onPress={onClose} />
+      <Button kind="quiet" label={t('Go back')} onPress={onClose} />
     </Dialog>
   );
 }

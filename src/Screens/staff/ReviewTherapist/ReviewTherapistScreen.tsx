@@ -1,4 +1,7 @@
 import { useState } from 'react';
+import { TherapistFacts } from '../../../components/therapists/TherapistFacts';
+import { TherapistStatusTag } from '../../../components/therapists/TherapistStatusTag';
+import { TherapistSummary } from '../../../components/therapists/TherapistSummary';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
 import { Fact } from '../../../components/ui/Fact';
@@ -6,11 +9,9 @@ import { Loaded } from '../../../components/ui/Loaded';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
 import { Row, Stack } from '../../../components/ui/Stack';
-import { TherapistFacts } from '../../../components/therapists/TherapistFacts';
-import { TherapistStatusTag } from '../../../components/therapists/TherapistStatusTag';
-import { TherapistSummary } from '../../../components/therapists/TherapistSummary';
 import { zoneLabel } from '../../../components/ui/times';
-import { useTherapistForReviewQuery } from '../../../store/therapists';
+import { t } from '../../../locales/messages';
+import { useTherapistForReviewQuery } from '../../../store/endpoints/therapists';
 import type { ScreenProps } from '../../../types/navigation';
 import type { PrivateProfile } from '../../../types/therapists';
 import { BadgeControl } from './BadgeControl';
@@ -53,15 +54,15 @@ function ReviewPage({ therapist }: { therapist: PrivateProfile }) {
           </Stack>
         </Row>
         {isApproved && decisions}
-        <Fact label="Reason given" value={therapist.statusReason} />
-        <Fact label="Email" value={therapist.email} />
+        <Fact label={t('Reason given')} value={therapist.statusReason} />
+        <Fact label={t('Email')} value={therapist.email} />
         <TherapistFacts therapist={therapist} />
         {therapist.qualifications.length === 0 && (
-          <Fact label="Qualifications" value="None listed" />
+          <Fact label={t('Qualifications')} value={t('None listed')} />
         )}
         <Fact
-          label="Weekly hours"
-          value={therapist.timezone ? `Set, in ${zoneLabel(therapist.timezone)}` : 'Not set yet'}
+          label={t('Weekly hours')}
+          value={therapist.timezone ? `Set, in ${zoneLabel(therapist.timezone)}` : t('Not set yet')}
         />
       </Card>
       {refusing && (

@@ -1,8 +1,10 @@
-import { useReviewTherapistMutation } from '../../../store/therapists';
+import { msg } from '../../../locales/messages';
+import { useReviewTherapistMutation } from '../../../store/endpoints/therapists';
 import type { PrivateProfile, Review } from '../../../types/therapists';
 
-const CHANGED =
-  'Nothing was saved, because this profile or its status has just changed. Please read it again.';
+const CHANGED = msg(
+  'Nothing was saved, because this profile or its status has just changed. Please read it again.',
+);
 
 export interface Reviewing {
   /** Says whether it was saved. */

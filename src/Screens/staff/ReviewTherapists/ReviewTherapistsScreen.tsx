@@ -1,5 +1,9 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useFresh } from '../../../components/requests/useFresh';
+import { TherapistStatusTag } from '../../../components/therapists/TherapistStatusTag';
+import { VerifiedBadge } from '../../../components/therapists/VerifiedBadge';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -8,11 +12,8 @@ import { LinkRow } from '../../../components/ui/LinkRow';
 import { allItems, List } from '../../../components/ui/List';
 import { NoMatches } from '../../../components/ui/NoMatches';
 import { PersonLines } from '../../../components/ui/PersonLines';
-import { TherapistStatusTag } from '../../../components/therapists/TherapistStatusTag';
-import { VerifiedBadge } from '../../../components/therapists/VerifiedBadge';
-import { useAllTherapistsInfiniteQuery } from '../../../store/therapists';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
+import { t } from '../../../locales/messages';
+import { useAllTherapistsInfiniteQuery } from '../../../store/endpoints/therapists';
 
 export function ReviewTherapistsScreen() {
   const navigator = useNavigator();
@@ -22,7 +23,7 @@ export function ReviewTherapistsScreen() {
       query={useFresh(useAllTherapistsInfiniteQuery({ query: { search, limit: 30 } }))}
       items={(data) => allItems(data)}
       keyOf={({ userId }) => userId}
-      header={<SearchField label="Search by name or email" onSearch={setSearch} />}
+      header={<SearchField label={t('Search by name or email')} onSearch={setSearch} />}
       renderItem={(therapist) => (
         <Card>
           <LinkRow
@@ -45,8 +46,10 @@ export function ReviewTherapistsScreen() {
           <EmptyState
             icon={UsersRound}
             tint="sky"
-            title="No therapists yet"
-            message="Ask your therapists to create an account. They wait here for your approval."
+            title={t('No therapists yet')}
+            message={t(
+              'Ask your therapists to create an account. They wait here for your approval.',
+            )}
           />
         )
       }

@@ -1,14 +1,15 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useState } from 'react';
+import { useFresh } from '../../../components/requests/useFresh';
+import { TicketCard } from '../../../components/tickets/TicketCard';
+import { UnsentReplies } from '../../../components/tickets/UnsentReplies';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SearchField } from '../../../components/ui/form/SearchField';
 import { allItems, List } from '../../../components/ui/List';
 import { NoMatches } from '../../../components/ui/NoMatches';
+import { t } from '../../../locales/messages';
 import { useNow } from '../../../store/hooks';
-import { useTicketQueueInfiniteQuery } from '../../../store/tickets';
-import { TicketCard } from '../../../components/tickets/TicketCard';
-import { UnsentReplies } from '../../../components/tickets/UnsentReplies';
-import { useFresh } from '../../../components/requests/useFresh';
+import { useTicketQueueInfiniteQuery } from '../../../store/endpoints/tickets';
 
 export function SupportQueueScreen() {
   const now = useNow();
@@ -23,7 +24,7 @@ export function SupportQueueScreen() {
       renderItem={(ticket) => <TicketCard ticket={ticket} now={now} />}
       header={
         <>
-          <SearchField label="Search by subject, name or email" onSearch={setSearch} />
+          <SearchField label={t('Search by subject, name or email')} onSearch={setSearch} />
           <UnsentReplies />
         </>
       }
@@ -33,8 +34,10 @@ export function SupportQueueScreen() {
         ) : (
           <EmptyState
             icon={LifeBuoy}
-            title="No tickets yet"
-            message="Questions from parents and therapists appear here, the longest wait first."
+            title={t('No tickets yet')}
+            message={t(
+              'Questions from parents and therapists appear here, the longest wait first.',
+            )}
           />
         )
       }

@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { Card } from '../../../components/ui/Card';
 import { ChildFacts } from '../../../components/children/ChildFacts';
-import { Loaded } from '../../../components/ui/Loaded';
-import { useChildQuery } from '../../../store/children';
-import { useNow } from '../../../store/hooks';
-import type { ScreenProps } from '../../../types/navigation';
 import { FilesLink } from '../../../components/files/FilesLink';
 import { ProgressList } from '../../../components/notes/ProgressList';
 import { useFresh } from '../../../components/requests/useFresh';
+import { Card } from '../../../components/ui/Card';
+import { Loaded } from '../../../components/ui/Loaded';
+import { t } from '../../../locales/messages';
+import { useChildQuery } from '../../../store/endpoints/children';
+import { useNow } from '../../../store/hooks';
+import type { ScreenProps } from '../../../types/navigation';
 import { GoalDialog } from './GoalDialog';
 
 export function ClientRecordScreen({ route }: ScreenProps<'ClientRecord'>) {
@@ -23,7 +24,7 @@ export function ClientRecordScreen({ route }: ScreenProps<'ClientRecord'>) {
             header={
               <Card>
                 <ChildFacts child={child} now={now} />
-                <FilesLink childId={child.id} label="Shared files" />
+                <FilesLink childId={child.id} label={t('Shared files')} />
               </Card>
             }
           />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
+import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 import { Button } from '../../../components/ui/Button';
 import { Dialog } from '../../../components/ui/Dialog';
 import {
@@ -14,12 +15,12 @@ import { useRevisedForm } from '../../../components/ui/form/useRevisedForm';
 import { Notice } from '../../../components/ui/Notice';
 import { Stack } from '../../../components/ui/Stack';
 import { useToast } from '../../../components/ui/ToastProvider';
+import { t } from '../../../locales/messages';
 import { rewordsHistory } from '../../../rules/goals';
-import { useAddGoalMutation, useEditGoalMutation } from '../../../store/children';
+import { useAddGoalMutation, useEditGoalMutation } from '../../../store/endpoints/children';
 import { useAsk } from '../../../store/hooks';
 import { childRoutes, goalTitle, type Child, type Goal } from '../../../types/children';
 import type { Revised, Shape } from '../../../types/revisions';
-import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 
 const goalFields = z.object({ title: goalTitle, rewording: z.enum(rewordings).optional() });
 type GoalValues = z.infer<typeof goalFields>;
@@ -31,7 +32,7 @@ const goalForm = (goal: Goal | undefined) =>
   });
 
 const goalShape: Shape<GoalValues> = {
-  split: (value) => ({ goal: { label: 'Goal', text: value.title.trim(), value } }),
+  split: (value) => ({ goal: { label: t('Goal'), text: value.title.trim(), value } }),
   join: (parts) => parts.goal?.value as GoalValues,
 };
 
@@ -39,9 +40,9 @@ function revisedGoal({ goals }: Child, id: string): Revised<GoalValues> {
   const goal = goals.find((each) => each.id === id);
   const standing =
     goal?.active === false
-      ? 'This goal has been retired.'
+      ? t('This goal has been retired.')
       : goal?.scored
-        ? 'This goal has scores.'
+        ? t('This goal has scores.')
         : undefined;
   return { revision: goal?.revision ?? 0, standing, values: { title: goal?.title ?? '' } };
 }
@@ -82,7 +83,7 @@ export function GoalDialog({ child, goalId, onClose }: Props) {
           body: { id: successorId, title, replaces: goalId, baseRevision },
         }).unwrap();
       } else await edit({ params: { id: goalId }, body: { title, baseRevision } }).unwrap();
-      finish('Goal saved.');
+      finish(t('Goal saved.'));
     },
   });
 
@@ -93,36 +94,38 @@ export function GoalDialog({ child, goalId, onClose }: Props) {
     });
     if (data)
       finish(
-        active ? 'Goal retired. Its scores stay, and you can bring it back.' : 'Goal brought back.',
+        active
+          ? t('Goal retired. Its scores stay, and you can bring it back.')
+          : t('Goal brought back.'),
       );
   }
 
   return (
-    <Dialog title={goal ? 'Edit goal' : 'Add a goal'} onClose={onClose}>
+    <Dialog title={goal ? t('Edit goal') : t('Add a goal')} onClose={onClose}>
       {changes}
       <TextField
         control={form.control}
         name="title"
-        label="Goal"
-        hint="The family sees this."
+        label={t('Goal')}
+        hint={t('The family sees this.')}
         multiline
       />
       {goal && rewordsHistory(goal, form.watch('title')) && (
         <RewordingField control={form.control} name="rewording" />
       )}
       <Stack gap="sm">
-        <SubmitButton label="Save goal" submission={submission} disabledReason={offline} />
+        <SubmitButton label={t('Save goal')} submission={submission} disabledReason={offline} />
         <Notice kind="error" message={activation.error?.message} />
         {goal && (
           <Button
             kind="secondary"
-            label={goal.active ? 'Retire this goal' : 'Bring this goal back'}
+            label={goal.active ? t('Retire this goal') : t('Bring this goal back')}
             busy={activation.isLoading}
             disabledReason={offline}
             onPress={() => toggle(goal)}
           />
         )}
-        <Button kind="quiet" label="Cancel" onPress={onClose} />
+        <Button kind="quiet" label={t('Cancel')} onPress={onClose} />
       </Stack>
     </Dialog>
   );

@@ -1,15 +1,16 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
+import { useFresh } from '../../../components/requests/useFresh';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SearchField } from '../../../components/ui/form/SearchField';
 import { List } from '../../../components/ui/List';
 import { NoMatches } from '../../../components/ui/NoMatches';
+import { t } from '../../../locales/messages';
 import { holdsWords } from '../../../rules/search';
-import { useClientsQuery } from '../../../store/bookings';
-import { useChildrenQuery } from '../../../store/children';
+import { useClientsQuery } from '../../../store/endpoints/bookings';
+import { useChildrenQuery } from '../../../store/endpoints/children';
 import { useNow } from '../../../store/hooks';
 import type { Client } from '../../../types/bookings';
-import { useFresh } from '../../../components/requests/useFresh';
 import { ClientCard } from './ClientCard';
 
 /** A list that fits on a screen or two needs no search. */
@@ -35,7 +36,9 @@ export function ClientsTab() {
       query={clients}
       items={(data) => matching(data.items, search)}
       keyOf={(client) => client.childId}
-      header={searchable && <SearchField label="Search by child or parent" onSearch={setSearch} />}
+      header={
+        searchable && <SearchField label={t('Search by child or parent')} onSearch={setSearch} />
+      }
       renderItem={(client) => (
         <ClientCard client={client} photoUrl={photoOf(client.childId)} now={now} />
       )}
@@ -46,8 +49,8 @@ export function ClientsTab() {
           <EmptyState
             icon={UsersRound}
             tint="sky"
-            title="No clients yet"
-            message="A child appears here once a session with you is booked."
+            title={t('No clients yet')}
+            message={t('A child appears here once a session with you is booked.')}
           />
         )
       }

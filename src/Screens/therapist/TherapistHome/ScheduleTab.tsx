@@ -1,16 +1,17 @@
 import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { daysLabel } from '../../../components/hours/daysOff';
+import { WeeklyHoursEditor } from '../../../components/hours/WeeklyHoursEditor';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useFresh } from '../../../components/requests/useFresh';
 import { Card } from '../../../components/ui/Card';
+import { counted } from '../../../components/ui/counted';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Tag } from '../../../components/ui/Tag';
 import { Text } from '../../../components/ui/Text';
 import { Tile } from '../../../components/ui/Tile';
-import { counted } from '../../../components/ui/counted';
-import { daysLabel } from '../../../components/hours/daysOff';
+import { t } from '../../../locales/messages';
 import { useNow } from '../../../store/hooks';
-import { useMyTimeOffQuery } from '../../../store/timeOff';
-import { WeeklyHoursEditor } from '../../../components/hours/WeeklyHoursEditor';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useMyTimeOffQuery } from '../../../store/endpoints/timeOff';
 
 export function ScheduleTab() {
   return <WeeklyHoursEditor header={<TimeOffLink />} />;
@@ -28,9 +29,9 @@ function TimeOffLink() {
         picture={<Tile icon={TreePalm} tint="marigold" size={48} />}
         onPress={() => navigator.navigate('TimeOff')}
       >
-        <Text variant="strong">Time off</Text>
+        <Text variant="strong">{t('Time off')}</Text>
         <Text variant="small" tone="muted">
-          {planned[0] ? `Next: ${daysLabel(planned[0], now)}` : 'Close days to booking'}
+          {planned[0] ? `Next: ${daysLabel(planned[0], now)}` : t('Close days to booking')}
         </Text>
         {stillBooked > 0 && (
           <Tag label={`${counted(stillBooked, 'session')} still booked`} tint="coral" />

@@ -1,12 +1,13 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Text } from '../../../components/ui/Text';
 import { Tile } from '../../../components/ui/Tile';
+import { t } from '../../../locales/messages';
 import type { TherapistProfile } from '../../../types/therapists';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 export const isBookable = (profile: TherapistProfile): boolean =>
   profile.therapyTypes.length > 0 && profile.timezone !== null;
@@ -17,13 +18,13 @@ export function SetupSteps({ profile }: { profile: TherapistProfile }) {
   const steps = [
     {
       screen: 'TherapistProfile',
-      title: 'Your profile',
+      title: t('Your profile'),
       icon: UserRound,
       done: profile.therapyTypes.length > 0,
     },
     {
       screen: 'WeeklyHours',
-      title: 'Your weekly hours',
+      title: t('Your weekly hours'),
       icon: CalendarDays,
       done: profile.timezone !== null,
     },
@@ -39,7 +40,7 @@ export function SetupSteps({ profile }: { profile: TherapistProfile }) {
         >
           <Text variant="strong">{title}</Text>
           <Text variant="small" tone="muted">
-            {done ? 'Saved' : 'Needed before families can book'}
+            {done ? t('Saved') : t('Needed before families can book')}
           </Text>
         </LinkRow>
       ))}

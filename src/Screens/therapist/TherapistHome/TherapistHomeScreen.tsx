@@ -1,5 +1,5 @@
 import { Loaded } from '../../../components/ui/Loaded';
-import { useMyProfileQuery } from '../../../store/therapists';
+import { useMyProfileQuery } from '../../../store/endpoints/therapists';
 import { HomeTabs } from '../../../components/navigation/HomeTabs';
 import { useFresh } from '../../../components/requests/useFresh';
 import { Application } from './Application';

@@ -1,16 +1,21 @@
 import Coffee from 'lucide-react-native/icons/coffee';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { UnsentDrafts } from '../../../components/offline/UnsentDrafts';
+import { useFresh } from '../../../components/requests/useFresh';
+import { hasJoin, JoinButton } from '../../../components/sessions/JoinButton';
+import { PastSessionsLink } from '../../../components/sessions/PastSessionsLink';
+import { SessionCard } from '../../../components/sessions/SessionCard';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { allItems, List } from '../../../components/ui/List';
 import { Text } from '../../../components/ui/Text';
-import { CURRENT_SESSIONS, NOTES_DUE, useBookingsInfiniteQuery } from '../../../store/bookings';
+import { t } from '../../../locales/messages';
+import {
+  CURRENT_SESSIONS,
+  NOTES_DUE,
+  useBookingsInfiniteQuery,
+} from '../../../store/endpoints/bookings';
 import { useAppSelector, useNow } from '../../../store/hooks';
-import { useMyProfileQuery } from '../../../store/therapists';
-import { hasJoin, JoinButton } from '../../../components/sessions/JoinButton';
-import { UnsentDrafts } from '../../../components/offline/UnsentDrafts';
-import { PastSessionsLink } from '../../../components/sessions/PastSessionsLink';
-import { SessionCard } from '../../../components/sessions/SessionCard';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useMyProfileQuery } from '../../../store/endpoints/therapists';
 import { DayCard } from './DayCard';
 import { isBookable, SetupSteps } from './SetupSteps';
 import { todayEntries, type Entry } from './todayEntries';
@@ -66,8 +71,8 @@ export function TodayTab() {
         <EmptyState
           icon={Coffee}
           tint="marigold"
-          title="No sessions today"
-          message="Sessions appear here when families book the hours in your Schedule."
+          title={t('No sessions today')}
+          message={t('Sessions appear here when families book the hours in your Schedule.')}
         />
       }
       after={<PastSessionsLink />}

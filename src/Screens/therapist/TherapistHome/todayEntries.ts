@@ -1,4 +1,5 @@
 import { localDate } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import { isOver, isSettled } from '../../../rules/sessions';
 import type { Booking } from '../../../types/bookings';
 
@@ -41,12 +42,12 @@ export function todayEntries(bookings: Booking[], notesDue: Booking[], now: numb
   const olderNotes = notesDue.filter(({ id }) => !today.some((booking) => booking.id === id));
 
   const entries = [
-    ...under("Today's sessions", cards(toCome)),
-    ...under('Earlier today', cards(over.sort((a, b) => +isSettled(a) - +isSettled(b)))),
-    ...under('Earlier notes to write', cards(olderNotes)),
-    ...under('Newly cancelled', cards(cancelled)),
-    ...under('Coming up', days(later)),
+    ...under(t("Today's sessions"), cards(toCome)),
+    ...under(t('Earlier today'), cards(over.sort((a, b) => +isSettled(a) - +isSettled(b)))),
+    ...under(t('Earlier notes to write'), cards(olderNotes)),
+    ...under(t('Newly cancelled'), cards(cancelled)),
+    ...under(t('Coming up'), days(later)),
   ];
   const freeToday = entries.length > 0 && today.length === 0;
-  return freeToday ? [{ kind: 'heading', key: 'No sessions today' }, ...entries] : entries;
+  return freeToday ? [{ kind: 'heading', key: t('No sessions today') }, ...entries] : entries;
 }

@@ -1,4 +1,5 @@
 import { Notice } from '../../../components/ui/Notice';
+import { t } from '../../../locales/messages';
 import type { PrivateProfile } from '../../../types/therapists';
 
 export function BadgeWarning({ profile }: { profile: PrivateProfile }) {
@@ -6,7 +7,9 @@ export function BadgeWarning({ profile }: { profile: PrivateProfile }) {
   return (
     <Notice
       kind="warning"
-      message="Changing your qualifications removes your verified badge until the school has checked them again."
+      message={t(
+        'Changing your qualifications removes your verified badge until the school has checked them again.',
+      )}
     />
   );
 }

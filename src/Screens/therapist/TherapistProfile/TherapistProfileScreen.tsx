@@ -1,4 +1,10 @@
 import { useWatch } from 'react-hook-form';
+import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../../../components/files/PhotoField';
+import { TooShort } from '../../../components/hours/TooShort';
+import { useLeaveGuard } from '../../../components/navigation/useLeaveGuard';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useHeld } from '../../../components/requests/useHeld';
+import { supportAreaOptions, therapyOptions } from '../../../components/therapists/therapies';
 import { ChoiceField } from '../../../components/ui/form/Choices';
 import { LinesField } from '../../../components/ui/form/LinesField';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
@@ -7,19 +13,14 @@ import { useRevisedForm } from '../../../components/ui/form/useRevisedForm';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Page } from '../../../components/ui/Page';
 import { useToast } from '../../../components/ui/ToastProvider';
-import { supportAreaOptions, therapyOptions } from '../../../components/therapists/therapies';
+import { t } from '../../../locales/messages';
 import { useAsk } from '../../../store/hooks';
 import {
   useMyAvailabilityQuery,
   useMyProfileQuery,
   useSaveProfileMutation,
-} from '../../../store/therapists';
+} from '../../../store/endpoints/therapists';
 import { sessionLengths, therapistRoutes, type PrivateProfile } from '../../../types/therapists';
-import { PHOTO_UNSAVED, PhotoField, usePhotoChoice } from '../../../components/files/PhotoField';
-import { TooShort } from '../../../components/hours/TooShort';
-import { useHeld } from '../../../components/requests/useHeld';
-import { useLeaveGuard } from '../../../components/navigation/useLeaveGuard';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 import { BadgeWarning } from './BadgeWarning';
 import { profileForm, profileShape, revisedProfile } from './profileForm';
 
@@ -45,7 +46,7 @@ function Form({ profile }: { profile: PrivateProfile }) {
     async save(values, baseRevision): Promise<void> {
       adopt(revisedProfile(await save({ body: { ...values, baseRevision } }).unwrap()));
       await photo.save();
-      toast('Profile saved.');
+      toast(t('Profile saved.'));
       leave(navigator.goBack);
     },
   });
@@ -55,7 +56,7 @@ function Form({ profile }: { profile: PrivateProfile }) {
   } = form;
   const leave = useLeaveGuard(isDirty || photo.isDirty, isDirty ? undefined : PHOTO_UNSAVED);
   const sessionMinutes = useWatch({ control, name: 'sessionMinutes' });
-  const action = profile.status === 'rejected' ? 'Save and apply again' : 'Save profile';
+  const action = profile.status === 'rejected' ? t('Save and apply again') : t('Save profile');
 
   return (
     <Page footer={<SubmitButton label={action} submission={submission} />}>
@@ -63,48 +64,48 @@ function Form({ profile }: { profile: PrivateProfile }) {
       <PhotoField
         choice={photo}
         name={profile.displayName}
-        hint="Families see this photo before they book."
+        hint={t('Families see this photo before they book.')}
       />
       <ChoiceField
         control={control}
         name="therapyTypes"
-        label="Therapies you offer"
+        label={t('Therapies you offer')}
         options={therapyOptions}
       />
       <ChoiceField
         control={control}
         name="supportAreas"
-        label="Support areas"
+        label={t('Support areas')}
         options={supportAreaOptions}
       />
       <ChoiceField
         control={control}
         name="sessionMinutes"
-        label="Session length"
-        hint="Sessions that are already booked keep their length."
+        label={t('Session length')}
+        hint={t('Sessions that are already booked keep their length.')}
         options={LENGTHS}
       />
       <TooShort blocks={hours} sessionMinutes={sessionMinutes} />
       <TextField
         control={control}
         name="bio"
-        label="About you"
-        hint="Families read this before they book."
+        label={t('About you')}
+        hint={t('Families read this before they book.')}
         multiline
       />
       <BadgeWarning profile={profile} />
       <LinesField
         control={control}
         name="qualifications"
-        label="Qualifications"
+        label={t('Qualifications')}
         noun="qualification"
         max={20}
       />
       <TextField
         control={control}
         name="languages"
-        label="Languages"
-        hint="With commas between them, such as English, Spanish."
+        label={t('Languages')}
+        hint={t('With commas between them, such as English, Spanish.')}
       />
     </Page>
   );

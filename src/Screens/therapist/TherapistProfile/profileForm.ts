@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { titlesOf } from '../../../components/ui/form/formSchemas';
 import { toLines } from '../../../components/ui/form/LinesField';
+import { t } from '../../../locales/messages';
 import { memberParts, prosePart, textPart, valuesUnder } from '../../../rules/merge';
 import type { Revised, Shape } from '../../../types/revisions';
 import { profileInput, type PrivateProfile } from '../../../types/therapists';
@@ -45,16 +46,20 @@ export const revisedProfile = ({
 
 export const profileShape: Shape<ProfileValues> = {
   split: ({ bio, therapyTypes, supportAreas, sessionMinutes, qualifications, languages }) => ({
-    bio: prosePart('About you', bio),
-    languages: textPart('Languages', languages),
-    length: { label: 'Session length', text: `${sessionMinutes} minutes`, value: sessionMinutes },
+    bio: prosePart(t('About you'), bio),
+    languages: textPart(t('Languages'), languages),
+    length: {
+      label: t('Session length'),
+      text: `${sessionMinutes} minutes`,
+      value: sessionMinutes,
+    },
     qualifications: {
-      label: 'Qualifications',
+      label: t('Qualifications'),
       text: qualifications.flatMap(({ title }) => title.trim() || []).join('\n'),
       value: qualifications,
     },
-    ...memberParts('therapy ', 'Therapies', therapyTypes),
-    ...memberParts('area ', 'Support areas', supportAreas),
+    ...memberParts('therapy ', t('Therapies'), therapyTypes),
+    ...memberParts('area ', t('Support areas'), supportAreas),
   }),
   join: (parts) => ({
     bio: parts.bio?.value as string,

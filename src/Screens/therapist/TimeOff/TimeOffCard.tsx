@@ -1,18 +1,19 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { daysLabel } from '../../../components/hours/daysOff';
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
+import { counted } from '../../../components/ui/counted';
 import { IconButton } from '../../../components/ui/IconButton';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import { counted } from '../../../components/ui/counted';
-import { daysLabel } from '../../../components/hours/daysOff';
 import { whenLabel } from '../../../components/ui/times';
-import { useRemoveTimeOffMutation } from '../../../store/timeOff';
+import { t } from '../../../locales/messages';
+import { useRemoveTimeOffMutation } from '../../../store/endpoints/timeOff';
 import type { TimeOff } from '../../../types/timeOff';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 interface Props {
   period: TimeOff;
@@ -29,10 +30,10 @@ export function TimeOffCard({ period, now, onCancelSessions }: Props) {
 
   async function askAndRemove(): Promise<void> {
     const sure = await confirm({
-      title: 'Remove this time off?',
+      title: t('Remove this time off?'),
       message: `Families can then book you again: ${days}.`,
-      yes: 'Remove it',
-      no: 'Keep it',
+      yes: t('Remove it'),
+      no: t('Keep it'),
     });
     if (sure) await remove({ params: { id: period.id } });
   }

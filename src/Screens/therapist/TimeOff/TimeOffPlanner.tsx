@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
+import { daysLabel } from '../../../components/hours/daysOff';
 import { Button } from '../../../components/ui/Button';
 import { DayRangePicker } from '../../../components/ui/DayRangePicker';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
 import { Section } from '../../../components/ui/Section';
-import { daysLabel } from '../../../components/hours/daysOff';
 import { zoneLabel } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import { canTakeOff, latestDayOff } from '../../../rules/timeOff';
 import { useNow } from '../../../store/hooks';
-import { useAddTimeOffMutation } from '../../../store/timeOff';
+import { useAddTimeOffMutation } from '../../../store/endpoints/timeOff';
 import type { DayRange, TimeOff } from '../../../types/timeOff';
 import { TimeOffCard } from './TimeOffCard';
 import { useCancelSessions } from './useCancelSessions';
@@ -33,7 +34,7 @@ export function TimeOffPlanner({ planned, timezone, today }: Props) {
 
   const news = [
     added && `Time off added: ${daysLabel(added, now)}.`,
-    cancelling.isSuccess && 'Each family has been told.',
+    cancelling.isSuccess && t('Each family has been told.'),
   ]
     .filter(Boolean)
     .join(' ');
@@ -58,10 +59,10 @@ export function TimeOffPlanner({ planned, timezone, today }: Props) {
           <Notice kind="error" message={(adding.error ?? cancelling.error)?.message} />
           <Notice kind="success" message={news} />
           <Button
-            label={chosen ? `Take off ${daysLabel(chosen, now)}` : 'Add time off'}
+            label={chosen ? `Take off ${daysLabel(chosen, now)}` : t('Add time off')}
             busy={adding.isLoading}
             disabledReason={
-              !verdict ? 'Choose the days first' : verdict.allowed ? undefined : verdict.reason
+              !verdict ? t('Choose the days first') : verdict.allowed ? undefined : verdict.reason
             }
             onPress={addChosen}
           />
@@ -69,7 +70,7 @@ export function TimeOffPlanner({ planned, timezone, today }: Props) {
       }
     >
       <Section
-        title="Choose the days"
+        title={t('Choose the days')}
         hint={`Pick the first day, then the last. Nobody can book them. Whole days, in ${zoneLabel(timezone)}.`}
       >
         <DayRangePicker
@@ -81,7 +82,7 @@ export function TimeOffPlanner({ planned, timezone, today }: Props) {
         />
       </Section>
       {planned.length > 0 && (
-        <Section title="Your time off">
+        <Section title={t('Your time off')}>
           {planned.map((period) => (
             <TimeOffCard
               key={period.id}

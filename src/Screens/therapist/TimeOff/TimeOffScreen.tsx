@@ -1,11 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { useFresh } from '../../../components/requests/useFresh';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Page } from '../../../components/ui/Page';
-import { useMyTimeOffQuery } from '../../../store/timeOff';
-import { useFresh } from '../../../components/requests/useFresh';
-import { useNavigator } from '../../../components/navigation/useNavigator';
+import { t } from '../../../locales/messages';
+import { useMyTimeOffQuery } from '../../../store/endpoints/timeOff';
 import { TimeOffPlanner } from './TimeOffPlanner';
 
 export function TimeOffScreen() {
@@ -20,10 +21,15 @@ export function TimeOffScreen() {
             <EmptyState
               icon={CalendarDays}
               tint="plum"
-              title="No weekly hours yet"
-              message="Nobody can book you until you save some. They also set the time zone of your days off."
+              title={t('No weekly hours yet')}
+              message={t(
+                'Nobody can book you until you save some. They also set the time zone of your days off.',
+              )}
             >
-              <Button label="Set weekly hours" onPress={() => navigator.navigate('WeeklyHours')} />
+              <Button
+                label={t('Set weekly hours')}
+                onPress={() => navigator.navigate('WeeklyHours')}
+              />
             </EmptyState>
           </Page>
         )

@@ -1,8 +1,9 @@
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { counted } from '../../../components/ui/counted';
 import { whenLabel } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import { useNow } from '../../../store/hooks';
-import { useCancelForTimeOffMutation } from '../../../store/timeOff';
+import { useCancelForTimeOffMutation } from '../../../store/endpoints/timeOff';
 import type { TimeOff } from '../../../types/timeOff';
 
 /** A full week of names would push the two answers off a phone's screen. */
@@ -24,7 +25,7 @@ export function useCancelSessions() {
       title: `Cancel ${sessions} in this time off?`,
       message: `${lines.join('\n')}\n\nEach family is told. This cannot be undone.`,
       yes: `Yes, cancel ${sessions}`,
-      no: 'Keep for now',
+      no: t('Keep for now'),
     });
     if (sure) await cancel({ params: { id } });
   }

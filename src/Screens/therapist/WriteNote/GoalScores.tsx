@@ -10,6 +10,7 @@ import { Section } from '../../../components/ui/Section';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { localDate, shortDateLabel } from '../../../components/ui/times';
+import { msg, t } from '../../../locales/messages';
 import { mayBeAnother } from '../../../rules/goals';
 import { MAX_ACTIVE_GOALS, type Goal } from '../../../types/children';
 import type { GoalRow, NoteValues } from '../../../types/drafts';
@@ -17,7 +18,7 @@ import { MAX_SCORE, type ChartPoint } from '../../../types/notes';
 
 const SCORES = [
   ...Array.from({ length: MAX_SCORE + 1 }, (_, value) => ({ value, label: String(value) })),
-  { value: null, label: 'Not worked on' },
+  { value: null, label: msg('Not worked on') },
 ];
 
 interface Props {
@@ -67,7 +68,7 @@ export function GoalScores({ form: { control, setValue }, goals, lastScores }: P
   }
 
   return (
-    <Section title="Goals" hint="0 is not yet begun, and 10 is achieved.">
+    <Section title={t('Goals')} hint="0 is not yet begun, and 10 is achieved.">
       {shown.map((row) => (
         <Card key={row.goalId}>
           {row.isNew ? (
@@ -75,7 +76,7 @@ export function GoalScores({ form: { control, setValue }, goals, lastScores }: P
               key={indexOf(row)}
               control={control}
               name={`goals.${indexOf(row)}.title`}
-              label="New goal"
+              label={t('New goal')}
               grows
             />
           ) : (
@@ -98,14 +99,14 @@ export function GoalScores({ form: { control, setValue }, goals, lastScores }: P
             onPress={(score) => setScore(row, score)}
           />
           {row.isNew && (
-            <Button kind="quiet" label="Remove goal" onPress={() => remove(indexOf(row))} />
+            <Button kind="quiet" label={t('Remove goal')} onPress={() => remove(indexOf(row))} />
           )}
         </Card>
       ))}
       <Button
         kind="secondary"
         icon={Plus}
-        label="Add a goal"
+        label={t('Add a goal')}
         disabledReason={
           activeCount >= MAX_ACTIVE_GOALS
             ? `A child can have up to ${MAX_ACTIVE_GOALS} goals at a time. Retire one on the client's record first.`

@@ -1,19 +1,20 @@
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { DraftStatus } from '../../../components/offline/DraftStatus';
+import { whenNoteIsSent } from '../../../components/offline/draftWording';
+import { useDraft } from '../../../components/offline/useDraft';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { TextField } from '../../../components/ui/form/TextField';
 import { useRevisedForm } from '../../../components/ui/form/useRevisedForm';
 import { Page } from '../../../components/ui/Page';
-import { useToast } from '../../../components/ui/ToastProvider';
 import { localDate, shortDateLabel } from '../../../components/ui/times';
+import { useToast } from '../../../components/ui/ToastProvider';
+import { t } from '../../../locales/messages';
 import { NO_NOTE, noteShape, revisedNote } from '../../../rules/noteValues';
 import { useAsk } from '../../../store/hooks';
 import type { Booking } from '../../../types/bookings';
 import type { Goal } from '../../../types/children';
 import type { NoteDraft } from '../../../types/drafts';
 import { noteRoutes, type SessionNote } from '../../../types/notes';
-import { DraftStatus } from '../../../components/offline/DraftStatus';
-import { whenNoteIsSent } from '../../../components/offline/draftWording';
-import { useDraft } from '../../../components/offline/useDraft';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 import { GoalScores } from './GoalScores';
 import { noteForm } from './noteForm';
 import { SessionHeading } from './SessionHeading';
@@ -41,7 +42,9 @@ export function NoteEditor({ booking, goals, note, draft }: Props) {
     resume: draft,
     save: (): Promise<void> =>
       send((delivery) => {
-        toast(delivery === 'sent' ? 'Note saved. The family can read it now.' : whenNoteIsSent());
+        toast(
+          delivery === 'sent' ? t('Note saved. The family can read it now.') : whenNoteIsSent(),
+        );
         navigator.goBack();
       }),
   });
@@ -56,17 +59,17 @@ export function NoteEditor({ booking, goals, note, draft }: Props) {
   }));
 
   return (
-    <Page footer={<SubmitButton label="Save note" submission={submission} />}>
+    <Page footer={<SubmitButton label={t('Save note')} submission={submission} />}>
       <SessionHeading booking={booking} />
       {changes}
       <TextField
         control={control}
         name="summary"
-        label="Session summary"
+        label={t('Session summary')}
         hint={
           note
-            ? 'The family is told of a correction, and can read the earlier version.'
-            : 'The family reads this. Saving marks the session completed.'
+            ? t('The family is told of a correction, and can read the earlier version.')
+            : t('The family reads this. Saving marks the session completed.')
         }
         multiline
       />
@@ -74,8 +77,8 @@ export function NoteEditor({ booking, goals, note, draft }: Props) {
       <TextField
         control={control}
         name="homeActivities"
-        label="Home activities"
-        hint="Optional. What the family can try before next time."
+        label={t('Home activities')}
+        hint={t('Optional. What the family can try before next time.')}
         multiline
       />
       <DraftStatus id={id} onDiscard={navigator.goBack} />

@@ -1,11 +1,12 @@
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { DraftStatus } from '../../../components/offline/DraftStatus';
 import { Card } from '../../../components/ui/Card';
 import { Fact } from '../../../components/ui/Fact';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
 import { Text } from '../../../components/ui/Text';
+import { t } from '../../../locales/messages';
 import type { NoteDraft } from '../../../types/drafts';
-import { DraftStatus } from '../../../components/offline/DraftStatus';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 /** A draft whose session can no longer take a note. Its text can still be read and copied. */
 export function StrandedDraft({ draft, reason }: { draft: NoteDraft; reason: string | undefined }) {
@@ -18,12 +19,12 @@ export function StrandedDraft({ draft, reason }: { draft: NoteDraft; reason: str
       <Notice kind="warning" message={`This note cannot be sent. ${reason ?? ''}`} />
       <Card>
         <Text variant="heading">{draft.title}</Text>
-        <Fact label="Session summary" value={summary} />
+        <Fact label={t('Session summary')} value={summary} />
         <Fact
-          label="Scores"
+          label={t('Scores')}
           value={scores.map((goal) => `${goal.title}: ${goal.score}`).join('\n')}
         />
-        <Fact label="Home activities" value={homeActivities} />
+        <Fact label={t('Home activities')} value={homeActivities} />
       </Card>
       <DraftStatus id={draft.id} onDiscard={navigator.goBack} />
     </Page>

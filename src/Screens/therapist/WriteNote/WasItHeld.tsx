@@ -1,12 +1,13 @@
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { attendanceLabel } from '../../../components/outcomes/attendance';
+import { MissedButtons } from '../../../components/outcomes/MissedButtons';
 import { Button } from '../../../components/ui/Button';
 import { Page } from '../../../components/ui/Page';
 import { Section } from '../../../components/ui/Section';
-import { attendanceLabel } from '../../../components/outcomes/attendance';
+import { t } from '../../../locales/messages';
 import { bothJoined } from '../../../rules/sessions';
 import { useNow } from '../../../store/hooks';
 import { missedOutcomes, type Booking } from '../../../types/bookings';
-import { MissedButtons } from '../../../components/outcomes/MissedButtons';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 import { SessionHeading } from './SessionHeading';
 
 /** Comes before the note of a session that one side never joined, since a note makes it held. */
@@ -17,17 +18,19 @@ export function WasItHeld({ booking, onHeld }: { booking: Booking; onHeld: () =>
     <Page>
       <SessionHeading booking={booking} />
       <Section
-        title="Was this session held?"
-        hint={attendanceLabel(booking, now) ?? 'Nobody has joined the call.'}
+        title={t('Was this session held?')}
+        hint={attendanceLabel(booking, now) ?? t('Nobody has joined the call.')}
       >
         <Button
-          label={bothJoined(booking) ? 'Yes, it was held' : 'Yes, another way, such as by phone'}
+          label={
+            bothJoined(booking) ? t('Yes, it was held') : t('Yes, another way, such as by phone')
+          }
           onPress={onHeld}
         />
       </Section>
       <Section
-        title="If it was not"
-        hint="It then needs no note. You can change this on the session's page."
+        title={t('If it was not')}
+        hint={t("It then needs no note. You can change this on the session's page.")}
       >
         <MissedButtons session={booking} outcomes={missedOutcomes} onRecorded={navigator.goBack} />
       </Section>

@@ -1,19 +1,20 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import { Loaded, Pending, shownData } from '../../../components/ui/Loaded';
-import { Notice } from '../../../components/ui/Notice';
-import { Page } from '../../../components/ui/Page';
-import { bothJoined, canWriteNote } from '../../../rules/sessions';
-import { useBookingQuery } from '../../../store/bookings';
-import { useChildQuery } from '../../../store/children';
-import { useNow } from '../../../store/hooks';
-import { useNoteQuery } from '../../../store/notes';
-import type { Booking } from '../../../types/bookings';
-import type { NoteDraft } from '../../../types/drafts';
-import type { ScreenProps } from '../../../types/navigation';
 import { useDraftEdition, useStoredDraft } from '../../../components/offline/useDraft';
 import { useFresh } from '../../../components/requests/useFresh';
 import { useHeld, useIsSettled } from '../../../components/requests/useHeld';
+import { Loaded, Pending, shownData } from '../../../components/ui/Loaded';
+import { Notice } from '../../../components/ui/Notice';
+import { Page } from '../../../components/ui/Page';
+import { t } from '../../../locales/messages';
+import { bothJoined, canWriteNote } from '../../../rules/sessions';
+import { useBookingQuery } from '../../../store/endpoints/bookings';
+import { useChildQuery } from '../../../store/endpoints/children';
+import { useNow } from '../../../store/hooks';
+import { useNoteQuery } from '../../../store/endpoints/notes';
+import type { Booking } from '../../../types/bookings';
+import type { NoteDraft } from '../../../types/drafts';
+import type { ScreenProps } from '../../../types/navigation';
 import { NoteEditor } from './NoteEditor';
 import { StrandedDraft } from './StrandedDraft';
 import { WasItHeld } from './WasItHeld';
@@ -45,7 +46,9 @@ function NoteFor({ booking, draft }: { booking: Booking; draft: NoteDraft | unde
   const [heldAnotherWay, setHeldAnotherWay] = useState(false);
 
   const refusal =
-    child.error?.code === 'not_found' ? "The family has deleted this child's profile." : undefined;
+    child.error?.code === 'not_found'
+      ? t("The family has deleted this child's profile.")
+      : undefined;
   const reason = verdict.allowed ? refusal : verdict.reason;
   if (reason) {
     if (draft) return <StrandedDraft draft={draft} reason={reason} />;

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { NOTES_PER_PAGE, useProgressInfiniteQuery } from '../../../store/notes';
+import { NOTES_PER_PAGE, useProgressInfiniteQuery } from '../../../store/endpoints/notes';
 import type { Booking } from '../../../types/bookings';
 import type { ChartPoint } from '../../../types/notes';
 

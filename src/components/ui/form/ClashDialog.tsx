@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../../locales/messages';
 import type { Clash, Side } from '../../../types/revisions';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
@@ -16,9 +17,9 @@ interface Props {
 function sidesOf({ mine, theirs }: Clash): Option<Side>[] {
   const both = mine?.prose && mine.text && theirs?.text;
   return [
-    { value: 'mine', label: 'Keep mine' },
-    { value: 'theirs', label: 'Keep the saved one' },
-    ...(both ? [{ value: 'both', label: 'Keep both' } as const] : []),
+    { value: 'mine', label: t('Keep mine') },
+    { value: 'theirs', label: t('Keep the saved one') },
+    ...(both ? [{ value: 'both', label: t('Keep both') } as const] : []),
   ];
 }
 
@@ -26,13 +27,15 @@ function sidesOf({ mine, theirs }: Clash): Option<Side>[] {
 export function ClashDialog({ clashes, onChoose, onClose }: Props) {
   const [choices, setChoices] = useState<Record<string, Side>>({});
   return (
-    <Dialog title="This was also changed elsewhere" onClose={onClose}>
-      <Text>Choose what to keep. All the other changes, yours and the saved ones, are kept.</Text>
+    <Dialog title={t('This was also changed elsewhere')} onClose={onClose}>
+      <Text>
+        {t('Choose what to keep. All the other changes, yours and the saved ones, are kept.')}
+      </Text>
       {clashes.map((clash) => (
         <Stack key={clash.key}>
           <Text variant="strong">{clash.label}</Text>
-          <Fact label="Mine" value={clash.mine?.text || 'None'} />
-          <Fact label="Saved" value={clash.theirs?.text || 'None'} />
+          <Fact label={t('Mine')} value={clash.mine?.text || t('None')} />
+          <Fact label={t('Saved')} value={clash.theirs?.text || t('None')} />
           <Choices
             label={`Version of ${clash.label}`}
             options={sidesOf(clash)}
@@ -43,13 +46,13 @@ export function ClashDialog({ clashes, onChoose, onClose }: Props) {
       ))}
       <Stack gap="sm">
         <Button
-          label="Continue"
+          label={t('Continue')}
           disabledReason={
-            clashes.every(({ key }) => choices[key]) ? undefined : 'Choose a version first'
+            clashes.every(({ key }) => choices[key]) ? undefined : t('Choose a version first')
           }
           onPress={() => onChoose(choices)}
         />
-        <Button kind="quiet" label="Back to editing" onPress={onClose} />
+        <Button kind="quiet" label={t('Back to editing')} onPress={onClose} />
       </Stack>
     </Dialog>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { msg } from '../../../locales/messages';
 import { plainDigits } from '../../../types/typedText';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
@@ -8,9 +9,9 @@ import { Input } from './Input';
 import type { Bound } from './TextField';
 
 const PARTS = [
-  { key: 'day', label: 'Day', flex: 2 },
-  { key: 'month', label: 'Month', flex: 2 },
-  { key: 'year', label: 'Year', flex: 3 },
+  { key: 'day', label: msg('Day'), flex: 2 },
+  { key: 'month', label: msg('Month'), flex: 2 },
+  { key: 'year', label: msg('Year'), flex: 3 },
 ] as const;
 
 type Typed = Record<(typeof PARTS)[number]['key'], string>;

@@ -1,13 +1,14 @@
 import type { FieldValues } from 'react-hook-form';
+import { msg, t } from '../../../locales/messages';
 import { ChoiceField } from './Choices';
 import type { Bound } from './TextField';
 
 export const rewordings = ['corrects', 'replaces'] as const;
-export const REWORDING_HINT = 'Choose whether this is the same goal or a new one.';
+export const REWORDING_HINT = msg('Choose whether this is the same goal or a new one.');
 
 const options = [
-  { value: 'corrects', label: 'Same goal, better words' },
-  { value: 'replaces', label: 'A new goal' },
+  { value: 'corrects', label: msg('Same goal, better words') },
+  { value: 'replaces', label: msg('A new goal') },
 ];
 
 /** Asked when the words of a goal that has scores are changed. */
@@ -15,8 +16,10 @@ export function RewordingField<Values extends FieldValues>(bound: Omit<Bound<Val
   return (
     <ChoiceField
       {...bound}
-      label="Is this still the same goal?"
-      hint="The same goal keeps its chart. A new one starts afresh, and the old chart stays under Progress."
+      label={t('Is this still the same goal?')}
+      hint={t(
+        'The same goal keeps its chart. A new one starts afresh, and the old chart stays under Progress.',
+      )}
       options={options}
     />
   );

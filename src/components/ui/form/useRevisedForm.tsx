@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
+import { t } from '../../../locales/messages';
 import { isUnanswered } from '../../../rules/failures';
 import { changedElsewhere, merge, readsSame, withSent } from '../../../rules/merge';
 import type { ApiFailure } from '../../../types/errors';
@@ -138,7 +139,7 @@ export function useRevisedForm<Values extends FieldValues, Output>({
           />
           <Button
             kind="secondary"
-            label="Bring in the changes"
+            label={t('Bring in the changes')}
             onPress={() => void catchUp(latest)}
           />
         </Stack>

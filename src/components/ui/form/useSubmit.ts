@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
 import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import { msg, t } from '../../../locales/messages';
 import type { ApiFailure } from '../../../types/errors';
 
-const CHECK_FIELDS = 'Please check the marked answers.';
+const CHECK_FIELDS = msg('Please check the marked answers.');
 
 export interface Submission {
   submit: () => void;
@@ -27,7 +28,7 @@ export function useSubmit<Values extends FieldValues, Output>(
     for (const [path, message] of fields) {
       form.setError(path as Path<Values>, { message }, { shouldFocus: true });
     }
-    if (!fields.length) setRefusal(failure.message ?? 'That did not work. Please try again.');
+    if (!fields.length) setRefusal(failure.message ?? t('That did not work. Please try again.'));
   }
 
   async function submit(): Promise<void> {

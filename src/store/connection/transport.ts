@@ -1,0 +1,82 @@
+import axios from 'axios';
+import { msg, t, type Message } from '../../locales/messages';
+import { SECOND } from '../../rules/time';
+import type { ApiFailure } from '../../types/errors';
+import { SERVER_TIME_HEADER, type Route } from '../../types/route';
+
+export interface ApiRequest {
+  route: Route;
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+}
+
+export type ApiResult<Data = unknown> =
+  { data: Data; error?: undefined } | { error: ApiFailure; data?: undefined };
+
+export type Transport = (request: ApiRequest, accessToken?: string) => Promise<ApiResult>;
+
+/** One that the app makes itself. It is put into words each time that it is read. */
+export const failure = (code: ApiFailure['code'], message: Message): ApiFailure => ({
+  code,
+  get message() {
+    return t(message);
+  },
+});
+
+export const OFFLINE = failure(
+  'offline',
+  msg('We could not reach the school. Check your connection and try again.'),
+);
+
+const UNANSWERED = failure(
+  'offline',
+  msg(
+    'No answer came from the school, so this may not be saved. Check your connection and try again.',
+  ),
+);
+
+export const UNAVAILABLE = failure(
+  'unavailable',
+  msg('The service is not answering just now. Please try again in a moment.'),
+);
+
+export function pathOf({ route, params }: ApiRequest): string {
+  const values = params as Record<string, string>;
+  return route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(values[name] ?? ''));
+}
+
+/** `onContact` hears the server's time after each request, or null if the server was not reached. */
+export function createTransport(
+  serverUrl: string,
+  onContact: (serverTime: number | null) => void,
+): Transport {
+  const http = axios.create({
+    baseURL: `${serverUrl}/api`,
+    timeout: 20 * SECOND,
+    validateStatus: null,
+  });
+
+  return async (request, accessToken) => {
+    const response = await http
+      .request({
+        method: request.route.method,
+        url: pathOf(request),
+        params: request.query,
+        data: request.body,
+        headers: {
+          authorization: accessToken && `Bearer ${accessToken}`,
+          'content-type': request.body !== undefined && 'application/json',
+        },
+      })
+      .catch(() => null);
+
+    // A reply without our header came from a proxy or a Wi-Fi sign-in page.
+    const serverTime = Number(response?.headers[SERVER_TIME_HEADER]) || null;
+    onContact(serverTime);
+    const { method, access } = request.route;
+    if (!response) return { error: method === 'GET' || access === 'public' ? OFFLINE : UNANSWERED };
+    if (!serverTime) return { error: UNAVAILABLE };
+    return response.status < 400 ? { data: response.data } : { error: response.data as ApiFailure };
+  };
+}
