@@ -5,14 +5,16 @@ import { useNavigator } from '../../components/navigation/useNavigator';
 import { IconButton } from '../../components/ui/IconButton';
 import { t } from '../../locales/messages';
 import { useUser } from '../../store/hooks';
-import { ParentHomeScreen } from '../family/ParentHome/ParentHomeScreen';
-import { AdminHomeScreen } from '../staff/AdminHome/AdminHomeScreen';
-import { TherapistHomeScreen } from '../therapist/TherapistHome/TherapistHomeScreen';
 import { InboxButton } from './InboxButton';
+import { screenFrom } from './screenGroups';
 import { ScreenHeader } from './ScreenHeader';
 import { usePushes } from './usePushes';
 
-const homes = { parent: ParentHomeScreen, therapist: TherapistHomeScreen, admin: AdminHomeScreen };
+const homes = {
+  parent: screenFrom('family', 'ParentHome'),
+  therapist: screenFrom('therapist', 'TherapistHome'),
+  admin: screenFrom('staff', 'AdminHome'),
+};
 
 export function HomeScreen() {
   const navigator = useNavigator();
@@ -24,7 +26,7 @@ export function HomeScreen() {
   return (
     <>
       <ScreenHeader
-        title={`Hello, ${user.displayName}`}
+        title={t('Hello, {name}', { name: user.displayName })}
         actions={
           <>
             {user.role !== 'admin' && (

@@ -5,7 +5,7 @@ import { useFresh } from '../../components/requests/useFresh';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { makeStyles, useColors } from '../../components/ui/theme';
-import { t } from '../../locales/messages';
+import { i18n, t } from '../../locales/messages';
 import { useUnreadQuery } from '../../store/endpoints/notifications';
 
 const MOST_SHOWN = 9;
@@ -15,13 +15,16 @@ export function InboxButton() {
   const styles = useStyles();
   const { onAccent } = useColors();
   const count = useFresh(useUnreadQuery()).data?.count ?? 0;
-  const shown = count > MOST_SHOWN ? `${MOST_SHOWN}+` : count;
+  const shown =
+    count > MOST_SHOWN ? t('{most, number}+', { most: MOST_SHOWN }) : i18n.number(count);
 
   return (
     <View>
       <IconButton
         icon={Bell}
-        label={count > 0 ? `Notifications, ${shown} unread` : t('Notifications')}
+        label={
+          count > 0 ? t('Notifications, {count} unread', { count: shown }) : t('Notifications')
+        }
         onPress={() => navigator.navigate('Inbox')}
       />
       {count > 0 && (
@@ -39,7 +42,7 @@ const useStyles = makeStyles((colors) => ({
   mark: {
     position: 'absolute',
     top: 1,
-    left: 24,
+    start: 24,
     minWidth: 22,
     alignItems: 'center',
     paddingHorizontal: 4,

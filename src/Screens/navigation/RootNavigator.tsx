@@ -1,19 +1,26 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useMemo, useRef, type ComponentType } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useReducedMotion } from '../../components/ui/useReducedMotion';
+import { t } from '../../locales/messages';
 import { watchNetwork } from '../../services/watchNetwork';
 import { useAppSelector } from '../../store/hooks';
 import { useOfflineSync } from '../../store/offline/useOfflineSync';
-import { prefetchLater } from './later';
+import { screens, type Screen, type Viewer } from '../../types/navigation';
+import { HomeScreen } from './HomeScreen';
 import { destinationOf, linking, mayOpen, stateFor, type Destination } from './linking';
+import { screenFrom, useScreensOf } from './screenGroups';
 import { ScreenHeader } from './ScreenHeader';
-import { screens, type Viewer } from './screens';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useNoPushes } from './usePushes';
 import { useUnsentGuard } from './useUnsentGuard';
 
 const Stack = createStackNavigator();
+const routes = Object.entries<Screen>(screens).map(([name, screen]) => ({
+  ...screen,
+  name,
+  component: name === 'Home' ? HomeScreen : screenFrom(screen.group, name),
+}));
 
 /** `afresh` starts on the first screen, whatever the address. */
 export function RootNavigator({ afresh }: { afresh: boolean }) {
@@ -24,7 +31,7 @@ export function RootNavigator({ afresh }: { afresh: boolean }) {
   const theme = useNavigationTheme();
   const reducedMotion = useReducedMotion();
   useNoPushes(restored && !user);
-  useEffect(() => (restored ? prefetchLater() : undefined), [restored]);
+  useScreensOf(user?.role);
 
   // A link that needs a sign-in is kept until there is one.
   const awaited = useRef<Destination>(undefined);
@@ -65,7 +72,8 @@ export function RootNavigator({ afresh }: { afresh: boolean }) {
       }
       theme={theme}
       documentTitle={{
-        formatter: (options, route) => `${options?.title ?? route?.name} · Online Kids Therapy`,
+        formatter: (options, route) =>
+          t('{screen} · Online Kids Therapy', { screen: options?.title ?? route?.name }),
       }}
     >
       <Stack.Navigator
@@ -79,14 +87,14 @@ export function RootNavigator({ afresh }: { afresh: boolean }) {
           ),
         }}
       >
-        {Object.entries(screens)
-          .filter(([, screen]) => screen.viewers.includes(viewer))
-          .map(([name, { component, title, bare }]) => (
+        {routes
+          .filter(({ viewers }) => viewers.includes(viewer))
+          .map(({ name, component, title, bare }) => (
             <Stack.Screen
               key={name}
               name={name}
-              component={component as ComponentType}
-              options={{ title, headerShown: !bare }}
+              component={component}
+              options={{ title: t(title), headerShown: !bare }}
             />
           ))}
       </Stack.Navigator>

@@ -1,7 +1,12 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { t } from '../../locales/messages';
-import type { HomeTab, ScreenName, ScreenParams } from '../../types/navigation';
-import { screens, type Viewer } from './screens';
+import {
+  screens,
+  type HomeTab,
+  type ScreenName,
+  type ScreenParams,
+  type Viewer,
+} from '../../types/navigation';
 
 const tabPaths: Record<HomeTab, string> = {
   Upcoming: 'upcoming',

@@ -1,0 +1,15 @@
+export { ChangeEmailScreen } from '../account/ConfirmEmail/ChangeEmailScreen';
+export { ChangePasswordScreen } from '../account/ChangePassword/ChangePasswordScreen';
+export { CodeSignInScreen } from '../account/CodeSignIn/CodeSignInScreen';
+export { ConfirmEmailScreen } from '../account/ConfirmEmail/ConfirmEmailScreen';
+export { CreateAccountScreen } from '../account/CreateAccount/CreateAccountScreen';
+export { ForgotPasswordScreen } from '../account/CodeSignIn/ForgotPasswordScreen';
+export { InboxScreen } from '../account/Inbox/InboxScreen';
+export { NewTicketScreen } from '../account/NewTicket/NewTicketScreen';
+export { PrivacyScreen } from '../account/Privacy/PrivacyScreen';
+export { ResetPasswordScreen } from '../account/ResetPassword/ResetPasswordScreen';
+export { SettingsScreen } from '../account/Settings/SettingsScreen';
+export { SetupScreen } from '../account/Setup/SetupScreen';
+export { SupportScreen } from '../account/Support/SupportScreen';
+export { TicketScreen } from '../account/Ticket/TicketScreen';
+export { WelcomeScreen } from '../account/Welcome/WelcomeScreen';

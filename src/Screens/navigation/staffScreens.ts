@@ -1,0 +1,9 @@
+export { AccountScreen } from '../staff/Account/AccountScreen';
+export { AccountsScreen } from '../staff/Accounts/AccountsScreen';
+export { AdminHomeScreen } from '../staff/AdminHome/AdminHomeScreen';
+export { AdminsScreen } from '../staff/Admins/AdminsScreen';
+export { ComingSessionsScreen } from '../staff/ComingSessions/ComingSessionsScreen';
+export { DeletionsScreen } from '../staff/Deletions/DeletionsScreen';
+export { ReviewTherapistScreen } from '../staff/ReviewTherapist/ReviewTherapistScreen';
+export { ReviewTherapistsScreen } from '../staff/ReviewTherapists/ReviewTherapistsScreen';
+export { SupportQueueScreen } from '../staff/SupportQueue/SupportQueueScreen';
