@@ -52,9 +52,9 @@ export function PasswordField<Values extends FieldValues>({
           autoComplete={isNew ? 'new-password' : 'current-password'}
           autoCapitalize="none"
           autoCorrect={false}
-          style={{ paddingRight: MIN_TARGET }}
+          style={{ paddingEnd: MIN_TARGET }}
         />
-        <View style={{ position: 'absolute', right: 2 }}>
+        <View style={{ position: 'absolute', end: 2 }}>
           <IconButton
             icon={shown ? EyeOff : Eye}
             label={shown ? t('Hide what you typed') : t('Show what you typed')}

@@ -1,10 +1,10 @@
-import { msg, t } from '../../locales/messages';
+import { msg, t, type Message } from '../../locales/messages';
 import type { User } from '../../types/accounts';
 import type { Role } from '../../types/route';
 import { PersonLines } from '../ui/PersonLines';
 import { Tag, type TagLook } from '../ui/Tag';
 
-const looks: Record<Role, TagLook> = {
+const looks: Record<Role, TagLook<Message>> = {
   parent: { label: msg('Parent'), tint: 'leaf' },
   therapist: { label: msg('Therapist'), tint: 'sky' },
   admin: { label: msg('Admin'), tint: 'plum' },
@@ -14,7 +14,7 @@ const looks: Record<Role, TagLook> = {
 export function AccountSummary({ account }: { account: User }) {
   return (
     <PersonLines person={account}>
-      <Tag {...looks[account.role]} />
+      <Tag {...looks[account.role]} label={t(looks[account.role].label)} />
       {account.suspendedAt && <Tag label={t('Suspended')} tint="coral" />}
       {account.deletionRequestedAt && <Tag label={t('Asked for deletion')} tint="coral" />}
     </PersonLines>

@@ -70,7 +70,10 @@ export function CodeForm({
         control={form.control}
         name="code"
         label={t('Six-digit code')}
-        hint={`Type or paste it. It works for ${CODE_MINUTES} minutes.`}
+        hint={t(
+          'Type or paste it. It works for {minutes, plural, one {# minute} other {# minutes}}.',
+          { minutes: CODE_MINUTES },
+        )}
         onEdit={() => form.clearErrors()}
         onFull={submission.submit}
       />

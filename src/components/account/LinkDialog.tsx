@@ -31,14 +31,14 @@ export function LinkDialog({ title, advice, link, onClose }: Props) {
 
   return (
     <Dialog title={title} onClose={onClose}>
-      <Text>{advice} It works once, and is not shown again.</Text>
+      <Text>{[advice, t('It works once, and is not shown again.')].join(' ')}</Text>
       <Stack gap="xs">
         <Input label={t('Link')} value={url} readOnly multiline selectTextOnFocus />
         <Text variant="small" tone="muted">
-          Expires: {whenLabel(link.expiresAt, now)}
+          {t('Expires: {when}', { when: whenLabel(link.expiresAt, now) })}
         </Text>
       </Stack>
-      {passed && <Notice kind="success" message={linkSharing.done} />}
+      {passed && <Notice kind="success" message={linkSharing.done && t(linkSharing.done)} />}
       {passed === false && (
         <Notice
           kind="error"
@@ -46,7 +46,7 @@ export function LinkDialog({ title, advice, link, onClose }: Props) {
         />
       )}
       <Stack gap="sm">
-        <Button label={linkSharing.action} onPress={pass} />
+        <Button label={t(linkSharing.action)} onPress={pass} />
         <Button kind="quiet" label={t('Done')} onPress={onClose} />
       </Stack>
     </Dialog>

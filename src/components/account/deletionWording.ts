@@ -1,12 +1,13 @@
 import { t } from '../../locales/messages';
 import { daysLeft, deletionDueAt } from '../../rules/deletion';
-import { counted } from '../ui/counted';
 import { localDate, longDateLabel } from '../ui/times';
 
 /** "12 days left" or "Overdue" */
 export function daysLeftLabel(requestedAt: string, now: number): string {
   const days = daysLeft(requestedAt, now);
-  return days > 0 ? `${counted(days, 'day')} left` : t('Overdue');
+  return days > 0
+    ? t('{days, plural, one {# day left} other {# days left}}', { days })
+    : t('Overdue');
 }
 
 /** "Wednesday 31 March" */

@@ -1,4 +1,4 @@
-import { t } from '../../locales/messages';
+import { listLabel, t } from '../../locales/messages';
 import type { Child } from '../../types/children';
 import { Avatar } from '../ui/Avatar';
 import { Fact } from '../ui/Fact';
@@ -17,7 +17,7 @@ export function ChildFacts({ child, now }: { child: Child; now: number }) {
           <Text tone="muted">{ageLabel(child.dateOfBirth, now)}</Text>
         </Stack>
       </Row>
-      <Fact label={t('Conditions')} value={child.conditions.join(', ')} />
+      <Fact label={t('Conditions')} value={listLabel(child.conditions)} />
       <Fact label={t('From the family')} value={child.notes} />
       <Fact label={t('Goals')} value={goals.join('\n')} />
     </>

@@ -6,8 +6,6 @@ import { addUploads } from '../../store/uploads';
 import { sizeLabel } from './fileWording';
 import { PickButton } from './PickButton';
 
-const LIMITS = `Videos can be up to ${sizeLabel(maxBytes.video)}, and other files up to ${sizeLabel(maxBytes.document)}.`;
-
 interface Props {
   childId: string;
   /** Shares the new files with this therapist. */
@@ -17,15 +15,19 @@ interface Props {
 export function AddFilesButton({ childId, therapist }: Props) {
   const dispatch = useAppDispatch();
   const audience = therapist
-    ? `${therapist.name} will be able to see it.`
+    ? t('{name} will be able to see it.', { name: therapist.name })
     : t('Only you can see it until you share it.');
+  const limits = t('Videos can be up to {video}, and other files up to {others}.', {
+    video: sizeLabel(maxBytes.video),
+    others: sizeLabel(maxBytes.document),
+  });
   return (
     <PickButton
       icon={Plus}
       kind={therapist ? 'secondary' : 'primary'}
       label={therapist ? t('Add and share a file') : t('Add a file')}
       wanted="anyFiles"
-      hint={`${audience} ${LIMITS}`}
+      hint={[audience, limits].join(' ')}
       onPicked={(files) => dispatch(addUploads({ childId, shareWith: therapist?.id }, files))}
     />
   );

@@ -1,11 +1,12 @@
+import { t } from '../../locales/messages';
+import type { FileItem } from '../../types/files';
+import { useNavigator } from '../navigation/useNavigator';
 import { LinkRow } from '../ui/LinkRow';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { Tile } from '../ui/Tile';
-import { fileLooks, sizeLabel } from './fileWording';
 import { dayLabel, localDate } from '../ui/times';
-import type { FileItem } from '../../types/files';
-import { useNavigator } from '../navigation/useNavigator';
+import { fileLooks, sizeLabel } from './fileWording';
 
 export function FileLink({ file, now }: { file: FileItem; now: number }) {
   const navigator = useNavigator();
@@ -21,7 +22,9 @@ export function FileLink({ file, now }: { file: FileItem; now: number }) {
     >
       <Text variant="strong">{file.name}</Text>
       <Text variant="small" tone="muted">
-        {label} · {sizeLabel(file.sizeBytes)} · {dayLabel(localDate(file.uploadedAt), now)}
+        {[t(label), sizeLabel(file.sizeBytes), dayLabel(localDate(file.uploadedAt), now)].join(
+          ' · ',
+        )}
       </Text>
     </LinkRow>
   );

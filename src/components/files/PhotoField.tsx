@@ -37,7 +37,12 @@ export function usePhotoChoice(savedUrl: string | null | undefined) {
     async save(childId?: string): Promise<void> {
       const { error } =
         photo === undefined ? { error: undefined } : await change({ childId, photo });
-      if (error) throw { message: `The profile is saved, but not the photo. ${error.message}` };
+      if (error)
+        throw {
+          message: t('The profile is saved, but not the photo. {reason}', {
+            reason: error.message ?? '',
+          }),
+        };
     },
   };
 }
@@ -56,7 +61,7 @@ export function PhotoField({ choice, name, hint }: Props) {
   function take([file]: PickedFile[]): void {
     if (!file) return;
     const verdict = checkPhoto(file);
-    setProblem(verdict.allowed ? undefined : verdict.reason);
+    setProblem(verdict.allowed ? undefined : t(verdict.reason));
     if (verdict.allowed) choice.choose(file);
     else void transfers.discard(file.uri);
   }

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ComponentProps } from 'react';
-import { msg, t } from '../../locales/messages';
+import { msg, t, type Message } from '../../locales/messages';
 import { picker } from '../../services/files/picker';
 import { permissions } from '../../services/permissions';
 import type { FileSource, PickedFile } from '../../types/deviceFiles';
@@ -13,12 +13,13 @@ import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { UPLOAD_OFFLINE } from './fileWording';
 
 type Wanted = Parameters<typeof picker.pick>[1];
 
 const icons = { gallery: Images, photoCamera: Camera, videoCamera: Video, documents: FileText };
 
-const labels: Record<Wanted, Partial<Record<FileSource, string>>> = {
+const labels: Record<Wanted, Partial<Record<FileSource, Message>>> = {
   anyFiles: {
     gallery: msg('Choose photos or videos'),
     photoCamera: msg('Take a photo'),
@@ -43,7 +44,7 @@ interface Props extends Pick<ComponentProps<typeof Button>, 'label' | 'icon' | '
 
 /** Asks where the files are, and explains a permission that was refused. */
 export function PickButton({ wanted, hint, onPicked, ...button }: Props) {
-  const offlineReason = useOfflineReason('upload');
+  const offlineReason = useOfflineReason(UPLOAD_OFFLINE);
   const [open, setOpen] = useState(false);
   const [picking, setPicking] = useState<FileSource>();
   const [problem, setProblem] = useState<keyof typeof problems>();
@@ -72,7 +73,7 @@ export function PickButton({ wanted, hint, onPicked, ...button }: Props) {
       {open && (
         <Dialog title={button.label} onClose={close}>
           <Text tone="muted">{hint}</Text>
-          <Notice kind="error" message={problem && problems[problem]} />
+          <Notice kind="error" message={problem && t(problems[problem])} />
           {problem && problem !== 'failed' && permissions.openSettings && (
             <Button label={t('Open Settings')} onPress={permissions.openSettings} />
           )}
@@ -85,7 +86,7 @@ export function PickButton({ wanted, hint, onPicked, ...button }: Props) {
                   key={source}
                   kind="secondary"
                   icon={icons[source]}
-                  label={label}
+                  label={t(label)}
                   busy={picking === source}
                   onPress={() => pick(source)}
                 />

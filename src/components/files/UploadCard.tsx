@@ -12,19 +12,23 @@ import { Notice } from '../ui/Notice';
 import { percentOf, ProgressBar } from '../ui/ProgressBar';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { sizeLabel } from './fileWording';
+import { sizeLabel, UPLOAD_OFFLINE } from './fileWording';
 
 export const useUploads = (childId: string): Upload[] =>
   useAppSelector((state) => state.uploads).filter((upload) => upload.childId === childId);
 
 export function UploadCard({ upload }: { upload: Upload }) {
   const dispatch = useAppDispatch();
-  const offlineReason = useOfflineReason('upload');
+  const offlineReason = useOfflineReason(UPLOAD_OFFLINE);
   const { file, status, problem } = upload;
+  const { name } = file;
   const percent = percentOf(upload.sentBytes, file.sizeBytes);
   const state = {
     waiting: t('Waiting'),
-    sending: percent < 100 ? `Sending, ${percent}%` : t('Checking'),
+    sending:
+      percent < 100
+        ? t('Sending, {share, number, percent}', { share: percent / 100 })
+        : t('Checking'),
     stopped: t('Paused until the school can be reached'),
     cancelling: t('Cancelling'),
     failed: t('Not finished'),
@@ -35,27 +39,31 @@ export function UploadCard({ upload }: { upload: Upload }) {
     <Card>
       <Row>
         <Stack grow style={{ gap: 2 }}>
-          <Text variant="strong">{file.name}</Text>
+          <Text variant="strong">{name}</Text>
           <Text variant="small" tone="muted">
-            {state} · {sizeLabel(file.sizeBytes)}
+            {[state, sizeLabel(file.sizeBytes)].join(' · ')}
           </Text>
         </Stack>
         {status !== 'cancelling' && (
           <IconButton
             icon={X}
-            label={`${status === 'refused' ? 'Dismiss' : 'Cancel'} ${file.name}`}
+            label={
+              status === 'refused' ? t('Dismiss {name}', { name }) : t('Cancel {name}', { name })
+            }
             onPress={() => dispatch(cancelUpload(upload))}
           />
         )}
       </Row>
-      {status === 'sending' && <ProgressBar label={`Sending ${file.name}`} percent={percent} />}
+      {status === 'sending' && (
+        <ProgressBar label={t('Sending {name}', { name })} percent={percent} />
+      )}
       <Notice kind="error" message={problem} />
       {status === 'failed' && (
         <Button
           kind="secondary"
           icon={RotateCw}
           label={t('Try again')}
-          accessibilityLabel={`Try again to send ${file.name}`}
+          accessibilityLabel={t('Try again to send {name}', { name })}
           disabledReason={offlineReason}
           onPress={() => dispatch(resumeUpload(upload))}
         />

@@ -1,5 +1,5 @@
+import { t } from '../../locales/messages';
 import { Text } from '../ui/Text';
-import { counted } from '../ui/counted';
 import { useUploads } from './UploadCard';
 
 /** One line about a child's uploads, for where their cards are out of sight. */
@@ -11,9 +11,12 @@ export function UploadSummary({ childId }: { childId: string }) {
   if (!uploads.length) return null;
 
   const parts = [
-    going && `Sending ${counted(going, 'file')}.`,
-    paused && `${counted(paused, 'upload')} paused.`,
-    stopped && `${counted(stopped, 'upload')} stopped. The top of Files says why.`,
+    going && t('Sending {going, plural, one {# file} other {# files}}.', { going }),
+    paused && t('{paused, plural, one {# upload} other {# uploads}} paused.', { paused }),
+    stopped &&
+      t('{stopped, plural, one {# upload} other {# uploads}} stopped. The top of Files says why.', {
+        stopped,
+      }),
   ];
   return (
     <Text variant="small" tone={stopped ? 'danger' : 'muted'} centered>

@@ -41,11 +41,11 @@ export function BlockFields({ control, index, name, onRemove }: Props) {
 
   return (
     <Stack gap="xs">
-      <Row gap="xs" wrap={narrow} style={!narrow && { marginRight: -space.md }}>
-        {input(start, `${name} from`)}
+      <Row gap="xs" wrap={narrow} style={!narrow && { marginEnd: -space.md }}>
+        {input(start, t('{name} from', { name }))}
         <Text style={{ flexShrink: 0 }}>{t('to')}</Text>
-        {input(end, `${name} until`)}
-        <IconButton icon={X} label={`Remove ${name} hours`} onPress={onRemove} />
+        {input(end, t('{name} until', { name }))}
+        <IconButton icon={X} label={t('Remove {name} hours', { name })} onPress={onRemove} />
       </Row>
       <FieldError message={(start.fieldState.error ?? end.fieldState.error)?.message} />
     </Stack>

@@ -1,6 +1,7 @@
-import { Notice } from '../ui/Notice';
-import { clockLabel, WEEKDAYS } from '../ui/times';
+import { t } from '../../locales/messages';
 import type { AvailabilityBlock } from '../../types/availability';
+import { Notice } from '../ui/Notice';
+import { clockLabel, weekdayName } from '../ui/times';
 
 interface Props {
   blocks: Pick<AvailabilityBlock, 'weekday' | 'startMinute' | 'endMinute'>[] | undefined;
@@ -8,19 +9,25 @@ interface Props {
 }
 
 /** Names the hours that offer families nothing. */
-export function TooShort({ blocks = [], sessionMinutes = 0 }: Props) {
-  const spans = blocks
-    .filter(({ startMinute, endMinute }) => endMinute - startMinute < sessionMinutes)
-    .map(
-      ({ weekday, startMinute, endMinute }) =>
-        `${WEEKDAYS[weekday]} ${clockLabel(startMinute)} to ${clockLabel(endMinute)}`,
-    );
-  if (spans.length === 0) return null;
-  const others = spans.length > 1 ? ` and ${spans.length - 1} more` : '';
+export function TooShort({ blocks = [], sessionMinutes: minutes = 0 }: Props) {
+  const [first, ...others] = blocks.filter(
+    (block) => block.endMinute - block.startMinute < minutes,
+  );
+  if (!first) return null;
+
   return (
     <Notice
       kind="warning"
-      message={`No ${sessionMinutes}-minute session fits in ${spans[0]}${others}, so families cannot book then.`}
+      message={t(
+        '{others, plural, =0 {No {minutes, number}-minute session fits in {weekday} {from} to {until}, so families cannot book then.} other {No {minutes, number}-minute session fits in {weekday} {from} to {until} and # more, so families cannot book then.}}',
+        {
+          minutes,
+          weekday: weekdayName(first.weekday),
+          from: clockLabel(first.startMinute),
+          until: clockLabel(first.endMinute),
+          others: others.length,
+        },
+      )}
     />
   );
 }

@@ -2,12 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { t } from '../../locales/messages';
-import { useAsk } from '../../store/hooks';
 import {
   useMyAvailabilityQuery,
   useMyProfileQuery,
   useSaveAvailabilityMutation,
 } from '../../store/endpoints/therapists';
+import { useAsk } from '../../store/hooks';
 import { availabilityRoutes, type SavedHours } from '../../types/availability';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { useFresh } from '../requests/useFresh';
@@ -21,13 +21,11 @@ import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { clockLabel, WEEKDAYS } from '../ui/times';
+import { clockAsTyped, MONDAY_FIRST, weekdayName } from '../ui/times';
 import { BlockFields } from './BlockFields';
 import { hoursForm, hoursShape, revisedHours } from './hoursForm';
 import { TooShort } from './TooShort';
 import { ZoneField } from './ZoneField';
-
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 export function WeeklyHoursEditor({ header }: { header?: ReactNode }) {
   return (
@@ -63,7 +61,7 @@ function Form({ saved, header }: { saved: SavedHours; header: ReactNode }) {
       ? []
       : blocks.filter((block) => block.weekday === blocks.at(-1)?.weekday);
     const [from, until] = hasHours ? [13, 17] : [9, 12];
-    const usual = { startMinute: clockLabel(from * 60), endMinute: clockLabel(until * 60) };
+    const usual = { startMinute: clockAsTyped(from * 60), endMinute: clockAsTyped(until * 60) };
     append(
       (model.length ? model : [usual]).map((block) => ({ ...block, weekday })),
       { shouldFocus: false },
@@ -94,11 +92,11 @@ function Form({ saved, header }: { saved: SavedHours; header: ReactNode }) {
           onChange={(zone) => form.setValue('timezone', zone, { shouldDirty: true })}
         />
         {MONDAY_FIRST.map((weekday) => {
-          const day = WEEKDAYS[weekday] ?? '';
+          const day = weekdayName(weekday);
           const blocks = fields.filter((block) => block.weekday === weekday);
           return (
             <Card key={weekday}>
-              <Row wrap gap="xs" style={{ marginVertical: -10, marginRight: -10 }}>
+              <Row wrap gap="xs" style={{ marginVertical: -10, marginEnd: -10 }}>
                 <Text variant="strong" style={{ flexGrow: 1 }}>
                   {day}
                 </Text>
@@ -106,7 +104,7 @@ function Form({ saved, header }: { saved: SavedHours; header: ReactNode }) {
                   kind="quiet"
                   icon={Plus}
                   label={t('Add hours')}
-                  accessibilityLabel={`Add hours on ${day}`}
+                  accessibilityLabel={t('Add hours on {day}', { day })}
                   onPress={() => addHours(weekday)}
                 />
               </Row>
@@ -115,7 +113,7 @@ function Form({ saved, header }: { saved: SavedHours; header: ReactNode }) {
                   key={block.id}
                   control={form.control}
                   index={fields.indexOf(block)}
-                  name={position ? `${day} ${position + 1}` : day}
+                  name={position ? t('{day} {number, number}', { day, number: position + 1 }) : day}
                   onRemove={() => remove(fields.indexOf(block))}
                 />
               ))}

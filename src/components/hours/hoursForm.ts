@@ -1,16 +1,16 @@
 import { uses24HourClock } from 'react-native-localize';
 import * as z from 'zod';
-import { t } from '../../locales/messages';
+import { listLabel, t } from '../../locales/messages';
 import { textPart, valuesUnder } from '../../rules/merge';
 import { readTypedTime } from '../../rules/typedTime';
 import { weeklyHours, type SavedHours } from '../../types/availability';
 import type { Revised, Shape } from '../../types/revisions';
-import { clockLabel, deviceZone, WEEKDAYS } from '../ui/times';
+import { clockAsTyped, clockLabel, deviceZone, weekdayName } from '../ui/times';
 
 const typedTime = z.string().transform((typed, context) => {
   const reading = readTypedTime(typed, uses24HourClock());
   if ('minute' in reading) return reading.minute;
-  context.addIssue({ code: 'custom', message: reading.problem });
+  context.addIssue({ code: 'custom', message: t(reading.problem) });
   return z.NEVER;
 });
 
@@ -42,8 +42,8 @@ export const revisedHours = ({ revision, items }: SavedHours): Revised<HoursValu
     timezone: items[0]?.timezone ?? deviceZone(),
     blocks: items.map(({ weekday, startMinute, endMinute }) => ({
       weekday,
-      startMinute: clockLabel(startMinute),
-      endMinute: clockLabel(endMinute),
+      startMinute: clockAsTyped(startMinute),
+      endMinute: clockAsTyped(endMinute),
     })),
   },
 });
@@ -56,17 +56,23 @@ function plainly(typed: string): string {
 
 export const hoursShape: Shape<HoursValues> = {
   split({ timezone, blocks }) {
-    const days = WEEKDAYS.map((label, weekday) => {
+    const days = Array.from({ length: 7 }, (_, weekday) => {
       const value = blocks.filter((block) => block.weekday === weekday);
-      const spans = value.map(
-        (block) => `${plainly(block.startMinute)} to ${plainly(block.endMinute)}`,
+      const spans = value.map((block) =>
+        t('{from} to {until}', {
+          from: plainly(block.startMinute),
+          until: plainly(block.endMinute),
+        }),
       );
-      return [`day ${weekday}`, { label, text: spans.sort().join(', '), value }];
+      return [
+        `day:${weekday}`,
+        { label: weekdayName(weekday), text: listLabel(spans.sort()), value },
+      ];
     });
     return { timezone: textPart(t('Time zone'), timezone), ...Object.fromEntries(days) };
   },
   join: (parts) => ({
     timezone: parts.timezone?.value as string,
-    blocks: valuesUnder<TypedBlock[]>(parts, 'day ').flat(),
+    blocks: valuesUnder<TypedBlock[]>(parts, 'day:').flat(),
   }),
 };

@@ -57,7 +57,7 @@ const Charts = memo(function Charts({ goals, charts, now, onEditGoal }: ChartsPr
             onEditGoal && (
               <IconButton
                 icon={Pencil}
-                label={`Edit goal: ${goal.title}`}
+                label={t('Edit goal: {title}', { title: goal.title })}
                 onPress={() => onEditGoal(goal.id)}
               />
             )

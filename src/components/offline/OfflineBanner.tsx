@@ -15,9 +15,9 @@ export function OfflineBanner() {
   const hasSavedData = role === 'parent' || role === 'therapist';
   const narrow = useNarrow();
   const cause = hasNetwork ? t('We cannot reach the school just now.') : t("You're offline.");
-  const message = online
-    ? undefined
-    : `${cause}${hasSavedData && !narrow ? ' You can only see what is saved on this device.' : ''}`;
+  const limit =
+    hasSavedData && !narrow ? [t('You can only see what is saved on this device.')] : [];
+  const message = online ? undefined : [cause, ...limit].join(' ');
   useAnnouncement(message);
 
   return (

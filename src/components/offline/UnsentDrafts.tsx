@@ -4,7 +4,6 @@ import { erasuresSeen } from '../../store/state/draftsSlice';
 import type { Draft, DraftKind } from '../../types/drafts';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { counted } from '../ui/counted';
 import { LinkRow } from '../ui/LinkRow';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -20,7 +19,10 @@ function ErasedNotice({ kind }: { kind: DraftKind }) {
   return (
     <>
       <Notice
-        message={`We removed ${counted(count, 'unsent draft')}, because the family's records were deleted.`}
+        message={t(
+          "We removed {count, plural, one {# unsent draft} other {# unsent drafts}}, because the family's records were deleted.",
+          { count },
+        )}
       />
       <Button kind="quiet" label={t('Dismiss')} onPress={() => dispatch(erasuresSeen())} />
     </>

@@ -22,22 +22,29 @@ export const whenNoteIsSent = (): string =>
       )
     : t('Note kept on this device. It will be sent when the app is open and can reach the school.');
 
-export function draftLook({
-  refusal,
-  queued,
-  values,
-}: Draft): Required<TagLook> & { detail: string } {
+interface DraftLook extends Required<Omit<TagLook, 'label'>> {
+  /** For a tag on the session that the draft is a note of. */
+  noteLabel: string;
+  detail: string;
+}
+
+export function draftLook({ refusal, queued, values }: Draft): DraftLook {
   if (refusal)
     return {
       icon: CircleAlert,
       tint: 'coral',
-      label: t('Not sent'),
-      detail: `Not sent. ${refusal}`,
+      noteLabel: t('Note: not sent'),
+      detail: t('Not sent. {refusal}', { refusal }),
     };
   if (!queued)
-    return { icon: PenLine, tint: 'sand', label: t('Draft'), detail: t('Draft, not sent yet') };
+    return {
+      icon: PenLine,
+      tint: 'sand',
+      noteLabel: t('Note: draft'),
+      detail: t('Draft, not sent yet'),
+    };
   const detail = sameValues(queued, values)
     ? t("Waiting to send when you're online")
     : t('Waiting to send, without your later changes. Save again to include them.');
-  return { icon: Clock, tint: 'marigold', label: t('Waiting to send'), detail };
+  return { icon: Clock, tint: 'marigold', noteLabel: t('Note: waiting to send'), detail };
 }

@@ -1,5 +1,6 @@
+import { t, type Message } from '../../locales/messages';
 import { useOnline } from '../../store/hooks';
 
-/** The `disabledReason` of a button that needs the server, such as `useOfflineReason('book')`. */
-export const useOfflineReason = (verb: string): string | undefined =>
-  useOnline() ? undefined : `You need a connection to ${verb}`;
+/** The `disabledReason` of a button that needs the server, such as "You need a connection to book". */
+export const useOfflineReason = (reason: Message): string | undefined =>
+  useOnline() ? undefined : t(reason);

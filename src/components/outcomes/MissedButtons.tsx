@@ -1,12 +1,13 @@
-import { msg } from '../../locales/messages';
+import { msg, t, type Message } from '../../locales/messages';
 import { canRecordOutcome, outcomeFits, seemsMissed } from '../../rules/sessions';
 import type { MissedOutcome, Session } from '../../types/bookings';
 import { useOfflineReason } from '../offline/useOfflineReason';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { RECORD_OFFLINE } from './attendance';
 import { useRecordOutcome } from './useRecordOutcome';
 
-const labels: Record<MissedOutcome, string> = {
+const labels: Record<MissedOutcome, Message> = {
   child_absent: msg('The child did not come'),
   therapist_absent: msg('I could not come'),
   technical_failure: msg('The call did not work'),
@@ -21,7 +22,7 @@ interface Props {
 
 /** For the therapist. One tap closes a missed session as what it was. */
 export function MissedButtons({ session, outcomes, onRecorded }: Props) {
-  const offline = useOfflineReason('record this');
+  const offline = useOfflineReason(RECORD_OFFLINE);
   const { record, sending } = useRecordOutcome(session);
   const fitting = outcomes.filter((outcome) => outcomeFits(session, outcome).allowed);
   return (
@@ -31,7 +32,7 @@ export function MissedButtons({ session, outcomes, onRecorded }: Props) {
         <Button
           key={outcome}
           kind="secondary"
-          label={labels[outcome]}
+          label={t(labels[outcome])}
           busy={sending.isLoading && sending.originalArgs?.body.outcome === outcome}
           disabledReason={offline}
           onPress={() => record({ outcome }).then(onRecorded, () => {})}

@@ -16,7 +16,7 @@ import { SubmitButton } from '../ui/form/SubmitButton';
 import { TextField } from '../ui/form/TextField';
 import { useSubmit } from '../ui/form/useSubmit';
 import { Stack } from '../ui/Stack';
-import { outcomeLabel, outcomeLabels } from './attendance';
+import { outcomeLabel, outcomeLabels, RECORD_OFFLINE } from './attendance';
 import { useRecordOutcome } from './useRecordOutcome';
 
 const outcomeForm = z
@@ -45,7 +45,7 @@ function OutcomeDialog({ session, onClose }: { session: Session; onClose: () => 
   const submission = useSubmit(form, (input) => record(input).then(onClose));
   const options = outcome.options
     .filter((each) => outcomeFits(session, each).allowed)
-    .map((value) => ({ value, label: outcomeLabels[value] }));
+    .map((value) => ({ value, label: t(outcomeLabels[value]) }));
 
   return (
     <Dialog title={t('What happened?')} onClose={onClose}>
@@ -75,7 +75,7 @@ function OutcomeDialog({ session, onClose }: { session: Session; onClose: () => 
 /** For the therapist and staff: sets or corrects a session's outcome and minutes. */
 export function OutcomeButton({ session, now }: { session: Session; now: number }) {
   const role = useUser()?.role ?? 'parent';
-  const offline = useOfflineReason('record this');
+  const offline = useOfflineReason(RECORD_OFFLINE);
   const [open, setOpen] = useState(false);
   if (!canRecordOutcome(session, role, now).allowed) return null;
   const other = session.outcome ? t('Change what happened') : t('Record another outcome');

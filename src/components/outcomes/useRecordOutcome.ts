@@ -1,7 +1,8 @@
-import { useToast } from '../ui/ToastProvider';
-import { outcomeLabels } from './attendance';
+import { t } from '../../locales/messages';
 import { useSetOutcomeMutation } from '../../store/endpoints/bookings';
 import type { OutcomeInput, Session } from '../../types/bookings';
+import { useToast } from '../ui/ToastProvider';
+import { outcomeLabels } from './attendance';
 
 /** Its function throws the server's refusal. */
 export function useRecordOutcome({ id, revision }: Session) {
@@ -10,7 +11,7 @@ export function useRecordOutcome({ id, revision }: Session) {
 
   async function record(input: Omit<OutcomeInput, 'baseRevision'>): Promise<void> {
     await send({ params: { id }, body: { ...input, baseRevision: revision } }).unwrap();
-    toast(`Recorded: ${outcomeLabels[input.outcome]}.`);
+    toast(t('Recorded: {outcome}.', { outcome: t(outcomeLabels[input.outcome]) }));
   }
 
   return { record, sending };

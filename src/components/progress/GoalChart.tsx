@@ -13,21 +13,23 @@ import { space } from '../ui/theme';
 import { localDate, shortDateLabel } from '../ui/times';
 import { ScoreLine } from './ScoreLine';
 
-const dateOf = ({ at }: ChartPoint, now: number): string => {
-  const date = localDate(at);
-  // A chart can span years.
-  return now - Date.parse(at) < 300 * DAY
-    ? shortDateLabel(date)
-    : `${shortDateLabel(date)} ${date.slice(0, 4)}`;
-};
+// A chart can span years.
+const dateOf = ({ at }: ChartPoint, now: number): string =>
+  shortDateLabel(localDate(at), now - Date.parse(at) < 300 * DAY ? undefined : 'numeric');
+
+export const scoreLabel = (score: number): string =>
+  t('{score, number} of {max, number}', { score, max: MAX_SCORE });
 /** A screen reader is told the latest. "List scores" has them all. */
 const MOST_SPOKEN = 25;
 
 function trend(first: ChartPoint, latest: ChartPoint, now: number): string {
-  if (first === latest) return `First score, on ${dateOf(first, now)}`;
-  const change = latest.score - first.score;
-  const direction = change > 0 ? `Up ${change}` : `Down ${-change}`;
-  return `${change ? direction : 'Level'} since ${dateOf(first, now)}`;
+  const date = dateOf(first, now);
+  if (first === latest) return t('First score, on {date}', { date });
+  const change = Math.abs(latest.score - first.score);
+  if (!change) return t('Level since {date}', { date });
+  return latest.score > first.score
+    ? t('Up {change, number} since {date}', { change, date })
+    : t('Down {change, number} since {date}', { change, date });
 }
 
 interface Props {
@@ -41,7 +43,7 @@ interface Props {
 
 export function GoalChart({ goal, scores, now, action }: Props) {
   const valueOf = (point: ChartPoint): string =>
-    `${dateOf(point, now)}: ${point.score} of ${MAX_SCORE}`;
+    t('{date}: {score}', { date: dateOf(point, now), score: scoreLabel(point.score) });
   const [listed, setListed] = useState(false);
   const first = scores[0];
   const latest = scores.at(-1);
@@ -56,21 +58,21 @@ export function GoalChart({ goal, scores, now, action }: Props) {
           </Text>
           {!goal.active && <Tag label={t('Earlier goal')} tint="sand" />}
         </Stack>
-        {latest && <Tag label={`${latest.score} of ${MAX_SCORE}`} tint="plum" />}
+        {latest && <Tag label={scoreLabel(latest.score)} tint="plum" />}
         {action && <View style={{ margin: -space.sm }}>{action}</View>}
       </Row>
       {first && latest && (
         <View
           accessible
           role="img"
-          aria-label={`${goal.title}. ${scores.slice(-MOST_SPOKEN).map(valueOf).join('. ')}`}
+          aria-label={[goal.title, ...scores.slice(-MOST_SPOKEN).map(valueOf)].join('. ')}
         >
           <ScoreLine scores={scores} />
         </View>
       )}
       {first && latest && first !== latest && (
         <Row gap="xs" style={{ justifyContent: 'space-between', marginVertical: -12 }}>
-          <Text variant="small" tone="muted" maxFontSizeMultiplier={1} style={{ marginLeft: 24 }}>
+          <Text variant="small" tone="muted" maxFontSizeMultiplier={1} style={{ marginStart: 24 }}>
             {dateOf(first, now)}
           </Text>
           <Button

@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import { t } from '../../locales/messages';
-import { MAX_SCORE, type NoteVersion, type SessionNote } from '../../types/notes';
-import { therapyLooks, therapyName } from '../therapists/therapies';
+import type { NoteVersion, SessionNote } from '../../types/notes';
+import { therapyLooks, therapyWith } from '../therapists/therapies';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
@@ -11,6 +11,7 @@ import { useNarrow } from '../ui/theme';
 import { Tile } from '../ui/Tile';
 import { localDate, longDateLabel } from '../ui/times';
 import { AdviceBanner } from './AdviceBanner';
+import { scoreLabel } from './GoalChart';
 
 interface Props {
   note: SessionNote;
@@ -27,8 +28,10 @@ export function NoteCard({ note, now, onOpenHistory }: Props) {
         <Stack grow style={{ gap: 0 }}>
           <Text variant="strong">{longDateLabel(localDate(note.sessionAt), now)}</Text>
           <Text variant="small" tone="muted">
-            {therapyName(note.therapyType)} with {note.therapistName}
-            {note.editedAt ? ' · Edited' : ''}
+            {[
+              therapyWith(note.therapyType, note.therapistName),
+              ...(note.editedAt ? [t('Edited')] : []),
+            ].join(' · ')}
           </Text>
         </Stack>
       </Row>
@@ -56,9 +59,7 @@ export function NoteContent({ note }: { note: Omit<NoteVersion, 'savedAt'> }) {
           <Text variant="small" style={{ flex: 1 }}>
             {goalTitle}
           </Text>
-          <Text variant="label">
-            {score} of {MAX_SCORE}
-          </Text>
+          <Text variant="label">{scoreLabel(score)}</Text>
         </Row>
       ))}
     </>

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
-import { t } from '../../locales/messages';
+import { i18n } from '../../locales/messages';
 import { MAX_SCORE, type ChartPoint } from '../../types/notes';
 import { useColors } from '../ui/theme';
+import { faces } from '../ui/typography';
 
 const HEIGHT = 116;
 /** More dots than this would run together, so only the latest has one. */
 const MOST_DOTS = 40;
-const MARGIN = { left: 34, right: 10, vertical: 10 };
+const MARGIN = { start: 34, end: 10, vertical: 10 };
 
 /** One goal's scores over time. It is only a picture: its parent gives the values as text. */
 export function ScoreLine({ scores }: { scores: ChartPoint[] }) {
@@ -19,7 +20,7 @@ export function ScoreLine({ scores }: { scores: ChartPoint[] }) {
   const first = Math.min(...times);
   const span = Math.max(...times) - first;
   const xOf = (time: number) =>
-    MARGIN.left + (span ? (time - first) / span : 0.5) * (width - MARGIN.left - MARGIN.right);
+    MARGIN.start + (span ? (time - first) / span : 0.5) * (width - MARGIN.start - MARGIN.end);
   const yOf = (score: number) =>
     MARGIN.vertical + (1 - score / MAX_SCORE) * (HEIGHT - 2 * MARGIN.vertical);
   const points = scores.map(({ at, score }) => ({ at, x: xOf(Date.parse(at)), y: yOf(score) }));
@@ -35,11 +36,11 @@ export function ScoreLine({ scores }: { scores: ChartPoint[] }) {
               x={18}
               y={yOf(level) + 4}
               textAnchor="end"
-              fontFamily={t('Atkinson')}
+              fontFamily={faces.small.fontFamily}
               fontSize={13}
               fill={colors.muted}
             >
-              {level}
+              {i18n.number(level)}
             </SvgText>
           </G>
         ))}

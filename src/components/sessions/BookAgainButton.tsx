@@ -1,5 +1,5 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { t } from '../../locales/messages';
+import { msg, t } from '../../locales/messages';
 import { useUser } from '../../store/hooks';
 import type { Booking } from '../../types/bookings';
 import { useNavigator } from '../navigation/useNavigator';
@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 /** For the parent, while the child and the therapist are both still there. */
 export function BookAgainButton({ booking }: { booking: Booking }) {
   const navigator = useNavigator();
-  const offline = useOfflineReason('book');
+  const offline = useOfflineReason(msg('You need a connection to book'));
   const { id, childId, therapistId } = booking;
   if (useUser()?.role !== 'parent' || !childId || !therapistId) return null;
   return (

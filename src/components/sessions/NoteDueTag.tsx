@@ -12,8 +12,8 @@ export function NoteDueTag({ session, now }: { session: Session; now: number }) 
   const isTherapist = useUser()?.role === 'therapist';
   const draft = useStoredDraft(session.id);
   if (draft) {
-    const { label, ...look } = draftLook(draft);
-    return <Tag {...look} label={`Note: ${label.toLowerCase()}`} />;
+    const { noteLabel, tint, icon } = draftLook(draft);
+    return <Tag label={noteLabel} tint={tint} icon={icon} />;
   }
   if (!isTherapist || !isNoteDue(session, now)) return null;
   return (

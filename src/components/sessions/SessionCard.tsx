@@ -28,6 +28,7 @@ export function SessionCard({ booking, now, action }: Props) {
   const isTherapist = useUser()?.role === 'therapist';
   const needsNote = isTherapist && !isSettled(booking) && canWriteNote(booking, now).allowed;
   const therapy = therapyName(booking.therapyType);
+  const child = booking.childName ?? t('Deleted profile');
 
   return (
     <Card
@@ -47,8 +48,9 @@ export function SessionCard({ booking, now, action }: Props) {
       >
         <Text variant="heading">{whenLabel(booking.startAt, now)}</Text>
         <Text>
-          {booking.childName ?? t('Deleted profile')}
-          {isTherapist ? `, with ${booking.parentName}` : ` with ${booking.therapistName}`}
+          {isTherapist
+            ? t('{child}, with {parent}', { child, parent: booking.parentName })
+            : t('{child} with {therapist}', { child, therapist: booking.therapistName })}
         </Text>
         <Row wrap gap="sm" style={{ rowGap: 2 }}>
           <Text variant="small" tone="muted">

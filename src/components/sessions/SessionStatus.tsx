@@ -3,13 +3,15 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Video from 'lucide-react-native/icons/video';
-import { msg } from '../../locales/messages';
+import { msg, t, type Message } from '../../locales/messages';
 import { bothJoined, isOver, statusAt } from '../../rules/sessions';
 import type { BookingStatus, Session } from '../../types/bookings';
 import { outcomeLabels } from '../outcomes/attendance';
 import { Tag, type TagLook } from '../ui/Tag';
 
-const looks: Record<BookingStatus, TagLook> = {
+type Look = TagLook<Message>;
+
+const looks: Record<BookingStatus, Look> = {
   booked: { label: msg('Booked'), tint: 'plum', icon: CalendarCheck },
   in_call: { label: msg('In call'), tint: 'sky', icon: Video },
   completed: { label: msg('Completed'), tint: 'leaf', icon: CircleCheck },
@@ -17,11 +19,11 @@ const looks: Record<BookingStatus, TagLook> = {
   no_show: { label: msg('Missed'), tint: 'sand', icon: Clock },
 };
 
-const started: TagLook = { label: msg('Started'), tint: 'plum', icon: Clock };
-const ended: TagLook = { label: msg('Ended'), tint: 'sand', icon: Clock };
+const started: Look = { label: msg('Started'), tint: 'plum', icon: Clock };
+const ended: Look = { label: msg('Ended'), tint: 'sand', icon: Clock };
 
 /** The stored status stays `in_call` once anyone has joined, so the rest is read from what is known. */
-function lookOf(session: Session, now: number): TagLook {
+function lookOf(session: Session, now: number): Look {
   const { status, outcome } = session;
   if (status === 'completed' || status === 'cancelled') return looks[status];
   if (session.callActive && !isOver(session, now)) return looks.in_call;
@@ -38,5 +40,6 @@ function lookOf(session: Session, now: number): TagLook {
 }
 
 export function SessionStatus({ session, now }: { session: Session; now: number }) {
-  return <Tag {...lookOf(session, now)} />;
+  const look = lookOf(session, now);
+  return <Tag {...look} label={t(look.label)} />;
 }

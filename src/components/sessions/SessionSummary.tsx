@@ -36,7 +36,10 @@ export function SessionSummary({ booking, now, actions }: Props) {
         <Stack grow style={{ gap: 2 }}>
           <Text variant="heading">{longDateLabel(localDate(booking.startAt), now)}</Text>
           <Text>
-            {timeLabel(booking.startAt)} to {timeLabel(booking.endAt)}
+            {t('{from} to {until}', {
+              from: timeLabel(booking.startAt),
+              until: timeLabel(booking.endAt),
+            })}
           </Text>
           <Row wrap gap="xs">
             <SessionStatus session={booking} now={now} />
@@ -46,7 +49,10 @@ export function SessionSummary({ booking, now, actions }: Props) {
       </Row>
       <Fact label={t('Child')} value={booking.childName ?? t('Deleted profile')} />
       <Fact label={t('Parent')} value={isTherapist ? booking.parentName : undefined} />
-      <Fact label={therapyName(booking.therapyType)} value={`With ${booking.therapistName}`} />
+      <Fact
+        label={therapyName(booking.therapyType)}
+        value={t('With {name}', { name: booking.therapistName })}
+      />
       <Fact
         label={isTherapist ? t('In your weekly hours') : t("The therapist's time")}
         value={otherZoneLabel(booking.startAt, booking.therapistTimezone)}

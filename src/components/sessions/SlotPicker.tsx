@@ -7,7 +7,14 @@ import { Notice } from '../ui/Notice';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { makeStyles, pressed, radius, space, useColors } from '../ui/theme';
-import { dateParts, localDate, longDateLabel, shortDateLabel, timeLabel } from '../ui/times';
+import {
+  localDate,
+  longDateLabel,
+  shortDateLabel,
+  timeLabel,
+  weekdayName,
+  weekdayOf,
+} from '../ui/times';
 import { useEvenCells } from '../ui/useEvenCells';
 
 interface Props {
@@ -18,7 +25,7 @@ interface Props {
   onChange: (startAt: string | undefined) => void;
 }
 
-const weekdayOf = (date: string): string => dateParts(date).weekday.slice(0, 3);
+const shortWeekday = (date: string): string => weekdayName(weekdayOf(date), 'short');
 
 /** The days that have open times, and the times of one of them, in this device's zone. */
 export function SlotPicker({ slots, now, value, onChange }: Props) {
@@ -48,7 +55,10 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
           <Pressable
             key={date}
             role="button"
-            aria-label={`${weekdayOf(date)} ${shortDateLabel(date)}`}
+            aria-label={t('{weekday} {date}', {
+              weekday: shortWeekday(date),
+              date: shortDateLabel(date),
+            })}
             aria-current={date === day ? 'date' : undefined}
             accessibilityState={{ selected: date === day }}
             onPress={() => {
@@ -64,7 +74,7 @@ export function SlotPicker({ slots, now, value, onChange }: Props) {
           >
             <Text variant="small" centered color={date === day ? colors.accent : colors.muted}>
               <Text variant="label" color={date === day ? colors.accent : colors.ink}>
-                {weekdayOf(date)}
+                {shortWeekday(date)}
               </Text>
               {`\n${shortDateLabel(date)}`}
             </Text>

@@ -16,13 +16,16 @@ interface Props {
 export function StaffCancelButton({ session, now, onCancelled }: Props) {
   const confirm = useConfirm();
   const [cancel, { error, isLoading }] = useCancelForFamilyMutation();
-  const { id, startAt, childName, therapistName } = session;
-  const description = `${whenLabel(startAt, now)}, ${childName ?? 'a child'} with ${therapistName}`;
+  const { id, childName: child, therapistName: therapist } = session;
+  const when = whenLabel(session.startAt, now);
+  const description = child
+    ? t('{when}, {child} with {therapist}', { when, child, therapist })
+    : t('{when}, a child with {therapist}', { when, therapist });
 
   async function ask(): Promise<void> {
     const agreed = await confirm({
       title: t('Cancel this session?'),
-      message: `${description}. The family and the therapist are both told.`,
+      message: t('{description}. The family and the therapist are both told.', { description }),
       yes: t('Cancel session'),
       no: t('Keep it'),
     });
@@ -35,7 +38,7 @@ export function StaffCancelButton({ session, now, onCancelled }: Props) {
       <Button
         kind="danger"
         label={t('Cancel for the family')}
-        accessibilityLabel={`Cancel for the family: ${description}`}
+        accessibilityLabel={t('Cancel for the family: {description}', { description })}
         busy={isLoading}
         onPress={ask}
       />

@@ -1,8 +1,8 @@
-import { msg } from '../../locales/messages';
+import { msg, t, type Message } from '../../locales/messages';
 import type { TherapistStatus } from '../../types/therapists';
 import { Tag, type TagLook } from '../ui/Tag';
 
-const looks: Record<TherapistStatus, TagLook> = {
+const looks: Record<TherapistStatus, TagLook<Message>> = {
   pending: { label: msg('Pending'), tint: 'marigold' },
   approved: { label: msg('Approved'), tint: 'leaf' },
   rejected: { label: msg('Rejected'), tint: 'coral' },
@@ -10,5 +10,5 @@ const looks: Record<TherapistStatus, TagLook> = {
 };
 
 export function TherapistStatusTag({ status }: { status: TherapistStatus }) {
-  return <Tag {...looks[status]} />;
+  return <Tag {...looks[status]} label={t(looks[status].label)} />;
 }

@@ -1,10 +1,11 @@
+import { listLabel, t } from '../../locales/messages';
 import type { TherapistProfile } from '../../types/therapists';
 import { Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
-import { VerifiedBadge } from './VerifiedBadge';
 import { therapyLooks } from './therapies';
+import { VerifiedBadge } from './VerifiedBadge';
 
 /** A therapist's name, badge, languages and therapies, to stand beside their picture. */
 export function TherapistSummary({ therapist }: { therapist: TherapistProfile }) {
@@ -16,12 +17,12 @@ export function TherapistSummary({ therapist }: { therapist: TherapistProfile })
       </Row>
       {therapist.languages.length > 0 && (
         <Text variant="small" tone="muted">
-          Speaks {therapist.languages.join(', ')}
+          {t('Speaks {languages}', { languages: listLabel(therapist.languages) })}
         </Text>
       )}
       <Row wrap gap="xs" style={{ marginTop: space.xs }}>
         {therapist.therapyTypes.map((type) => (
-          <Tag key={type} {...therapyLooks[type]} />
+          <Tag key={type} {...therapyLooks[type]} label={t(therapyLooks[type].label)} />
         ))}
       </Row>
     </>

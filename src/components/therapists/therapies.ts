@@ -3,11 +3,12 @@ import Hand from 'lucide-react-native/icons/hand';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Music from 'lucide-react-native/icons/music';
-import { msg } from '../../locales/messages';
+import { msg, t, type Message } from '../../locales/messages';
 import type { SupportArea, TherapyType } from '../../types/therapists';
+import type { Option } from '../ui/form/Choices';
 import type { TagLook } from '../ui/Tag';
 
-export const therapyLooks: Record<TherapyType, Required<TagLook>> = {
+export const therapyLooks: Record<TherapyType, Required<TagLook<Message>>> = {
   speech: { label: msg('Speech'), tint: 'sky', icon: MessageCircle },
   occupational: { label: msg('Occupational'), tint: 'leaf', icon: Hand },
   behavioral: { label: msg('Behavioral'), tint: 'lilac', icon: HeartHandshake },
@@ -15,22 +16,35 @@ export const therapyLooks: Record<TherapyType, Required<TagLook>> = {
   music_dance: { label: msg('Music and dance'), tint: 'coral', icon: Music },
 };
 
-export const therapyName = (type: TherapyType): string => `${therapyLooks[type].label} therapy`;
+const names: Record<TherapyType, Message> = {
+  speech: msg('Speech therapy'),
+  occupational: msg('Occupational therapy'),
+  behavioral: msg('Behavioral therapy'),
+  play: msg('Play therapy'),
+  music_dance: msg('Music and dance therapy'),
+};
 
-export const therapyOptions = Object.entries(therapyLooks).map(([value, { label, icon }]) => ({
-  value: value as TherapyType,
-  label,
-  icon,
-}));
+export const therapyName = (type: TherapyType): string => t(names[type]);
 
-export const supportAreaLabels: Record<SupportArea, string> = {
+export const therapyWith = (type: TherapyType, therapist: string): string =>
+  t('{therapy} with {therapist}', { therapy: therapyName(type), therapist });
+
+export const therapyOptions = (): Option<TherapyType>[] =>
+  Object.entries(therapyLooks).map(([value, { label, icon }]) => ({
+    value: value as TherapyType,
+    label: t(label),
+    icon,
+  }));
+
+export const supportAreaLabels: Record<SupportArea, Message> = {
   conditions: msg('Managing conditions'),
   mental_behavioral: msg('Mental and behavioral health'),
   physical_rehab: msg('Physical therapy and rehabilitation'),
   healthcare: msg('General child healthcare'),
 };
 
-export const supportAreaOptions = Object.entries(supportAreaLabels).map(([value, label]) => ({
-  value: value as SupportArea,
-  label,
-}));
+export const supportAreaOptions = (): Option<SupportArea>[] =>
+  Object.entries(supportAreaLabels).map(([value, label]) => ({
+    value: value as SupportArea,
+    label: t(label),
+  }));

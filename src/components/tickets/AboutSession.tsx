@@ -14,6 +14,7 @@ interface Props {
 }
 
 export function AboutSession({ session, now, children }: Props) {
+  const { childName: child, therapistName: therapist } = session;
   return (
     <Card>
       <Stack gap="xs">
@@ -25,7 +26,9 @@ export function AboutSession({ session, now, children }: Props) {
           <SessionStatus session={session} now={now} />
         </Row>
         <Text>
-          {session.childName ?? t('A session')} with {session.therapistName}
+          {child
+            ? t('{child} with {therapist}', { child, therapist })
+            : t('A session with {therapist}', { therapist })}
         </Text>
       </Stack>
       {children}

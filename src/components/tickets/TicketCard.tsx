@@ -1,12 +1,20 @@
+import { t } from '../../locales/messages';
+import { useUser } from '../../store/hooks';
+import type { TicketSummary } from '../../types/tickets';
+import { useNavigator } from '../navigation/useNavigator';
 import { Card } from '../ui/Card';
 import { LinkRow } from '../ui/LinkRow';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { whenLabel } from '../ui/times';
-import { useUser } from '../../store/hooks';
-import type { TicketSummary } from '../../types/tickets';
-import { useNavigator } from '../navigation/useNavigator';
 import { TicketStatusTag } from './TicketStatusTag';
+
+/** "Ana Silva, parent" */
+export const authorLabel = ({ userName: name, userRole: role }: TicketSummary): string =>
+  t('{role, select, parent {{name}, parent} therapist {{name}, therapist} other {{name}, admin}}', {
+    name,
+    role,
+  });
 
 export function TicketCard({ ticket, now }: { ticket: TicketSummary; now: number }) {
   const navigator = useNavigator();
@@ -16,11 +24,7 @@ export function TicketCard({ ticket, now }: { ticket: TicketSummary; now: number
     <Card>
       <LinkRow onPress={() => navigator.navigate('Ticket', { id: ticket.id })}>
         <Text variant="strong">{ticket.subject}</Text>
-        {!isOwn && (
-          <Text>
-            {ticket.userName}, {ticket.userRole}
-          </Text>
-        )}
+        {!isOwn && <Text>{authorLabel(ticket)}</Text>}
         <Row wrap gap="sm" style={{ marginTop: 4 }}>
           <TicketStatusTag status={ticket.status} />
           <Text variant="small" tone="muted">

@@ -2,14 +2,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { msg, t } from '../../locales/messages';
+import { i18n, t } from '../../locales/messages';
 import { includesDay } from '../../rules/timeOff';
 import type { DayRange } from '../../types/timeOff';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { makeStyles, MIN_TARGET, pressed, radius, useColors } from './theme';
-import { dateParts, longDateLabel } from './times';
+import { datePart, longDateLabel, MONDAY_FIRST, weekdayName, weekdayOf } from './times';
 
 interface Props {
   /** The days that can be chosen from. */
@@ -20,8 +20,6 @@ interface Props {
   onChange: (days: DayRange | undefined) => void;
   now: number;
 }
-
-const WEEK = [msg('Mon'), msg('Tue'), msg('Wed'), msg('Thu'), msg('Fri'), msg('Sat'), msg('Sun')];
 
 const monthOf = (date: string): string => date.slice(0, 7);
 
@@ -34,9 +32,9 @@ function dayOf(month: string, day: number, monthsLater = 0): string {
 /** Weeks from Monday, filled out with days of the neighbouring months. */
 function weeksOf(month: string): string[][] {
   const weeks: string[][] = [];
-  const firstMonday = 1 - ((new Date(month).getUTCDay() + 6) % 7);
+  const firstMonday = 1 - ((weekdayOf(month) + 6) % 7);
   for (let monday = firstMonday; monthOf(dayOf(month, monday)) <= month; monday += 7) {
-    weeks.push(WEEK.map((_, index) => dayOf(month, monday + index)));
+    weeks.push(MONDAY_FIRST.map((_, index) => dayOf(month, monday + index)));
   }
   return weeks;
 }
@@ -59,11 +57,13 @@ export function DayRangePicker({ limits, taken, value, onChange, now }: Props) {
     const isTaken = taken.some((days) => includesDay(days, day));
     const isChosen = value !== undefined && includesDay(value, day);
     const disabled = isTaken || !includesDay(limits, day);
+    const date = longDateLabel(day, now);
+    const label = isChosen ? t('{date}, chosen', { date }) : date;
     return (
       <Pressable
         key={day}
         role="button"
-        aria-label={`${longDateLabel(day, now)}${isTaken ? ', taken' : isChosen ? ', chosen' : ''}`}
+        aria-label={isTaken ? t('{date}, taken', { date }) : label}
         disabled={disabled}
         onPress={() => onChange(afterTap(value, day))}
         style={(state) => [
@@ -81,7 +81,7 @@ export function DayRangePicker({ limits, taken, value, onChange, now }: Props) {
           maxFontSizeMultiplier={1.4}
           style={disabled && styles.struck}
         >
-          {dateParts(day).day}
+          {i18n.number(Number(day.slice(8)))}
         </Text>
       </Pressable>
     );
@@ -101,7 +101,7 @@ export function DayRangePicker({ limits, taken, value, onChange, now }: Props) {
           )}
         </View>
         <Text variant="strong" centered aria-live="polite" style={styles.cell}>
-          {dateParts(month).month} {month.slice(0, 4)}
+          {datePart(month, { month: 'long', year: 'numeric' })}
         </Text>
         <View style={styles.arrow}>
           {month < monthOf(limits.lastDay) && (
@@ -115,7 +115,7 @@ export function DayRangePicker({ limits, taken, value, onChange, now }: Props) {
         </View>
       </Row>
       <Row gap="xs" aria-hidden>
-        {WEEK.map((weekday) => (
+        {MONDAY_FIRST.map((weekday) => (
           <Text
             key={weekday}
             variant="label"
@@ -124,7 +124,7 @@ export function DayRangePicker({ limits, taken, value, onChange, now }: Props) {
             centered
             style={styles.cell}
           >
-            {weekday}
+            {weekdayName(weekday, 'short')}
           </Text>
         ))}
       </Row>

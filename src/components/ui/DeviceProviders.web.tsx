@@ -6,6 +6,7 @@ import { useColors } from './theme';
 function BrowserStyles() {
   const { ground, accent } = useColors();
   return (
+    // eslint-disable-next-line messages/no-bare-strings -- CSS
     <style>{`
       html { color-scheme: light dark; caret-color: ${accent}; }
       html body { background: ${ground}; }

@@ -1,25 +1,24 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { Component, type ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { msg, t } from '../../locales/messages';
+import { t } from '../../locales/messages';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Page } from './Page';
 import { useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
-const TITLE = msg('Something went wrong');
-
 function Fault({ onRestart }: { onRestart: () => void }) {
   const { ground } = useColors();
-  useAnnouncement(TITLE);
+  const title = t('Something went wrong');
+  useAnnouncement(title);
   return (
     <SafeAreaView role="alert" edges={['top']} style={{ flex: 1, backgroundColor: ground }}>
       <Page>
         <EmptyState
           icon={LifeBuoy}
           tint="sand"
-          title={TITLE}
+          title={title}
           message={t(
             'Anything that you have saved is safe. If this keeps happening, please tell the school.',
           )}

@@ -21,7 +21,7 @@ export function Header({ title, onBack, actions }: Props) {
   const crowdedScale = useCrowdedScale();
   return (
     <View ref={useScreenFocus()} style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
-      <Row gap="xs" style={[styles.row, { paddingLeft: onBack ? space.xs : space.lg }]}>
+      <Row gap="xs" style={[styles.row, { paddingStart: onBack ? space.xs : space.lg }]}>
         {onBack && <IconButton icon={ArrowLeft} label={t('Back')} repeats onPress={onBack} />}
         <Text
           variant="heading"
@@ -40,7 +40,7 @@ export function Header({ title, onBack, actions }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.ground },
-  row: { ...column, minHeight: 60, paddingVertical: space.xs, paddingRight: space.xs },
+  row: { ...column, minHeight: 60, paddingVertical: space.xs, paddingEnd: space.xs },
   title: { flex: 1 },
   actions: { gap: 0 },
 }));

@@ -1,5 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { I18nManager, View } from 'react-native';
 import { useColors } from './theme';
 
 interface Props {
@@ -9,10 +12,14 @@ interface Props {
   size?: number;
 }
 
+/** These mean back and forward, so they follow the direction of the language. */
+const POINTING = [ArrowLeft, ChevronLeft, ChevronRight];
+const mirrored = { transform: [{ scaleX: -1 }] };
+
 export function Icon({ icon: Drawing, color, size = 22 }: Props) {
   const colors = useColors();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={I18nManager.isRTL && POINTING.includes(Drawing) && mirrored}>
       <Drawing color={color ?? colors.muted} size={size} />
     </View>
   );

@@ -1,7 +1,7 @@
 import { useRef, useState, type RefObject } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
-const CONTROLS = 'input, select, textarea, [tabindex="0"]';
+const CONTROLS = 'input,select,textarea,[tabindex="0"]';
 
 /** A keyboard scrolls whatever holds its focus, so an area with no controls takes it itself. */
 export function KeyboardAwareScroll({

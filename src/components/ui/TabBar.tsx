@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { column, makeStyles, MIN_TARGET, pressed, space } from './theme';
 
 interface Props {
-  tabs: readonly string[];
+  tabs: readonly { name: string; label: string }[];
   selected: string | undefined;
   onSelect: (tab: string) => void;
 }
@@ -15,7 +15,7 @@ export function TabBar({ tabs, selected, onSelect }: Props) {
   return (
     <View style={styles.bar}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map((tab) => (
+        {tabs.map(({ name: tab, label }) => (
           <Pressable
             key={tab}
             role="tab"
@@ -33,7 +33,7 @@ export function TabBar({ tabs, selected, onSelect }: Props) {
               maxFontSizeMultiplier={MOST_PINNED_SCALE}
               tone={tab === selected ? 'accent' : 'muted'}
             >
-              {tab}
+              {label}
             </Text>
           </Pressable>
         ))}

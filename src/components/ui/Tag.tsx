@@ -1,11 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { Message } from '../../locales/messages';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { space, useColors, type Tint } from './theme';
 
-export interface TagLook {
-  label: string;
+/** A constant's label is a `Message`, until it is shown. */
+export interface TagLook<Label extends string | Message = string> {
+  label: Label;
   tint: Tint;
   icon?: LucideIcon;
 }

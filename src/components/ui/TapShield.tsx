@@ -28,6 +28,7 @@ export const shielded =
     if (pageX && pageY) {
       clearTimeout(timer);
       timer = setTimeout(() => moveTo(undefined), SHIELDED_FOR);
+      // eslint-disable-next-line no-restricted-syntax -- a finger's place is physical
       moveTo({ left: pageX - SIZE / 2, top: pageY - SIZE / 2 });
     }
     onPress();

@@ -21,7 +21,7 @@ export function Tile({ icon, tint, size = 56, children }: Props) {
         width: size,
         height: size,
         borderRadius: size * 0.36,
-        borderBottomLeftRadius: size * 0.09,
+        borderBottomStartRadius: size * 0.09,
         overflow: 'hidden',
         backgroundColor: fill,
         alignItems: 'center',

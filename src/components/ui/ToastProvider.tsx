@@ -15,8 +15,8 @@ export const useToast = () => useContext(ToastContext);
 // Clear of the footer's main action, and never in the way of a tap.
 const layer = {
   position: 'absolute',
-  left: 0,
-  right: 0,
+  start: 0,
+  end: 0,
   bottom: 96,
   pointerEvents: 'none',
 } as const;

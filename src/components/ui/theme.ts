@@ -8,7 +8,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type Space = keyof typeof space;
 
 export const radius = { field: 10, card: 16 } as const;
-export const leaf = { borderRadius: 20, borderBottomLeftRadius: 5 } as const;
+export const leaf = { borderRadius: 20, borderBottomStartRadius: 5 } as const;
 export const MIN_TARGET = 48;
 
 /** Keeps content at a readable width on a wide window. */

@@ -1,15 +1,13 @@
+import { formats, type Locales } from '@lingui/core';
 import { getTimeZone, uses24HourClock } from 'react-native-localize';
-import { msg, t } from '../../locales/messages';
+import { i18n, msg, t, type Message } from '../../locales/messages';
 import { ageOn } from '../../rules/birthDate';
-import { DAY } from '../../rules/time';
+import { DAY, MINUTE } from '../../rules/time';
 
 type Instant = string | number;
+type Length = 'long' | 'short';
 
-export const WEEKDAYS = msg('Sunday Monday Tuesday Wednesday Thursday Friday Saturday').split(' ');
-const MONTHS = msg(
-  'January February March April May June July August September October November December',
-).split(' ');
-const NEAR_DAYS: Record<number, string> = {
+const NEAR_DAYS: Record<number, Message> = {
   [-1]: msg('Yesterday'),
   0: msg('Today'),
   1: msg('Tomorrow'),
@@ -41,68 +39,94 @@ function wallClock(instant: Instant, timeZone: string): { date: string; minute: 
 /** The calendar date, as `YYYY-MM-DD`, that an instant falls on for this device. */
 export const localDate = (instant: Instant): string => wallClock(instant, deviceZone()).date;
 
-/** "4:00 pm" or "16:00", from minutes after midnight. */
-export function clockLabel(minuteOfDay: number): string {
-  const hour = Math.floor(minuteOfDay / 60);
-  const minutes = String(minuteOfDay % 60).padStart(2, '0');
-  if (uses24HourClock()) return `${String(hour).padStart(2, '0')}:${minutes}`;
-  return `${hour % 12 || 12}:${minutes} ${hour % 24 < 12 ? 'am' : 'pm'}`;
+function clockIn(locales: Locales, minuteOfDay: number): string {
+  // The midnight that ends a day is 24:00.
+  const style = uses24HourClock()
+    ? ({ hour: '2-digit', hourCycle: minuteOfDay === 1440 ? 'h24' : 'h23' } as const)
+    : ({ hour: 'numeric', hourCycle: 'h12' } as const);
+  return (
+    formats
+      .date(locales, new Date(minuteOfDay * MINUTE), {
+        ...style,
+        minute: '2-digit',
+        timeZone: 'UTC',
+      })
+      // Some versions of Intl put a narrow space before "pm".
+      .replace(/\s/g, ' ')
+  );
 }
+
+/** "4:00 pm" or "16:00", from minutes after midnight. */
+export const clockLabel = (minuteOfDay: number): string =>
+  clockIn(i18n.locales ?? i18n.locale, minuteOfDay);
+
+/** For a field. It is in the form that `readTypedTime` reads, whatever the language. */
+export const clockAsTyped = (minuteOfDay: number): string => clockIn('en-GB', minuteOfDay);
 
 export const timeLabel = (instant: Instant): string =>
   clockLabel(wallClock(instant, deviceZone()).minute);
 
-export function dateParts(date: string): { weekday: string; day: number; month: string } {
-  const midnight = new Date(date);
-  return {
-    weekday: WEEKDAYS[midnight.getUTCDay()] ?? '',
-    day: midnight.getUTCDate(),
-    month: MONTHS[midnight.getUTCMonth()] ?? '',
-  };
+/** Some parts of a `YYYY-MM-DD` date, which no zone shifts. */
+export const datePart = (date: Instant, parts: Intl.DateTimeFormatOptions): string =>
+  i18n.date(new Date(date), { ...parts, calendar: 'gregory', timeZone: 'UTC' });
+
+/** 0 is Sunday. */
+export const weekdayOf = (date: string): number => new Date(date).getUTCDay();
+
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+const A_SUNDAY = Date.UTC(2023, 0, 1);
+
+/** "Tuesday" or "Tue" */
+export const weekdayName = (weekday: number, length: Length = 'long'): string =>
+  datePart(A_SUNDAY + weekday * DAY, { weekday: length });
+
+/** "5 Jan" or "5 Jan 2028" */
+export const shortDateLabel = (date: string, year?: 'numeric'): string =>
+  datePart(date, { day: 'numeric', month: 'short', year });
+
+// The weekday is added by a message, since versions of Intl differ on a comma after it.
+function withWeekday(date: string, now: number, length: Length): string {
+  const year = localDate(now).startsWith(date.slice(0, 4)) ? undefined : 'numeric';
+  return t('{weekday} {date}', {
+    weekday: weekdayName(weekdayOf(date), length),
+    date: datePart(date, { day: 'numeric', month: length, year }),
+  });
 }
 
-/** "5 Jan" */
-export function shortDateLabel(date: string): string {
-  const { day, month } = dateParts(date);
-  return `${day} ${month.slice(0, 3)}`;
-}
+/** "Tue 5 Jan", with the year when it is not this one. */
+export const dateLabel = (date: string, now: number): string => withWeekday(date, now, 'short');
 
 /** "Tuesday 5 January", with the year when it is not this one. */
-export function longDateLabel(date: string, now: number): string {
-  const { weekday, day, month } = dateParts(date);
-  const year = date.slice(0, 4);
-  return `${weekday} ${day} ${month}${localDate(now).startsWith(year) ? '' : ` ${year}`}`;
-}
+export const longDateLabel = (date: string, now: number): string => withWeekday(date, now, 'long');
 
 /** "Tomorrow" or "Tue 5 Jan" */
 export function dayLabel(date: string, now: number): string {
-  const today = localDate(now);
-  const year = today.startsWith(date.slice(0, 4)) ? '' : ` ${date.slice(0, 4)}`;
-  return (
-    NEAR_DAYS[(Date.parse(date) - Date.parse(today)) / DAY] ??
-    `${dateParts(date).weekday.slice(0, 3)} ${shortDateLabel(date)}${year}`
-  );
+  const near = NEAR_DAYS[(Date.parse(date) - Date.parse(localDate(now))) / DAY];
+  return near ? t(near) : dateLabel(date, now);
 }
 
 /** "Tomorrow, 4:00 pm" */
 export const whenLabel = (instant: Instant, now: number): string =>
-  `${dayLabel(localDate(instant), now)}, ${timeLabel(instant)}`;
+  t('{day}, {time}', { day: dayLabel(localDate(instant), now), time: timeLabel(instant) });
 
 /** "New York time" */
 export const zoneLabel = (zone: string): string =>
-  `${zone.split('/').at(-1)?.replaceAll('_', ' ')} time`;
+  t('{city} time', { city: zone.replace(/.*\//, '').replaceAll('_', ' ') });
 
 /** "Monday, 9:00 am Kolkata time", or nothing where that zone's clock agrees with this device's. */
-export function otherZoneLabel(instant: Instant, zone: string | null): string | undefined {
-  if (!zone) return undefined;
+export function otherZoneLabel(instant: Instant, timeZone: string | null): string | undefined {
+  if (!timeZone) return undefined;
   const here = wallClock(instant, deviceZone());
-  const there = wallClock(instant, zone);
+  const there = wallClock(instant, timeZone);
   if (here.date === there.date && here.minute === there.minute) return undefined;
-  const weekday = here.date === there.date ? '' : `${dateParts(there.date).weekday}, `;
-  return `${weekday}${clockLabel(there.minute)} ${zoneLabel(zone)}`;
+  const [time, zone] = [clockLabel(there.minute), zoneLabel(timeZone)];
+  return here.date === there.date
+    ? t('{time} {zone}', { time, zone })
+    : t('{weekday}, {time} {zone}', { weekday: weekdayName(weekdayOf(there.date)), time, zone });
 }
 
 export function ageLabel(dateOfBirth: string, now: number): string {
   const age = ageOn(dateOfBirth, localDate(now));
-  return age ? `Age ${age}` : t('Under 1');
+  return age ? t('Age {age, number}', { age }) : t('Under 1');
 }

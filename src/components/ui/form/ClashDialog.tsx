@@ -37,7 +37,7 @@ export function ClashDialog({ clashes, onChoose, onClose }: Props) {
           <Fact label={t('Mine')} value={clash.mine?.text || t('None')} />
           <Fact label={t('Saved')} value={clash.theirs?.text || t('None')} />
           <Choices
-            label={`Version of ${clash.label}`}
+            label={t('Version of {name}', { name: clash.label })}
             options={sidesOf(clash)}
             selected={[choices[clash.key]]}
             onPress={(side) => side && setChoices({ ...choices, [clash.key]: side })}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { msg } from '../../../locales/messages';
+import { msg, t } from '../../../locales/messages';
 import { plainDigits } from '../../../types/typedText';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
@@ -48,11 +48,11 @@ export function DateField<Values extends FieldValues>({ label, hint, ...bound }:
         {PARTS.map(({ key, label: part, flex }) => (
           <Stack key={key} gap="xs" style={{ flex }}>
             <Text variant="small" tone="muted" maxFontSizeMultiplier={1.5} aria-hidden>
-              {part}
+              {t(part)}
             </Text>
             <Input
               ref={key === 'day' ? field.ref : undefined}
-              label={part}
+              label={t(part)}
               inputMode="numeric"
               value={typed[key]}
               invalid={fieldState.invalid}

@@ -10,6 +10,7 @@ import {
   type Path,
 } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
+import { t } from '../../../locales/messages';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
@@ -26,8 +27,12 @@ export const toLines = (titles: string[]): TextLine[] => titles.map((title) => (
 
 interface Props<Values extends FieldValues> extends Omit<Bound<Values>, 'name'> {
   name: ArrayPath<Values>;
-  /** What one line is, such as "goal". */
-  noun: string;
+  /** "Goal 2". Lines count from 1. */
+  lineLabel: (number: number) => string;
+  /** "Remove goal 2" */
+  removeLabel: (number: number) => string;
+  /** "Add a goal" or "Add another goal", given how many there are. */
+  addLabel: (count: number) => string;
   max: number;
   /** A line is then a box that shows a few sentences. */
   long?: boolean;
@@ -37,7 +42,7 @@ interface Props<Values extends FieldValues> extends Omit<Bound<Values>, 'name'> 
 
 /** A list of short texts that can be added to and removed from. Its values are `TextLine`s. */
 export function LinesField<Values extends FieldValues>(props: Props<Values>) {
-  const { control, name, noun, max } = props;
+  const { control, name, max } = props;
   const { fields, append, remove } = useFieldArray({ control, name, keyName: 'key' });
   return (
     <Field label={props.label} hint={props.hint}>
@@ -46,7 +51,8 @@ export function LinesField<Values extends FieldValues>(props: Props<Values>) {
           key={line.key}
           control={control}
           name={`${name}.${index}.title` as Path<Values>}
-          label={`${noun.charAt(0).toUpperCase()}${noun.slice(1)} ${index + 1}`}
+          label={props.lineLabel(index + 1)}
+          removeLabel={props.removeLabel(index + 1)}
           long={props.long}
           onRemove={() => remove(index)}
         >
@@ -57,8 +63,10 @@ export function LinesField<Values extends FieldValues>(props: Props<Values>) {
         <Button
           kind="secondary"
           icon={Plus}
-          label={`Add ${fields.length ? 'another' : 'a'} ${noun}`}
-          disabledReason={fields.length >= max ? `You can have up to ${max}.` : undefined}
+          label={props.addLabel(fields.length)}
+          disabledReason={
+            fields.length >= max ? t('You can have up to {max, number}.', { max }) : undefined
+          }
           onPress={() => append({ id: uuid(), title: '' } as FieldArray<Values, ArrayPath<Values>>)}
         />
       </Row>
@@ -68,11 +76,17 @@ export function LinesField<Values extends FieldValues>(props: Props<Values>) {
 
 function LineInput<Values extends FieldValues>({
   label,
+  removeLabel,
   long,
   onRemove,
   children,
   ...bound
-}: Bound<Values> & { long?: boolean; onRemove: () => void; children: ReactNode }) {
+}: Bound<Values> & {
+  removeLabel: string;
+  long?: boolean;
+  onRemove: () => void;
+  children: ReactNode;
+}) {
   const { field, fieldState } = useController(bound);
   return (
     <Stack gap="xs">
@@ -86,7 +100,7 @@ function LineInput<Values extends FieldValues>({
           grows={long}
           style={{ flex: 1 }}
         />
-        <IconButton icon={X} label={`Remove ${label.toLowerCase()}`} onPress={onRemove} />
+        <IconButton icon={X} label={removeLabel} onPress={onRemove} />
       </Row>
       <FieldError message={fieldState.error?.message} />
       {children}

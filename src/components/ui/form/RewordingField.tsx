@@ -6,11 +6,6 @@ import type { Bound } from './TextField';
 export const rewordings = ['corrects', 'replaces'] as const;
 export const REWORDING_HINT = msg('Choose whether this is the same goal or a new one.');
 
-const options = [
-  { value: 'corrects', label: msg('Same goal, better words') },
-  { value: 'replaces', label: msg('A new goal') },
-];
-
 /** Asked when the words of a goal that has scores are changed. */
 export function RewordingField<Values extends FieldValues>(bound: Omit<Bound<Values>, 'label'>) {
   return (
@@ -20,7 +15,10 @@ export function RewordingField<Values extends FieldValues>(bound: Omit<Bound<Val
       hint={t(
         'The same goal keeps its chart. A new one starts afresh, and the old chart stays under Progress.',
       )}
-      options={options}
+      options={[
+        { value: 'corrects', label: t('Same goal, better words') },
+        { value: 'replaces', label: t('A new goal') },
+      ]}
     />
   );
 }

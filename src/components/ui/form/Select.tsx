@@ -13,8 +13,8 @@ interface Props<Value> {
 }
 
 // A browser's own arrow is tiny and touches the edge, so one is drawn in its place.
-const underArrow = { appearance: 'none', textOverflow: 'ellipsis', paddingRight: space.xxl };
-const arrow = { position: 'absolute', right: space.sm, pointerEvents: 'none' } as const;
+const underArrow = { appearance: 'none', textOverflow: 'ellipsis', paddingEnd: space.xxl };
+const arrow = { position: 'absolute', end: space.sm, pointerEvents: 'none' } as const;
 
 /** The platform's own picker. */
 export function Select<Value extends string>({ label, options, value, onChange }: Props<Value>) {

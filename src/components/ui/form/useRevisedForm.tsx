@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
-import { t } from '../../../locales/messages';
+import { listLabel, t } from '../../../locales/messages';
 import { isUnanswered } from '../../../rules/failures';
 import { changedElsewhere, merge, readsSame, withSent } from '../../../rules/merge';
 import type { ApiFailure } from '../../../types/errors';
@@ -112,9 +112,9 @@ export function useRevisedForm<Values extends FieldValues, Output>({
         basis.current = { ...basis.current, sent: basis.current.sent?.slice(0, -1) };
       if ((failure as ApiFailure).code !== 'stale') throw failure;
       const newer = await fetchLatest();
-      const hasNews = newer.standing && newer.standing !== basis.current.standing;
+      const news = newer.standing !== basis.current.standing && newer.standing;
       if (!(await catchUp(newer))) return;
-      if (hasNews) throw { message: `Not saved yet. ${newer.standing} Save again to go on.` };
+      if (news) throw { message: t('Not saved yet. {news} Save again to go on.', { news }) };
       await form.handleSubmit(send)();
     }
   }
@@ -135,7 +135,7 @@ export function useRevisedForm<Values extends FieldValues, Output>({
         <Stack gap="sm">
           <Notice
             kind="warning"
-            message={`Changed elsewhere since you began: ${news.join(', ')}.`}
+            message={t('Changed elsewhere since you began: {parts}.', { parts: listLabel(news) })}
           />
           <Button
             kind="secondary"
@@ -146,7 +146,9 @@ export function useRevisedForm<Values extends FieldValues, Output>({
       )}
       {broughtIn.length > 0 && (
         <Notice
-          message={`Brought in from elsewhere: ${broughtIn.join(', ')}. Your own changes are kept.`}
+          message={t('Brought in from elsewhere: {parts}. Your own changes are kept.', {
+            parts: listLabel(broughtIn),
+          })}
         />
       )}
       {asking && (

@@ -1,9 +1,7 @@
 import { useRef, useState } from 'react';
 import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
-import { msg, t } from '../../../locales/messages';
+import { t } from '../../../locales/messages';
 import type { ApiFailure } from '../../../types/errors';
-
-const CHECK_FIELDS = msg('Please check the marked answers.');
 
 export interface Submission {
   submit: () => void;
@@ -42,6 +40,7 @@ export function useSubmit<Values extends FieldValues, Output>(
   return {
     submit: () => void submit(),
     busy: isSubmitting,
-    problem: refusal ?? (Object.keys(errors).length ? CHECK_FIELDS : undefined),
+    problem:
+      refusal ?? (Object.keys(errors).length ? t('Please check the marked answers.') : undefined),
   };
 }
