@@ -36,7 +36,10 @@ export function CodeSteps({ intro, submitLabel, onSigned }: Props) {
   if (email) {
     return (
       <CodeForm
-        intro={`We send a code to ${email} only if it belongs to an account and was confirmed in the app.`}
+        intro={t(
+          'We send a code to {email} only if it belongs to an account and was confirmed in the app.',
+          { email },
+        )}
         help={t(
           'No email, even in your spam folder? Then the address may never have been confirmed. Confirm it on a device where you are still signed in, or ask the school for a link that sets a new password.',
         )}

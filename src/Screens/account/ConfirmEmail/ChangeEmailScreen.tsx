@@ -29,14 +29,20 @@ export function ChangeEmailScreen() {
   if (user.email !== before) {
     return (
       <Page footer={<Button label={t('Done')} onPress={navigator.goBack} />}>
-        <Notice kind="success" message={`You now sign in with ${user.email}.`} />
+        <Notice
+          kind="success"
+          message={t('You now sign in with {email}.', { email: user.email })}
+        />
       </Page>
     );
   }
   if (user.pendingEmail && !editing) {
     return (
       <CodeForm
-        intro={`Enter the code that we sent to ${user.pendingEmail}. Until then your address stays ${user.email}.`}
+        intro={t(
+          'Enter the code that we sent to {newEmail}. Until then your address stays {email}.',
+          { newEmail: user.pendingEmail, email: user.email },
+        )}
         help={t('No email? Check the address above, and look in your spam folder.')}
         submitLabel={t('Change address')}
         onCode={(code) => confirm({ body: { code } }).unwrap()}

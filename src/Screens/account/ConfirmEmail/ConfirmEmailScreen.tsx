@@ -31,7 +31,7 @@ export function ConfirmEmailScreen() {
   if (user.emailConfirmedAt) {
     return (
       <Page footer={<Button label={t('Done')} onPress={navigator.goBack} />}>
-        <Notice kind="success" message={`${user.email} is confirmed.`} />
+        <Notice kind="success" message={t('{email} is confirmed.', { email: user.email })} />
       </Page>
     );
   }
@@ -59,7 +59,7 @@ export function ConfirmEmailScreen() {
   }
   return (
     <CodeForm
-      intro={`A code is on its way to ${user.email}.`}
+      intro={t('A code is on its way to {email}.', { email: user.email })}
       help={t('No email? Check the address above, and look in your spam folder.')}
       submitLabel={t('Confirm')}
       onCode={(code) => confirm({ body: { code } }).unwrap()}

@@ -8,13 +8,13 @@ import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
-import { msg, t } from '../../../locales/messages';
+import { t } from '../../../locales/messages';
 import { useRegisterMutation } from '../../../store/endpoints/accounts';
 import { accountRoutes } from '../../../types/accounts';
 
-const ROLES = [
-  { value: 'parent', label: msg('Parent or guardian') },
-  { value: 'therapist', label: msg('Therapist') },
+const roleOptions = () => [
+  { value: 'parent', label: t('Parent or guardian') },
+  { value: 'therapist', label: t('Therapist') },
 ];
 
 export function CreateAccountScreen() {
@@ -28,7 +28,7 @@ export function CreateAccountScreen() {
 
   return (
     <Page footer={<SubmitButton label={t('Create account')} submission={submission} />}>
-      <ChoiceField control={form.control} name="role" label={t('I am a')} options={ROLES} />
+      <ChoiceField control={form.control} name="role" label={t('I am a')} options={roleOptions()} />
       {form.watch('role') === 'therapist' && (
         <Notice message={t('The school reviews each therapist before families can book.')} />
       )}

@@ -17,7 +17,7 @@ import {
   screenOfKind,
   useOpenNotification,
 } from '../../../components/notifications/useOpenNotification';
-import { therapyName } from '../../../components/therapists/therapies';
+import { therapyName, therapyWith } from '../../../components/therapists/therapies';
 import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Row, Stack } from '../../../components/ui/Stack';
@@ -25,11 +25,11 @@ import { Tag, type TagLook } from '../../../components/ui/Tag';
 import { Text } from '../../../components/ui/Text';
 import { Tile } from '../../../components/ui/Tile';
 import { whenLabel } from '../../../components/ui/times';
-import { msg, t } from '../../../locales/messages';
+import { msg, t, type Message } from '../../../locales/messages';
 import { useUser } from '../../../store/hooks';
 import type { Notification, NotificationKind } from '../../../types/notifications';
 
-type Look = Required<TagLook> & { detail?: string };
+type Look = Required<TagLook<Message>> & { detail?: Message };
 
 const looks: Record<NotificationKind, Look> = {
   session_booked: { label: msg('Session booked'), icon: CalendarCheck, tint: 'leaf' },
@@ -40,7 +40,7 @@ const looks: Record<NotificationKind, Look> = {
   },
   session_cancelled: { label: msg('Session cancelled'), icon: CalendarX, tint: 'coral' },
   reminder_24h: { label: msg('Session reminder'), icon: Bell, tint: 'sky' },
-  reminder_15m: { label: '15-minute reminder', icon: AlarmClock, tint: 'sky' },
+  reminder_15m: { label: msg('15-minute reminder'), icon: AlarmClock, tint: 'sky' },
   note_posted: { label: msg('Session note ready'), icon: NotebookPen, tint: 'lilac' },
   note_corrected: { label: msg('Session note corrected'), icon: NotebookPen, tint: 'marigold' },
   therapist_applied: { label: msg('A therapist has applied'), icon: UserRound, tint: 'sky' },
@@ -88,6 +88,15 @@ const looks: Record<NotificationKind, Look> = {
 /** For a kind that a newer server sends. */
 const otherLook: Look = { label: msg('News from the school'), icon: Bell, tint: 'sand' };
 
+function sessionLabel(session: NonNullable<Notification['session']>, isParent: boolean): string {
+  const { childName: child, therapistName: therapist } = session;
+  const therapy = therapyName(session.therapyType);
+  if (!isParent) return child ? t('{therapy} for {child}', { therapy, child }) : therapy;
+  return child
+    ? t('{therapy} for {child} with {therapist}', { therapy, child, therapist })
+    : therapyWith(session.therapyType, therapist);
+}
+
 interface Props {
   notification: Notification;
   isNew: boolean;
@@ -105,22 +114,18 @@ export function NotificationCard({ notification, isNew, now }: Props) {
   const words = (
     <>
       <Row wrap gap="sm" style={{ rowGap: 0 }}>
-        <Text variant="strong">{label}</Text>
+        <Text variant="strong">{t(label)}</Text>
         {isNew && <Tag label={t('New')} tint="plum" />}
       </Row>
-      {detail && <Text variant="small">{detail}</Text>}
+      {detail && <Text variant="small">{t(detail)}</Text>}
       {startAt && <Text>{whenLabel(startAt, now)}</Text>}
-      {movedFrom && <Text variant="small">Was: {whenLabel(movedFrom, now)}</Text>}
-      {therapist && <Text>{therapist.name}</Text>}
-      {session && (
-        <Text variant="small">
-          {therapyName(session.therapyType)}
-          {session.childName && ` for ${session.childName}`}
-          {isParent && ` with ${session.therapistName}`}
-        </Text>
+      {movedFrom && (
+        <Text variant="small">{t('Was: {when}', { when: whenLabel(movedFrom, now) })}</Text>
       )}
+      {therapist && <Text>{therapist.name}</Text>}
+      {session && <Text variant="small">{sessionLabel(session, isParent)}</Text>}
       <Text variant="small" tone="muted">
-        Sent: {whenLabel(at, now)}
+        {t('Sent: {when}', { when: whenLabel(at, now) })}
       </Text>
     </>
   );

@@ -1,16 +1,34 @@
 import { useState } from 'react';
-import { Loaded } from '../../../components/ui/Loaded';
-import { useBookingQuery } from '../../../store/endpoints/bookings';
-import { useNow } from '../../../store/hooks';
-import type { ScreenProps } from '../../../types/navigation';
-import type { NewTicket } from '../../../types/tickets';
+import { v4 as uuid } from 'uuid';
 import {
   useDraftAbout,
   useDraftEdition,
   useStoredDraft,
 } from '../../../components/offline/useDraft';
+import { Loaded } from '../../../components/ui/Loaded';
+import { localDate, longDateLabel, timeLabel } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
+import { useBookingQuery } from '../../../store/endpoints/bookings';
+import { useNow } from '../../../store/hooks';
+import type { ScreenProps } from '../../../types/navigation';
+import type { NewTicket, TicketSession } from '../../../types/tickets';
 import { TicketEditor } from './TicketEditor';
-import { blankTicket, cancellationRequest } from './ticketForm';
+
+const blankTicket = (): NewTicket => ({ id: uuid(), subject: '', body: '' });
+
+/** The day is spelled out, since staff may read it when "tomorrow" means another one. */
+function cancellationRequest({ id, startAt }: TicketSession, now: number): NewTicket {
+  const day = longDateLabel(localDate(startAt), now);
+  return {
+    id: uuid(),
+    bookingId: id,
+    subject: t('Cancel our session on {day}', { day }),
+    body: t('We cannot come on {day} at {time}. Please cancel the session for us.', {
+      day,
+      time: timeLabel(startAt),
+    }),
+  };
+}
 
 function CancellationRequest({ bookingId }: { bookingId: string }) {
   const now = useNow();

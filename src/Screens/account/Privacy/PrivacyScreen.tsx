@@ -35,9 +35,9 @@ export function PrivacyScreen() {
 function TopicCard({ title, facts }: Topic) {
   return (
     <Card>
-      <Section title={title}>
+      <Section title={t(title)}>
         {facts.map(([label, value]) => (
-          <Fact key={label} label={label} value={value} />
+          <Fact key={label.id} label={t(label)} value={t(value)} />
         ))}
       </Section>
     </Card>
@@ -52,7 +52,7 @@ function Processors({ processors }: { processors: Processor[] }) {
   }
   return processors.map(({ kind, host }) => {
     const { name, receives } = processorWording[kind];
-    const label = host ? `${name}: ${host}` : name;
-    return <Fact key={label} label={label} value={receives} />;
+    const label = host ? t('{name}: {host}', { name: t(name), host }) : t(name);
+    return <Fact key={label} label={label} value={t(receives)} />;
   });
 }

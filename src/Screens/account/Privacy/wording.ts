@@ -1,10 +1,10 @@
-import { msg } from '../../../locales/messages';
+import { msg, type Message } from '../../../locales/messages';
 import { DELETION_DAYS } from '../../../types/deletion';
 import type { Processor } from '../../../types/school';
 
 export interface Topic {
-  title: string;
-  facts: [label: string, value: string][];
+  title: Message;
+  facts: [label: Message, value: Message][];
 }
 
 export const collected: Topic = {
@@ -62,12 +62,18 @@ export const deleting: Topic = {
   facts: [
     [
       msg('How to ask'),
-      `Sign in, open Settings and choose “Request data deletion”. The school completes it within ${DELETION_DAYS} days, and until then you can change your mind.`,
+      msg(
+        'Sign in, open Settings and choose “Request data deletion”. The school completes it within {days, plural, one {# day} other {# days}}, and until then you can change your mind.',
+        { days: DELETION_DAYS },
+      ),
     ],
     [msg('Parents'), msg('Your account goes, with everything about your children.')],
     [
       msg('One child'),
-      `Open the child’s profile and choose “Delete this profile”. If they have had a session, the school erases the record within ${DELETION_DAYS} days, and until then you can undo it.`,
+      msg(
+        'Open the child’s profile and choose “Delete this profile”. If they have had a session, the school erases the record within {days, plural, one {# day} other {# days}}, and until then you can undo it.',
+        { days: DELETION_DAYS },
+      ),
     ],
     [
       msg('Therapists'),
@@ -82,9 +88,9 @@ export const deleting: Topic = {
   ],
 };
 
-export const processorWording: Record<Processor['kind'], { name: string; receives: string }> = {
+export const processorWording: Record<Processor['kind'], { name: Message; receives: Message }> = {
   zegocloud: {
-    name: 'ZEGOCLOUD',
+    name: msg('ZEGOCLOUD'),
     receives: msg(
       'Carries the sound and picture of calls, and sees your device’s network address. It is given no names.',
     ),

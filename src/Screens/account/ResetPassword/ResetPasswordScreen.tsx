@@ -54,7 +54,10 @@ function ResetForm({
         value={`${account.displayName}\n${account.email}`}
       />
       {user && user.id !== account.id && (
-        <Notice kind="warning" message={`Saving signs ${user.displayName} out of this device.`} />
+        <Notice
+          kind="warning"
+          message={t('Saving signs {name} out of this device.', { name: user.displayName })}
+        />
       )}
       <KeepSignedIn />
     </NewPasswordForm>

@@ -17,14 +17,20 @@ import { DELETION_DAYS } from '../../../types/deletion';
 const wording = {
   parent: {
     atOnce: msg('Your future sessions will be cancelled straight away, and their therapists told.'),
-    later:
-      'your account, your children’s profiles, and all their goals, notes, photos, videos and documents, with your support messages.',
+    later: (date: string) =>
+      t(
+        'By {date}, the school deletes your account, your children’s profiles, and all their goals, notes, photos, videos and documents, with your support messages.',
+        { date },
+      ),
     meanwhile: msg('Until then you cannot book sessions.'),
   },
   therapist: {
     atOnce: msg('Your future sessions will be cancelled straight away, and the families told.'),
-    later:
-      'your account, profile, photo, hours and support messages. Your notes stay in each child’s record, under “Former therapist”.',
+    later: (date: string) =>
+      t(
+        'By {date}, the school deletes your account, profile, photo, hours and support messages. Your notes stay in each child’s record, under “Former therapist”.',
+        { date },
+      ),
     meanwhile: msg('Until then families cannot book you.'),
   },
 };
@@ -34,9 +40,9 @@ export function DataDeletion({ user: { role, deletionRequestedAt } }: { user: Us
   return (
     <Card>
       {deletionRequestedAt ? (
-        <Requested role={role} requestedAt={deletionRequestedAt} />
+        <PendingDeletion role={role} requestedAt={deletionRequestedAt} />
       ) : (
-        <Offer role={role} />
+        <DeletionOffer role={role} />
       )}
     </Card>
   );
@@ -46,10 +52,10 @@ interface Props {
   role: keyof typeof wording;
 }
 
-function Offer({ role }: Props) {
+function DeletionOffer({ role }: Props) {
   const [request, { isLoading, error }] = useRequestDeletionMutation();
   const confirm = useConfirm();
-  const offline = useOfflineReason('ask');
+  const offline = useOfflineReason(msg('You need a connection to ask'));
   const now = useNow();
 
   async function askAndRequest(): Promise<void> {
@@ -58,8 +64,8 @@ function Offer({ role }: Props) {
     const sure = await confirm({
       title: t('Delete your data?'),
       message: [
-        atOnce,
-        `By ${due}, the school deletes ${later}`,
+        t(atOnce),
+        later(due),
         t('You can withdraw the request until the school completes it, which may be sooner.'),
       ].join('\n\n'),
       yes: t('Request deletion'),
@@ -71,7 +77,10 @@ function Offer({ role }: Props) {
   return (
     <Section
       title={t('Delete your data')}
-      hint={`The school removes your account within ${DELETION_DAYS} days of your request.`}
+      hint={t(
+        'The school removes your account within {days, plural, one {# day} other {# days}} of your request.',
+        { days: DELETION_DAYS },
+      )}
     >
       <Notice kind="error" message={error?.message} />
       <Button
@@ -85,7 +94,7 @@ function Offer({ role }: Props) {
   );
 }
 
-function Requested({ role, requestedAt }: Props & { requestedAt: string }) {
+function PendingDeletion({ role, requestedAt }: Props & { requestedAt: string }) {
   const [withdraw, { isLoading, error }] = useWithdrawDeletionMutation();
   const due = dueDateLabel(requestedAt, useNow());
 
@@ -96,7 +105,10 @@ function Requested({ role, requestedAt }: Props & { requestedAt: string }) {
     >
       <Notice
         kind="warning"
-        message={`The school will delete your data by ${due}. ${wording[role].meanwhile}`}
+        message={[
+          t('The school will delete your data by {date}.', { date: due }),
+          t(wording[role].meanwhile),
+        ].join(' ')}
       />
       <Notice kind="error" message={error?.message} />
       <Button

@@ -36,7 +36,7 @@ export function NotificationPreferences() {
         )
       }
     >
-      <Section title={t('Notifications')} hint={IN_APP}>
+      <Section title={t('Notifications')} hint={t(IN_APP)}>
         <Notice
           kind="warning"
           message={query.error && t('Your notification choices did not load.')}
@@ -60,13 +60,13 @@ function ChannelChoices({ saved }: { saved: Preferences }) {
       <Card>
         <Section
           title={t('Notifications')}
-          hint={usable.length > 0 ? `${IN_APP} Also send them by:` : IN_APP}
+          hint={usable.length > 0 ? [t(IN_APP), t('Also send them by:')].join(' ') : t(IN_APP)}
         >
           {usable.length > 0 && (
             <Choices
               multiple
               label={t('Also send notifications by')}
-              options={usable.map((value) => ({ value, label: labels[value] }))}
+              options={usable.map((value) => ({ value, label: t(labels[value]) }))}
               selected={usable.filter((channel) => shown[channel])}
               onPress={(channel) =>
                 save({ body: { push: shown.push, email: shown.email, [channel]: !shown[channel] } })

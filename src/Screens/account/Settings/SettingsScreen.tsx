@@ -43,28 +43,28 @@ export function SettingsScreen() {
           </Stack>
         </Row>
         {needsConfirming && (
-          <Entry
+          <SettingsLink
             icon={Mail}
             label={t('Confirm your email address')}
             onPress={() => navigate('ConfirmEmail')}
           />
         )}
         {user.role === 'therapist' && (
-          <Entry
+          <SettingsLink
             icon={UserRound}
             label={t('Your profile')}
             onPress={() => navigate('TherapistProfile')}
           />
         )}
-        <Entry icon={Pencil} label={t('Change name')} onPress={() => setRenaming(true)} />
+        <SettingsLink icon={Pencil} label={t('Change name')} onPress={() => setRenaming(true)} />
         {!needsConfirming && (
-          <Entry
+          <SettingsLink
             icon={Mail}
             label={t('Change email address')}
             onPress={() => navigate('ChangeEmail')}
           />
         )}
-        <Entry
+        <SettingsLink
           icon={KeyRound}
           label={t('Change password')}
           onPress={() => navigate('ChangePassword')}
@@ -73,13 +73,13 @@ export function SettingsScreen() {
       <NotificationPreferences />
       <Card>
         {user.role !== 'admin' && (
-          <Entry
+          <SettingsLink
             icon={CircleQuestionMark}
             label={t('Support')}
             onPress={() => navigate('Support')}
           />
         )}
-        <Entry icon={ShieldCheck} label={t('Privacy')} onPress={() => navigate('Privacy')} />
+        <SettingsLink icon={ShieldCheck} label={t('Privacy')} onPress={() => navigate('Privacy')} />
       </Card>
       <SignOutButton />
       <DataDeletion user={user} />
@@ -94,7 +94,15 @@ export function SettingsScreen() {
   );
 }
 
-function Entry({ icon, label, onPress }: { icon: LucideIcon; label: string; onPress: () => void }) {
+function SettingsLink({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}) {
   return (
     <LinkRow picture={<Tile icon={icon} tint="sand" size={40} />} onPress={onPress}>
       <Text variant="strong">{label}</Text>

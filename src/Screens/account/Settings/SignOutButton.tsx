@@ -1,7 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { Button } from '../../../components/ui/Button';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
-import { counted } from '../../../components/ui/counted';
 import { t } from '../../../locales/messages';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { signOut } from '../../../store/signIn';
@@ -17,7 +16,10 @@ export function SignOutButton() {
   const mayStopUploads = async (): Promise<boolean> =>
     !uploading ||
     confirm({
-      title: `You have ${counted(uploading, 'unfinished upload')}`,
+      title: t(
+        '{count, plural, one {You have # unfinished upload} other {You have # unfinished uploads}}',
+        { count: uploading },
+      ),
       message: t('Signing out stops them, and you will need to add those files again.'),
       yes: t('Stop uploads and sign out'),
       no: t('Stay signed in'),
@@ -27,7 +29,10 @@ export function SignOutButton() {
     const sure =
       !unsent ||
       (await confirm({
-        title: `You have ${counted(unsent, 'unsent draft')}`,
+        title: t(
+          '{count, plural, one {You have # unsent draft} other {You have # unsent drafts}}',
+          { count: unsent },
+        ),
         message: t('Signing out wipes this device, and drafts that are not sent will be lost.'),
         yes: t('Sign out anyway'),
         no: t('Stay signed in'),

@@ -37,8 +37,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   ours: {
-    borderBottomLeftRadius: leaf.borderRadius,
-    borderBottomRightRadius: leaf.borderBottomLeftRadius,
+    borderBottomStartRadius: leaf.borderRadius,
+    borderBottomEndRadius: leaf.borderBottomStartRadius,
     borderColor: colors.tints.plum.fill,
     backgroundColor: colors.tints.plum.fill,
   },

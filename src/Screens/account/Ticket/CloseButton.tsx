@@ -3,13 +3,13 @@ import { useOfflineReason } from '../../../components/offline/useOfflineReason';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Stack } from '../../../components/ui/Stack';
-import { t } from '../../../locales/messages';
+import { msg, t } from '../../../locales/messages';
 import { useCloseTicketMutation } from '../../../store/endpoints/tickets';
 import type { SupportTicket } from '../../../types/tickets';
 
 /** It asks nothing first, since a reply undoes it. */
 export function CloseButton({ ticket: { id, revision } }: { ticket: SupportTicket }) {
-  const offline = useOfflineReason('close it');
+  const offline = useOfflineReason(msg('You need a connection to close it'));
   const [close, { error, isLoading }] = useCloseTicketMutation();
   return (
     <Stack gap="sm">

@@ -18,7 +18,7 @@ export function Conversation({ ticket, now }: { ticket: SupportTicket; now: numb
   function authorOf({ authorId, authorName }: TicketMessage): string {
     if (authorId === readerId) return t('You');
     if (!authorName) return t('School staff');
-    return isStaff(authorId) ? `${authorName}, school staff` : authorName;
+    return isStaff(authorId) ? t('{name}, school staff', { name: authorName }) : authorName;
   }
 
   return (

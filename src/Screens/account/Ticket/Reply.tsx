@@ -35,7 +35,10 @@ function ReplyForm({ ticketId, title, onDiscard }: Props & { onDiscard: () => vo
   return (
     <Stack>
       <TextField control={form.control} name="body" label={t('Your reply')} multiline />
-      <Notice kind="error" message={draft?.refusal && `Not sent. ${draft.refusal}`} />
+      <Notice
+        kind="error"
+        message={draft?.refusal && t('Not sent. {reason}', { reason: draft.refusal })}
+      />
       <SubmitButton label={t('Send reply')} submission={submission} />
       <DraftStatus id={id} onDiscard={onDiscard} />
     </Stack>

@@ -8,26 +8,30 @@ import { Pending, shownData } from '../../../components/ui/Loaded';
 import { Page } from '../../../components/ui/Page';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import { msg } from '../../../locales/messages';
+import { msg, t, type Message } from '../../../locales/messages';
 import { canCancel } from '../../../rules/sessions';
+import { useTicketQuery } from '../../../store/endpoints/tickets';
 import { useNow, useUser } from '../../../store/hooks';
 import { replyDraftId } from '../../../store/offline/replyDraftId';
-import { useTicketQuery } from '../../../store/endpoints/tickets';
 import type { ScreenProps } from '../../../types/navigation';
 import type { SupportTicket, TicketStatus } from '../../../types/tickets';
 import { CloseButton } from './CloseButton';
 import { Conversation } from './Conversation';
 import { Reply } from './Reply';
 
-const meanings: Record<TicketStatus, string> = {
+const meanings: Record<TicketStatus, Message> = {
   open: msg('We will tell you when the school replies.'),
   answered: msg('Reply if you need more help.'),
   closed: msg('A reply opens it again.'),
 };
 
-function Story({ ticket, isStaff }: { ticket: SupportTicket; isStaff: boolean }) {
+function TicketThread({ ticket, isStaff }: { ticket: SupportTicket; isStaff: boolean }) {
   const now = useNow();
   const { subject, status, session, userName, userRole, userEmail } = ticket;
+  const sender = t(
+    '{role, select, parent {{name}, parent} therapist {{name}, therapist} other {{name}, admin}}',
+    { role: userRole, name: userName },
+  );
   return (
     <>
       <Stack gap="sm">
@@ -35,7 +39,7 @@ function Story({ ticket, isStaff }: { ticket: SupportTicket; isStaff: boolean })
         <Row wrap gap="sm">
           <TicketStatusTag status={status} />
           <Text variant="small" tone="muted" selectable>
-            {isStaff ? `${userName}, ${userRole} · ${userEmail}` : meanings[status]}
+            {isStaff ? [sender, userEmail].join(' · ') : t(meanings[status])}
           </Text>
         </Row>
       </Stack>
@@ -59,11 +63,11 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>) {
   const ticket = shownData(query);
   const draft = useStoredDraft(replyDraftId(id));
   // A draft stays within reach when its ticket cannot be loaded.
-  const title = ticket ? `Reply: ${ticket.subject}` : draft?.title;
+  const title = ticket ? t('Reply: {subject}', { subject: ticket.subject }) : draft?.title;
 
   return (
     <Page key={id}>
-      {ticket ? <Story ticket={ticket} isStaff={isStaff} /> : <Pending query={query} />}
+      {ticket ? <TicketThread ticket={ticket} isStaff={isStaff} /> : <Pending query={query} />}
       <Stack gap="sm">
         {title && <Reply ticketId={id} title={title} />}
         {ticket && ticket.status !== 'closed' && <CloseButton ticket={ticket} />}

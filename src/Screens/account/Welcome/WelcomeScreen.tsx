@@ -22,8 +22,8 @@ export function WelcomeScreen() {
     <Page>
       <Stack gap="xl" style={{ paddingTop, width: '100%', maxWidth: 420, alignSelf: 'center' }}>
         <Row gap="sm">
-          {Object.values(therapyLooks).map((look) => (
-            <Tile key={look.label} {...look} size={50} />
+          {Object.entries(therapyLooks).map(([type, { icon, tint }]) => (
+            <Tile key={type} icon={icon} tint={tint} size={50} />
           ))}
         </Row>
         <Stack gap="xs">

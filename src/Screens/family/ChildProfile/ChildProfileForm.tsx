@@ -19,14 +19,8 @@ import { isUnanswered } from '../../../rules/failures';
 import { useAddChildMutation, useEditChildMutation } from '../../../store/endpoints/children';
 import { useAsk, useNow } from '../../../store/hooks';
 import { childRoutes, MAX_ACTIVE_GOALS, type Child } from '../../../types/children';
-import {
-  childForm,
-  childShape,
-  COMMON_CONDITIONS,
-  isReworded,
-  newChild,
-  revisedChild,
-} from './childForm';
+import { commonConditions } from '../../../types/conditions';
+import { childForm, childShape, isReworded, newChild, revisedChild } from './childForm';
 import { DeleteProfile } from './DeleteProfile';
 
 const MAY_BE_ADDED = msg(
@@ -62,14 +56,15 @@ export function ChildProfileForm(props: { child?: Child }) {
     },
   });
   const { control, formState } = form;
-  const lost = formState.isDirty ? undefined : PHOTO_UNSAVED;
+  const lost = formState.isDirty ? undefined : t(PHOTO_UNSAVED);
   const leave = useLeaveGuard(
     formState.isDirty || photo.isDirty,
-    isUnanswered(addition.error) ? MAY_BE_ADDED : lost,
+    isUnanswered(addition.error) ? t(MAY_BE_ADDED) : lost,
   );
   const [name, goals] = useWatch({ control, name: ['name', 'goals'] });
 
-  const conditions = [...new Set([...COMMON_CONDITIONS, ...(child?.conditions ?? [])])];
+  const common = Object.values(commonConditions).map((condition) => t(condition));
+  const conditions = [...new Set([...common, ...(child?.conditions ?? [])])];
 
   return (
     <Page footer={<SubmitButton label={t('Save')} submission={submission} />}>
@@ -109,7 +104,9 @@ export function ChildProfileForm(props: { child?: Child }) {
         hint={t(
           'Optional. Therapists score each from 0 to 10. For example, "Ask for help with words".',
         )}
-        noun="goal"
+        lineLabel={(number) => t('Goal {number, number}', { number })}
+        removeLabel={(number) => t('Remove goal {number, number}', { number })}
+        addLabel={(count) => (count ? t('Add another goal') : t('Add a goal'))}
         max={MAX_ACTIVE_GOALS}
         long
         renderBelow={(index) =>

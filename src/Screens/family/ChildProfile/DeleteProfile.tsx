@@ -4,7 +4,7 @@ import { Button } from '../../../components/ui/Button';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { useToast } from '../../../components/ui/ToastProvider';
-import { t } from '../../../locales/messages';
+import { msg, t } from '../../../locales/messages';
 import { useDeleteChildMutation } from '../../../store/endpoints/children';
 import type { Child } from '../../../types/children';
 import { DELETION_DAYS } from '../../../types/deletion';
@@ -19,16 +19,22 @@ export function DeleteProfile({
   const confirm = useConfirm();
   const toast = useToast();
 
-  const offline = useOfflineReason('delete it');
+  const offline = useOfflineReason(msg('You need a connection to delete it'));
   const [remove, { error, isLoading }] = useDeleteChildMutation();
 
   async function askAndDelete(): Promise<void> {
     const sure = await confirm({
-      title: `Delete ${name}'s profile?`,
+      title: t("Delete {name}'s profile?", { name }),
       message: [
-        `${name} leaves your app at once. All coming sessions are cancelled, even those in the next 24 hours, and the therapists are told.`,
-        `If ${name} has never had a session, everything is erased now, for good.`,
-        `Otherwise the school erases the goals, scores, notes and files within ${DELETION_DAYS} days. Until it does, you can undo this under Children, and therapists keep only the notes that they wrote.`,
+        t(
+          '{name} leaves your app at once. All coming sessions are cancelled, even those in the next 24 hours, and the therapists are told.',
+          { name },
+        ),
+        t('If {name} has never had a session, everything is erased now, for good.', { name }),
+        t(
+          'Otherwise the school erases the goals, scores, notes and files within {days, plural, one {# day} other {# days}}. Until it does, you can undo this under Children, and therapists keep only the notes that they wrote.',
+          { days: DELETION_DAYS },
+        ),
       ].join('\n\n'),
       yes: t('Delete profile'),
       no: t('Keep it'),

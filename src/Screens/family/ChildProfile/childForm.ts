@@ -2,22 +2,13 @@ import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
 import { lineTitle } from '../../../components/ui/form/formSchemas';
 import { REWORDING_HINT, rewordings } from '../../../components/ui/form/RewordingField';
-import { msg, t } from '../../../locales/messages';
+import { hint, t } from '../../../locales/messages';
 import { checkBirthDate } from '../../../rules/birthDate';
 import { rewordsHistory } from '../../../rules/goals';
 import { memberParts, prosePart, textPart, valuesUnder } from '../../../rules/merge';
 import { childInput, goalTitle, type Child } from '../../../types/children';
 import { id } from '../../../types/fields';
 import type { Revised, Shape } from '../../../types/revisions';
-
-export const COMMON_CONDITIONS = [
-  msg('Autism'),
-  'ADHD',
-  msg('Down syndrome'),
-  msg('Cerebral palsy'),
-  msg('Global developmental delay'),
-  msg('Learning disability'),
-];
 
 const goalLine = z.object({
   id,
@@ -37,14 +28,14 @@ export const childForm = (child: Child | undefined, now: number) =>
   childInput.extend({
     dateOfBirth: childInput.shape.dateOfBirth.superRefine((date, context) => {
       const verdict = checkBirthDate(date, now);
-      if (!verdict.allowed && date !== child?.dateOfBirth) context.addIssue(verdict.reason);
+      if (!verdict.allowed && date !== child?.dateOfBirth) context.addIssue(t(verdict.reason));
     }),
     goals: z
       .array(
         goalLine
           .refine((line) => line.rewording || !isReworded(child, line), {
             path: ['rewording'],
-            error: REWORDING_HINT,
+            ...hint(REWORDING_HINT),
           })
           // Without its id, the old goal is retired and a new one begins.
           .transform((line) => ({
@@ -79,7 +70,7 @@ export const revisedChild = ({
   revision,
   standing: goals
     .filter(({ active, scored }) => active && scored)
-    .map(({ title }) => `“${title}” has scores.`)
+    .map(({ title }) => t('“{title}” has scores.', { title }))
     .join(' '),
   values: {
     name,
@@ -95,10 +86,10 @@ export const childShape: Shape<ChildValues> = {
     name: textPart(t("Child's name"), name),
     dateOfBirth: textPart(t('Date of birth'), dateOfBirth),
     notes: prosePart(t('Other conditions and notes'), notes),
-    ...memberParts('condition ', t('Conditions'), conditions),
+    ...memberParts('condition:', t('Conditions'), conditions),
     ...Object.fromEntries(
       goals.map((line) => [
-        `goal ${line.id}`,
+        `goal:${line.id}`,
         { label: t('Goals'), text: line.title.trim(), value: line },
       ]),
     ),
@@ -107,7 +98,7 @@ export const childShape: Shape<ChildValues> = {
     name: parts.name?.value as string,
     dateOfBirth: parts.dateOfBirth?.value as string,
     notes: parts.notes?.value as string,
-    conditions: valuesUnder(parts, 'condition '),
-    goals: valuesUnder(parts, 'goal '),
+    conditions: valuesUnder(parts, 'condition:'),
+    goals: valuesUnder(parts, 'goal:'),
   }),
 };

@@ -13,15 +13,9 @@ import { Select } from '../../../components/ui/form/Select';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { allItems, List } from '../../../components/ui/List';
 import { useNarrow } from '../../../components/ui/theme';
-import { msg, t } from '../../../locales/messages';
+import { t } from '../../../locales/messages';
 import { useFindTherapistsInfiniteQuery } from '../../../store/endpoints/therapists';
 import type { SupportArea, TherapistFilters, TherapyType } from '../../../types/therapists';
-
-const therapyFilter = {
-  label: msg('Type of therapy'),
-  options: [{ value: '' as const, label: msg('All therapies') }, ...therapyOptions],
-};
-const AREAS = [{ value: '' as const, label: msg('All support areas') }, ...supportAreaOptions];
 
 export function FindTherapistScreen() {
   const navigator = useNavigator();
@@ -29,6 +23,10 @@ export function FindTherapistScreen() {
   const { therapyType, supportArea } = filters;
   const filtered = Boolean(therapyType ?? supportArea);
   const narrow = useNarrow();
+  const therapyFilter = {
+    label: t('Type of therapy'),
+    options: [{ value: '' as const, label: t('All therapies') }, ...therapyOptions()],
+  };
   const chooseTherapy = (chosen: TherapyType | '') =>
     setFilters({ supportArea, therapyType: chosen || undefined });
 
@@ -54,7 +52,7 @@ export function FindTherapistScreen() {
           )}
           <Select<SupportArea | ''>
             label={t('Support area')}
-            options={AREAS}
+            options={[{ value: '', label: t('All support areas') }, ...supportAreaOptions()]}
             value={supportArea ?? ''}
             onChange={(chosen) => setFilters({ therapyType, supportArea: chosen || undefined })}
           />

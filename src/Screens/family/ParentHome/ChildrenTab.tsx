@@ -7,7 +7,6 @@ import { useFresh } from '../../../components/requests/useFresh';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { counted } from '../../../components/ui/counted';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { List } from '../../../components/ui/List';
@@ -33,7 +32,7 @@ export function ChildrenTab() {
             <FilesLink
               childId={child.id}
               label={t('Files')}
-              accessibilityLabel={`Files for ${child.name}`}
+              accessibilityLabel={t('Files for {child}', { child: child.name })}
             />
           }
         >
@@ -43,8 +42,12 @@ export function ChildrenTab() {
           >
             <Text variant="heading">{child.name}</Text>
             <Text tone="muted">
-              {ageLabel(child.dateOfBirth, now)} ·{' '}
-              {counted(child.goals.filter((goal) => goal.active).length, 'goal')}
+              {[
+                ageLabel(child.dateOfBirth, now),
+                t('{count, plural, one {# goal} other {# goals}}', {
+                  count: child.goals.filter((goal) => goal.active).length,
+                }),
+              ].join(' · ')}
             </Text>
           </LinkRow>
           <UploadSummary childId={child.id} />

@@ -6,7 +6,7 @@ import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/ToastProvider';
-import { t } from '../../../locales/messages';
+import { msg, t } from '../../../locales/messages';
 import {
   useMyChildDeletionsQuery,
   useUndoChildDeletionMutation,
@@ -14,15 +14,19 @@ import {
 import { useNow } from '../../../store/hooks';
 import type { ChildDeletion } from '../../../types/deletion';
 
-function Deleted({ deletion: { id, name, deletionRequestedAt } }: { deletion: ChildDeletion }) {
+function DeletedChildCard({
+  deletion: { id, name, deletionRequestedAt },
+}: {
+  deletion: ChildDeletion;
+}) {
   const now = useNow();
   const toast = useToast();
-  const offline = useOfflineReason('undo it');
+  const offline = useOfflineReason(msg('You need a connection to undo it'));
   const [undo, { error, isLoading }] = useUndoChildDeletionMutation();
 
   async function bringBack(): Promise<void> {
     if (!(await undo({ params: { id } })).error)
-      toast(`${name}'s profile is back. Cancelled sessions stay cancelled.`);
+      toast(t("{name}'s profile is back. Cancelled sessions stay cancelled.", { name }));
   }
 
   return (
@@ -31,7 +35,7 @@ function Deleted({ deletion: { id, name, deletionRequestedAt } }: { deletion: Ch
         <Button
           kind="secondary"
           label={t('Undo deletion')}
-          accessibilityLabel={`Undo deletion of ${name}`}
+          accessibilityLabel={t('Undo deletion of {name}', { name })}
           busy={isLoading}
           disabledReason={offline}
           onPress={bringBack}
@@ -39,8 +43,10 @@ function Deleted({ deletion: { id, name, deletionRequestedAt } }: { deletion: Ch
       }
     >
       <Text tone="muted">
-        The school will erase {name}'s record by {dueDateLabel(deletionRequestedAt, now)}. You can
-        undo this until it does.
+        {t("The school will erase {name}'s record by {date}. You can undo this until it does.", {
+          name,
+          date: dueDateLabel(deletionRequestedAt, now),
+        })}
       </Text>
       <Notice kind="error" message={error?.message} />
     </Card>
@@ -50,5 +56,5 @@ function Deleted({ deletion: { id, name, deletionRequestedAt } }: { deletion: Ch
 /** The children whose deletion still waits for the school. */
 export function DeletedChildren() {
   const deletions = useFresh(useMyChildDeletionsQuery()).currentData?.items ?? [];
-  return deletions.map((deletion) => <Deleted key={deletion.id} deletion={deletion} />);
+  return deletions.map((deletion) => <DeletedChildCard key={deletion.id} deletion={deletion} />);
 }

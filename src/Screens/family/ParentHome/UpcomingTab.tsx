@@ -9,25 +9,51 @@ import { childAndTherapistKey } from '../../../components/sessions/childAndThera
 import { JoinButton } from '../../../components/sessions/JoinButton';
 import { PastSessionsLink } from '../../../components/sessions/PastSessionsLink';
 import { SessionCard } from '../../../components/sessions/SessionCard';
+import { therapyLooks, therapyWith } from '../../../components/therapists/therapies';
 import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { allItems, List } from '../../../components/ui/List';
+import { Row, Stack } from '../../../components/ui/Stack';
+import { Text } from '../../../components/ui/Text';
 import { useNarrow } from '../../../components/ui/theme';
+import { Tile } from '../../../components/ui/Tile';
 import { localDate } from '../../../components/ui/times';
-import { t } from '../../../locales/messages';
+import { msg, t } from '../../../locales/messages';
 import { canJoin, isOver, isSettled } from '../../../rules/sessions';
-import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../../store/endpoints/bookings';
+import { DAY } from '../../../rules/time';
+import {
+  CURRENT_SESSIONS,
+  PAST_SESSIONS,
+  useBookingsInfiniteQuery,
+} from '../../../store/endpoints/bookings';
 import { useChildrenQuery } from '../../../store/endpoints/children';
 import { useNow, useUser } from '../../../store/hooks';
 import type { Booking } from '../../../types/bookings';
-import { BookAgainList } from './BookAgainList';
-import { useUnbooked } from './useUnbooked';
+
+/** Long enough to bridge an illness or a holiday. */
+const REMEMBERED_FOR = 35 * DAY;
+
+/** The latest session of each child and therapist who met lately and are not in `upcoming`. */
+function useUnbooked(upcoming: Booking[], now: number): Booking[] {
+  const past = useBookingsInfiniteQuery(PAST_SESSIONS).currentData;
+  const seen = new Set(upcoming.map(childAndTherapistKey));
+  const unbooked: Booking[] = [];
+  for (const session of past ? allItems(past) : []) {
+    const recent = now - Date.parse(session.startAt) < REMEMBERED_FOR;
+    const held = session.status !== 'cancelled' && session.childId && session.therapistId;
+    if (!recent || !held || seen.has(childAndTherapistKey(session))) continue;
+    seen.add(childAndTherapistKey(session));
+    unbooked.push(session);
+  }
+  return unbooked;
+}
 
 export function UpcomingTab() {
   const navigator = useNavigator();
   const now = useNow();
   const narrow = useNarrow();
-  const offline = useOfflineReason('book');
+  const offline = useOfflineReason(msg('You need a connection to book'));
   const user = useUser();
   const bookings = useFresh(useBookingsInfiniteQuery(CURRENT_SESSIONS));
 
@@ -83,6 +109,25 @@ export function UpcomingTab() {
   );
 }
 
+function BookAgainList({ sessions }: { sessions: Booking[] }) {
+  const narrow = useNarrow();
+  return sessions.map((session) => (
+    <Card key={session.id} actions={<BookAgainButton booking={session} />}>
+      <Row>
+        {!narrow && <Tile {...therapyLooks[session.therapyType]} />}
+        <Stack grow style={{ gap: 2 }}>
+          <Text variant="strong">
+            {t('Nothing booked for {child}', { child: session.childName ?? t('Deleted profile') })}
+          </Text>
+          <Text variant="small" tone="muted">
+            {therapyWith(session.therapyType, session.therapistName)}
+          </Text>
+        </Stack>
+      </Row>
+    </Card>
+  ));
+}
+
 function NoSessions() {
   const navigator = useNavigator();
   const isNew = useChildrenQuery().currentData?.items.length === 0;
@@ -90,7 +135,13 @@ function NoSessions() {
     <EmptyState
       icon={CalendarHeart}
       title={t('No sessions yet')}
-      message={`${isNew ? 'First tell us about your child. Then choose' : 'Choose'} a therapist and a time that suits you. You join by video, from home.`}
+      message={
+        isNew
+          ? t(
+              'First tell us about your child. Then choose a therapist and a time that suits you. You join by video, from home.',
+            )
+          : t('Choose a therapist and a time that suits you. You join by video, from home.')
+      }
     >
       {isNew && (
         <Button

@@ -13,6 +13,7 @@ import { Card } from '../../../components/ui/Card';
 import { Choices } from '../../../components/ui/form/Choices';
 import { Field } from '../../../components/ui/form/Field';
 import { Select } from '../../../components/ui/form/Select';
+import { allItems } from '../../../components/ui/List';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
@@ -24,15 +25,28 @@ import { deviceZone, otherZoneLabel, whenLabel, zoneLabel } from '../../../compo
 import { msg, t } from '../../../locales/messages';
 import { isShortNotice } from '../../../rules/sessions';
 import { useMeQuery } from '../../../store/endpoints/accounts';
-import { useNow } from '../../../store/hooks';
+import { CURRENT_SESSIONS, useBookingsInfiniteQuery } from '../../../store/endpoints/bookings';
 import { useSlotsQuery } from '../../../store/endpoints/therapists';
+import { useNow } from '../../../store/hooks';
+import type { Slot } from '../../../types/availability';
 import { BOOKING_SUSPENDED, type Booking } from '../../../types/bookings';
 import type { Child } from '../../../types/children';
 import type { TherapistProfile, TherapyType } from '../../../types/therapists';
 import { useBook } from './useBook';
-import { useUsualTime } from './useUsualTime';
+import { usualTime, type UsualTime } from './usualTime';
 
-const NOBODY = { value: '', label: msg('Choose a child') };
+/** Worked out once, so that a refresh never changes the time under the parent's thumb. */
+function useUsualTime(
+  last: Booking | undefined,
+  freshSlots: Slot[] | undefined,
+): UsualTime | undefined {
+  const [usual, setUsual] = useState<UsualTime>();
+  const coming = useBookingsInfiniteQuery(CURRENT_SESSIONS).currentData;
+  if (!usual && last && freshSlots && coming) {
+    setUsual(usualTime(last, freshSlots, allItems(coming)));
+  }
+  return usual;
+}
 
 interface Props {
   therapist: TherapistProfile;
@@ -47,7 +61,7 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
   const navigator = useNavigator();
   const short = useShort();
   const now = useNow();
-  const offline = useOfflineReason('book');
+  const offline = useOfflineReason(msg('You need a connection to book'));
   const isSuspended = Boolean(useMeQuery().data?.suspendedAt);
   const [childId, setChildId] = useState(last?.childId);
   const [chosenTherapy, setChosenTherapy] = useState(wantedTherapy);
@@ -84,15 +98,17 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
       )}
       {startAt && child && (
         <Text variant="small" tone="muted">
-          {displayName} will see {child.name}'s profile, goals and notes until 90 days after your
-          last session.
+          {t(
+            "{therapist} will see {child}'s profile, goals and notes until 90 days after your last session.",
+            { therapist: displayName, child: child.name },
+          )}
         </Text>
       )}
       <Button
-        label={startAt ? `Confirm ${whenLabel(startAt, now)}` : t('Confirm')}
+        label={startAt ? t('Confirm {when}', { when: whenLabel(startAt, now) }) : t('Confirm')}
         busy={chosen.busy}
         disabledReason={
-          isSuspended ? BOOKING_SUSPENDED : chosen.busy ? undefined : (offline ?? missing)
+          isSuspended ? t(BOOKING_SUSPENDED) : chosen.busy ? undefined : (offline ?? missing)
         }
         onPress={() =>
           child &&
@@ -129,8 +145,11 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
         <Field label={t('Who is it for?')}>
           <Select
             label={t('Who is it for?')}
-            options={[NOBODY, ...family.map(({ id, name }) => ({ value: id, label: name }))]}
-            value={child?.id ?? NOBODY.value}
+            options={[
+              { value: '', label: t('Choose a child') },
+              ...family.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={child?.id ?? ''}
             onChange={setChildId}
           />
         </Field>
@@ -139,7 +158,7 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
         <Field label={t('Which therapy?')}>
           <Choices
             label={t('Which therapy?')}
-            options={therapyOptions.filter(({ value }) => therapyTypes.includes(value))}
+            options={therapyOptions().filter(({ value }) => therapyTypes.includes(value))}
             selected={therapyType ? [therapyType] : []}
             onPress={setChosenTherapy}
           />
@@ -147,7 +166,12 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
       )}
       <Section
         title={t('Choose a time')}
-        hint={`${therapist.sessionMinutes} minutes, by video.${zonesDiffer ? ` Shown in ${zoneLabel(deviceZone())}.` : ''}`}
+        hint={[
+          t('{minutes, plural, one {# minute, by video.} other {# minutes, by video.}}', {
+            minutes: therapist.sessionMinutes,
+          }),
+          ...(zonesDiffer ? [t('Shown in {zone}.', { zone: zoneLabel(deviceZone()) })] : []),
+        ].join(' ')}
       >
         <Loaded query={slots}>
           {({ items }) => <SlotPicker slots={items} now={now} value={startAt} onChange={choose} />}

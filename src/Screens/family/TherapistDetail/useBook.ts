@@ -8,11 +8,11 @@ import { useChosenSlot } from '../../../components/sessions/useChosenSlot';
 import { absentAsUndefined } from '../../../components/requests/useFindOut';
 import { useNavigator } from '../../../components/navigation/useNavigator';
 
-export type Choice = Omit<RouteInput<typeof bookingRoutes.book>['body'], 'id'>;
+type BookingChoice = Omit<RouteInput<typeof bookingRoutes.book>['body'], 'id'>;
 
 export function useBook({
   confirm,
-}: ReturnType<typeof useChosenSlot>): (choice: Choice) => Promise<void> {
+}: ReturnType<typeof useChosenSlot>): (choice: BookingChoice) => Promise<void> {
   const navigator = useNavigator();
   const ask = useAsk();
   const [send] = useBookMutation();

@@ -1,12 +1,28 @@
-import { dateParts, localDate, timeLabel } from '../../../components/ui/times';
+import { childAndTherapistKey } from '../../../components/sessions/childAndTherapistKey';
+import {
+  clockLabel,
+  deviceZone,
+  localDate,
+  weekdayName,
+  weekdayOf,
+} from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import { DAY } from '../../../rules/time';
 import type { Slot } from '../../../types/availability';
 import type { Booking } from '../../../types/bookings';
-import { childAndTherapistKey } from '../../../components/sessions/childAndTherapistKey';
 
 const WEEK = 7 * DAY;
 
-const weekdayOf = (instant: string): string => dateParts(localDate(instant)).weekday;
+function minuteOfDay(instant: string): number {
+  const options = {
+    timeZone: deviceZone(),
+    hourCycle: 'h23',
+    hour: '2-digit',
+    minute: '2-digit',
+  } as const;
+  const [hour, minute] = new Date(instant).toLocaleTimeString('en-GB', options).split(':');
+  return Number(hour) * 60 + Number(minute);
+}
 
 export interface UsualTime {
   startAt?: string;
@@ -20,9 +36,11 @@ export interface UsualTime {
  * It goes by this device's clock face, so 4 pm stays 4 pm across a clock change.
  */
 export function usualTime(last: Booking, slots: Slot[], coming: Booking[]): UsualTime {
-  const weekday = weekdayOf(last.startAt);
   const lastDay = localDate(last.startAt);
-  const time = timeLabel(last.startAt);
+  const minute = minuteOfDay(last.startAt);
+  const repeats = (day: string) => day > lastDay && weekdayOf(day) === weekdayOf(lastDay);
+  const weekday = weekdayName(weekdayOf(lastDay));
+  const time = clockLabel(minute);
   const bookedDays = coming
     .filter(
       (other) =>
@@ -31,21 +49,25 @@ export function usualTime(last: Booking, slots: Slot[], coming: Booking[]): Usua
     .map(({ startAt }) => localDate(startAt));
   const open = slots
     .map(({ startAt }) => startAt)
-    .filter((start) => weekdayOf(start) === weekday && localDate(start) > lastDay)
-    .filter((start) => !bookedDays.includes(localDate(start)));
+    .filter((start) => repeats(localDate(start)) && !bookedDays.includes(localDate(start)));
 
   const [first] = open;
   if (!first) {
-    const repeated = bookedDays.some((day) => day > lastDay && dateParts(day).weekday === weekday);
-    const cause = repeated ? `A later ${weekday} is already booked` : `No other ${weekday} is open`;
-    const message = `${cause}. Choose another day, or come back later: times open 14 days ahead.`;
-    return { message, exact: false };
+    const cause = bookedDays.some(repeats)
+      ? t('A later {weekday} is already booked.', { weekday })
+      : t('No other {weekday} is open.', { weekday });
+    const advice = t('Choose another day, or come back later: times open 14 days ahead.');
+    return { message: [cause, advice].join(' '), exact: false };
   }
 
   const thatDay = open.filter((start) => localDate(start) === localDate(first));
-  const same = thatDay.find((start) => timeLabel(start) === time);
+  const same = thatDay.find((start) => minuteOfDay(start) === minute);
   if (same)
-    return { startAt: same, message: `Your usual ${weekday} at ${time} is chosen.`, exact: true };
+    return {
+      startAt: same,
+      message: t('Your usual {weekday} at {time} is chosen.', { weekday, time }),
+      exact: true,
+    };
 
   const distance = (start: string) => {
     const since = Date.parse(start) - Date.parse(last.startAt);
@@ -53,7 +75,10 @@ export function usualTime(last: Booking, slots: Slot[], coming: Booking[]): Usua
   };
   return {
     startAt: thatDay.sort((a, b) => distance(a) - distance(b))[0],
-    message: `Your usual ${time} is not open that ${weekday}, so the nearest time is chosen.`,
+    message: t('Your usual {time} is not open that {weekday}, so the nearest time is chosen.', {
+      time,
+      weekday,
+    }),
     exact: false,
   };
 }

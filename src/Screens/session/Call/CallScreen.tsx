@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import { CallMessage } from './CallMessage';
 import { HandOff } from './HandOff';
 import { JoinAndHoldCall } from './JoinAndHoldCall';
-import { CANNOT_JOIN, JOINING } from './wording';
+import { CANNOT_JOIN, joiningStatus } from './wording';
 
 export function CallScreen({ route }: ScreenProps<'Call'>) {
   const { id } = route.params;
@@ -46,9 +46,9 @@ export function CallScreen({ route }: ScreenProps<'Call'>) {
       </HandOff>
     );
   }
-  if (!school.error) return <CallMessage {...JOINING}>{back}</CallMessage>;
+  if (!school.error) return <CallMessage {...joiningStatus()}>{back}</CallMessage>;
   return (
-    <CallMessage title={CANNOT_JOIN} detail={school.error.message ?? ''}>
+    <CallMessage title={t(CANNOT_JOIN)} detail={school.error.message ?? ''}>
       <Button label={t('Try again')} busy={school.isFetching} onPress={school.refetch} />
       {back}
     </CallMessage>

@@ -36,7 +36,7 @@ export function CallTiles({ state, peerName, Picture, action }: Props) {
     <View style={[styles.stage, !status && styles.behindVideo]}>
       <View
         role="img"
-        aria-label={`${peerName}'s video`}
+        aria-label={t("{name}'s video", { name: peerName })}
         aria-hidden={Boolean(status)}
         style={styles.fill}
       >
@@ -63,7 +63,7 @@ export function CallTiles({ state, peerName, Picture, action }: Props) {
         </KeyboardAwareScroll>
       )}
       {state.phase === 'connected' && state.peer?.microphone === false && (
-        <Caption muted label={`${peerName} is muted`} />
+        <Caption muted label={t('{name} is muted', { name: peerName })} />
       )}
       <View
         role="img"
@@ -110,7 +110,7 @@ const useStyles = makeStyles((colors) => ({
   self: {
     position: 'absolute',
     top: space.sm,
-    right: space.sm,
+    end: space.sm,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
@@ -121,7 +121,7 @@ const useStyles = makeStyles((colors) => ({
   },
   caption: {
     position: 'absolute',
-    left: space.sm,
+    start: space.sm,
     bottom: space.sm,
     maxWidth: '90%',
     paddingHorizontal: space.sm,

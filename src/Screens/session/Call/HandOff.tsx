@@ -36,7 +36,7 @@ export function HandOff({ bookingId, openInBrowser, children }: Props) {
 
   return (
     <CallMessage
-      title={problem ? CANNOT_JOIN : t('Your call opens in the browser')}
+      title={problem ? t(CANNOT_JOIN) : t('Your call opens in the browser')}
       detail={
         problem ??
         t('Allow the camera and microphone when it asks. Come back here when the call is over.')

@@ -7,7 +7,7 @@ import type { CallAccess, CallEnding, Sending } from '../../../types/calls';
 import type { ApiFailure } from '../../../types/errors';
 import { CallMessage } from './CallMessage';
 import { LiveCall } from './LiveCall';
-import { CANNOT_JOIN, endings, JOINING } from './wording';
+import { CANNOT_JOIN, endingStatus, joiningStatus } from './wording';
 
 interface Props {
   /** Must keep its identity: a new function joins anew. */
@@ -53,17 +53,17 @@ export function JoinAndHoldCall({ join, onHangUp, exit }: Props) {
 
   switch (step.name) {
     case 'joining':
-      return <CallMessage {...JOINING}>{exit}</CallMessage>;
+      return <CallMessage {...joiningStatus()}>{exit}</CallMessage>;
     case 'refused':
       return (
-        <CallMessage title={CANNOT_JOIN} detail={step.failure.message}>
+        <CallMessage title={t(CANNOT_JOIN)} detail={step.failure.message}>
           <Button label={t('Try again')} onPress={joinAgain} />
           {exit}
         </CallMessage>
       );
     case 'ended':
       return (
-        <CallMessage {...endings[step.ending]}>
+        <CallMessage {...endingStatus(step.ending)}>
           {canJoinAgain(step.ending) && <Button label={t('Join again')} onPress={joinAgain} />}
           {exit}
         </CallMessage>

@@ -1,7 +1,9 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useEffect } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../../components/ui/Button';
+import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { useCrowdedScale } from '../../../components/ui/Pinned';
 import { Row, Stack } from '../../../components/ui/Stack';
@@ -13,8 +15,28 @@ import type { CallAccess, CallEnding, Device, Sending } from '../../../types/cal
 import { CallControls } from './CallControls';
 import { CallTiles } from './CallTiles';
 import { useCall } from './useCall';
-import { useHangUp } from './useHangUp';
 import { deviceProblems } from './wording';
+
+/** A child may be holding the phone, so both Back and the returned function ask first. */
+function useHangUp(leave: () => void): () => Promise<void> {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const ask = () =>
+    confirm({
+      title: t('Leave the call?'),
+      message: t('You can join again until 15 minutes after the session.'),
+      yes: t('Leave the call'),
+      no: t('Stay'),
+    });
+
+  usePreventRemove(true, async ({ data }) => {
+    if (await ask()) navigation.dispatch(data.action);
+  });
+
+  return async () => {
+    if (await ask()) leave();
+  };
+}
 
 interface Props {
   access: CallAccess;
@@ -51,7 +73,7 @@ export function LiveCall({ access, sendingAtStart, onSetDevice, onRetry, onEnd }
           </Text>
           {access.childName ? (
             <Text variant="small" tone="muted" maxFontSizeMultiplier={mostScale} numberOfLines={1}>
-              Session for {access.childName}
+              {t('Session for {child}', { child: access.childName })}
             </Text>
           ) : null}
         </Row>

@@ -1,66 +1,80 @@
-import { msg, t } from '../../../locales/messages';
+import { msg, t, type Message } from '../../../locales/messages';
 import { permissions } from '../../../services/permissions';
-import type { CallEnding, CallState, DeviceProblem } from '../../../types/calls';
+import type { CallEnding, CallState, Device, DeviceProblem } from '../../../types/calls';
 
-export interface Message {
+interface Status {
   title: string;
   detail?: string;
 }
 
 export const CANNOT_JOIN = msg('Could not join the call');
 
-export const JOINING = { title: msg('Joining…'), detail: msg('This takes a moment.') };
+export const joiningStatus = (): Required<Status> => ({
+  title: t('Joining…'),
+  detail: t('This takes a moment.'),
+});
 
-export const endings: Record<CallEnding, Required<Message>> = {
-  left: {
-    title: msg('You left the call'),
-    detail: msg('You can close this page and go back to the app.'),
-  },
-  replaced: {
-    title: msg('The call moved to another device'),
-    detail: msg('You joined this session from another device or tab, so it has stopped here.'),
-  },
-  over: {
-    title: msg('This session has ended'),
-    detail: msg('A call closes 15 minutes after its session.'),
-  },
-  cancelled: { title: msg('This session was cancelled'), detail: msg('Its call has closed.') },
-  refused: {
-    title: msg('You can no longer join this call'),
-    detail: msg(
-      'Your sign-in or your access to this session has ended. Check the session in the app.',
-    ),
-  },
-  lost: {
-    title: msg('The connection was lost'),
-    detail: msg('The call could not reconnect. Check your internet connection, then join again.'),
-  },
-  providerFailed: {
-    title: msg('The video service did not connect'),
-    detail: msg(
-      'Check your internet connection, then join again. Tell the school if it keeps happening.',
-    ),
-  },
-  insecure: {
-    title: msg('Calls need a secure address'),
-    detail: msg(
-      'Browsers allow the camera and microphone only at addresses that start with https. Ask the school for its secure address.',
-    ),
-  },
-  unsupported: {
-    title: msg('This browser cannot make video calls'),
-    detail: msg('Open the session in a current version of Chrome, Edge, Firefox or Safari.'),
-  },
-};
+export function endingStatus(ending: CallEnding): Required<Status> {
+  switch (ending) {
+    case 'left':
+      return {
+        title: t('You left the call'),
+        detail: t('You can close this page and go back to the app.'),
+      };
+    case 'replaced':
+      return {
+        title: t('The call moved to another device'),
+        detail: t('You joined this session from another device or tab, so it has stopped here.'),
+      };
+    case 'over':
+      return {
+        title: t('This session has ended'),
+        detail: t('A call closes 15 minutes after its session.'),
+      };
+    case 'cancelled':
+      return { title: t('This session was cancelled'), detail: t('Its call has closed.') };
+    case 'refused':
+      return {
+        title: t('You can no longer join this call'),
+        detail: t(
+          'Your sign-in or your access to this session has ended. Check the session in the app.',
+        ),
+      };
+    case 'lost':
+      return {
+        title: t('The connection was lost'),
+        detail: t('The call could not reconnect. Check your internet connection, then join again.'),
+      };
+    case 'providerFailed':
+      return {
+        title: t('The video service did not connect'),
+        detail: t(
+          'Check your internet connection, then join again. Tell the school if it keeps happening.',
+        ),
+      };
+    case 'insecure':
+      return {
+        title: t('Calls need a secure address'),
+        detail: t(
+          'Browsers allow the camera and microphone only at addresses that start with https. Ask the school for its secure address.',
+        ),
+      };
+    case 'unsupported':
+      return {
+        title: t('This browser cannot make video calls'),
+        detail: t('Open the session in a current version of Chrome, Edge, Firefox or Safari.'),
+      };
+  }
+}
 
-const RECONNECTING: Message = {
-  title: msg('Reconnecting…'),
-  detail: msg('A connection dropped. Please stay here: we keep trying for 5 minutes.'),
-};
+const reconnecting = (): Status => ({
+  title: t('Reconnecting…'),
+  detail: t('A connection dropped. Please stay here: we keep trying for 5 minutes.'),
+});
 
 /** What stands in place of the other person's picture, or null while it shows. */
-export function peerStatus(state: CallState, name: string): Message | null {
-  if (!state.serverReachable && state.phase !== 'connected') return RECONNECTING;
+export function peerStatus(state: CallState, name: string): Status | null {
+  if (!state.serverReachable && state.phase !== 'connected') return reconnecting();
   switch (state.phase) {
     case 'starting':
       return {
@@ -69,23 +83,23 @@ export function peerStatus(state: CallState, name: string): Message | null {
       };
     case 'unheard':
       return {
-        title: `${name} will not hear you`,
+        title: t('{name} will not hear you', { name }),
         detail: t('You can still join, and see and hear them.'),
       };
     case 'waiting':
       return {
-        title: `Waiting for ${name}…`,
+        title: t('Waiting for {name}…', { name }),
         detail: state.hasMetPeer
           ? t('They have left the call. It carries on if they come back.')
           : t('The call starts by itself when they join.'),
       };
     case 'connecting':
-      return { title: `Connecting to ${name}…` };
+      return { title: t('Connecting to {name}…', { name }) };
     case 'reconnecting':
-      return RECONNECTING;
+      return reconnecting();
     case 'unreachable':
       return {
-        title: `Cannot connect to ${name}`,
+        title: t('Cannot connect to {name}', { name }),
         detail: t(
           'A network is down or blocks video calls. Try other Wi-Fi or mobile data, and tell the school if it keeps happening.',
         ),
@@ -97,23 +111,46 @@ export function peerStatus(state: CallState, name: string): Message | null {
   }
 }
 
-const causes: Record<DeviceProblem, (devices: string) => string> = {
+type Devices = Device | 'both';
+
+const effects: Record<Devices, Message> = {
+  camera: msg('You cannot be seen.'),
+  microphone: msg('You cannot be heard.'),
+  both: msg('You cannot be seen or heard.'),
+};
+
+const causes: Record<DeviceProblem, (devices: Devices) => string> = {
   denied: (devices) =>
     permissions.openSettings
-      ? `This app is not allowed to use the ${devices}. Allow it in Settings, then use the buttons below.`
-      : `Your browser is blocking the ${devices}. Allow access in this site's settings, beside the address bar, then use the buttons below.`,
-  missing: (devices) => `We found no ${devices}.`,
+      ? t(
+          '{devices, select, camera {This app is not allowed to use the camera.} microphone {This app is not allowed to use the microphone.} other {This app is not allowed to use the camera and microphone.}} Allow it in Settings, then use the buttons below.',
+          { devices },
+        )
+      : t(
+          "{devices, select, camera {Your browser is blocking the camera.} microphone {Your browser is blocking the microphone.} other {Your browser is blocking the camera and microphone.}} Allow access in this site's settings, beside the address bar, then use the buttons below.",
+          { devices },
+        ),
+  missing: (devices) =>
+    t(
+      '{devices, select, camera {We found no camera.} microphone {We found no microphone.} other {We found no camera and microphone.}}',
+      { devices },
+    ),
   unavailable: (devices) =>
-    `We could not start the ${devices}. Close other apps that make calls, then use the buttons below.`,
+    t(
+      '{devices, select, camera {We could not start the camera.} microphone {We could not start the microphone.} other {We could not start the camera and microphone.}} Close other apps that make calls, then use the buttons below.',
+      { devices },
+    ),
 };
 
 /** Why the other person cannot see or hear this one, unless that is by choice. */
 export function deviceProblems(state: CallState): string | undefined {
   const sentences = Object.entries(causes).flatMap(([problem, cause]) => {
-    const devices = (['camera', 'microphone'] as const).filter((name) => state[name] === problem);
-    if (devices.length === 0) return [];
-    const senses = devices.map((name) => (name === 'camera' ? 'seen' : 'heard')).join(' or ');
-    return `You cannot be ${senses}. ${cause(devices.join(' and '))}`;
+    const [first, second] = (['camera', 'microphone'] as const).filter(
+      (name) => state[name] === problem,
+    );
+    if (!first) return [];
+    const devices = second ? 'both' : first;
+    return [t(effects[devices]), cause(devices)];
   });
   return sentences.join(' ') || undefined;
 }

@@ -15,10 +15,10 @@ import { useDownload } from './useDownload';
 /** The details are asked for again while it is open, so a file that is unshared closes. */
 export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>) {
   const query = useFresh(useFileQuery({ params: route.params }));
-  return <Loaded query={query}>{(file) => <Fetched key={file.id} file={file} />}</Loaded>;
+  return <Loaded query={query}>{(file) => <FileDownload key={file.id} file={file} />}</Loaded>;
 }
 
-function Fetched({ file }: { file: FileItem }) {
+function FileDownload({ file }: { file: FileItem }) {
   const name = downloadName(file);
   const { uri, error, receivedBytes, retry } = useDownload(file.url, name);
   if (error) return <Pending query={{ error, isFetching: false, refetch: retry }} />;
@@ -26,7 +26,10 @@ function Fetched({ file }: { file: FileItem }) {
 
   const { icon, tint } = fileLooks[file.kind];
   const percent = percentOf(receivedBytes, file.sizeBytes);
-  const message = `Opening, ${percent}% of ${sizeLabel(file.sizeBytes)}`;
+  const message = t('Opening, {done, number, percent} of {size}', {
+    done: percent / 100,
+    size: sizeLabel(file.sizeBytes),
+  });
   return (
     <Page>
       <EmptyState icon={icon} tint={tint} title={file.name} message={message} />

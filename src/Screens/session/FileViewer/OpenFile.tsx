@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import { useCallback, useState, type ComponentType } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { fileLooks } from '../../../components/files/fileWording';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -15,7 +15,21 @@ import { shelf } from '../../../services/files/shelf';
 import { VideoViewer } from '../../../services/files/VideoViewer';
 import type { LocalFile, ViewerProps } from '../../../types/deviceFiles';
 import type { FileItem } from '../../../types/files';
-import { PhotoViewer } from './PhotoViewer';
+
+function PhotoViewer({ file, onFail }: ViewerProps) {
+  return (
+    <Image
+      accessible
+      accessibilityLabel={file.name}
+      source={{ uri: file.uri }}
+      resizeMode="contain"
+      // Android would otherwise decode every pixel of a large photo.
+      resizeMethod="resize"
+      onError={onFail}
+      style={{ flex: 1 }}
+    />
+  );
+}
 
 function viewerFor({ kind, mime }: FileItem): ComponentType<ViewerProps> | undefined {
   if (kind === 'photo') return PhotoViewer;
@@ -38,10 +52,10 @@ export function OpenFile({ file, copy }: { file: FileItem; copy: Required<LocalF
       <Button
         kind={Viewer ? 'secondary' : 'primary'}
         icon={Download}
-        label={shelf.handOverLabel}
+        label={t(shelf.handOverLabel)}
         onPress={() => {
           setProblem(undefined);
-          shelf.handOver(copy).catch(() => setProblem(NO_APP));
+          shelf.handOver(copy).catch(() => setProblem(t(NO_APP)));
         }}
       />
     </>
@@ -49,11 +63,11 @@ export function OpenFile({ file, copy }: { file: FileItem; copy: Required<LocalF
 
   if (!Viewer) {
     const { icon, tint } = fileLooks[file.kind];
-    const cannot =
-      file.kind === 'video' ? t('This video cannot play') : t('This file cannot be shown');
-    const message = failed
-      ? `${cannot} here. Another app may open it.`
-      : t('Word files open in another app.');
+    const failure =
+      file.kind === 'video'
+        ? t('This video cannot play here. Another app may open it.')
+        : t('This file cannot be shown here. Another app may open it.');
+    const message = failed ? failure : t('Word files open in another app.');
     return (
       <Page footer={actions}>
         <EmptyState icon={icon} tint={tint} title={file.name} message={message} />

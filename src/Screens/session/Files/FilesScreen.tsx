@@ -12,24 +12,12 @@ import { allItems, List } from '../../../components/ui/List';
 import { shownData } from '../../../components/ui/Loaded';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import { msg } from '../../../locales/messages';
+import { t } from '../../../locales/messages';
 import { useChildQuery } from '../../../store/endpoints/children';
 import { useChildTherapistsQuery, useFilesInfiniteQuery } from '../../../store/endpoints/files';
 import { useNow, useUser } from '../../../store/hooks';
 import type { ScreenProps } from '../../../types/navigation';
 import { OwnFileCard } from './OwnFileCard';
-
-const parentsEmpty = {
-  title: msg('No files yet'),
-  message: msg(
-    'Add a report, a photo or a video from home. You choose which therapists see each one.',
-  ),
-};
-
-const therapistsEmpty = {
-  title: msg('Nothing is shared with you'),
-  message: msg('Files appear here when the family shares them with you.'),
-};
 
 export function FilesScreen({ route }: ScreenProps<'Files'>) {
   const params = { id: route.params.id };
@@ -70,7 +58,17 @@ export function FilesScreen({ route }: ScreenProps<'Files'>) {
         uploads.length ? (
           <></>
         ) : (
-          <EmptyState icon={FolderOpen} {...(isParent ? parentsEmpty : therapistsEmpty)} />
+          <EmptyState
+            icon={FolderOpen}
+            title={isParent ? t('No files yet') : t('Nothing is shared with you')}
+            message={
+              isParent
+                ? t(
+                    'Add a report, a photo or a video from home. You choose which therapists see each one.',
+                  )
+                : t('Files appear here when the family shares them with you.')
+            }
+          />
         )
       }
       footer={

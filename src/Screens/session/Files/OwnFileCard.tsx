@@ -30,12 +30,14 @@ export function OwnFileCard({ file, therapists, now }: Props) {
   const [remove, removal] = useDeleteFileMutation();
   const [sharing, setSharing] = useState(false);
   const isShared = file.sharedWith.length > 0;
-  const action = isShared ? t('Change sharing') : t('Share');
+  const { name } = file;
 
   async function deleteFile(): Promise<void> {
     const sure = await confirm({
       title: t('Delete this file?'),
-      message: `${file.name} is removed for good, for you and for any therapist who can see it.`,
+      message: t('{name} is removed for good, for you and for any therapist who can see it.', {
+        name,
+      }),
       yes: t('Delete file'),
       no: t('Keep it'),
     });
@@ -49,12 +51,16 @@ export function OwnFileCard({ file, therapists, now }: Props) {
           <Stack grow>
             <Button
               kind="secondary"
-              label={action}
-              accessibilityLabel={`${action}: ${file.name}`}
+              label={isShared ? t('Change sharing') : t('Share')}
+              accessibilityLabel={
+                isShared ? t('Change sharing: {name}', { name }) : t('Share: {name}', { name })
+              }
               onPress={() => setSharing(true)}
             />
           </Stack>
-          {online && <IconButton icon={Trash} label={`Delete ${file.name}`} onPress={deleteFile} />}
+          {online && (
+            <IconButton icon={Trash} label={t('Delete {name}', { name })} onPress={deleteFile} />
+          )}
         </Row>
       }
     >

@@ -9,7 +9,7 @@ import { useRevisedForm } from '../../../components/ui/form/useRevisedForm';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import { t } from '../../../locales/messages';
+import { msg, t } from '../../../locales/messages';
 import { memberParts, valuesUnder } from '../../../rules/merge';
 import { useChildTherapistsQuery, useShareFileMutation } from '../../../store/endpoints/files';
 import { useAsk } from '../../../store/hooks';
@@ -20,8 +20,8 @@ const sharingForm = z.object({ sharedWith: z.array(z.string()) });
 type Sharing = z.infer<typeof sharingForm>;
 
 const sharingShape: Shape<Sharing> = {
-  split: ({ sharedWith }) => memberParts('therapist ', t('Who can see it'), sharedWith),
-  join: (parts) => ({ sharedWith: valuesUnder(parts, 'therapist ') }),
+  split: ({ sharedWith }) => memberParts('therapist:', t('Who can see it'), sharedWith),
+  join: (parts) => ({ sharedWith: valuesUnder(parts, 'therapist:') }),
 };
 
 const revisedSharing = ({ revision, sharedWith }: FileItem): Revised<Sharing> => ({
@@ -31,7 +31,7 @@ const revisedSharing = ({ revision, sharedWith }: FileItem): Revised<Sharing> =>
 
 export function ShareDialog({ file, onClose }: { file: FileItem; onClose: () => void }) {
   const therapists = useChildTherapistsQuery({ params: { id: file.childId } });
-  const offlineReason = useOfflineReason('change who sees a file');
+  const offlineReason = useOfflineReason(msg('You need a connection to change who sees a file'));
   const ask = useAsk();
   const [share] = useShareFileMutation();
   const params = { id: file.id };

@@ -28,7 +28,9 @@ export function NoteHistoryScreen({ route }: ScreenProps<'NoteHistory'>) {
       }
       renderItem={(version) => (
         <Card>
-          <Text variant="strong">Saved: {whenLabel(version.savedAt, now)}</Text>
+          <Text variant="strong">
+            {t('Saved: {when}', { when: whenLabel(version.savedAt, now) })}
+          </Text>
           <NoteContent note={version} />
         </Card>
       )}

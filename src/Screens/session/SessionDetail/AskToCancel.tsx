@@ -17,13 +17,13 @@ export function AskToCancel({ bookingId }: { bookingId: string }) {
   const write = () => navigator.navigate('NewTicket', { bookingId });
 
   if (ticket) {
-    const answer =
+    const message =
       ticket.status === 'open'
-        ? t('They have not answered yet.')
-        : t('The session is not cancelled.');
+        ? t('You asked the school to cancel. They have not answered yet.')
+        : t('You asked the school to cancel. The session is not cancelled.');
     return (
       <>
-        <Notice message={`You asked the school to cancel. ${answer}`} />
+        <Notice message={message} />
         <Button
           kind="secondary"
           icon={LifeBuoy}

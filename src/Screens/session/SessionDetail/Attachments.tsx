@@ -32,14 +32,16 @@ export function Attachments({ booking, childId, now }: Props) {
   const files = data ? allItems(data) : [];
   if (!therapistId || query.error?.code === 'not_found') return null;
 
-  const audience = isParent ? therapistName : 'you';
-  const nothing = data ? `No files are shared with ${audience}.` : query.error?.message;
+  const shared = isParent
+    ? t('Files that are shared with {name}.', { name: therapistName })
+    : t('Files that are shared with you.');
+  const noneShared = isParent
+    ? t('No files are shared with {name}.', { name: therapistName })
+    : t('No files are shared with you.');
+  const nothing = data ? noneShared : query.error?.message;
 
   return (
-    <Section
-      title={t('Attachments')}
-      hint={files.length ? `Files that are shared with ${audience}.` : undefined}
-    >
+    <Section title={t('Attachments')} hint={files.length ? shared : undefined}>
       {uploads.map((upload) => (
         <UploadCard key={upload.id} upload={upload} />
       ))}

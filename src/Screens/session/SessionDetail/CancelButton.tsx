@@ -3,7 +3,7 @@ import { Button } from '../../../components/ui/Button';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { whenLabel } from '../../../components/ui/times';
-import { t } from '../../../locales/messages';
+import { msg, t } from '../../../locales/messages';
 import { canCancel, isOver, isSettled, wasHeld } from '../../../rules/sessions';
 import { useCancelBookingMutation } from '../../../store/endpoints/bookings';
 import { useUser } from '../../../store/hooks';
@@ -12,7 +12,7 @@ import { AskToCancel } from './AskToCancel';
 
 export function CancelButton({ booking, now }: { booking: Booking; now: number }) {
   const confirm = useConfirm();
-  const offline = useOfflineReason('cancel');
+  const offline = useOfflineReason(msg('You need a connection to cancel'));
   const role = useUser()?.role ?? 'parent';
   const [cancel, { error, isLoading }] = useCancelBookingMutation();
 
@@ -24,7 +24,11 @@ export function CancelButton({ booking, now }: { booking: Booking; now: number }
     const other = role === 'parent' ? booking.therapistName : booking.parentName;
     const sure = await confirm({
       title: t('Cancel this session?'),
-      message: `${booking.childName}, ${whenLabel(booking.startAt, now)}. We will tell ${other}. This cannot be undone.`,
+      message: t('{child}, {when}. We will tell {name}. This cannot be undone.', {
+        child: booking.childName ?? t('Deleted profile'),
+        when: whenLabel(booking.startAt, now),
+        name: other,
+      }),
       yes: t('Yes, cancel it'),
       no: t('Keep it'),
     });
@@ -37,7 +41,7 @@ export function CancelButton({ booking, now }: { booking: Booking; now: number }
         kind="danger"
         label={t('Cancel session')}
         busy={isLoading}
-        disabledReason={verdict.allowed ? offline : verdict.reason}
+        disabledReason={verdict.allowed ? offline : t(verdict.reason)}
         onPress={askAndCancel}
       />
       {!verdict.allowed && <AskToCancel bookingId={booking.id} />}

@@ -1,10 +1,11 @@
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Text } from '../../../components/ui/Text';
+import { t } from '../../../locales/messages';
 import { useChildrenQuery } from '../../../store/endpoints/children';
 import type { Booking } from '../../../types/bookings';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 /** Leads a parent from a session to the two people in it. */
 export function FamilyLinks({ booking }: { booking: Booking }) {
@@ -20,7 +21,7 @@ export function FamilyLinks({ booking }: { booking: Booking }) {
           picture={<Avatar name={therapistName} size={44} />}
           onPress={() => navigator.navigate('TherapistDetail', { id: therapistId })}
         >
-          <Text variant="strong">About {therapistName}</Text>
+          <Text variant="strong">{t('About {name}', { name: therapistName })}</Text>
         </LinkRow>
       )}
       {child && (
@@ -28,7 +29,7 @@ export function FamilyLinks({ booking }: { booking: Booking }) {
           picture={<Avatar name={child.name} photoUrl={child.photoUrl} size={44} />}
           onPress={() => navigator.navigate('EditChild', { id: child.id })}
         >
-          <Text variant="strong">{child.name}'s profile and goals</Text>
+          <Text variant="strong">{t("{name}'s profile and goals", { name: child.name })}</Text>
         </LinkRow>
       )}
     </Card>

@@ -15,8 +15,11 @@ export function FreeAddress({ account }: { account: User }) {
 
   async function ask(): Promise<void> {
     const agreed = await confirm({
-      title: `Free ${email}?`,
-      message: `Its real owner can then create an account with it. ${displayName} keeps this account, its password and all its data under a temporary address, and is asked in the app for their own.`,
+      title: t('Free {email}?', { email }),
+      message: t(
+        'Its real owner can then create an account with it. {name} keeps this account, its password and all its data under a temporary address, and is asked in the app for their own.',
+        { name: displayName },
+      ),
       yes: t('Free the address'),
       no: t('Leave it'),
     });
@@ -27,7 +30,10 @@ export function FreeAddress({ account }: { account: User }) {
     return (
       <Notice
         kind="success"
-        message={`The earlier address is free for its owner. Until ${displayName} gives a new one, they sign in as ${email} with the same password.`}
+        message={t(
+          'The earlier address is free for its owner. Until {name} gives a new one, they sign in as {email} with the same password.',
+          { name: displayName, email },
+        )}
       />
     );
   }

@@ -15,8 +15,15 @@ export function PasswordHelp({ account }: { account: User }) {
 
   async function ask(): Promise<void> {
     const agreed = await confirm({
-      title: `Is it really ${displayName} who asks?`,
-      message: `Whoever has the link can open this account and all that it holds. Check in person, or on a phone number that the school already has.${emailConfirmedAt ? '' : ' An email proves nothing here, since the address is not confirmed.'}`,
+      title: t('Is it really {name} who asks?', { name: displayName }),
+      message: [
+        t(
+          'Whoever has the link can open this account and all that it holds. Check in person, or on a phone number that the school already has.',
+        ),
+        ...(emailConfirmedAt
+          ? []
+          : [t('An email proves nothing here, since the address is not confirmed.')]),
+      ].join(' '),
       yes: t('Make the link'),
       no: t('Not now'),
     });
@@ -36,7 +43,7 @@ export function PasswordHelp({ account }: { account: User }) {
       {link && (
         <LinkDialog
           title={t('Password link')}
-          advice={`Give this to ${displayName} and nobody else.`}
+          advice={t('Give this to {name} and nobody else.', { name: displayName })}
           link={link}
           onClose={reset}
         />

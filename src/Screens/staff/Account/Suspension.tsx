@@ -18,7 +18,7 @@ export function Suspension({ account: { id, displayName, suspendedAt } }: { acco
 
   async function askAndSuspend(): Promise<void> {
     const agreed = await confirm({
-      title: `Suspend ${displayName}?`,
+      title: t('Suspend {name}?', { name: displayName }),
       message: t(
         'All their coming sessions are cancelled for good, and they and the therapists are told. They can still read their records and write to Support.',
       ),

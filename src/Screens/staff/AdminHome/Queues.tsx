@@ -3,7 +3,6 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { daysLeftLabel } from '../../../components/account/deletionWording';
 import { Card } from '../../../components/ui/Card';
-import { counted } from '../../../components/ui/counted';
 import type { TagLook } from '../../../components/ui/Tag';
 import { t } from '../../../locales/messages';
 import { useNow } from '../../../store/hooks';
@@ -18,8 +17,11 @@ export function Queues({ overview }: { overview: Overview }) {
 
   function deletionTags(firstRequestedAt: string): TagLook[] {
     const timeLeft = daysLeftLabel(firstRequestedAt, now);
-    const label = deletions > 1 ? `Most urgent: ${timeLeft}` : timeLeft;
-    return [tag(counted(deletions, 'request')), { label, tint: 'coral' }];
+    const label = deletions > 1 ? t('Most urgent: {timeLeft}', { timeLeft }) : timeLeft;
+    return [
+      tag(t('{count, plural, one {# request} other {# requests}}', { count: deletions })),
+      { label, tint: 'coral' },
+    ];
   }
 
   return (
@@ -30,7 +32,11 @@ export function Queues({ overview }: { overview: Overview }) {
         tint="sky"
         title={t('Therapists')}
         detail={t('Nobody to review')}
-        waiting={pendingTherapists > 0 ? [tag(`${pendingTherapists} to review`)] : []}
+        waiting={
+          pendingTherapists > 0
+            ? [tag(t('{count, plural, other {# to review}}', { count: pendingTherapists }))]
+            : []
+        }
       />
       <Destination
         screen="SupportQueue"
@@ -38,7 +44,17 @@ export function Queues({ overview }: { overview: Overview }) {
         tint="marigold"
         title={t('Support')}
         detail={t('No open tickets')}
-        waiting={openTickets > 0 ? [tag(counted(openTickets, 'open ticket'))] : []}
+        waiting={
+          openTickets > 0
+            ? [
+                tag(
+                  t('{count, plural, one {# open ticket} other {# open tickets}}', {
+                    count: openTickets,
+                  }),
+                ),
+              ]
+            : []
+        }
       />
       <Destination
         screen="Deletions"

@@ -20,7 +20,7 @@ export function AdminCard({ admin }: { admin: User }) {
 
   async function ask(): Promise<void> {
     const agreed = await confirm({
-      title: `Remove ${displayName}?`,
+      title: t('Remove {name}?', { name: displayName }),
       message: t(
         'Their account is deleted and they are signed out at once. Their replies to tickets stay. Their unused invitations stop working, and so do all unused password links.',
       ),
@@ -36,7 +36,9 @@ export function AdminCard({ admin }: { admin: User }) {
         <Row style={person}>
           <Avatar name={displayName} />
           <Stack grow style={{ gap: 2 }}>
-            <Text variant="strong">{isMe ? `${displayName} (you)` : displayName}</Text>
+            <Text variant="strong">
+              {isMe ? t('{name} (you)', { name: displayName }) : displayName}
+            </Text>
             <Text variant="small" tone="muted">
               {email}
             </Text>
@@ -51,7 +53,7 @@ export function AdminCard({ admin }: { admin: User }) {
           <Button
             kind="danger"
             label={t('Remove')}
-            accessibilityLabel={`Remove ${displayName}`}
+            accessibilityLabel={t('Remove {name}', { name: displayName })}
             busy={isLoading}
             onPress={ask}
           />

@@ -35,13 +35,19 @@ export function ComingSessionsScreen() {
         >
           <Stack style={{ gap: 2 }}>
             <Text variant="strong">
-              {whenLabel(session.startAt, now)} to {timeLabel(session.endAt)}
+              {t('{start} to {end}', {
+                start: whenLabel(session.startAt, now),
+                end: timeLabel(session.endAt),
+              })}
             </Text>
             <Text>
-              {session.childName} with {session.therapistName}
+              {t('{child} with {therapist}', {
+                child: session.childName ?? t('Deleted profile'),
+                therapist: session.therapistName,
+              })}
             </Text>
             <Text variant="small" tone="muted">
-              Parent: {session.parentName}
+              {t('Parent: {name}', { name: session.parentName })}
             </Text>
             {session.status !== 'booked' && <SessionStatus session={session} now={now} />}
           </Stack>
@@ -49,7 +55,10 @@ export function ComingSessionsScreen() {
       )}
       footer={
         cancelled && (
-          <Notice kind="success" message={`Cancelled: ${cancelled}. Both sides are told.`} />
+          <Notice
+            kind="success"
+            message={t('Cancelled: {session}. Both sides are told.', { session: cancelled })}
+          />
         )
       }
       empty={

@@ -22,39 +22,41 @@ export function DeletionsScreen() {
   const [eraseAccount, accountErasure] = useCompleteDeletionMutation();
   const [eraseChild, childErasure] = useCompleteChildDeletionMutation();
   const [chosen, setChosen] = useState<DeletionRequest>();
-  const { error, isLoading, isSuccess } = chosen?.of === 'Child' ? childErasure : accountErasure;
+  const { error, isLoading, isSuccess } =
+    chosen?.subject === 'child' ? childErasure : accountErasure;
   const confirm = useConfirm();
   const now = useNow();
 
   async function askAndComplete(request: DeletionRequest): Promise<void> {
-    const { id, of, name, consequence } = request;
+    const { id, subject, name, consequence } = request;
     const sure = await confirm({
-      title: `Delete ${name}’s data?`,
-      message: `${consequence}\n\nIt cannot be undone.`,
+      title: t('Delete {name}’s data?', { name }),
+      message: [consequence, t('It cannot be undone.')].join('\n\n'),
       yes: t('Delete for good'),
       no: t('Not now'),
     });
     if (!sure) return;
     setChosen(request);
-    await (of === 'Child'
+    await (subject === 'child'
       ? eraseChild({ params: { id } })
       : eraseAccount({ params: { userId: id } }));
   }
 
-  const outcome = isSuccess ? (
-    <Notice kind="success" message={`${chosen?.name}’s data is deleted.`} />
-  ) : (
-    error && (
-      <Notice
-        kind="error"
-        message={
-          error.code === 'not_found'
-            ? t('That request was withdrawn or is already completed.')
-            : error.message
-        }
-      />
-    )
-  );
+  const outcome =
+    chosen && isSuccess ? (
+      <Notice kind="success" message={t('{name}’s data is deleted.', { name: chosen.name })} />
+    ) : (
+      error && (
+        <Notice
+          kind="error"
+          message={
+            error.code === 'not_found'
+              ? t('That request was withdrawn or is already completed.')
+              : error.message
+          }
+        />
+      )
+    );
 
   return (
     <List
@@ -78,7 +80,10 @@ export function DeletionsScreen() {
             icon={CircleCheck}
             tint="leaf"
             title={t('No deletion requests')}
-            message={`When someone asks, you have ${DELETION_DAYS} days to complete it here.`}
+            message={t(
+              'When someone asks, you have {days, plural, one {# day} other {# days}} to complete it here.',
+              { days: DELETION_DAYS },
+            )}
           />
         )
       }

@@ -5,11 +5,13 @@ import { Card } from '../../../components/ui/Card';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Tag } from '../../../components/ui/Tag';
 import { Text } from '../../../components/ui/Text';
-import { t } from '../../../locales/messages';
+import { msg, t } from '../../../locales/messages';
 import { daysLeft } from '../../../rules/deletion';
 import type { DeletionRequest } from './useRequests';
 
 const URGENT_DAYS = 7;
+
+const subjectLabels = { parent: msg('Parent'), therapist: msg('Therapist'), child: msg('Child') };
 
 interface Props {
   request: DeletionRequest;
@@ -19,7 +21,8 @@ interface Props {
 }
 
 export function RequestCard({ request, now, busy, onComplete }: Props) {
-  const { of, name, detail, requestedAt } = request;
+  const { subject, name, detail, requestedAt } = request;
+  const due = t('due {date}', { date: dueDateLabel(requestedAt, now) });
 
   return (
     <Card
@@ -27,7 +30,7 @@ export function RequestCard({ request, now, busy, onComplete }: Props) {
         <Button
           kind="danger"
           label={t('Complete deletion')}
-          accessibilityLabel={`Complete deletion for ${name}`}
+          accessibilityLabel={t('Complete deletion for {name}', { name })}
           busy={busy}
           onPress={onComplete}
         />
@@ -46,7 +49,7 @@ export function RequestCard({ request, now, busy, onComplete }: Props) {
           tint={daysLeft(requestedAt, now) > URGENT_DAYS ? 'sand' : 'coral'}
         />
         <Text variant="small" tone="muted">
-          {of} · due {dueDateLabel(requestedAt, now)}
+          {[t(subjectLabels[subject]), due].join(' · ')}
         </Text>
       </Row>
     </Card>

@@ -1,28 +1,24 @@
+import { useFresh } from '../../../components/requests/useFresh';
 import { allItems, type ListQuery } from '../../../components/ui/List';
+import { t } from '../../../locales/messages';
 import {
   useChildDeletionsInfiniteQuery,
   useDeletionsInfiniteQuery,
 } from '../../../store/endpoints/deletion';
 import type { User } from '../../../types/accounts';
 import type { ChildDeletion } from '../../../types/deletion';
-import { useFresh } from '../../../components/requests/useFresh';
-
-const FAMILY_GOES =
-  'their account, their children’s profiles, and all their sessions, notes, files and support messages.';
-const THERAPIST_GOES =
-  'their account, profile and support messages. Their notes stay with each child, under “Former therapist”.';
 
 /** An account or one child that waits to be erased. */
 export interface DeletionRequest {
   id: string;
-  of: 'Parent' | 'Therapist' | 'Child';
+  subject: 'parent' | 'therapist' | 'child';
   name: string;
   detail: string;
   requestedAt: string;
   consequence: string;
 }
 
-const ofAccount = ({
+const accountRequest = ({
   id,
   role,
   displayName,
@@ -30,14 +26,23 @@ const ofAccount = ({
   deletionRequestedAt,
 }: User): DeletionRequest => ({
   id,
-  of: role === 'parent' ? 'Parent' : 'Therapist',
+  subject: role === 'parent' ? 'parent' : 'therapist',
   name: displayName,
   detail: email,
   requestedAt: deletionRequestedAt ?? '',
-  consequence: `For ${email}, this removes ${role === 'parent' ? FAMILY_GOES : THERAPIST_GOES}`,
+  consequence:
+    role === 'parent'
+      ? t(
+          'For {email}, this removes their account, their children’s profiles, and all their sessions, notes, files and support messages.',
+          { email },
+        )
+      : t(
+          'For {email}, this removes their account, profile and support messages. Their notes stay with each child, under “Former therapist”.',
+          { email },
+        ),
 });
 
-const ofChild = ({
+const childRequest = ({
   id,
   name,
   parentName,
@@ -45,11 +50,14 @@ const ofChild = ({
   deletionRequestedAt,
 }: ChildDeletion): DeletionRequest => ({
   id,
-  of: 'Child',
+  subject: 'child',
   name,
-  detail: `Asked by ${parentName}, ${parentEmail}`,
+  detail: t('Asked by {name}, {email}', { name: parentName, email: parentEmail }),
   requestedAt: deletionRequestedAt,
-  consequence: `This removes the child’s profile, sessions, notes and files. ${parentName} keeps their account.`,
+  consequence: t(
+    'This removes the child’s profile, sessions, notes and files. {parent} keeps their account.',
+    { parent: parentName },
+  ),
 });
 
 /** Both queues as one, oldest request first. */
@@ -63,8 +71,8 @@ export function useRequests(search: string): ListQuery<DeletionRequest[]> {
       accounts.currentData &&
       children.currentData &&
       [
-        ...allItems(accounts.currentData).map(ofAccount),
-        ...allItems(children.currentData).map(ofChild),
+        ...allItems(accounts.currentData).map(accountRequest),
+        ...allItems(children.currentData).map(childRequest),
       ].sort((a, b) => a.requestedAt.localeCompare(b.requestedAt)),
     error: accounts.error ?? children.error,
     isFetching: both.some((each) => each.isFetching),

@@ -14,9 +14,16 @@ import type { Reviewing } from './useReviewing';
 const reasonForm = z.object({ reason: statusReason });
 
 export const refusals = {
-  rejected: { verb: msg('Reject'), hint: msg('The therapist reads this, and can apply again.') },
+  rejected: {
+    button: msg('Reject'),
+    title: (name: string) => t('Reject {name}?', { name }),
+    submit: msg('Reject therapist'),
+    hint: msg('The therapist reads this, and can apply again.'),
+  },
   suspended: {
-    verb: msg('Suspend'),
+    button: msg('Suspend'),
+    title: (name: string) => t('Suspend {name}?', { name }),
+    submit: msg('Suspend therapist'),
     hint: msg('The therapist reads this; families do not. Only an admin can end a suspension.'),
   },
 };
@@ -30,14 +37,14 @@ interface Props {
 }
 
 export function ReasonDialog({ therapist, status, reviewing, onClose }: Props) {
-  const { verb, hint } = refusals[status];
+  const { title, submit, hint } = refusals[status];
   const form = useForm({ resolver: zodResolver(reasonForm), defaultValues: { reason: '' } });
   const submission = useSubmit(form, async ({ reason }) => {
     if (await reviewing.send({ status, reason })) onClose();
   });
 
   return (
-    <Dialog title={`${verb} ${therapist.displayName}?`} onClose={onClose}>
+    <Dialog title={title(therapist.displayName)} onClose={onClose}>
       {therapist.status === 'approved' && (
         <Notice
           kind="warning"
@@ -46,9 +53,15 @@ export function ReasonDialog({ therapist, status, reviewing, onClose }: Props) {
           )}
         />
       )}
-      <TextField control={form.control} name="reason" label={t('Reason')} hint={hint} multiline />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('Reason')}
+        hint={t(hint)}
+        multiline
+      />
       <Notice kind="error" message={reviewing.problem} />
-      <SubmitButton kind="danger" label={`${verb} therapist`} submission={submission} />
+      <SubmitButton kind="danger" label={t(submit)} submission={submission} />
       <Button kind="quiet" label={t('Go back')} onPress={onClose} />
     </Dialog>
   );

@@ -62,7 +62,11 @@ function ReviewPage({ therapist }: { therapist: PrivateProfile }) {
         )}
         <Fact
           label={t('Weekly hours')}
-          value={therapist.timezone ? `Set, in ${zoneLabel(therapist.timezone)}` : t('Not set yet')}
+          value={
+            therapist.timezone
+              ? t('Set, in {zone}', { zone: zoneLabel(therapist.timezone) })
+              : t('Not set yet')
+          }
         />
       </Card>
       {refusing && (

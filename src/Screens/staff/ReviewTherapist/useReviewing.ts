@@ -1,4 +1,4 @@
-import { msg } from '../../../locales/messages';
+import { msg, t } from '../../../locales/messages';
 import { useReviewTherapistMutation } from '../../../store/endpoints/therapists';
 import type { PrivateProfile, Review } from '../../../types/therapists';
 
@@ -20,6 +20,6 @@ export function useReviewing({ userId, revision }: PrivateProfile): Reviewing {
     send: async (review) =>
       !(await save({ params: { id: userId }, body: { ...review, baseRevision: revision } })).error,
     busy: isLoading,
-    problem: error?.code === 'stale' ? CHANGED : error?.message,
+    problem: error?.code === 'stale' ? t(CHANGED) : error?.message,
   };
 }

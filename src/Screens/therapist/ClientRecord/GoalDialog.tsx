@@ -15,7 +15,7 @@ import { useRevisedForm } from '../../../components/ui/form/useRevisedForm';
 import { Notice } from '../../../components/ui/Notice';
 import { Stack } from '../../../components/ui/Stack';
 import { useToast } from '../../../components/ui/ToastProvider';
-import { t } from '../../../locales/messages';
+import { hint, msg, t } from '../../../locales/messages';
 import { rewordsHistory } from '../../../rules/goals';
 import { useAddGoalMutation, useEditGoalMutation } from '../../../store/endpoints/children';
 import { useAsk } from '../../../store/hooks';
@@ -28,7 +28,7 @@ type GoalValues = z.infer<typeof goalFields>;
 const goalForm = (goal: Goal | undefined) =>
   goalFields.refine(({ title, rewording }) => rewording || !goal || !rewordsHistory(goal, title), {
     path: ['rewording'],
-    error: REWORDING_HINT,
+    ...hint(REWORDING_HINT),
   });
 
 const goalShape: Shape<GoalValues> = {
@@ -57,7 +57,7 @@ interface Props {
 export function GoalDialog({ child, goalId, onClose }: Props) {
   const toast = useToast();
   const ask = useAsk();
-  const offline = useOfflineReason('change a goal');
+  const offline = useOfflineReason(msg('You need a connection to change a goal'));
   const [add] = useAddGoalMutation();
   const [edit] = useEditGoalMutation();
   const [setActive, activation] = useEditGoalMutation();

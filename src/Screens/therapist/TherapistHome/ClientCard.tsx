@@ -1,4 +1,7 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
+import { useNavigator } from '../../../components/navigation/useNavigator';
+import { NoteButton } from '../../../components/sessions/NoteButton';
+import { NoteDueTag } from '../../../components/sessions/NoteDueTag';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -6,13 +9,10 @@ import { LinkRow } from '../../../components/ui/LinkRow';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Tag } from '../../../components/ui/Tag';
 import { Text } from '../../../components/ui/Text';
-import { counted } from '../../../components/ui/counted';
 import { whenLabel } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import { canWriteNote, hasBegun, isSettled } from '../../../rules/sessions';
 import type { Client } from '../../../types/bookings';
-import { NoteButton } from '../../../components/sessions/NoteButton';
-import { NoteDueTag } from '../../../components/sessions/NoteDueTag';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 interface Props {
   client: Client;
@@ -26,6 +26,7 @@ export function ClientCard({ client, photoUrl, now }: Props) {
   const { childId, childName, session, notesDue } = client;
   const isOpen = canWriteNote(session, now).allowed;
   const written = isOpen && session.status === 'completed';
+  const when = whenLabel(session.startAt, now);
 
   return (
     <Card actions={isOpen && !isSettled(session) && <NoteButton booking={session} now={now} />}>
@@ -37,11 +38,16 @@ export function ClientCard({ client, photoUrl, now }: Props) {
           >
             <Text variant="strong">{childName}</Text>
             <Text variant="small" tone="muted">
-              {hasBegun(session, now) ? '' : 'First session: '}
-              {whenLabel(session.startAt, now)}
+              {hasBegun(session, now) ? when : t('First session: {when}', { when })}
             </Text>
             {notesDue > 1 ? (
-              <Tag label={`${counted(notesDue, 'note')} to write`} tint="marigold" icon={PenLine} />
+              <Tag
+                label={t('{count, plural, one {# note to write} other {# notes to write}}', {
+                  count: notesDue,
+                })}
+                tint="marigold"
+                icon={PenLine}
+              />
             ) : (
               <NoteDueTag session={session} now={now} />
             )}
@@ -50,7 +56,7 @@ export function ClientCard({ client, photoUrl, now }: Props) {
         {written && (
           <IconButton
             icon={PenLine}
-            label={`Edit note for ${childName}`}
+            label={t('Edit note for {child}', { child: childName })}
             onPress={() => navigator.navigate('WriteNote', { id: session.id })}
           />
         )}

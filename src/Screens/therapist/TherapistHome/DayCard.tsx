@@ -1,11 +1,11 @@
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import { counted } from '../../../components/ui/counted';
 import { dayLabel, timeLabel } from '../../../components/ui/times';
+import { t } from '../../../locales/messages';
 import type { Booking } from '../../../types/bookings';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 /** A coming day, with a line for each of its sessions. */
 export function DayCard({
@@ -26,7 +26,7 @@ export function DayCard({
             {dayLabel(date, now)}
           </Text>
           <Text variant="small" tone="muted">
-            {counted(sessions.length, 'session')}
+            {t('{count, plural, one {# session} other {# sessions}}', { count: sessions.length })}
           </Text>
         </Row>
         {sessions.map(({ id, startAt, childName }) => (

@@ -4,14 +4,13 @@ import { WeeklyHoursEditor } from '../../../components/hours/WeeklyHoursEditor';
 import { useNavigator } from '../../../components/navigation/useNavigator';
 import { useFresh } from '../../../components/requests/useFresh';
 import { Card } from '../../../components/ui/Card';
-import { counted } from '../../../components/ui/counted';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Tag } from '../../../components/ui/Tag';
 import { Text } from '../../../components/ui/Text';
 import { Tile } from '../../../components/ui/Tile';
 import { t } from '../../../locales/messages';
-import { useNow } from '../../../store/hooks';
 import { useMyTimeOffQuery } from '../../../store/endpoints/timeOff';
+import { useNow } from '../../../store/hooks';
 
 export function ScheduleTab() {
   return <WeeklyHoursEditor header={<TimeOffLink />} />;
@@ -31,10 +30,18 @@ function TimeOffLink() {
       >
         <Text variant="strong">{t('Time off')}</Text>
         <Text variant="small" tone="muted">
-          {planned[0] ? `Next: ${daysLabel(planned[0], now)}` : t('Close days to booking')}
+          {planned[0]
+            ? t('Next: {days}', { days: daysLabel(planned[0], now) })
+            : t('Close days to booking')}
         </Text>
         {stillBooked > 0 && (
-          <Tag label={`${counted(stillBooked, 'session')} still booked`} tint="coral" />
+          <Tag
+            label={t(
+              '{count, plural, one {# session still booked} other {# sessions still booked}}',
+              { count: stillBooked },
+            )}
+            tint="coral"
+          />
         )}
       </LinkRow>
     </Card>

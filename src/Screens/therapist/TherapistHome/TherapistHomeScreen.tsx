@@ -2,7 +2,7 @@ import { Loaded } from '../../../components/ui/Loaded';
 import { useMyProfileQuery } from '../../../store/endpoints/therapists';
 import { HomeTabs } from '../../../components/navigation/HomeTabs';
 import { useFresh } from '../../../components/requests/useFresh';
-import { Application } from './Application';
+import { ApplicationStatus } from './ApplicationStatus';
 import { ClientsTab } from './ClientsTab';
 import { ScheduleTab } from './ScheduleTab';
 import { TodayTab } from './TodayTab';
@@ -13,7 +13,11 @@ export function TherapistHomeScreen() {
   return (
     <Loaded query={useFresh(useMyProfileQuery())}>
       {(profile) =>
-        profile.status === 'approved' ? <HomeTabs tabs={tabs} /> : <Application profile={profile} />
+        profile.status === 'approved' ? (
+          <HomeTabs tabs={tabs} />
+        ) : (
+          <ApplicationStatus profile={profile} />
+        )
       }
     </Loaded>
   );

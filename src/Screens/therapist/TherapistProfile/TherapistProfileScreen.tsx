@@ -11,27 +11,25 @@ import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { TextField } from '../../../components/ui/form/TextField';
 import { useRevisedForm } from '../../../components/ui/form/useRevisedForm';
 import { Loaded } from '../../../components/ui/Loaded';
+import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
 import { useToast } from '../../../components/ui/ToastProvider';
 import { t } from '../../../locales/messages';
-import { useAsk } from '../../../store/hooks';
 import {
   useMyAvailabilityQuery,
   useMyProfileQuery,
   useSaveProfileMutation,
 } from '../../../store/endpoints/therapists';
+import { useAsk } from '../../../store/hooks';
 import { sessionLengths, therapistRoutes, type PrivateProfile } from '../../../types/therapists';
-import { BadgeWarning } from './BadgeWarning';
-import { profileForm, profileShape, revisedProfile } from './profileForm';
-
-const LENGTHS = sessionLengths.map((value) => ({ value, label: `${value} minutes` }));
+import { lengthLabel, profileForm, profileShape, revisedProfile } from './profileForm';
 
 export function TherapistProfileScreen() {
   const profile = useHeld(useMyProfileQuery());
-  return <Loaded query={profile}>{(data) => <Form profile={data} />}</Loaded>;
+  return <Loaded query={profile}>{(data) => <ProfileEditor profile={data} />}</Loaded>;
 }
 
-function Form({ profile }: { profile: PrivateProfile }) {
+function ProfileEditor({ profile }: { profile: PrivateProfile }) {
   const navigator = useNavigator();
   const toast = useToast();
   const [save] = useSaveProfileMutation();
@@ -54,7 +52,7 @@ function Form({ profile }: { profile: PrivateProfile }) {
     control,
     formState: { isDirty },
   } = form;
-  const leave = useLeaveGuard(isDirty || photo.isDirty, isDirty ? undefined : PHOTO_UNSAVED);
+  const leave = useLeaveGuard(isDirty || photo.isDirty, isDirty ? undefined : t(PHOTO_UNSAVED));
   const sessionMinutes = useWatch({ control, name: 'sessionMinutes' });
   const action = profile.status === 'rejected' ? t('Save and apply again') : t('Save profile');
 
@@ -70,20 +68,20 @@ function Form({ profile }: { profile: PrivateProfile }) {
         control={control}
         name="therapyTypes"
         label={t('Therapies you offer')}
-        options={therapyOptions}
+        options={therapyOptions()}
       />
       <ChoiceField
         control={control}
         name="supportAreas"
         label={t('Support areas')}
-        options={supportAreaOptions}
+        options={supportAreaOptions()}
       />
       <ChoiceField
         control={control}
         name="sessionMinutes"
         label={t('Session length')}
         hint={t('Sessions that are already booked keep their length.')}
-        options={LENGTHS}
+        options={sessionLengths.map((value) => ({ value, label: lengthLabel(value) }))}
       />
       <TooShort blocks={hours} sessionMinutes={sessionMinutes} />
       <TextField
@@ -93,12 +91,21 @@ function Form({ profile }: { profile: PrivateProfile }) {
         hint={t('Families read this before they book.')}
         multiline
       />
-      <BadgeWarning profile={profile} />
+      {profile.verified && (
+        <Notice
+          kind="warning"
+          message={t(
+            'Changing your qualifications removes your verified badge until the school has checked them again.',
+          )}
+        />
+      )}
       <LinesField
         control={control}
         name="qualifications"
         label={t('Qualifications')}
-        noun="qualification"
+        lineLabel={(number) => t('Qualification {number, number}', { number })}
+        removeLabel={(number) => t('Remove qualification {number, number}', { number })}
+        addLabel={(count) => (count ? t('Add another qualification') : t('Add a qualification'))}
         max={20}
       />
       <TextField

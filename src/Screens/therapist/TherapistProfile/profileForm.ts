@@ -32,7 +32,9 @@ export const revisedProfile = ({
   revision,
   standing:
     status === 'rejected'
-      ? `The school has not approved your profile, and says: “${statusReason}”.`
+      ? t('The school has not approved your profile, and says: “{reason}”.', {
+          reason: statusReason ?? '',
+        })
       : undefined,
   values: {
     bio,
@@ -44,13 +46,16 @@ export const revisedProfile = ({
   },
 });
 
+export const lengthLabel = (minutes: number): string =>
+  t('{minutes, plural, one {# minute} other {# minutes}}', { minutes });
+
 export const profileShape: Shape<ProfileValues> = {
   split: ({ bio, therapyTypes, supportAreas, sessionMinutes, qualifications, languages }) => ({
     bio: prosePart(t('About you'), bio),
     languages: textPart(t('Languages'), languages),
     length: {
       label: t('Session length'),
-      text: `${sessionMinutes} minutes`,
+      text: lengthLabel(sessionMinutes),
       value: sessionMinutes,
     },
     qualifications: {
@@ -58,15 +63,15 @@ export const profileShape: Shape<ProfileValues> = {
       text: qualifications.flatMap(({ title }) => title.trim() || []).join('\n'),
       value: qualifications,
     },
-    ...memberParts('therapy ', t('Therapies'), therapyTypes),
-    ...memberParts('area ', t('Support areas'), supportAreas),
+    ...memberParts('therapy:', t('Therapies'), therapyTypes),
+    ...memberParts('area:', t('Support areas'), supportAreas),
   }),
   join: (parts) => ({
     bio: parts.bio?.value as string,
     languages: parts.languages?.value as string,
     sessionMinutes: parts.length?.value as ProfileValues['sessionMinutes'],
     qualifications: parts.qualifications?.value as ProfileValues['qualifications'],
-    therapyTypes: valuesUnder(parts, 'therapy '),
-    supportAreas: valuesUnder(parts, 'area '),
+    therapyTypes: valuesUnder(parts, 'therapy:'),
+    supportAreas: valuesUnder(parts, 'area:'),
   }),
 };

@@ -4,7 +4,6 @@ import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
-import { counted } from '../../../components/ui/counted';
 import { IconButton } from '../../../components/ui/IconButton';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Notice } from '../../../components/ui/Notice';
@@ -26,12 +25,12 @@ export function TimeOffCard({ period, now, onCancelSessions }: Props) {
   const confirm = useConfirm();
   const [remove, { error }] = useRemoveTimeOffMutation();
   const days = daysLabel(period, now);
-  const sessions = counted(period.bookings.length, 'session');
+  const count = period.bookings.length;
 
   async function askAndRemove(): Promise<void> {
     const sure = await confirm({
       title: t('Remove this time off?'),
-      message: `Families can then book you again: ${days}.`,
+      message: t('Families can then book you again: {days}.', { days }),
       yes: t('Remove it'),
       no: t('Keep it'),
     });
@@ -44,13 +43,29 @@ export function TimeOffCard({ period, now, onCancelSessions }: Props) {
         <Text variant="strong" style={{ flex: 1 }}>
           {days}
         </Text>
-        <IconButton icon={Trash} label={`Remove time off, ${days}`} onPress={askAndRemove} />
+        <IconButton
+          icon={Trash}
+          label={t('Remove time off, {days}', { days })}
+          onPress={askAndRemove}
+        />
       </Row>
       <Notice kind="error" message={error?.message} />
-      {period.bookings.length > 0 && (
+      {count > 0 && (
         <>
-          <Notice kind="warning" message={`${sessions} still booked on these days.`} />
-          <Button kind="danger" label={`Cancel ${sessions}`} onPress={onCancelSessions} />
+          <Notice
+            kind="warning"
+            message={t(
+              '{count, plural, one {# session still booked on these days.} other {# sessions still booked on these days.}}',
+              { count },
+            )}
+          />
+          <Button
+            kind="danger"
+            label={t('{count, plural, one {Cancel # session} other {Cancel # sessions}}', {
+              count,
+            })}
+            onPress={onCancelSessions}
+          />
           {period.bookings.map(({ id, childName, startAt }) => (
             <LinkRow key={id} onPress={() => navigator.navigate('SessionDetail', { id })}>
               <Text variant="strong">{whenLabel(startAt, now)}</Text>

@@ -33,7 +33,7 @@ export function TimeOffPlanner({ planned, timezone, today }: Props) {
   const added = planned.find(({ id }) => id === adding.data?.id);
 
   const news = [
-    added && `Time off added: ${daysLabel(added, now)}.`,
+    added && t('Time off added: {days}.', { days: daysLabel(added, now) }),
     cancelling.isSuccess && t('Each family has been told.'),
   ]
     .filter(Boolean)
@@ -59,10 +59,16 @@ export function TimeOffPlanner({ planned, timezone, today }: Props) {
           <Notice kind="error" message={(adding.error ?? cancelling.error)?.message} />
           <Notice kind="success" message={news} />
           <Button
-            label={chosen ? `Take off ${daysLabel(chosen, now)}` : t('Add time off')}
+            label={
+              chosen ? t('Take off {days}', { days: daysLabel(chosen, now) }) : t('Add time off')
+            }
             busy={adding.isLoading}
             disabledReason={
-              !verdict ? t('Choose the days first') : verdict.allowed ? undefined : verdict.reason
+              !verdict
+                ? t('Choose the days first')
+                : verdict.allowed
+                  ? undefined
+                  : t(verdict.reason)
             }
             onPress={addChosen}
           />
@@ -71,7 +77,9 @@ export function TimeOffPlanner({ planned, timezone, today }: Props) {
     >
       <Section
         title={t('Choose the days')}
-        hint={`Pick the first day, then the last. Nobody can book them. Whole days, in ${zoneLabel(timezone)}.`}
+        hint={t('Pick the first day, then the last. Nobody can book them. Whole days, in {zone}.', {
+          zone: zoneLabel(timezone),
+        })}
       >
         <DayRangePicker
           limits={{ firstDay: today, lastDay: latestDayOff(today) }}

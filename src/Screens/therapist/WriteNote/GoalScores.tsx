@@ -10,15 +10,15 @@ import { Section } from '../../../components/ui/Section';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { localDate, shortDateLabel } from '../../../components/ui/times';
-import { msg, t } from '../../../locales/messages';
+import { i18n, t } from '../../../locales/messages';
 import { mayBeAnother } from '../../../rules/goals';
 import { MAX_ACTIVE_GOALS, type Goal } from '../../../types/children';
 import type { GoalRow, NoteValues } from '../../../types/drafts';
 import { MAX_SCORE, type ChartPoint } from '../../../types/notes';
 
-const SCORES = [
-  ...Array.from({ length: MAX_SCORE + 1 }, (_, value) => ({ value, label: String(value) })),
-  { value: null, label: msg('Not worked on') },
+const scoreOptions = () => [
+  ...Array.from({ length: MAX_SCORE + 1 }, (_, value) => ({ value, label: i18n.number(value) })),
+  { value: null, label: t('Not worked on') },
 ];
 
 interface Props {
@@ -32,7 +32,10 @@ function LastTime({ last }: { last: ChartPoint | undefined }) {
   if (!last) return null;
   return (
     <Text variant="small" tone="muted">
-      Last time: {last.score}, on {shortDateLabel(localDate(last.at))}
+      {t('Last time: {score, number}, on {date}', {
+        score: last.score,
+        date: shortDateLabel(localDate(last.at)),
+      })}
     </Text>
   );
 }
@@ -68,7 +71,7 @@ export function GoalScores({ form: { control, setValue }, goals, lastScores }: P
   }
 
   return (
-    <Section title={t('Goals')} hint="0 is not yet begun, and 10 is achieved.">
+    <Section title={t('Goals')} hint={t('0 is not yet begun, and 10 is achieved.')}>
       {shown.map((row) => (
         <Card key={row.goalId}>
           {row.isNew ? (
@@ -88,12 +91,17 @@ export function GoalScores({ form: { control, setValue }, goals, lastScores }: P
           <Notice
             kind="warning"
             message={
-              row.seenAs && `This read “${row.seenAs}” when you scored it. Choose its score again.`
+              row.seenAs &&
+              t('This read “{title}” when you scored it. Choose its score again.', {
+                title: row.seenAs,
+              })
             }
           />
           <Choices<number | null>
-            label={`Score for ${row.title || 'the new goal'}`}
-            options={SCORES}
+            label={
+              row.title ? t('Score for {goal}', { goal: row.title }) : t('Score for the new goal')
+            }
+            options={scoreOptions()}
             cellWidth={48}
             selected={row.seenAs ? [] : [row.score]}
             onPress={(score) => setScore(row, score)}
@@ -109,7 +117,10 @@ export function GoalScores({ form: { control, setValue }, goals, lastScores }: P
         label={t('Add a goal')}
         disabledReason={
           activeCount >= MAX_ACTIVE_GOALS
-            ? `A child can have up to ${MAX_ACTIVE_GOALS} goals at a time. Retire one on the client's record first.`
+            ? t(
+                "A child can have up to {max, plural, one {# goal} other {# goals}} at a time. Retire one on the client's record first.",
+                { max: MAX_ACTIVE_GOALS },
+              )
             : undefined
         }
         onPress={() =>

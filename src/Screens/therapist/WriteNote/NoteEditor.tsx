@@ -1,3 +1,5 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import * as z from 'zod';
 import { useNavigator } from '../../../components/navigation/useNavigator';
 import { DraftStatus } from '../../../components/offline/DraftStatus';
 import { whenNoteIsSent } from '../../../components/offline/draftWording';
@@ -10,15 +12,31 @@ import { localDate, shortDateLabel } from '../../../components/ui/times';
 import { useToast } from '../../../components/ui/ToastProvider';
 import { t } from '../../../locales/messages';
 import { NO_NOTE, noteShape, revisedNote } from '../../../rules/noteValues';
+import { NOTES_PER_PAGE, useProgressInfiniteQuery } from '../../../store/endpoints/notes';
 import { useAsk } from '../../../store/hooks';
 import type { Booking } from '../../../types/bookings';
-import type { Goal } from '../../../types/children';
-import type { NoteDraft } from '../../../types/drafts';
-import { noteRoutes, type SessionNote } from '../../../types/notes';
+import { goalTitle, type Goal } from '../../../types/children';
+import { noteValues, type NoteDraft } from '../../../types/drafts';
+import { noteInput, noteRoutes, type ChartPoint, type SessionNote } from '../../../types/notes';
 import { GoalScores } from './GoalScores';
-import { noteForm } from './noteForm';
 import { SessionHeading } from './SessionHeading';
-import { useLastScores } from './useLastScores';
+
+const noteForm = z.object({
+  summary: noteInput.shape.summary,
+  homeActivities: noteInput.shape.homeActivities.unwrap(),
+  goals: z.array(noteValues.shape.goals.element.extend({ title: goalTitle })),
+});
+
+/** Each goal's latest score before this session, by the goal's id. The form never waits for it. */
+function useLastScores({ childId, startAt }: Booking): Map<string, ChartPoint | undefined> {
+  const progress = useProgressInfiniteQuery(
+    childId ? { params: { id: childId }, query: { limit: NOTES_PER_PAGE } } : skipToken,
+  );
+  const charts = progress.currentData?.pages[0]?.charts ?? [];
+  return new Map(
+    charts.map(({ goalId, points }) => [goalId, points.filter(({ at }) => at < startAt).at(-1)]),
+  );
+}
 
 interface Props {
   booking: Booking;
@@ -49,7 +67,10 @@ export function NoteEditor({ booking, goals, note, draft }: Props) {
       }),
   });
   const { control } = form;
-  const title = `Note for ${childName}, ${shortDateLabel(localDate(startAt))}`;
+  const title = t('Note for {child}, {date}', {
+    child: childName ?? t('Deleted profile'),
+    date: shortDateLabel(localDate(startAt)),
+  });
   const send = useDraft(form, id, (values) => ({
     id,
     kind: 'note',

@@ -12,18 +12,20 @@ import type { NoteDraft } from '../../../types/drafts';
 export function StrandedDraft({ draft, reason }: { draft: NoteDraft; reason: string | undefined }) {
   const navigator = useNavigator();
   const { summary, homeActivities, goals } = draft.values;
-  const scores = goals.filter((goal) => goal.score !== null);
+  const scores = goals.flatMap(({ title, score }) =>
+    score === null ? [] : t('{goal}: {score, number}', { goal: title, score }),
+  );
 
   return (
     <Page>
-      <Notice kind="warning" message={`This note cannot be sent. ${reason ?? ''}`} />
+      <Notice
+        kind="warning"
+        message={t('This note cannot be sent. {reason}', { reason: reason ?? '' })}
+      />
       <Card>
         <Text variant="heading">{draft.title}</Text>
         <Fact label={t('Session summary')} value={summary} />
-        <Fact
-          label={t('Scores')}
-          value={scores.map((goal) => `${goal.title}: ${goal.score}`).join('\n')}
-        />
+        <Fact label={t('Scores')} value={scores.join('\n')} />
         <Fact label={t('Home activities')} value={homeActivities} />
       </Card>
       <DraftStatus id={draft.id} onDiscard={navigator.goBack} />

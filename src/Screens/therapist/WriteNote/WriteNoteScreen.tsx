@@ -49,7 +49,7 @@ function NoteFor({ booking, draft }: { booking: Booking; draft: NoteDraft | unde
     child.error?.code === 'not_found'
       ? t("The family has deleted this child's profile.")
       : undefined;
-  const reason = verdict.allowed ? refusal : verdict.reason;
+  const reason = verdict.allowed ? refusal : t(verdict.reason);
   if (reason) {
     if (draft) return <StrandedDraft draft={draft} reason={reason} />;
     return (

@@ -10,7 +10,7 @@ import { msg, t } from '../../../locales/messages';
 import type { PrivateProfile } from '../../../types/therapists';
 import { SetupSteps } from './SetupSteps';
 
-const standings = {
+const statusLooks = {
   pending: {
     icon: Hourglass,
     tint: 'marigold',
@@ -33,15 +33,21 @@ const standings = {
   },
 } as const;
 
-export function Application({ profile }: { profile: PrivateProfile }) {
+export function ApplicationStatus({ profile }: { profile: PrivateProfile }) {
   const navigator = useNavigator();
   const { status, statusReason } = profile;
   if (status === 'approved') return null;
+  const { title, message, ...look } = statusLooks[status];
 
   return (
     <Page>
-      <EmptyState {...standings[status]}>
-        {statusReason && <Notice kind="warning" message={`The school says: ${statusReason}`} />}
+      <EmptyState {...look} title={t(title)} message={t(message)}>
+        {statusReason && (
+          <Notice
+            kind="warning"
+            message={t('The school says: {reason}', { reason: statusReason })}
+          />
+        )}
         {status === 'suspended' && (
           <Button label={t('Contact the school')} onPress={() => navigator.navigate('Support')} />
         )}
