@@ -1,6 +1,7 @@
+import { promisify } from 'node:util';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { brotliCompress, gzipSync } from 'node:zlib';
 import { exportApp, projectRoot } from './exportApp';
 import { inputsHash } from './inputsHash';
 import { preloadFonts } from './preloadFonts';
@@ -8,11 +9,11 @@ import { preloadFonts } from './preloadFonts';
 const STAMP = '.inputs';
 const COMPRESSIBLE = /\.(js|css|ttf)$/;
 
-// The two higher levels take many times as long, which the first `npm start` would wait for.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+// Expo's switches for leaving out the exports that nothing imports.
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 
 async function exportForWeb(outputDir: string): Promise<void> {
-  await exportApp(outputDir, ['--platform', 'web']);
+  await exportApp(outputDir, ['--platform', 'web'], TREE_SHAKING);
   await preloadFonts(outputDir);
 }
 
@@ -26,7 +27,7 @@ export async function ensureWebBuild(project = projectRoot, build = exportForWeb
   const hash = inputsHash(project);
   if ((await readFile(join(webRoot, STAMP), 'utf8').catch(() => '')) === hash) return webRoot;
 
-  console.log('Building the browser app. The first time takes about a minute.');
+  console.log('Building the browser app. The first time takes a minute or two.');
   await mkdir(dist, { recursive: true });
   const scratch = await mkdtemp(join(dist, 'building-'));
   try {
@@ -44,11 +45,15 @@ export async function ensureWebBuild(project = projectRoot, build = exportForWeb
 
 /** Done once here, so that the server sends the small copy at no cost. */
 async function compress(folder: string): Promise<void> {
-  for (const name of await readdir(folder, { recursive: true })) {
-    if (!COMPRESSIBLE.test(name)) continue;
-    const file = join(folder, name);
-    const content = await readFile(file);
-    await writeFile(`${file}.gz`, gzipSync(content, { level: 9 }));
-    await writeFile(`${file}.br`, brotliCompressSync(content, BROTLI));
-  }
+  const names = await readdir(folder, { recursive: true });
+  await Promise.all(
+    names
+      .filter((name) => COMPRESSIBLE.test(name))
+      .map(async (name) => {
+        const file = join(folder, name);
+        const content = await readFile(file);
+        await writeFile(`${file}.gz`, gzipSync(content, { level: 9 }));
+        await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+      }),
+  );
 }

@@ -14,11 +14,11 @@ const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 // inlined. A folder of our own keeps a phone build's server address out of the browser app.
 const metroTemp = join(projectRoot, 'node_modules/.cache/online-kids-therapy/metro');
 
-export const exportApp = (outputDir: string, options: string[]): Promise<void> =>
-  runExpo(['export', '--output-dir', outputDir, ...options]);
+export const exportApp = (outputDir: string, options: string[], env = {}): Promise<void> =>
+  runExpo(['export', '--output-dir', outputDir, ...options], env);
 
 /** Runs an Expo command offline, with no EXPO_PUBLIC_ setting. It prints only if it fails. */
-export async function runExpo(command: string[]): Promise<void> {
+export async function runExpo(command: string[], env = {}): Promise<void> {
   await mkdir(metroTemp, { recursive: true });
   const inherited = Object.entries(process.env).filter(
     ([name]) => !name.startsWith('EXPO_PUBLIC_'),
@@ -33,6 +33,7 @@ export async function runExpo(command: string[]): Promise<void> {
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_DOTENV: '1',
       TMPDIR: metroTemp,
+      ...env,
     },
   });
   let output = '';

@@ -6,4 +6,5 @@ export const isUnanswered = (error: { code?: string } | undefined): boolean =>
 
 /** The same request may well succeed later. */
 export const isPassing = (error: ApiFailure): boolean =>
-  isUnanswered(error) || ['internal', 'rate_limited', 'unauthenticated'].includes(error.code);
+  isUnanswered(error) ||
+  ['internal', 'rate_limited', 'unauthenticated', 'app_outdated'].includes(error.code);

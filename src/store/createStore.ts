@@ -20,9 +20,9 @@ interface Device {
 }
 
 export function createStore({ serverUrl, credentials, storage, shelf }: Device) {
-  const transport = createTransport(serverUrl, (serverTime) => {
-    store.dispatch(connectionSeen(serverTime !== null));
-    if (serverTime) store.dispatch(clockOffsetSeen(serverTime - Date.now()));
+  const transport = createTransport(serverUrl, (contact) => {
+    store.dispatch(connectionSeen(contact));
+    if (contact.serverTime) store.dispatch(clockOffsetSeen(contact.serverTime - Date.now()));
   });
   const client = createClient(transport, credentials, (ending) => {
     void store.dispatch(forgetUser(ending));

@@ -23,6 +23,8 @@ export const useUser = (): User | null => useAppSelector((state) => state.auth.u
 
 export const useOnline = (): boolean => useAppSelector((state) => state.connection.online);
 
+export const useOutdated = (): boolean => useAppSelector((state) => state.connection.outdated);
+
 /** The server's time. Every rule turns on a whole minute, so that is when this redraws. */
 export function useNow(): number {
   const offset = useAppSelector((state) => state.clock.offset);

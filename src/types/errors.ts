@@ -20,6 +20,7 @@ export const errorStatus = {
   slot_not_offered: 422,
   child_busy: 422,
   not_allowed: 422,
+  app_outdated: 426,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,

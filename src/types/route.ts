@@ -37,3 +37,8 @@ export type RouteReply<R extends Route> = R extends { reply: infer Reply } ? z.o
 
 /** Every reply carries the server's time here, in milliseconds since 1970. */
 export const SERVER_TIME_HEADER = 'x-server-time';
+
+/** The app gives its version here, such as `0.8.0`. Other programs leave it out. */
+export const APP_VERSION_HEADER = 'x-app-version';
+/** Every reply of the API names here the oldest app that the server still answers. */
+export const OLDEST_APP_HEADER = 'x-oldest-app';

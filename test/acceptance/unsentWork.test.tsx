@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
+import manifest from '../../package.json';
 import { DAY } from '../../src/rules/time';
 import { accountRoutes } from '../../src/types/accounts';
 import { childRoutes } from '../../src/types/children';
@@ -9,7 +10,7 @@ import { photoRoutes } from '../../src/types/files';
 import { noteRoutes } from '../../src/types/notes';
 import { ticketRoutes } from '../../src/types/tickets';
 import { fill, network, openApp, openTab, press, school, screen, see, waitFor } from '../phone';
-import { airplaneMode, storedText, untilSaved, untilStored } from '../phone/offline';
+import { airplaneMode, storedText, untilSaved, untilSent, untilStored } from '../phone/offline';
 import { emptyDisk } from '../phone/standIns/blobUtil';
 import { pickers } from '../phone/standIns/pickers';
 import { bookedSession, heldSession, score } from '../phone/steps';
@@ -47,6 +48,29 @@ test('a queued note stays queued when it is reopened and typed in, and its sessi
   expect((await school.call(family, noteRoutes.note, { params: { id: booking.id } })).summary).toBe(
     `${SUMMARY}.`,
   );
+});
+
+test('an app that is too old says so, and keeps a note until it is updated', async () => {
+  const { family, therapist, booking } = await heldSession();
+  const readNote = () => school.call(family, noteRoutes.note, { params: { id: booking.id } });
+  await queueNote(therapist);
+  await untilStored(SUMMARY);
+
+  const version = jest.replaceProperty(manifest, 'version', '0.1.0');
+  try {
+    await openApp();
+    airplaneMode(false);
+    await see(/^It is time to update this app/);
+    await see('Note: waiting to send');
+    await expect(readNote()).rejects.toThrow();
+  } finally {
+    version.restore();
+  }
+
+  await openApp();
+  await untilSent();
+  expect((await readNote()).summary).toBe(SUMMARY);
+  expect(screen.queryByText(/^It is time to update/)).toBeNull();
 });
 
 test('a refused score names its goal', async () => {

@@ -3,7 +3,7 @@ import { SERVER_TIME_HEADER } from '../../src/types/route';
 import { expect, test } from './support/fixtures';
 import { button } from './support/steps';
 
-const LATER_SCREENS = '**/laterScreens-*.js';
+const SESSION_SCREENS = '**/sessionScreens-*.js';
 
 const rgb = (hex) =>
   `rgb(${hex
@@ -24,15 +24,24 @@ test("the page has the theme's ground before any script has come", async ({ open
   }
 });
 
-test('a screen that was never opened still opens offline', async ({ school, openDevice }) => {
-  const page = await openDevice(await school.family());
-  const prefetch = page.waitForResponse(LATER_SCREENS);
+test('a parent fetches their own screens alone, and an unopened one opens offline', async ({
+  school,
+  openDevice,
+}) => {
+  const family = await school.family();
+  await school.booking(family, await school.therapist());
+  const page = await openDevice(family);
+  const groups = [];
+  page.on('request', (request) => groups.push(...(/\w+(?=Screens-)/.exec(request.url()) ?? [])));
+  const fetched = page.waitForResponse(SESSION_SCREENS);
   await page.goto('/');
-  await (await prefetch).finished();
-
+  await (await fetched).finished();
+  const session = page.getByText('Ari with Maya Therapist');
+  await session.waitFor();
   await page.context().setOffline(true);
-  await button(page, 'Settings').click();
-  await expect(button(page, 'Sign out')).toBeVisible();
+  await session.click();
+  await expect(button(page, 'Cancel session')).toBeVisible();
+  expect(groups.sort()).toEqual(['family', 'session']);
 });
 
 test('a screen whose file has gone offers to load the app again', async ({
@@ -40,14 +49,12 @@ test('a screen whose file has gone offers to load the app again', async ({
   openDevice,
 }) => {
   const page = await openDevice(await school.family());
-  await page.route(LATER_SCREENS, (route) => route.fulfill({ status: 404 }));
-  await page.goto('/');
-  await button(page, 'Settings').click();
+  await page.route(SESSION_SCREENS, (route) => route.fulfill({ status: 404 }));
+  await page.goto('/past-sessions');
   await expect(page.getByText('The app may have been updated')).toBeVisible();
-
-  await page.unroute(LATER_SCREENS);
+  await page.unroute(SESSION_SCREENS);
   await button(page, 'Try again').click();
-  await expect(button(page, 'Sign out')).toBeVisible();
+  await expect(page.getByText('No past sessions')).toBeVisible();
 });
 
 test('a damaged saved copy is left out, and fetched again', async ({ school, openDevice }) => {

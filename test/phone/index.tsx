@@ -12,6 +12,11 @@ export { school };
 
 type Name = string | RegExp;
 
+// Jest compiles a file when it is first asked for, which would stall the test that opens it.
+for (const group of ['family', 'therapist', 'staff', 'session']) {
+  require(`../../src/Screens/navigation/${group}Screens`);
+}
+
 /** Launches the whole app afresh: signed in as `person`, or else with whatever the phone holds. */
 export async function openApp(person?: Signed) {
   quit();

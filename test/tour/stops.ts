@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import type { ScreenName } from '../../src/types/navigation';
-import { SERVER_TIME_HEADER } from '../../src/types/route';
+import { screens, type ScreenName } from '../../src/types/navigation';
+import { APP_VERSION_HEADER, SERVER_TIME_HEADER } from '../../src/types/route';
 import { pdf } from '../support/sampleFiles';
 import { TOUR_NOW, type Visitor } from './startTour';
 
@@ -27,6 +27,13 @@ const goOffline = async (page: Page) => {
   await page.route('**/api/**', (route) => route.abort());
   await page.getByRole('tab', { name: 'Children' }).click();
   await page.getByText('We cannot reach the school').waitFor();
+};
+const becomeOutdated = async (page: Page) => {
+  await page.route('**/api/**', (route) =>
+    route.continue({ headers: { ...route.request().headers(), [APP_VERSION_HEADER]: '0.1.0' } }),
+  );
+  await page.getByRole('tab', { name: 'Children' }).click();
+  await page.getByText('There is a new version').first().waitFor();
 };
 const choosePdf = async (page: Page) => {
   const [chooser] = await Promise.all([
@@ -60,10 +67,7 @@ const chooseTime = (page: Page) =>
     .nth(1)
     .click();
 
-/**
- * Every screen in each of its states, with its dialogs. A new screen fails the type check until it
- * is here. No stop changes what another one shows.
- */
+/** The states and dialogs of screens. No stop changes what another one shows. */
 // prettier-ignore
 const states = {
   Welcome: { full: at('guest', '/welcome'), error: at('guest', '/welcome', 'Sign in') },
@@ -72,10 +76,10 @@ const states = {
     full: at('guest', '/code'),
     code: at('guest', '/code', type('Email', 'dana@example.com'), 'Email me a code', see('Six-digit code')),
   },
-  ForgotPassword: { full: at('guest', '/forgot-password') },
+  
   Setup: { full: at('guest', '/setup?token=:invitation'), error: at('guest', '/setup') },
   ResetPassword: { full: at('guest', '/reset?token=:reset'), error: at('guest', '/reset'), spent: at('guest', '/reset?token=spent', see('no longer works')) },
-  ChangeEmail: { full: at('parent', '/change-email') },
+  
   NoteHistory: { full: at('therapist', '/sessions/:past/note/history') },
   Privacy: { full: at('guest', '/privacy') },
   CallTicket: { error: at('guest', '/call') },
@@ -86,6 +90,7 @@ const states = {
     'upcoming-empty': at('newParent', '/upcoming'),
     'upcoming-error': failing('parent', '/upcoming'),
     offline: at('parent', '/upcoming', goOffline),
+    outdated: at('parent', '/upcoming', becomeOutdated),
     children: at('parent', '/children'),
     'children-deleted': at('formerParent', '/children'),
     'children-empty': at('newParent', '/children'),
@@ -119,7 +124,7 @@ const states = {
   EditChild: { full: at('parent', '/children/:child'), reworded: at('parent', '/children/:child', type('Goal 1', 'Ask for help with whole sentences, at home and at school, without a prompt from a grown-up'), 'Save'), delete: at('parent', '/children/:child', 'Delete this profile') },
   FindTherapist: { full: at('parent', '/therapists'), empty: at('newParent', '/therapists'), error: failing('parent', '/therapists') },
   TherapistDetail: { full: at('parent', '/therapists/:therapist', chooseChild, 'Fri 5 Mar', chooseTime), error: failing('parent', '/therapists/:therapist') },
-  BookingConfirmed: { full: at('parent', '/sessions/:coming/confirmed') },
+  
   PastSessions: { full: at('parent', '/past-sessions'), empty: at('newParent', '/past-sessions') },
   SessionDetail: {
     full: at('parent', '/sessions/:coming'),
@@ -165,11 +170,35 @@ const states = {
   Deletions: { full: at('admin', '/admin/deletions'), empty: at('newAdmin', '/admin/deletions'), complete: at('admin', '/admin/deletions', /^Complete deletion/) },
   // Last, since joining marks the session as started.
   Call: { early: at('parent', '/sessions/:coming/call'), waiting: at('parent', '/sessions/:joinable/call', see(/^Waiting for/)), leave: at('parent', '/sessions/:joinable/call', 'Hang up') },
-} satisfies Record<ScreenName, Record<string, Stop>>;
+} satisfies Partial<Record<ScreenName, Record<string, Stop>>>;
 
-export const stops = Object.entries(states).flatMap(([screen, ofScreen]) =>
-  Object.entries<Stop>(ofScreen).map(([state, stop]) => ({ name: `${screen}-${state}`, ...stop })),
-);
+const idsByFolder = {
+  children: 'child',
+  clients: 'child',
+  sessions: 'coming',
+  therapists: 'therapist',
+};
+
+/** A screen with no states above is visited as it opens, by the first who may see it. */
+const plainStops = Object.entries(screens)
+  .filter(([name]) => !(name in states))
+  .map(([name, { path, viewers }]) => ({
+    name: `${name}-full`,
+    ...at(
+      viewers[0],
+      `/${path.replace(/(\w+)\/:id/, (_, folder) => `${folder}/:${idsByFolder[folder]}`)}`,
+    ),
+  }));
+
+export const stops = [
+  ...plainStops,
+  ...Object.entries(states).flatMap(([screen, ofScreen]) =>
+    Object.entries<Stop>(ofScreen).map(([state, stop]) => ({
+      name: `${screen}-${state}`,
+      ...stop,
+    })),
+  ),
+];
 
 /** The other screens while the server fails. They share one error state, so only pictures show them. */
 export const failingStops = Object.entries<Record<string, Stop>>(states).flatMap(

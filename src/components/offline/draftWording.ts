@@ -44,7 +44,7 @@ export function draftLook({ refusal, queued, values }: Draft): DraftLook {
       detail: t('Draft, not sent yet'),
     };
   const detail = sameValues(queued, values)
-    ? t("Waiting to send when you're online")
+    ? t('Waiting to send')
     : t('Waiting to send, without your later changes. Save again to include them.');
   return { icon: Clock, tint: 'marigold', noteLabel: t('Note: waiting to send'), detail };
 }

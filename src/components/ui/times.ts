@@ -39,14 +39,14 @@ function wallClock(instant: Instant, timeZone: string): { date: string; minute: 
 /** The calendar date, as `YYYY-MM-DD`, that an instant falls on for this device. */
 export const localDate = (instant: Instant): string => wallClock(instant, deviceZone()).date;
 
-function clockIn(locales: Locales, minuteOfDay: number): string {
+function clockIn(locales: Locales, minute: number): string {
   // The midnight that ends a day is 24:00.
   const style = uses24HourClock()
-    ? ({ hour: '2-digit', hourCycle: minuteOfDay === 1440 ? 'h24' : 'h23' } as const)
+    ? ({ hour: '2-digit', hourCycle: minute === 1440 ? 'h24' : 'h23' } as const)
     : ({ hour: 'numeric', hourCycle: 'h12' } as const);
   return (
     formats
-      .date(locales, new Date(minuteOfDay * MINUTE), {
+      .date(locales, new Date(minute * MINUTE), {
         ...style,
         minute: '2-digit',
         timeZone: 'UTC',
@@ -57,14 +57,15 @@ function clockIn(locales: Locales, minuteOfDay: number): string {
 }
 
 /** "4:00 pm" or "16:00", from minutes after midnight. */
-export const clockLabel = (minuteOfDay: number): string =>
-  clockIn(i18n.locales ?? i18n.locale, minuteOfDay);
+export const clockLabel = (minute: number): string => clockIn(i18n.locales ?? i18n.locale, minute);
 
 /** For a field. It is in the form that `readTypedTime` reads, whatever the language. */
-export const clockAsTyped = (minuteOfDay: number): string => clockIn('en-GB', minuteOfDay);
+export const clockAsTyped = (minute: number): string => clockIn('en-GB', minute);
 
-export const timeLabel = (instant: Instant): string =>
-  clockLabel(wallClock(instant, deviceZone()).minute);
+/** The minutes after this device's midnight. */
+export const minuteOfDay = (instant: Instant): number => wallClock(instant, deviceZone()).minute;
+
+export const timeLabel = (instant: Instant): string => clockLabel(minuteOfDay(instant));
 
 /** Some parts of a `YYYY-MM-DD` date, which no zone shifts. */
 export const datePart = (date: Instant, parts: Intl.DateTimeFormatOptions): string =>

@@ -1,8 +1,9 @@
 import axios from 'axios';
+import manifest from '../../../package.json';
 import { msg, t, type Message } from '../../locales/messages';
 import { SECOND } from '../../rules/time';
-import type { ApiFailure } from '../../types/errors';
-import { SERVER_TIME_HEADER, type Route } from '../../types/route';
+import { errorStatus, type ApiFailure } from '../../types/errors';
+import { APP_VERSION_HEADER, SERVER_TIME_HEADER, type Route } from '../../types/route';
 
 export interface ApiRequest {
   route: Route;
@@ -46,15 +47,23 @@ export function pathOf({ route, params }: ApiRequest): string {
   return route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(values[name] ?? ''));
 }
 
-/** `onContact` hears the server's time after each request, or null if the server was not reached. */
+/** What a request showed of the server. */
+export interface Contact {
+  /** Null if the server was not reached. */
+  serverTime: number | null;
+  /** The server no longer answers this version of the app. */
+  outdated: boolean;
+}
+
 export function createTransport(
   serverUrl: string,
-  onContact: (serverTime: number | null) => void,
+  onContact: (contact: Contact) => void,
 ): Transport {
   const http = axios.create({
     baseURL: `${serverUrl}/api`,
     timeout: 20 * SECOND,
     validateStatus: null,
+    headers: { [APP_VERSION_HEADER]: manifest.version },
   });
 
   return async (request, accessToken) => {
@@ -73,7 +82,7 @@ export function createTransport(
 
     // A reply without our header came from a proxy or a Wi-Fi sign-in page.
     const serverTime = Number(response?.headers[SERVER_TIME_HEADER]) || null;
-    onContact(serverTime);
+    onContact({ serverTime, outdated: response?.status === errorStatus.app_outdated });
     const { method, access } = request.route;
     if (!response) return { error: method === 'GET' || access === 'public' ? OFFLINE : UNANSWERED };
     if (!serverTime) return { error: UNAVAILABLE };

@@ -28,7 +28,11 @@ function inTermsOf(values: NoteValues, failure: ApiFailure): ApiFailure {
   const [path = '', message] = Object.entries(failure.fields ?? {})[0] ?? [];
   const goal = goalAt(values, path);
   if (!goal || !message) return failure;
-  return { ...failure, message: `“${goal.title}”: ${message}`, fields: undefined };
+  return {
+    ...failure,
+    message: t('“{goal}”: {message}', { goal: goal.title, message }),
+    fields: undefined,
+  };
 }
 
 /** Where the note has changed meanwhile, both changes are kept. Only a clash is refused as stale. */

@@ -87,7 +87,7 @@ export async function standInForZego(page: Page, webBuild: string): Promise<() =
       ),
       'utf8',
     );
-  const [, moduleId] = /"(\d+)":"[^"]*ZegoExpressWebRTC/.exec(read('laterScreens'))!;
+  const [, moduleId] = /"(\d+)":"[^"]*ZegoExpressWebRTC/.exec(read('sessionScreens'))!;
   const body = `((__d) => { ${read('ZegoExpressWebRTC')}
     })((factory, id, needs) => __d(id != ${moduleId} ? factory : (...given) => {
       factory(...given);

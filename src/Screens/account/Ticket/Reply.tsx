@@ -47,7 +47,7 @@ function ReplyForm({ ticketId, title, onDiscard }: Props & { onDiscard: () => vo
 
 function OutgoingReply({ draft }: { draft: Draft }) {
   const dispatch = useAppDispatch();
-  const detail = useOnline() ? t('Sending…') : t("Waiting to send when you're online");
+  const detail = useOnline() ? t('Sending…') : t('Waiting to send');
   return (
     <Stack>
       <Bubble ours author={t('You')} detail={detail} body={(draft.values as NewMessage).body} />

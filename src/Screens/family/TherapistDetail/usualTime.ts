@@ -1,8 +1,8 @@
 import { childAndTherapistKey } from '../../../components/sessions/childAndTherapistKey';
 import {
   clockLabel,
-  deviceZone,
   localDate,
+  minuteOfDay,
   weekdayName,
   weekdayOf,
 } from '../../../components/ui/times';
@@ -12,17 +12,6 @@ import type { Slot } from '../../../types/availability';
 import type { Booking } from '../../../types/bookings';
 
 const WEEK = 7 * DAY;
-
-function minuteOfDay(instant: string): number {
-  const options = {
-    timeZone: deviceZone(),
-    hourCycle: 'h23',
-    hour: '2-digit',
-    minute: '2-digit',
-  } as const;
-  const [hour, minute] = new Date(instant).toLocaleTimeString('en-GB', options).split(':');
-  return Number(hour) * 60 + Number(minute);
-}
 
 export interface UsualTime {
   startAt?: string;
