@@ -1,9 +1,9 @@
 import { buildApp } from '../server/app';
 import { openDatabase } from '../server/platform/database/openDatabase';
-import { listen, stopListening } from '../server/platform/listen';
+import { listen, stopListening } from '../server/platform/http/listen';
 import { closeOnSignal, runProgram } from '../server/platform/runProgram';
-import { readSettings } from '../server/platform/settings';
-import { serveWebApp } from '../server/platform/webApp';
+import { readSettings } from '../server/settings';
+import { serveWebApp } from '../server/webApp';
 import { isKnownZone } from '../src/rules/slots';
 import { seedDemo, type Demo } from './demo/seedDemo';
 import { ensureWebBuild } from './web/ensureWebBuild';

@@ -1,6 +1,6 @@
 import { runProgram } from '../server/platform/runProgram';
-import { readSettings } from '../server/platform/settings';
 import { runServer } from '../server/runServer';
+import { readSettings } from '../server/settings';
 import { ensureWebBuild } from './web/ensureWebBuild';
 
 await runProgram(async () => {

@@ -1,40 +1,42 @@
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { SERVER_TIME_HEADER } from '../src/types/route';
+import { guardRoutes } from './access/guardRoutes';
+import { limitRequests } from './access/limitRequests';
 import { accountsFeature } from './features/accounts/routes';
 import { availabilityFeature } from './features/availability/routes';
+import { keepStorageClean } from './features/blobs/keepStorageClean';
 import { bookingsFeature } from './features/bookings/routes';
 import { callsFeature } from './features/calls/routes';
 import { childrenFeature } from './features/children/routes';
-import { deletionFeature } from './features/deletion/routes';
+import type { Feature } from './features/Feature';
 import { filesFeature } from './features/files/routes';
 import { healthFeature } from './features/health/routes';
-import { keepHouse } from './features/housekeeping/keepHouse';
 import { notesFeature } from './features/notes/routes';
 import { notificationsFeature } from './features/notifications/routes';
-import { keepStorageClean } from './features/objects/keepStorageClean';
 import { openApiFeature } from './features/openapi/routes';
-import { photosFeature } from './features/photos/routes';
 import { schoolFeature } from './features/school/routes';
-import { staffFeature } from './features/staff/routes';
+import { serveOn } from './features/serve';
 import { therapistsFeature } from './features/therapists/routes';
 import { ticketsFeature } from './features/tickets/routes';
 import { timeOffFeature } from './features/timeOff/routes';
-import { guardRoutes } from './platform/access';
 import type { Clock } from './platform/clock';
-import { LocalPubSub } from './platform/database/LocalPubSub';
-import type { Db } from './platform/database/openDatabase';
-import type { PubSub } from './platform/database/PubSub';
-import type { Feature } from './platform/Feature';
+import { LocalPubSub } from './platform/database/connections/LocalPubSub';
+import type { PubSub } from './platform/database/connections/PubSub';
+import type { Db } from './platform/database/Db';
 import { acceptJson } from './platform/http/acceptJson';
 import { limitBodyTime, UPLOAD_TIME_LIMIT } from './platform/http/limitBodyTime';
-import { limitRequests } from './platform/http/limitRequests';
 import { securityHeaders } from './platform/http/securityHeaders';
 import { sendError } from './platform/http/sendError';
-import { serveOn } from './platform/http/serve';
 import { scheduleJobs } from './platform/jobs';
 import { notFound } from './platform/Refusal';
-import type { Settings } from './platform/settings';
 import { createProviders, type Providers } from './providers/createProviders';
+import type { Settings } from './settings';
+import { deletionWorkflow } from './workflows/deletion/routes';
+import { keepHouse } from './workflows/housekeeping/keepHouse';
+import { inboxWorkflow } from './workflows/inbox/routes';
+import { photosWorkflow } from './workflows/photos/routes';
+import { renamingWorkflow } from './workflows/renaming/routes';
+import { staffWorkflow } from './workflows/staff/routes';
 
 const features: Feature[] = [
   healthFeature,
@@ -49,12 +51,14 @@ const features: Feature[] = [
   notesFeature,
   callsFeature,
   filesFeature,
-  photosFeature,
   keepStorageClean,
   ticketsFeature,
   notificationsFeature,
-  deletionFeature,
-  staffFeature,
+  inboxWorkflow,
+  photosWorkflow,
+  renamingWorkflow,
+  deletionWorkflow,
+  staffWorkflow,
   keepHouse,
 ];
 

@@ -1,15 +1,15 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import { resolve } from 'node:path';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { openBackup } from './backup/openBackup';
 import { restoreBackup } from './backup/restoreBackup';
 import { writeBackup } from './backup/writeBackup';
 import { createPasswordLink } from './features/accounts/links';
 import type { Clock } from './platform/clock';
-import type { Db } from './platform/database/openDatabase';
+import type { Db } from './platform/database/Db';
 import { OperatorError } from './platform/OperatorError';
-import type { Settings } from './platform/settings';
 import { createStorage } from './providers/storage/createStorage';
 import type { Storage } from './providers/storage/Storage';
+import type { Settings } from './settings';
 
 export interface CommandContext {
   db: Db;

@@ -1,9 +1,9 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import { runProgram } from './platform/runProgram';
-import { readSettings } from './platform/settings';
 import { runCommand } from './runCommand';
 import { runServer } from './runServer';
+import { readSettings } from './settings';
 
 // The installed `online-kids-therapy` command.
 const webRoot = fileURLToPath(new URL('../dist/web', import.meta.url));

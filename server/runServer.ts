@@ -1,14 +1,14 @@
 import { buildApp } from './app';
 import { parseCommand } from './commands';
+import { acceptCommands } from './controlSocket';
 import { createSetupLink } from './features/accounts/links';
-import { acceptCommands } from './platform/controlSocket';
 import { openDatabase } from './platform/database/openDatabase';
 import { describeDatabase } from './platform/database/settings';
-import { listen, stopListening } from './platform/listen';
-import { logRequests } from './platform/logging/logRequests';
+import { listen, stopListening } from './platform/http/listen';
+import { logRequests } from './platform/http/logRequests';
 import { closeOnSignal } from './platform/runProgram';
-import type { Settings } from './platform/settings';
-import { serveWebApp } from './platform/webApp';
+import type { Settings } from './settings';
+import { serveWebApp } from './webApp';
 
 const SECURE_ORIGIN = /^https:|^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/;
 

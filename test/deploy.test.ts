@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { BlockList, isIPv6 } from 'node:net';
 import { expect, test } from 'vitest';
 import { parse } from 'yaml';
-import manifest from '../package.json' with { type: 'json' };
-import { readSettings } from '../server/platform/settings';
+import manifest from '../package.json';
+import { readSettings } from '../server/settings';
 
 const given = {
   DOMAIN: 'therapy.example.org',

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import moment from 'moment-timezone';
 import { iso } from '../../server/platform/clock';
-import type { Db } from '../../server/platform/database/openDatabase';
+import type { Db } from '../../server/platform/database/Db';
 import { DAY, HOUR, MINUTE } from '../../src/rules/time';
 import type { Signed } from '../../src/types/accounts';
 import { availabilityRoutes, type AvailabilityBlock } from '../../src/types/availability';

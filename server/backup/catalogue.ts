@@ -1,6 +1,6 @@
 import { getTableName, sql, type SQL } from 'drizzle-orm';
-import { storedObjects } from '../features/objects/schema';
-import type { Db, Tx } from '../platform/database/openDatabase';
+import type { Db, Tx } from '../platform/database/Db';
+import { blobs } from '../tables/blobs';
 
 // The database itself says what it holds, so this is right for every version of the schema.
 
@@ -55,11 +55,11 @@ export async function readForeignKeys(db: Db | Tx): Promise<ForeignKey[]> {
   return rows;
 }
 
-/** The stored objects that some row refers to. */
-export async function readUsedObjects(db: Db | Tx): Promise<Set<string>> {
+/** The blobs that some row refers to. */
+export async function readUsedBlobs(db: Db | Tx): Promise<Set<string>> {
   const used = new Set<string>();
   for (const { table, column, target } of await readForeignKeys(db)) {
-    if (target !== getTableName(storedObjects)) continue;
+    if (target !== getTableName(blobs)) continue;
     const id = sql.identifier(column);
     const { rows } = await db.execute<{ id: string }>(
       sql`select ${id} as id from ${sql.identifier(table)} where ${id} is not null`,

@@ -1,7 +1,7 @@
-import { getTableName, sql } from 'drizzle-orm';
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import { users } from '../features/accounts/schema';
+import { getTableName, sql } from 'drizzle-orm';
+import type { Tx } from '../platform/database/Db';
 import {
   forgetMigrations,
   latestVersion,
@@ -9,8 +9,8 @@ import {
   migrateTo,
   schemaVersion,
 } from '../platform/database/migrate';
-import type { Tx } from '../platform/database/openDatabase';
 import { OperatorError } from '../platform/OperatorError';
+import { users } from '../tables/accounts';
 import { nameList, readTables } from './catalogue';
 import type { Backup } from './openBackup';
 import { allowPauses, loadRows } from './rows';

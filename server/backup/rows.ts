@@ -1,10 +1,16 @@
-import { sql } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
+import { sql } from 'drizzle-orm';
+import type { Tx } from '../platform/database/Db';
 import { migrateTo, schemaVersion } from '../platform/database/migrate';
-import type { Tx } from '../platform/database/openDatabase';
 import { OperatorError } from '../platform/OperatorError';
-import { nameList, readForeignKeys, readSequences, readTables } from './catalogue';
-import type { Sequences, Tables } from './catalogue';
+import {
+  nameList,
+  readForeignKeys,
+  readSequences,
+  readTables,
+  type Sequences,
+  type Tables,
+} from './catalogue';
 
 const BATCH_ROWS = sql.raw('1000');
 

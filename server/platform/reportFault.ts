@@ -1,4 +1,4 @@
-import { log } from './logging/log';
+import { log } from './log';
 
 /**
  * Logs where an unexpected error arose, and never its message: a database error quotes the values

@@ -1,12 +1,6 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import * as z from 'zod';
-import { mailSettings } from '../providers/mail/settings';
-import { pushSettings } from '../providers/push/settings';
-import { storageSettings } from '../providers/storage/settings';
-import { videoSettings } from '../providers/video/settings';
-import { databaseSettings } from './database/settings';
-import { OperatorError } from './OperatorError';
 
 const PORT_HINT = 'must be a whole number from 0 to 65535.';
 const URL_HINT = 'must be an address with no path, such as https://therapy.example.org.';
@@ -40,7 +34,7 @@ const proxies = z
     'must list IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8.',
   );
 
-const serverSettings = z
+export const serverSettings = z
   .object({
     PORT: port.default(3000),
     HOST: host.default('127.0.0.1'),
@@ -59,22 +53,4 @@ const serverSettings = z
     trustProxy: given.TRUST_PROXY,
   }));
 
-const environment = serverSettings
-  .and(databaseSettings)
-  .and(storageSettings)
-  .and(videoSettings)
-  .and(mailSettings)
-  .and(pushSettings);
-
-export type Settings = z.output<typeof environment>;
-
-/** An empty variable counts as unset. Messages leave the value out, since it may be a secret. */
-export function readSettings(env: Record<string, string | undefined>): Settings {
-  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
-  const { data, error } = environment.safeParse(given);
-  if (error) {
-    const problems = error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
-    throw new OperatorError(problems.join('\n'));
-  }
-  return data;
-}
+export type ServerSettings = z.output<typeof serverSettings>;

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { serveWebApp } from '../../server/platform/webApp';
+import { serveWebApp } from '../../server/webApp';
 import { bookingRoutes } from '../../src/types/bookings';
 import { callRoutes } from '../../src/types/calls';
 import { takeSeat, ZEGO_SETTINGS } from '../support/calls';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import WebSocket from 'ws';
-import { attempts } from '../../server/features/accounts/schema';
+import { attempts } from '../../server/tables/accounts';
 import { callRoutes } from '../../src/types/calls';
 import { deviceMessage, SIGNALLING_PATH } from '../../src/types/signalling';
 import { takeSeat } from '../support/calls';

@@ -1,4 +1,4 @@
-import { openEmbedded } from '../../server/platform/database/openEmbedded';
+import { openEmbedded } from '../../server/platform/database/pglite/openEmbedded';
 
 // Runs the given statements on one connection to a data folder, and then dies as by `kill -9`.
 const [dataDir, ...statements] = process.argv.slice(2);

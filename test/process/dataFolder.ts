@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join, relative } from 'node:path';
-import { clusterPath } from '../../server/platform/database/openEmbedded';
+import { clusterPath } from '../../server/platform/database/pglite/openEmbedded';
 
 const filesIn = (folder: string): string[] =>
   readdirSync(folder, { recursive: true, withFileTypes: true })

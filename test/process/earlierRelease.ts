@@ -3,7 +3,7 @@ import { btree_gist } from '@electric-sql/pglite/contrib/btree_gist';
 import { pg_trgm } from '@electric-sql/pglite/contrib/pg_trgm';
 import { migrateTo } from '../../server/platform/database/migrate';
 import { dbOn } from '../../server/platform/database/openDatabase';
-import { clusterPath, openEmbedded } from '../../server/platform/database/openEmbedded';
+import { clusterPath, openEmbedded } from '../../server/platform/database/pglite/openEmbedded';
 
 const SCHEMA_OF_0_6_1 = 8;
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { writeBackup } from '../../server/backup/writeBackup';
 import { openDatabase } from '../../server/platform/database/openDatabase';
-import { UPKEEP_INTERVAL } from '../../server/platform/database/upkeep';
+import { UPKEEP_INTERVAL } from '../../server/platform/database/pglite/upkeep';
 import { MEGABYTE } from '../../server/platform/disk';
 import { runCommand } from '../../server/runCommand';
 import { newInstall } from '../upgrade/installs';

@@ -1,6 +1,6 @@
 import { buildApp } from '../../server/app';
 import { openDatabase } from '../../server/platform/database/openDatabase';
-import { readSettings } from '../../server/platform/settings';
+import { readSettings } from '../../server/settings';
 
 // The API in a process of its own, with a clock that stands at the given time. Background jobs run
 // only when `POST /jobs` asks for them.

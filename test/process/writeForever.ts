@@ -1,5 +1,5 @@
 import { writeSync } from 'node:fs';
-import { openEmbedded } from '../../server/platform/database/openEmbedded';
+import { openEmbedded } from '../../server/platform/database/pglite/openEmbedded';
 
 // Commits pairs of rows as fast as it can, and prints each number once it is acknowledged.
 const { pool } = await openEmbedded(process.argv[2]);

@@ -1,7 +1,7 @@
 import { eq, isNotNull, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { dispatch } from '../../server/features/notifications/dispatch';
-import { notifications } from '../../server/features/notifications/schema';
+import { notifications } from '../../server/tables/notifications';
 import { DAY } from '../../src/rules/time';
 import { useSchool } from '../support/useSchool';
 

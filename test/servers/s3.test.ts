@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
-import { storedObjects } from '../../server/features/objects/schema';
+import { blobs } from '../../server/tables/blobs';
 import { Bucket } from '../../server/providers/storage/Bucket';
 import { createStorage } from '../../server/providers/storage/createStorage';
 import { MEGABYTE } from '../../src/rules/files';
@@ -75,7 +75,7 @@ test.each([
   network.mend();
   await school.runJobs();
   expect(await store.list()).toEqual(before);
-  expect(await school.db.$count(storedObjects)).toBe(before.length);
+  expect(await school.db.$count(blobs)).toBe(before.length);
   const { body: resent } = await upload(family, id);
   expect(await download(family, resent)).toEqual({ status: 200, body: sample.pdf() });
 });

@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
 import { buildApp } from '../../server/app';
 import { openDatabase } from '../../server/platform/database/openDatabase';
-import { readSettings } from '../../server/platform/settings';
-import { serveWebApp } from '../../server/platform/webApp';
+import { readSettings } from '../../server/settings';
+import { serveWebApp } from '../../server/webApp';
 
 // The API and the browser build in a process of their own, with a clock that stands at the given time.
 const settings = readSettings(process.env);

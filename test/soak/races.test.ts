@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { afterAll, expect, onTestFailed, test } from 'vitest';
-import { limits } from '../../server/features/accounts/attempts';
-import { bookings } from '../../server/features/bookings/schema';
-import { notifications } from '../../server/features/notifications/schema';
+import { limits } from '../../server/access/attempts';
+import { bookings } from '../../server/tables/bookings';
+import { notifications } from '../../server/tables/notifications';
 import { iso } from '../../server/platform/clock';
 import { openDatabase } from '../../server/platform/database/openDatabase';
 import { DAY, HOUR, MINUTE } from '../../src/rules/time';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { eq, or } from 'drizzle-orm';
 import { createSetupLink } from '../../server/features/accounts/links';
-import { users } from '../../server/features/accounts/schema';
-import { notifications } from '../../server/features/notifications/schema';
 import { iso, type Clock } from '../../server/platform/clock';
-import type { Db } from '../../server/platform/database/openDatabase';
+import type { Db } from '../../server/platform/database/Db';
+import { users } from '../../server/tables/accounts';
+import { notifications } from '../../server/tables/notifications';
 import { accountRoutes, type Signed } from '../../src/types/accounts';
 import { availabilityRoutes, type AvailabilityBlock } from '../../src/types/availability';
 import { bookingRoutes, type Booking } from '../../src/types/bookings';

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { startSignIn } from '../../server/features/accounts/signIns';
 import type { Clock } from '../../server/platform/clock';
-import type { Db } from '../../server/platform/database/openDatabase';
+import type { Db } from '../../server/platform/database/Db';
 import { MINUTE } from '../../src/rules/time';
 import type { Signed } from '../../src/types/accounts';
 import type { Route, RouteInput, RouteReply } from '../../src/types/route';

@@ -1,7 +1,7 @@
-import { sql } from 'drizzle-orm';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Db } from '../../server/platform/database/openDatabase';
+import { sql } from 'drizzle-orm';
+import type { Db } from '../../server/platform/database/Db';
 
 /** Every row of every table in the catalogue as `table json`, and every file as `file name bytes`. */
 export async function everythingStored(db: Db, filesFolder: string): Promise<string[]> {

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp, type AppOptions } from '../../server/app';
-import { openDatabase, type Db } from '../../server/platform/database/openDatabase';
+import type { Db } from '../../server/platform/database/Db';
+import { openDatabase } from '../../server/platform/database/openDatabase';
 import { newDatabase } from '../servers/newDatabase';
 import { createBuilders, type Builders } from './builders';
 import { createClient, type Client } from './client';

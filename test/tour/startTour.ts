@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { seedDemo } from '../../scripts/demo/seedDemo';
 import { createPasswordLink } from '../../server/features/accounts/links';
-import { serveWebApp } from '../../server/platform/webApp';
+import { serveWebApp } from '../../server/webApp';
 import { DAY } from '../../src/rules/time';
 import { accountRoutes, type Signed } from '../../src/types/accounts';
 import { bookingRoutes } from '../../src/types/bookings';

@@ -1,17 +1,17 @@
 import { eq } from 'drizzle-orm';
 import { DAY } from '../../../src/rules/time';
 import type { User } from '../../../src/types/accounts';
-import type { Caller } from '../../platform/access';
+import { countAttempts } from '../../access/attempts';
+import type { Caller } from '../../access/Caller';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
+import { sqlState } from '../../platform/database/sqlState';
 import { Refusal } from '../../platform/Refusal';
-import { sqlState } from '../../platform/sqlState';
-import { countAttempts } from './attempts';
+import { codeRequests, users } from '../../tables/accounts';
 import { endLinksAndCodes } from './changePassword';
 import { codeTallies, offerConfirmation, queueCode } from './codeRequests';
 import { lockLinks } from './links';
 import { isOwnPassword, wrongPassword } from './provePassword';
-import { codeRequests, users } from './schema';
 import { changeUser, lockUser } from './users';
 
 const UNIQUE_VIOLATION = '23505';

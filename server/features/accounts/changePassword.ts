@@ -1,15 +1,15 @@
 import { and, eq, gt, ne } from 'drizzle-orm';
 import type { User } from '../../../src/types/accounts';
-import type { Caller } from '../../platform/access';
+import { clearAttempts, countAttempt } from '../../access/attempts';
+import type { Caller } from '../../access/Caller';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
 import { invalidField } from '../../platform/Refusal';
-import { clearAttempts, countAttempt } from './attempts';
+import { emailCodes, knownSources, oneTimeLinks, signIns } from '../../tables/accounts';
 import { limitSubject } from './codeRequests';
 import { lockLinks } from './links';
 import { hashNewPassword } from './passwords';
 import { isOwnPassword, wrongPassword } from './provePassword';
-import { emailCodes, knownSources, oneTimeLinks, signIns } from './schema';
 import { fromAnywhere, rememberSource, type Source } from './sources';
 import { changeUser } from './users';
 

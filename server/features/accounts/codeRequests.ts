@@ -1,10 +1,10 @@
 import { MINUTE } from '../../../src/rules/time';
 import { CODE_MINUTES } from '../../../src/types/accounts';
+import { countAttempts, type Limit, type Tally } from '../../access/attempts';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
-import { countAttempts, type Limit, type Tally } from './attempts';
-import { codeRequests, type CodePurpose } from './schema';
+import { codeRequests, type CodePurpose } from '../../tables/accounts';
 
 export const CODE_LIFE = CODE_MINUTES * MINUTE;
 

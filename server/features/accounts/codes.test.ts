@@ -4,9 +4,9 @@ import { accountRoutes as routes } from '../../../src/types/accounts';
 import { schoolRoutes } from '../../../src/types/school';
 import { PASSWORD } from '../../../test/support/school';
 import { useSchool } from '../../../test/support/useSchool';
-import { countAttempt, limits } from './attempts';
+import { countAttempt, limits } from '../../access/attempts';
 import { newCode } from './newCode';
-import { codeRequests, emailCodes } from './schema';
+import { codeRequests, emailCodes } from '../../tables/accounts';
 
 vi.mock('./newCode', { spy: true });
 

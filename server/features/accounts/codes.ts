@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import type { User } from '../../../src/types/accounts';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
 import { digest } from '../../platform/secrets';
+import { emailCodes, users } from '../../tables/accounts';
 import { CODE_LIFE, limitSubject, type CodeTarget } from './codeRequests';
 import { lockLinks } from './links';
 import { newCode } from './newCode';
-import { emailCodes, users } from './schema';
 import { countTry, type Source } from './sources';
 import { userColumns } from './users';
 

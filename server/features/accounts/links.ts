@@ -3,10 +3,10 @@ import { DAY } from '../../../src/rules/time';
 import type { LinkDetails } from '../../../src/types/accounts';
 import { withoutInvisibles } from '../../../src/types/typedText';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
 import { digest, newSecret } from '../../platform/secrets';
-import { oneTimeLinks, users } from './schema';
+import { oneTimeLinks, users } from '../../tables/accounts';
 import { findUser, hasRole } from './users';
 
 export const LINK_LIFE = DAY;

@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 import type { Signed } from '../../../src/types/accounts';
-import type { Db } from '../../platform/database/openDatabase';
+import type { Db } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
+import { users } from '../../tables/accounts';
 import { passwordMatches } from './passwords';
-import { users } from './schema';
 import { startSignIn } from './signIns';
 import { countTry, type Source } from './sources';
 import { userColumns } from './users';

@@ -1,12 +1,12 @@
 import { and, eq, gt, inArray, isNotNull, isNull, lte } from 'drizzle-orm';
 import { MINUTE } from '../../../src/rules/time';
 import { iso, type Clock } from '../../platform/clock';
-import type { Db } from '../../platform/database/openDatabase';
+import type { Db } from '../../platform/database/Db';
 import { reportFault } from '../../platform/reportFault';
 import type { Mail, Mailer } from '../../providers/mail/Mailer';
+import { codeRequests, emailCodes, users } from '../../tables/accounts';
 import { codeMail, oldAddressMail } from './codeMail';
 import { issueCode } from './codes';
-import { codeRequests, emailCodes, users } from './schema';
 
 const BATCH = 10;
 const RETRY_AFTER = MINUTE;

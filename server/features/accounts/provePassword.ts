@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
-import type { Db } from '../../platform/database/openDatabase';
+import { countAttempts, forgiveAttempt } from '../../access/attempts';
+import type { Db } from '../../platform/database/Db';
 import { found, invalidField, type Refusal } from '../../platform/Refusal';
-import { countAttempts, forgiveAttempt } from './attempts';
+import { users } from '../../tables/accounts';
 import { passwordMatches } from './passwords';
-import { users } from './schema';
 
 /** Whether one of `passwords` is the signed-in user's. Only a miss counts as a guess. */
 export async function isOwnPassword(

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { User } from '../../../src/types/accounts';
-import type { Tx } from '../../platform/database/openDatabase';
-import { forgetSubjects } from './attempts';
+import { forgetSubjects } from '../../access/attempts';
+import type { Tx } from '../../platform/database/Db';
+import { codePurposes, codeRequests, signIns, users } from '../../tables/accounts';
 import { limitSubject } from './codeRequests';
-import { codePurposes, codeRequests, signIns, users } from './schema';
 import { fromAnywhere } from './sources';
 
 /** Foreign keys take most of what names the user. This also takes what has only an address or a hash. */

@@ -1,7 +1,7 @@
 import { and, gt, lte } from 'drizzle-orm';
 import { DAY } from '../../../src/rules/time';
 import { iso } from '../../platform/clock';
-import type { Db } from '../../platform/database/openDatabase';
+import type { Db } from '../../platform/database/Db';
 import {
   attempts,
   codeRequests,
@@ -10,7 +10,7 @@ import {
   oneTimeLinks,
   signIns,
   tokenPairs,
-} from './schema';
+} from '../../tables/accounts';
 
 /** Losing these to a wrong clock does no harm. */
 export async function removeShortLived(db: Db, now: number): Promise<void> {

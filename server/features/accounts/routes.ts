@@ -1,10 +1,9 @@
 import type { FastifyReply } from 'fastify';
 import { accountRoutes, type Signed, type User } from '../../../src/types/accounts';
-import type { Tx } from '../../platform/database/openDatabase';
-import type { Feature } from '../../platform/Feature';
-import { countAttempt, forgiveAttempt } from './attempts';
+import { countAttempt, forgiveAttempt } from '../../access/attempts';
+import type { Tx } from '../../platform/database/Db';
+import type { Feature } from '../Feature';
 import { changeEmail } from './changeEmail';
-import { changeName } from './changeName';
 import { changePassword, replacePassword } from './changePassword';
 import { offerConfirmation } from './codeRequests';
 import { describeLink, spendLink } from './links';
@@ -81,8 +80,4 @@ export const accountsFeature: Feature = (context) => {
   );
 
   serve(accountRoutes.me, ({ caller }) => findUser(db, caller.id));
-
-  serve(accountRoutes.changeName, ({ caller, body }) =>
-    db.transaction((tx) => changeName(tx, caller.id, body.displayName, clock())),
-  );
 };

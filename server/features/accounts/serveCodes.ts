@@ -1,9 +1,9 @@
 import { SECOND } from '../../../src/rules/time';
 import { accountRoutes, type User } from '../../../src/types/accounts';
 import { iso } from '../../platform/clock';
-import type { FeatureContext } from '../../platform/Feature';
+import type { FeatureContext } from '../Feature';
 import { invalidField, Refusal } from '../../platform/Refusal';
-import { countAttempts } from './attempts';
+import { countAttempts } from '../../access/attempts';
 import { moveToAddress } from './changeEmail';
 import { codeLimits, codeTallies, limitSubject, queueCode, type CodeTarget } from './codeRequests';
 import { spendCode } from './codes';

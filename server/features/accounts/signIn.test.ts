@@ -3,8 +3,8 @@ import { DAY, HOUR, MINUTE, SECOND } from '../../../src/rules/time';
 import { accountRoutes as routes } from '../../../src/types/accounts';
 import { PASSWORD } from '../../../test/support/school';
 import { useSchool } from '../../../test/support/useSchool';
-import { DOUBT_LASTS } from '../housekeeping/trustedTime';
-import { attempts, signIns, tokenPairs, users } from './schema';
+import { DOUBT_LASTS } from '../../workflows/housekeeping/trustedTime';
+import { attempts, signIns, tokenPairs, users } from '../../tables/accounts';
 
 const school = await useSchool();
 

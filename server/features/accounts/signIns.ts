@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { DAY, MINUTE, SECOND } from '../../../src/rules/time';
 import type { Signed, User } from '../../../src/types/accounts';
+import { countAttempt } from '../../access/attempts';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
 import { digest, newSecret } from '../../platform/secrets';
-import { countAttempt } from './attempts';
-import { signIns, tokenPairs, users } from './schema';
+import { signIns, tokenPairs, users } from '../../tables/accounts';
 import { rememberSource, type Source } from './sources';
 import { holdUsers, userColumns } from './users';
 

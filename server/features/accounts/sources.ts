@@ -4,11 +4,17 @@ import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { DAY, SECOND } from '../../../src/rules/time';
 import { id } from '../../../src/types/fields';
+import {
+  clearAttempts,
+  countAttempts,
+  forgiveAttempt,
+  type Limit,
+  type Tally,
+} from '../../access/attempts';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
 import { digest } from '../../platform/secrets';
-import { clearAttempts, countAttempts, forgiveAttempt, type Limit, type Tally } from './attempts';
-import { knownSources, users } from './schema';
+import { knownSources, users } from '../../tables/accounts';
 
 const KNOWN_FOR = 180 * DAY;
 const MOST_KNOWN = 200;

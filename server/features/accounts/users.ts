@@ -3,11 +3,11 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { User } from '../../../src/types/accounts';
 import type { Role } from '../../../src/types/route';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
+import type { Searched } from '../../platform/database/search';
 import { found, Refusal } from '../../platform/Refusal';
-import type { Searched } from '../../platform/search';
-import { therapistProfiles } from '../therapists/schema';
-import { users } from './schema';
+import { users } from '../../tables/accounts';
+import { therapistProfiles } from '../../tables/therapists';
 
 export const userColumns = {
   id: users.id,

@@ -2,12 +2,12 @@ import { eq } from 'drizzle-orm';
 import { isKnownZone } from '../../../src/rules/slots';
 import { availabilityRoutes, type SavedHours } from '../../../src/types/availability';
 import type { ParsedInput } from '../../../src/types/route';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
+import { alreadyHas, needsSaving } from '../../platform/database/revisions';
 import { found, invalidField } from '../../platform/Refusal';
-import { alreadyHas, needsSaving } from '../../platform/revisions';
+import { availabilityBlocks } from '../../tables/availability';
+import { therapistProfiles } from '../../tables/therapists';
 import { lockTherapist } from '../therapists/profiles';
-import { therapistProfiles } from '../therapists/schema';
-import { availabilityBlocks } from './schema';
 
 export async function weeklyHoursOf(db: Db | Tx, userId: string): Promise<SavedHours> {
   const { timezone, hoursRevision: revision } = therapistProfiles;

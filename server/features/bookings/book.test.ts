@@ -8,8 +8,8 @@ import { therapistRoutes } from '../../../src/types/therapists';
 import { everyDay, sampleProfile } from '../../../test/support/builders';
 import { PASSWORD } from '../../../test/support/school';
 import { useSchool } from '../../../test/support/useSchool';
-import { therapistProfiles } from '../therapists/schema';
-import { bookings } from './schema';
+import { therapistProfiles } from '../../tables/therapists';
+import { bookings } from '../../tables/bookings';
 
 const school = await useSchool();
 

@@ -7,20 +7,19 @@ import {
   type BookingRequest,
 } from '../../../src/types/bookings';
 import { BOOKING_PAUSED } from '../../../src/types/deletion';
-import type { Caller } from '../../platform/access';
+import { countAttempt } from '../../access/attempts';
+import type { Caller } from '../../access/Caller';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Tx } from '../../platform/database/Db';
 import { prepareChange, prepareSelect, type Given } from '../../platform/database/prepare';
 import { invalidField, Refusal } from '../../platform/Refusal';
-import { countAttempt } from '../accounts/attempts';
-import { users } from '../accounts/schema';
+import { users } from '../../tables/accounts';
+import { bookings, isComing } from '../../tables/bookings';
 import { lockChild } from '../children/records';
 import { sessionBooked } from '../notifications/sessionEvents';
 import { lockTherapist } from '../therapists/profiles';
-import { isComing } from './conditions';
 import { openTime } from './openTime';
 import { bookingFor } from './records';
-import { bookings } from './schema';
 
 type People = Record<'parentId' | 'therapistId', string>;
 type NewBooking = BookingRequest & People & Slot & { createdAt: string };

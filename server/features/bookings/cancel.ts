@@ -1,14 +1,13 @@
 import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import { canCancel, outcomeFits } from '../../../src/rules/sessions';
 import type { Booking, Outcome } from '../../../src/types/bookings';
-import type { Caller } from '../../platform/access';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Caller } from '../../access/Caller';
+import type { Tx } from '../../platform/database/Db';
+import { nextRevision } from '../../platform/database/revisions';
 import { enforce } from '../../platform/Refusal';
-import { next } from '../../platform/revisions';
+import { bookings, isComing } from '../../tables/bookings';
 import { sessionsCancelled } from '../notifications/sessionEvents';
-import { isComing } from './conditions';
 import { changeBooking, lockBooking } from './records';
-import { bookings } from './schema';
 
 type Absence = Extract<Outcome, 'child_absent' | 'therapist_absent'>;
 
@@ -49,7 +48,7 @@ export async function cancelComing(
       status: 'cancelled',
       cancelledBy: by,
       outcome: sql`coalesce(${bookings.outcome}, ${absence})`,
-      revision: next(bookings.revision),
+      revision: nextRevision(bookings.revision),
     })
     .where(inArray(bookings.id, coming))
     .returning();

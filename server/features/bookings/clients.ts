@@ -1,13 +1,14 @@
 import { and, asc, desc, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Client } from '../../../src/types/bookings';
-import { prepareForViewer, visibleBooking, visibleChild, type Caller } from '../../platform/access';
-import { instantAt } from '../../platform/columns';
-import type { Db } from '../../platform/database/openDatabase';
+import type { Caller } from '../../access/Caller';
+import { prepareForViewer } from '../../access/prepareForViewer';
+import { visibleBooking, visibleChild } from '../../access/visibility';
+import { instantAt } from '../../platform/database/columns';
+import type { Db } from '../../platform/database/Db';
 import type { Given } from '../../platform/database/prepare';
-import { children } from '../children/schema';
-import { lacksNote } from './conditions';
+import { bookings, lacksNote } from '../../tables/bookings';
+import { children } from '../../tables/children';
 import { asOf, bookingsAmong } from './records';
-import { bookings } from './schema';
 
 /** Each child whom the therapist may see, with their latest session together, or else their first. */
 const clientsOf = prepareForViewer((db, viewer, { now }: Given<{ now: number }>) => {

@@ -2,12 +2,12 @@ import { and, asc, desc, sql, type SQL } from 'drizzle-orm';
 import { DAY } from '../../../src/rules/time';
 import type { Booking, BookingFilters } from '../../../src/types/bookings';
 import type { Page } from '../../../src/types/fields';
-import { prepareForViewer, visibleBooking, type Caller } from '../../platform/access';
-import { notDeleted } from '../../platform/access/visibility';
+import type { Caller } from '../../access/Caller';
+import { prepareForViewer } from '../../access/prepareForViewer';
+import { notDeleted, visibleBooking } from '../../access/visibility';
 import { iso } from '../../platform/clock';
-import type { Now } from '../../platform/columns';
-import type { Db } from '../../platform/database/openDatabase';
-import type { Given } from '../../platform/database/prepare';
+import type { Now } from '../../platform/database/columns';
+import type { Db } from '../../platform/database/Db';
 import {
   DEFAULT_LIMIT,
   HIGHEST_ID,
@@ -15,10 +15,10 @@ import {
   timeKey,
   toPage,
   type PageQuery,
-} from '../../platform/paging';
-import { hasEnded, lacksNote } from './conditions';
+} from '../../platform/database/paging';
+import type { Given } from '../../platform/database/prepare';
+import { bookings, hasEnded, lacksNote } from '../../tables/bookings';
 import { asOf, selectBookings } from './records';
-import { bookings } from './schema';
 
 interface PageValues {
   childId: string | null;

@@ -5,11 +5,11 @@ import {
   type BookingRequest,
   type Session,
 } from '../../../src/types/bookings';
-import type { Caller } from '../../platform/access';
+import type { Caller } from '../../access/Caller';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
-import { scheduleOf, timesOfChild } from '../availability/schedule';
+import { scheduleOf, timesOfChild } from './schedule';
 
 /** The checks that booking and moving share, under the therapist's and the child's locks. */
 export async function openTime(

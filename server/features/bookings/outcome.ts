@@ -1,13 +1,13 @@
 import { and, eq, max, ne } from 'drizzle-orm';
 import { bookedMinutes, canRecordOutcome, outcomeFits } from '../../../src/rules/sessions';
 import type { Booking, BookingStatus, Outcome, OutcomeInput } from '../../../src/types/bookings';
-import type { Caller } from '../../platform/access';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Caller } from '../../access/Caller';
+import type { Db, Tx } from '../../platform/database/Db';
+import { alreadyHas, needsSaving, nextRevision } from '../../platform/database/revisions';
 import { enforce, invalidField } from '../../platform/Refusal';
-import { alreadyHas, needsSaving, next } from '../../platform/revisions';
-import { attendances } from '../calls/schema';
+import { bookings } from '../../tables/bookings';
+import { attendances } from '../../tables/calls';
 import { changeBooking, lockBooking } from './records';
-import { bookings } from './schema';
 
 async function minutesConnected(db: Db | Tx, bookingId: string): Promise<number> {
   const [call] = await db
@@ -27,7 +27,7 @@ export async function recountMinutes(db: Db, bookingId: string): Promise<void> {
   if (!minutes) return;
   await db
     .update(bookings)
-    .set({ minutes, revision: next(bookings.revision) })
+    .set({ minutes, revision: nextRevision(bookings.revision) })
     .where(
       and(
         eq(bookings.id, bookingId),

@@ -2,17 +2,19 @@ import { and, eq, getTableColumns, sql, type Column } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { statusAt } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
-import { prepareForViewer, visibleBooking, type Caller, type Viewer } from '../../platform/access';
-import { instantAt, type Now } from '../../platform/columns';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Caller } from '../../access/Caller';
+import { prepareForViewer } from '../../access/prepareForViewer';
+import { manageableBooking, visibleBooking, type Viewer } from '../../access/visibility';
+import { instantAt, type Now } from '../../platform/database/columns';
+import type { Db, Tx } from '../../platform/database/Db';
 import type { Given } from '../../platform/database/prepare';
+import type { Searched } from '../../platform/database/search';
 import { found } from '../../platform/Refusal';
-import type { Searched } from '../../platform/search';
-import { users } from '../accounts/schema';
-import { attendances } from '../calls/schema';
-import { children } from '../children/schema';
-import { therapistProfiles } from '../therapists/schema';
-import { bookings } from './schema';
+import { users } from '../../tables/accounts';
+import { bookings } from '../../tables/bookings';
+import { attendances } from '../../tables/calls';
+import { children } from '../../tables/children';
+import { therapistProfiles } from '../../tables/therapists';
 
 const parents = alias(users, 'parents');
 const therapists = alias(users, 'therapists');
@@ -73,11 +75,8 @@ export const bookingsAmong = prepareForViewer(
 
 type OneBooking = Given<{ id: string; now: number }>;
 
-/** Staff's routes look after any session's time and outcome, and leave out the rest. */
 const selectOne = (db: Db, viewer: Viewer, { id, now }: OneBooking) =>
-  selectBookings(db, now).where(
-    and(eq(bookings.id, id), viewer.audience === 'admin' ? undefined : visibleBooking(viewer)),
-  );
+  selectBookings(db, now).where(and(eq(bookings.id, id), manageableBooking(viewer)));
 
 const readOne = prepareForViewer(selectOne);
 const lockOne = prepareForViewer((db, viewer, given: OneBooking) =>

@@ -1,7 +1,7 @@
 import { canReschedule } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
-import type { Caller } from '../../platform/access';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Caller } from '../../access/Caller';
+import type { Tx } from '../../platform/database/Db';
 import { enforce, notFound } from '../../platform/Refusal';
 import { lockChild } from '../children/records';
 import { sessionMoved } from '../notifications/sessionEvents';

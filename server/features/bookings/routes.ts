@@ -1,6 +1,9 @@
+import { openSlots } from '../../../src/rules/slots';
+import { availabilityRoutes } from '../../../src/types/availability';
 import { bookingRoutes } from '../../../src/types/bookings';
-import type { Feature } from '../../platform/Feature';
-import { countAttempt } from '../accounts/attempts';
+import { countAttempt } from '../../access/attempts';
+import { childFor } from '../children/records';
+import type { Feature } from '../Feature';
 import { book } from './book';
 import { cancel } from './cancel';
 import { listClients } from './clients';
@@ -8,8 +11,19 @@ import { listBookings } from './list';
 import { setOutcome } from './outcome';
 import { asOf, bookingFor } from './records';
 import { reschedule } from './reschedule';
+import { scheduleOf, timesOfChild } from './schedule';
 
 export const bookingsFeature: Feature = ({ db, clock, serve }) => {
+  serve(availabilityRoutes.slots, async ({ caller, params, query }) => {
+    const now = clock();
+    const moving = query.moving ? await bookingFor(db, caller, query.moving, now) : undefined;
+    const child = query.childId ? await childFor(db, caller, query.childId, now) : undefined;
+    const childId = moving?.childId ?? child?.id;
+    const schedule = await scheduleOf(db, params.id, now, moving);
+    if (childId) schedule.busy.push(...(await timesOfChild(db, childId, now, moving)));
+    return { items: openSlots(schedule) };
+  });
+
   serve(bookingRoutes.book, async ({ caller, body }) =>
     asOf(await db.transaction((tx) => book(tx, caller, body, clock())), clock()),
   );

@@ -21,7 +21,7 @@ export const isLater = (a: Presence, b: Presence): boolean =>
   a.enteredAt === b.enteredAt ? a.id > b.id : a.enteredAt > b.enteredAt;
 
 /** Which of one person's two devices stays. Every process finds the same, whichever it heard first. */
-export function keeperOf(a: Presence, b: Presence): Presence {
+export function deviceThatStays(a: Presence, b: Presence): Presence {
   const [earlier, later] = isLater(a, b) ? [b, a] : [a, b];
   return later.resuming && later.joinId !== earlier.joinId ? earlier : later;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { LocalPubSub } from '../../platform/database/LocalPubSub';
+import { LocalPubSub } from '../../platform/database/connections/LocalPubSub';
 import { ANNOUNCE_MS, MAX_SILENT_BEATS, SharedRooms } from './SharedRooms';
 
 let network, time;

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { SECOND } from '../../../src/rules/time';
 import type { Signal } from '../../../src/types/signalling';
 import type { Clock } from '../../platform/clock';
-import type { PubSub } from '../../platform/database/PubSub';
+import type { PubSub } from '../../platform/database/connections/PubSub';
 import { reportFault } from '../../platform/reportFault';
-import { isLater, isSame, keeperOf, type Presence, type RoomNews } from './Presence';
+import { isLater, isSame, deviceThatStays, type Presence, type RoomNews } from './Presence';
 import type { Rooms, Seat } from './Rooms';
 
 const TOPIC = 'calls';
@@ -99,7 +99,8 @@ export class SharedRooms implements Rooms {
   private place(newcomer: Occupant): void {
     const { bookingId, userId } = newcomer.presence;
     const rival = this.find(newcomer.presence);
-    const stays = !rival || keeperOf(rival.presence, newcomer.presence) === newcomer.presence;
+    const stays =
+      !rival || deviceThatStays(rival.presence, newcomer.presence) === newcomer.presence;
     const room = this.rooms.get(bookingId) ?? new Map<string, Occupant>();
     if (stays) this.rooms.set(bookingId, room.set(userId, newcomer));
     (stays ? rival : newcomer)?.seat?.end('replaced');

@@ -1,10 +1,10 @@
 import { canJoin } from '../../../src/rules/sessions';
 import type { ServerEnding } from '../../../src/types/signalling';
 import type { Clock } from '../../platform/clock';
-import type { Db } from '../../platform/database/openDatabase';
-import { recordStay } from './attendance';
+import type { Db } from '../../platform/database/Db';
+import { recordAttendance } from './attendance';
 import type { Admission } from './attendSocket';
-import { selectParticipant, visitOf, type Claim, type Participant } from './participants';
+import { admittedDevice, selectParticipant, type Claim, type Participant } from './participants';
 import { findToken } from './passes';
 
 async function judge(db: Db, claim: Claim, now: number): Promise<Participant | ServerEnding> {
@@ -26,8 +26,8 @@ export async function admit(
   if (typeof verdict === 'string') return verdict;
   return {
     bookingId: claim.bookingId,
-    visit: visitOf(verdict, token),
-    stay: recordStay(db, clock, { bookingId: claim.bookingId, userId: verdict.userId }),
+    device: admittedDevice(verdict, token),
+    attendance: recordAttendance(db, clock, { bookingId: claim.bookingId, userId: verdict.userId }),
     async recheck() {
       const latest = await judge(db, claim, clock());
       return typeof latest === 'string' ? latest : null;

@@ -9,8 +9,8 @@ import {
   type ServerEnding,
 } from '../../../src/types/signalling';
 import { digest } from '../../platform/secrets';
-import type { Visit } from '../../providers/video/grants';
-import type { Stay } from './attendance';
+import type { AdmittedDevice } from '../../providers/video/grants';
+import type { AttendanceRecorder } from './attendance';
 import type { Rooms, Seat } from './Rooms';
 
 export const MAX_MESSAGE_BYTES = 64 * 1024;
@@ -24,17 +24,17 @@ const INTERNAL_ERROR = 1011;
 
 export interface Admission {
   bookingId: string;
-  visit: Visit;
-  stay: Stay;
+  device: AdmittedDevice;
+  attendance: AttendanceRecorder;
   /** Why this person must leave now, if they must. */
   recheck(): Promise<ServerEnding | null>;
 }
 
-interface Door {
+interface CallServices {
   rooms: Rooms;
   admit(token: string): Promise<Admission | ServerEnding>;
   /** Absent where the provider has no tokens of its own. */
-  newRoomToken?(visit: Visit): string;
+  newRoomToken?(device: AdmittedDevice): string;
   onError(error: unknown): void;
 }
 
@@ -49,10 +49,10 @@ function parse(text: string): DeviceMessage | undefined {
 /** Looks after one device's socket, from its hello until it closes. */
 export function attendSocket(
   socket: WebSocket,
-  { rooms, admit, newRoomToken, onError }: Door,
+  { rooms, admit, newRoomToken, onError }: CallServices,
 ): void {
   let seat: Seat | undefined;
-  let stay: Stay | undefined;
+  let attendance: AttendanceRecorder | undefined;
   let renew: (() => Promise<void>) | undefined;
   let greeted = false;
   let answeredPing = true;
@@ -65,7 +65,7 @@ export function attendSocket(
   function release(forGood: boolean): void {
     clearTimeout(helloTimeout);
     intervals.forEach(clearInterval);
-    stay?.end();
+    attendance?.end();
     if (seat) rooms.leave(seat, forGood);
   }
 
@@ -88,7 +88,7 @@ export function attendSocket(
   const send: Seat['send'] = (message) => {
     if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
     else socket.send(JSON.stringify(message));
-    stay?.follow(message);
+    attendance?.follow(message);
   };
 
   function beat(): void {
@@ -108,15 +108,15 @@ export function attendSocket(
 
     const recheck = () => admission.recheck().then((ending) => ending && end(ending), fail);
     intervals.push(setInterval(recheck, RECHECK_MS));
-    const { bookingId, visit } = admission;
+    const { bookingId, device } = admission;
     if (newRoomToken) {
       renew = async () => {
         await recheck();
-        if (isOpen()) send({ type: 'roomToken', roomToken: newRoomToken(visit) });
+        if (isOpen()) send({ type: 'roomToken', roomToken: newRoomToken(device) });
       };
     }
-    seat = { bookingId, userId: visit.userId, joinId: digest(token), resuming, send, end };
-    stay = admission.stay;
+    seat = { bookingId, userId: device.userId, joinId: digest(token), resuming, send, end };
+    attendance = admission.attendance;
     rooms.enter(seat);
   }
 

@@ -2,10 +2,10 @@ import { and, eq, sql } from 'drizzle-orm';
 import { SECOND } from '../../../src/rules/time';
 import { HEARTBEAT_MS, type ServerMessage } from '../../../src/types/signalling';
 import { iso, type Clock } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
 import { reportFault } from '../../platform/reportFault';
+import { attendances } from '../../tables/calls';
 import { recountMinutes } from '../bookings/outcome';
-import { attendances } from './schema';
 
 /** Outlasts the wait for a device's next heartbeat. */
 const PRESENCE = 3 * HEARTBEAT_MS;
@@ -27,13 +27,17 @@ export async function recordJoin(tx: Tx, attendee: Attendee, now: number): Promi
 }
 
 /** Records one device's stay in a call: that it is there, and for how long the other side is too. */
-export interface Stay {
+export interface AttendanceRecorder {
   /** Hears all that the device is told, heartbeats included. */
   follow(message: ServerMessage): void;
   end(): void;
 }
 
-export function recordStay(db: Db, clock: Clock, { bookingId, userId }: Attendee): Stay {
+export function recordAttendance(
+  db: Db,
+  clock: Clock,
+  { bookingId, userId }: Attendee,
+): AttendanceRecorder {
   let togetherSince: number | undefined;
   let ended = false;
   let writing: Promise<unknown> = Promise.resolve();

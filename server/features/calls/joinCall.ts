@@ -3,13 +3,13 @@ import { canJoin, joinWindow } from '../../../src/rules/sessions';
 import { HOUR, SECOND } from '../../../src/rules/time';
 import type { CallPlace } from '../../../src/types/calls';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Tx } from '../../platform/database/Db';
+import { nextRevision } from '../../platform/database/revisions';
 import { enforce, found } from '../../platform/Refusal';
-import { next } from '../../platform/revisions';
-import type { Visit } from '../../providers/video/grants';
-import { bookings } from '../bookings/schema';
+import type { AdmittedDevice } from '../../providers/video/grants';
+import { bookings } from '../../tables/bookings';
 import { recordJoin } from './attendance';
-import { selectParticipant, visitOf, type Claim } from './participants';
+import { admittedDevice, selectParticipant, type Claim } from './participants';
 import { issuePass } from './passes';
 
 const TICKET_LIFE = 60 * SECOND;
@@ -34,7 +34,7 @@ export async function joinCall(
   tx: Tx,
   claim: Claim,
   now: number,
-): Promise<{ place: CallPlace; visit: Visit }> {
+): Promise<{ place: CallPlace; device: AdmittedDevice }> {
   const { bookingId } = claim;
   const session = await lockJoinable(tx, claim, now);
   const isParent = session.userId === session.parentId;
@@ -45,7 +45,7 @@ export async function joinCall(
     const outcome = cameLate ? null : session.outcome;
     await tx
       .update(bookings)
-      .set({ status: 'in_call', outcome, revision: next(bookings.revision) })
+      .set({ status: 'in_call', outcome, revision: nextRevision(bookings.revision) })
       .where(eq(bookings.id, bookingId));
   }
   await recordJoin(tx, { bookingId, userId: session.userId }, now);
@@ -60,5 +60,5 @@ export async function joinCall(
     peerName: isParent ? session.therapistName : session.parentName,
     childName: session.childName,
   };
-  return { place, visit: visitOf(session, token) };
+  return { place, device: admittedDevice(session, token) };
 }

@@ -5,7 +5,7 @@ import { accountRoutes } from '../../../src/types/accounts';
 import { bookingRoutes } from '../../../src/types/bookings';
 import { callRoutes } from '../../../src/types/calls';
 import { startSchool } from '../../../test/support/school';
-import { attendances, callPasses } from './schema';
+import { attendances, callPasses } from '../../tables/calls';
 
 const iceServers = [{ urls: 'turn:turn.example.org', username: 'school', credential: 'secret' }];
 let school, family, therapist, booking, start, session;

@@ -2,12 +2,12 @@ import { and, eq, gt, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { joinWindow } from '../../../src/rules/sessions';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
-import type { Visit } from '../../providers/video/grants';
-import { signIns, users } from '../accounts/schema';
-import { bookings } from '../bookings/schema';
-import { children } from '../children/schema';
-import { therapistProfiles } from '../therapists/schema';
+import type { Db, Tx } from '../../platform/database/Db';
+import type { AdmittedDevice } from '../../providers/video/grants';
+import { signIns, users } from '../../tables/accounts';
+import { bookings } from '../../tables/bookings';
+import { children } from '../../tables/children';
+import { therapistProfiles } from '../../tables/therapists';
 
 /** A sign-in's claim to a place in one booking's call. */
 export interface Claim {
@@ -56,7 +56,7 @@ export function selectParticipant(db: Db | Tx, { bookingId, signInId }: Claim, n
 
 export type Participant = Awaited<ReturnType<typeof selectParticipant>>[number];
 
-export const visitOf = (session: Participant, token: string): Visit => ({
+export const admittedDevice = (session: Participant, token: string): AdmittedDevice => ({
   userId: session.userId,
   roomId: session.roomId,
   token,

@@ -1,9 +1,9 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
 import { digest, newSecret } from '../../platform/secrets';
+import { callPasses } from '../../tables/calls';
 import type { Claim } from './participants';
-import { callPasses } from './schema';
 
 type Kind = typeof callPasses.$inferSelect.kind;
 

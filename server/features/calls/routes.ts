@@ -1,13 +1,13 @@
 import websocket from '@fastify/websocket';
 import { callRoutes, type CallAccess } from '../../../src/types/calls';
 import { SIGNALLING_PATH } from '../../../src/types/signalling';
-import type { Caller } from '../../platform/access';
-import type { Tx } from '../../platform/database/openDatabase';
-import type { Feature } from '../../platform/Feature';
+import { countAttempt } from '../../access/attempts';
+import type { Caller } from '../../access/Caller';
+import type { Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
 import { reportFault } from '../../platform/reportFault';
 import { grant, roomToken } from '../../providers/video/grants';
-import { countAttempt } from '../accounts/attempts';
+import type { Feature } from '../Feature';
 import { admit } from './admit';
 import { attendSocket, MAX_MESSAGE_BYTES } from './attendSocket';
 import { issueTicket, joinCall } from './joinCall';
@@ -21,8 +21,8 @@ export const callsFeature: Feature = async ({ db, pubSub, clock, settings, serve
   api.addHook('onClose', async () => rooms.close());
 
   async function join(tx: Tx, claim: Claim): Promise<CallAccess> {
-    const { place, visit } = await joinCall(tx, claim, clock());
-    return { ...place, ...grant(settings, visit) };
+    const { place, device } = await joinCall(tx, claim, clock());
+    return { ...place, ...grant(settings, device) };
   }
 
   async function claimPlace(caller: Caller, bookingId: string): Promise<Claim> {
@@ -78,7 +78,7 @@ export const callsFeature: Feature = async ({ db, pubSub, clock, settings, serve
     attendSocket(socket, {
       rooms,
       admit: (token) => admit(db, clock, token),
-      newRoomToken: zego && ((visit) => roomToken(zego, visit, clock())),
+      newRoomToken: zego && ((device) => roomToken(zego, device, clock())),
       onError: (error) => reportFault('a call', error),
     }),
   );

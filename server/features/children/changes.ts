@@ -2,14 +2,14 @@ import { and, eq, inArray, not } from 'drizzle-orm';
 import { checkBirthDate } from '../../../src/rules/birthDate';
 import { MAX_CHILDREN, type Child, type childRoutes } from '../../../src/types/children';
 import type { ParsedInput } from '../../../src/types/route';
-import type { Caller } from '../../platform/access';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Caller } from '../../access/Caller';
+import type { Tx } from '../../platform/database/Db';
+import { alreadyHas, needsSaving } from '../../platform/database/revisions';
 import { invalidField, Refusal } from '../../platform/Refusal';
-import { alreadyHas, needsSaving } from '../../platform/revisions';
+import { children, goals } from '../../tables/children';
 import { lockUser } from '../accounts/users';
 import { changesToReach, goalsOf, saveGoals } from './goals';
 import { childFor, isScored, lockChild } from './records';
-import { children, goals } from './schema';
 
 function enforceBirthDate(dateOfBirth: string, now: number): void {
   const verdict = checkBirthDate(dateOfBirth, now);

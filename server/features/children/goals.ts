@@ -8,11 +8,11 @@ import {
   type ChildInput,
   type Goal,
 } from '../../../src/types/children';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Tx } from '../../platform/database/Db';
+import { nextRevision } from '../../platform/database/revisions';
 import { invalidField, Refusal } from '../../platform/Refusal';
-import { next } from '../../platform/revisions';
+import { children, goals } from '../../tables/children';
 import { isScored } from './records';
-import { children, goals } from './schema';
 
 /** A goal as it is to be. `path` names the field to blame if it cannot be. */
 export interface GoalChange extends Pick<Goal, 'id' | 'title' | 'active'> {
@@ -57,7 +57,7 @@ export async function saveGoals(
     if (saved.some((goal) => goal.id === id)) {
       await tx
         .update(goals)
-        .set({ ...words, revision: next(goals.revision) })
+        .set({ ...words, revision: nextRevision(goals.revision) })
         .where(eq(goals.id, id));
       continue;
     }
@@ -74,7 +74,7 @@ export async function saveGoals(
 const reviseChild = (tx: Tx, id: string) =>
   tx
     .update(children)
-    .set({ revision: next(children.revision) })
+    .set({ revision: nextRevision(children.revision) })
     .where(eq(children.id, id));
 
 /** For a change to goals alone, which a profile form that is open elsewhere must notice. */
@@ -95,7 +95,7 @@ export async function noteFirstScores(tx: Tx, childId: string, scored: Goal[]): 
   const ids = scored.map(({ id }) => id);
   await tx
     .update(goals)
-    .set({ revision: next(goals.revision) })
+    .set({ revision: nextRevision(goals.revision) })
     .where(inArray(goals.id, ids));
   await reviseChild(tx, childId);
 }

@@ -1,13 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 import { childRoutes, type Goal } from '../../../src/types/children';
 import type { ParsedInput } from '../../../src/types/route';
-import { visibleChild, type Caller } from '../../platform/access';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Caller } from '../../access/Caller';
+import { visibleChild } from '../../access/visibility';
+import type { Tx } from '../../platform/database/Db';
+import { alreadyHas, needsSaving } from '../../platform/database/revisions';
 import { found, Refusal } from '../../platform/Refusal';
-import { alreadyHas, needsSaving } from '../../platform/revisions';
+import { children, goals } from '../../tables/children';
 import { goalsOf, retire, reviseGoals } from './goals';
 import { lockChild } from './records';
-import { children, goals } from './schema';
 
 const goalAmong = (all: Goal[], id: string): Goal =>
   found(

@@ -1,12 +1,14 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Child } from '../../../src/types/children';
-import { prepareForViewer, visibleChild, type Caller, type Viewer } from '../../platform/access';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Caller } from '../../access/Caller';
+import { prepareForViewer } from '../../access/prepareForViewer';
+import { visibleChild, type Viewer } from '../../access/visibility';
+import type { Db, Tx } from '../../platform/database/Db';
 import type { Given } from '../../platform/database/prepare';
 import { found } from '../../platform/Refusal';
-import { goalScores } from '../notes/schema';
-import { photoUrl } from '../photos/photoUrl';
-import { children, goals } from './schema';
+import { children, goals } from '../../tables/children';
+import { goalScores } from '../../tables/notes';
+import { photoUrl } from '../blobs/photoUrl';
 
 type OneChild = Given<{ id: string; now: number }>;
 

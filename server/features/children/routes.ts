@@ -1,5 +1,5 @@
 import { childRoutes } from '../../../src/types/children';
-import type { Feature } from '../../platform/Feature';
+import type { Feature } from '../Feature';
 import { addChild, editChild } from './changes';
 import { addGoal, editGoal } from './oneGoal';
 import { childFor, childrenFor } from './records';

@@ -1,18 +1,18 @@
 import { and, eq } from 'drizzle-orm';
 import { fileRoutes } from '../../../src/types/files';
 import type { ParsedInput } from '../../../src/types/route';
-import type { Caller } from '../../platform/access';
+import { countAttempt } from '../../access/attempts';
+import type { Caller } from '../../access/Caller';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
-import { countAttempt } from '../accounts/attempts';
+import { cancelledUploads, files } from '../../tables/files';
+import { BLOB_HOLD } from '../blobs/withNewBlob';
 import { lockChild } from '../children/records';
-import { OBJECT_HOLD } from '../objects/withNewObject';
-import { cancelledUploads, files } from './schema';
 
 type Params = ParsedInput<typeof fileRoutes.cancelUpload>['params'];
 
-/** Returns the stored objects of a file that had already arrived. */
+/** Returns the blobs of a file that had already arrived. */
 export async function cancelUpload(
   tx: Tx,
   caller: Caller,
@@ -23,13 +23,13 @@ export async function cancelUpload(
   await countAttempt(tx, 'cancelUploadByAccount', caller.id, now);
   await tx
     .insert(cancelledUploads)
-    .values({ childId, fileId, expiresAt: iso(now + OBJECT_HOLD) })
+    .values({ childId, fileId, expiresAt: iso(now + BLOB_HOLD) })
     .onConflictDoNothing();
   const removed = await tx
     .delete(files)
     .where(and(eq(files.id, fileId), eq(files.childId, childId)))
     .returning();
-  return removed.map(({ objectId }) => objectId);
+  return removed.map(({ blobId }) => blobId);
 }
 
 /** Call it under the child's lock. */

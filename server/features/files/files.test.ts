@@ -22,11 +22,11 @@ import { MONDAY_MORNING, startSchool } from '../../../test/support/school';
 import { walkPages } from '../../../test/support/walkPages';
 import { iso } from '../../platform/clock';
 import { createStorage } from '../../providers/storage/createStorage';
-import { users } from '../accounts/schema';
-import { storedObjects } from '../objects/schema';
-import { objectReferences } from '../objects/sweepObjects';
-import { OBJECT_HOLD } from '../objects/withNewObject';
-import { files } from './schema';
+import { users } from '../../tables/accounts';
+import { blobs } from '../../tables/blobs';
+import { blobReferences } from '../blobs/removeUnusedBlobs';
+import { BLOB_HOLD } from '../blobs/withNewBlob';
+import { files } from '../../tables/files';
 
 const dataDir = await mkdtemp(join(tmpdir(), 'okt-files-test-'));
 const s3 = await newBucket();
@@ -327,11 +327,9 @@ describe('stored bytes', () => {
   test('that a crash left go when their hold ends', async () => {
     await upload(sample.pdf());
     const [kept, id] = [await stored(), randomUUID()];
-    await school.db
-      .insert(storedObjects)
-      .values({ id, heldUntil: iso(MONDAY_MORNING + OBJECT_HOLD) });
+    await school.db.insert(blobs).values({ id, heldUntil: iso(MONDAY_MORNING + BLOB_HOLD) });
     await writeFile(join(folder, `${id}.part`), 'half');
-    school.clock.advance(OBJECT_HOLD);
+    school.clock.advance(BLOB_HOLD);
     await school.runJobs();
     expect(await stored()).toEqual(kept);
   });
@@ -340,6 +338,6 @@ describe('stored bytes', () => {
     const { rows } = await school.db.execute(
       sql`select 1 from pg_constraint where confrelid = 'stored_objects'::regclass`,
     );
-    expect(objectReferences).toHaveLength(rows.length);
+    expect(blobReferences).toHaveLength(rows.length);
   });
 });

@@ -1,15 +1,21 @@
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Page } from '../../../src/types/fields';
 import type { FileItem } from '../../../src/types/files';
-import { visibleBooking, type Caller } from '../../platform/access';
-import { visibleFile } from '../../platform/access/fileVisibility';
-import type { Db, Tx } from '../../platform/database/openDatabase';
-import { DEFAULT_LIMIT, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
+import type { Caller } from '../../access/Caller';
+import { visibleBooking, visibleFile } from '../../access/visibility';
+import type { Db, Tx } from '../../platform/database/Db';
+import {
+  DEFAULT_LIMIT,
+  readCursor,
+  timeKey,
+  toPage,
+  type PageQuery,
+} from '../../platform/database/paging';
 import { found } from '../../platform/Refusal';
-import { bookings } from '../bookings/schema';
+import { bookings } from '../../tables/bookings';
+import { files, fileShares } from '../../tables/files';
+import { therapistProfiles } from '../../tables/therapists';
 import { childFor } from '../children/records';
-import { therapistProfiles } from '../therapists/schema';
-import { fileShares, files } from './schema';
 
 export type FileRow = typeof files.$inferSelect;
 

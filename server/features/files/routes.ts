@@ -1,14 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 import { downloadName } from '../../../src/rules/files';
 import { fileRoutes } from '../../../src/types/files';
-import { visibleFile } from '../../platform/access/fileVisibility';
-import type { Feature } from '../../platform/Feature';
+import { visibleFile } from '../../access/visibility';
 import { found, notFound } from '../../platform/Refusal';
+import { files } from '../../tables/files';
+import { releaseBlobs, thumbnailKey } from '../blobs/removeUnusedBlobs';
 import { childFor } from '../children/records';
-import { sweepNow, thumbnailKey } from '../objects/sweepObjects';
+import type { Feature } from '../Feature';
 import { cancelUpload } from './cancelUpload';
 import { fileFor, listFiles, selectFile } from './records';
-import { files } from './schema';
 import { shareFile, therapistsOf } from './sharing';
 import { serveDownload } from './transfer/serveDownload';
 import { serveUploads } from './transfer/serveUploads';
@@ -22,7 +22,7 @@ export const filesFeature: Feature = (context) => {
   });
 
   serve(fileRoutes.cancelUpload, async ({ caller, params }) => {
-    await sweepNow(
+    await releaseBlobs(
       context,
       await db.transaction((tx) => cancelUpload(tx, caller, params, clock())),
     );
@@ -45,19 +45,19 @@ export const filesFeature: Feature = (context) => {
 
   serve(fileRoutes.deleteFile, async ({ caller, params }) => {
     const theFile = and(eq(files.id, params.id), visibleFile(caller, clock()));
-    const { objectId } = found(await db.delete(files).where(theFile).returning(), 'file');
-    await sweepNow(context, [objectId]);
+    const { blobId } = found(await db.delete(files).where(theFile).returning(), 'file');
+    await releaseBlobs(context, [blobId]);
   });
 
   serveDownload(context, fileRoutes.fileContent, async (caller, id) => {
     const file = found(await selectFile(db, caller, id, clock()), 'file');
-    const { objectId: key, mime, sizeBytes } = file;
+    const { blobId: key, mime, sizeBytes } = file;
     return { key, mime, sizeBytes, name: downloadName(file) };
   });
 
   serveDownload(context, fileRoutes.fileThumbnail, async (caller, id) => {
     const file = found(await selectFile(db, caller, id, clock()), 'file');
     if (file.kind !== 'photo') throw notFound('thumbnail');
-    return { key: thumbnailKey(file.objectId), mime: 'image/jpeg', name: 'thumbnail.jpg' };
+    return { key: thumbnailKey(file.blobId), mime: 'image/jpeg', name: 'thumbnail.jpg' };
   });
 };

@@ -1,19 +1,19 @@
 import { and, eq, inArray, notInArray, or, sql } from 'drizzle-orm';
 import { fileRoutes, type ChildTherapist, type FileItem } from '../../../src/types/files';
 import type { ParsedInput } from '../../../src/types/route';
-import type { Caller } from '../../platform/access';
-import { inCareOf } from '../../platform/access/visibility';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Caller } from '../../access/Caller';
+import { inCareOf } from '../../access/visibility';
+import type { Db, Tx } from '../../platform/database/Db';
+import { alreadyHas, needsSaving } from '../../platform/database/revisions';
 import { found, invalidField } from '../../platform/Refusal';
-import { alreadyHas, needsSaving } from '../../platform/revisions';
-import { users } from '../accounts/schema';
+import { users } from '../../tables/accounts';
+import { bookings } from '../../tables/bookings';
+import { children } from '../../tables/children';
+import { files, fileShares } from '../../tables/files';
+import { therapistProfiles } from '../../tables/therapists';
 import { holdUsers } from '../accounts/users';
-import { bookings } from '../bookings/schema';
-import { children } from '../children/schema';
 import { isApproved } from '../therapists/profiles';
-import { therapistProfiles } from '../therapists/schema';
 import { fileFor, selectFile } from './records';
-import { files, fileShares } from './schema';
 
 /** Those who may see the child now, and former ones whose shares a new booking would revive. */
 export function therapistsOf(db: Db | Tx, childId: string, now: number): Promise<ChildTherapist[]> {

@@ -9,14 +9,15 @@ import {
 } from '../../../src/rules/files';
 import { fileKinds, type FileItem, type fileRoutes } from '../../../src/types/files';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
-import type { Call } from '../../platform/http/serve';
+import type { Db, Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
 import type { Storage } from '../../providers/storage/Storage';
+import { files } from '../../tables/files';
 import { lockUser } from '../accounts/users';
+import { thumbnailKey, type BlobContext } from '../blobs/removeUnusedBlobs';
+import { withNewBlob } from '../blobs/withNewBlob';
 import { childFor, lockChild } from '../children/records';
-import { thumbnailKey, type ObjectContext } from '../objects/sweepObjects';
-import { withNewObject } from '../objects/withNewObject';
+import type { Call } from '../serve';
 import { refuseIfCancelled } from './cancelUpload';
 import { bindPages } from './media/bindPages';
 import { checkDocument } from './media/checkDocument';
@@ -24,7 +25,6 @@ import type { PictureSource } from './media/convertPicture';
 import { cleanPicture, pagesOf } from './media/pictures';
 import { removeVideoLocation } from './media/removeVideoLocation';
 import { fileFor, type FileRow } from './records';
-import { files } from './schema';
 import { admitUpload } from './transfer/admitUpload';
 import { receiveUpload, type Accepted, type Received } from './transfer/receiveUpload';
 
@@ -89,7 +89,7 @@ async function store(
   return { kind, mime, sizeBytes };
 }
 
-export async function uploadFile(context: ObjectContext, call: UploadCall): Promise<FileItem> {
+export async function uploadFile(context: BlobContext, call: UploadCall): Promise<FileItem> {
   const { db, clock, providers } = context;
   const { caller, params, query, request } = call;
   const { id: childId, fileId: id } = params;
@@ -97,13 +97,13 @@ export async function uploadFile(context: ObjectContext, call: UploadCall): Prom
   if (await isResent(db, call)) return fileFor(db, caller, id, clock());
   await enforceRoom(db, caller.id, 1);
 
-  async function write(objectId: string): Promise<Stored> {
-    const path = await providers.storage.spoolPath(objectId);
+  async function write(blobId: string): Promise<Stored> {
+    const path = await providers.storage.spoolPath(blobId);
     const upload = await receiveUpload(request.raw, path, anyFile);
-    return store(providers.storage, objectId, upload, caller.id);
+    return store(providers.storage, blobId, upload, caller.id);
   }
 
-  async function refer(tx: Tx, objectId: string, stored: Stored): Promise<FileItem> {
+  async function refer(tx: Tx, blobId: string, stored: Stored): Promise<FileItem> {
     const ownerId = caller.id;
     // A family's uploads take turns here, so that neither the limits nor a resend can be raced.
     await lockUser(tx, ownerId);
@@ -112,10 +112,10 @@ export async function uploadFile(context: ObjectContext, call: UploadCall): Prom
     if (!(await isResent(tx, call))) {
       await enforceRoom(tx, ownerId, stored.sizeBytes);
       const details = { ...stored, name: query.name, uploadedAt: iso(clock()) };
-      await tx.insert(files).values({ id, childId, ownerId, objectId, ...details });
+      await tx.insert(files).values({ id, childId, ownerId, blobId, ...details });
     }
     return fileFor(tx, caller, id, clock());
   }
 
-  return admitUpload(context, caller, () => withNewObject(context, write, refer));
+  return admitUpload(context, caller, () => withNewBlob(context, write, refer));
 }

@@ -7,8 +7,8 @@ import { leaveFree } from '../../../test/support/fullDisk';
 import { schoolOn } from '../../../test/support/school';
 import { useSchool } from '../../../test/support/useSchool';
 import { MEGABYTE } from '../../platform/disk';
-import { readSettings } from '../../platform/settings';
 import { createStorage } from '../../providers/storage/createStorage';
+import { readSettings } from '../../settings';
 
 const { db } = await useSchool();
 

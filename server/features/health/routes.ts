@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { healthRoutes } from '../../../src/types/health';
-import type { Feature } from '../../platform/Feature';
+import type { Feature } from '../Feature';
 import { Refusal } from '../../platform/Refusal';
 import { watchDisks } from './watchDisks';
 

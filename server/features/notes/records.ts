@@ -1,17 +1,25 @@
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Chart, NoteVersion, Progress, SessionNote } from '../../../src/types/notes';
-import { prepareForViewer, visibleNote, type Caller } from '../../platform/access';
+import type { Caller } from '../../access/Caller';
+import { prepareForViewer } from '../../access/prepareForViewer';
+import { visibleNote } from '../../access/visibility';
 import { iso } from '../../platform/clock';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
+import {
+  HIGHEST_ID,
+  readCursor,
+  timeKey,
+  toPage,
+  type PageQuery,
+} from '../../platform/database/paging';
 import { prepareSelect, type Given } from '../../platform/database/prepare';
-import { HIGHEST_ID, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
 import { found } from '../../platform/Refusal';
-import { users } from '../accounts/schema';
+import { users } from '../../tables/accounts';
+import { bookings } from '../../tables/bookings';
+import { goals } from '../../tables/children';
+import { goalScores, noteVersions, sessionNotes } from '../../tables/notes';
 import { therapistNameOr } from '../bookings/records';
-import { bookings } from '../bookings/schema';
 import { childFor } from '../children/records';
-import { goals } from '../children/schema';
-import { goalScores, noteVersions, sessionNotes } from './schema';
 
 const scores = sql<{ id: string; goalId: string; goalTitle: string; score: number }[]>`(
   select coalesce(json_agg(json_build_object(

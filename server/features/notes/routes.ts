@@ -1,5 +1,5 @@
 import { noteRoutes } from '../../../src/types/notes';
-import type { Feature } from '../../platform/Feature';
+import type { Feature } from '../Feature';
 import { historyOf, noteFor, progressFor } from './records';
 import { saveNote } from './saveNote';
 

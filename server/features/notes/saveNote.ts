@@ -5,19 +5,19 @@ import { canWriteNote } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
 import type { Goal } from '../../../src/types/children';
 import { MAX_NOTE_REVISIONS, type NoteInput, type SessionNote } from '../../../src/types/notes';
-import type { Caller } from '../../platform/access';
+import type { Caller } from '../../access/Caller';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Tx } from '../../platform/database/Db';
+import { alreadyHas, needsSaving, nextRevision } from '../../platform/database/revisions';
 import { enforce, invalidField, notFound, Refusal } from '../../platform/Refusal';
-import { alreadyHas, needsSaving, next } from '../../platform/revisions';
+import { children } from '../../tables/children';
+import { goalScores, noteVersions, sessionNotes } from '../../tables/notes';
 import { minutesHeld } from '../bookings/outcome';
 import { bookingFor, changeBooking, lockBooking } from '../bookings/records';
 import { goalsOf, noteFirstScores, reviseGoals, type GoalChange } from '../children/goals';
 import { lockChild } from '../children/records';
-import { children } from '../children/schema';
 import { noteSaved } from '../notifications/sessionEvents';
 import { findNote, noteFor } from './records';
-import { goalScores, noteVersions, sessionNotes } from './schema';
 
 type Score = SessionNote['scores'][number];
 
@@ -162,7 +162,7 @@ export async function saveNote(
     await noteFirstScores(tx, childId, firstScored);
     await tx
       .update(children)
-      .set({ notesRevision: next(children.notesRevision) })
+      .set({ notesRevision: nextRevision(children.notesRevision) })
       .where(eq(children.id, childId));
     await noteSaved(tx, booking, saved ? 'note_corrected' : 'note_posted', now);
   }

@@ -11,7 +11,7 @@ import { ticketRoutes } from '../../../src/types/tickets';
 import { sampleProfile } from '../../../test/support/builders';
 import { fcmError, startFirebaseServer } from '../../../test/support/firebaseServer';
 import { MONDAY_MORNING, PASSWORD, schoolOn, startSchool } from '../../../test/support/school';
-import { bookings } from '../bookings/schema';
+import { bookings } from '../../tables/bookings';
 import { dispatch, LEASE } from './dispatch';
 
 const firebase = await startFirebaseServer();

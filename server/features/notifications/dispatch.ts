@@ -2,14 +2,14 @@ import { and, eq, gt, inArray, isNotNull, lte, or, sql, type SQL } from 'drizzle
 import { HOUR, MINUTE, SECOND } from '../../../src/rules/time';
 import type { Channel } from '../../../src/types/notifications';
 import { iso, type Clock } from '../../platform/clock';
-import type { Db } from '../../platform/database/openDatabase';
-import { log } from '../../platform/logging/log';
-import { notifications } from './schema';
+import type { Db } from '../../platform/database/Db';
+import { log } from '../../platform/log';
+import { notifications } from '../../tables/notifications';
 
-export type Due = typeof notifications.$inferSelect;
+export type DueNotification = typeof notifications.$inferSelect;
 
 export interface Failure {
-  row: Due;
+  row: DueNotification;
   /** Fit for a log. */
   reason: string;
   /** The least time that the provider asked for. */
@@ -21,7 +21,7 @@ export interface Sender {
   /** How many are sent at once. */
   batch: number;
   /** Returns those to try again. The rest are finished with, whether or not anyone wanted them. */
-  send(rows: Due[], now: number): Promise<Failure[]>;
+  send(rows: DueNotification[], now: number): Promise<Failure[]>;
 }
 
 /** If a process dies while sending, another takes its rows after this long. */
@@ -35,7 +35,7 @@ const columnsOf = (channel: Channel) =>
  * One statement, so no lock is held while the network is used. What has expired is left as it is,
  * since the clock may be wrong.
  */
-function claim(db: Db, { channel, batch }: Sender, now: number): Promise<Due[]> {
+function claim(db: Db, { channel, batch }: Sender, now: number): Promise<DueNotification[]> {
   const { dueAt, tries } = columnsOf(channel);
   const due = db
     .select({ id: notifications.id })
@@ -74,7 +74,7 @@ async function finish(db: Db, channel: Channel, ids: string[]): Promise<void> {
 async function settle(
   db: Db,
   channel: Channel,
-  rows: Due[],
+  rows: DueNotification[],
   failures: Failure[],
   now: number,
 ): Promise<void> {

@@ -1,11 +1,11 @@
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
-import type { Db } from '../../platform/database/openDatabase';
+import type { Db } from '../../platform/database/Db';
 import type { Mail, Mailer } from '../../providers/mail/Mailer';
-import { users } from '../accounts/schema';
-import type { Due, Failure, Sender } from './dispatch';
+import { users } from '../../tables/accounts';
+import { notificationPreferences } from '../../tables/notifications';
+import type { DueNotification, Failure, Sender } from './dispatch';
 import { kinds } from './kinds';
 import { wants } from './preferences';
-import { notificationPreferences } from './schema';
 
 async function addressesOf(db: Db, userIds: string[]): Promise<Map<string, string>> {
   const found = await db
@@ -16,7 +16,7 @@ async function addressesOf(db: Db, userIds: string[]): Promise<Map<string, strin
   return new Map(found.map(({ id, email }) => [id, email]));
 }
 
-function mailAbout({ kind }: Due, to: string, publicUrl: string | undefined): Mail {
+function mailAbout({ kind }: DueNotification, to: string, publicUrl: string | undefined): Mail {
   const { title, body } = kinds[kind];
   const paragraphs = [
     `${title}. ${body}`,

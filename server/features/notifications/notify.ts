@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { NotificationKind } from '../../../src/types/notifications';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Tx } from '../../platform/database/Db';
 import { prepareChange, type Given } from '../../platform/database/prepare';
+import { notifications } from '../../tables/notifications';
 import { kinds } from './kinds';
-import { notifications } from './schema';
 
 export interface Notice {
   userId: string;

@@ -1,7 +1,7 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Channel, Preferences } from '../../../src/types/notifications';
-import type { Db } from '../../platform/database/openDatabase';
-import { notificationPreferences } from './schema';
+import type { Db } from '../../platform/database/Db';
+import { notificationPreferences } from '../../tables/notifications';
 
 /** For a query with a left join on the preferences. */
 export const wants = (channel: Channel): SQL<boolean> =>

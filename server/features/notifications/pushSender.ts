@@ -1,12 +1,12 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import { iso } from '../../platform/clock';
-import type { Db } from '../../platform/database/openDatabase';
+import type { Db } from '../../platform/database/Db';
 import type { Pusher } from '../../providers/push/Pusher';
-import { signIns } from '../accounts/schema';
-import type { Due, Failure, Sender } from './dispatch';
+import { signIns } from '../../tables/accounts';
+import { deviceTokens, notificationPreferences, notifications } from '../../tables/notifications';
+import type { DueNotification, Failure, Sender } from './dispatch';
 import { kinds } from './kinds';
 import { wants } from './preferences';
-import { deviceTokens, notificationPreferences, notifications } from './schema';
 
 interface Device {
   token: string;
@@ -22,7 +22,7 @@ const devicesOf = (db: Db, userIds: string[], now: number) =>
     .where(and(inArray(signIns.userId, userIds), gt(signIns.expiresAt, iso(now)), wants('push')));
 
 export function pushSender(db: Db, pusher: Pusher | undefined): Sender {
-  async function sendOne(via: Pusher, row: Due, devices: Device[], now: number) {
+  async function sendOne(via: Pusher, row: DueNotification, devices: Device[], now: number) {
     const { title, body } = kinds[row.kind];
     const data = {
       id: row.id,
@@ -60,7 +60,7 @@ export function pushSender(db: Db, pusher: Pusher | undefined): Sender {
       if (!pusher) return [];
       const userIds = rows.map(({ userId }) => userId);
       const devices = await devicesOf(db, userIds, now);
-      const waiting = (row: Due) =>
+      const waiting = (row: DueNotification) =>
         devices.filter((one) => one.userId === row.userId && !row.pushedTo.includes(one.signInId));
       return (await Promise.all(rows.map((row) => sendOne(pusher, row, waiting(row), now)))).flat();
     },

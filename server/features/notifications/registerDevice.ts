@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { DeviceToken } from '../../../src/types/notifications';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
-import { signIns } from '../accounts/schema';
-import { deviceTokens } from './schema';
+import { signIns } from '../../tables/accounts';
+import { deviceTokens } from '../../tables/notifications';
 
 /** Replaces the sign-in's earlier token, and takes this one from whoever had it. */
 export async function registerDevice(

@@ -1,9 +1,8 @@
 import { DAY, SECOND } from '../../../src/rules/time';
 import { notificationRoutes as routes } from '../../../src/types/notifications';
-import type { Feature } from '../../platform/Feature';
+import type { Feature } from '../Feature';
 import { dispatch } from './dispatch';
 import { emailSender } from './emailSender';
-import { countUnread, listInbox, markRead, markSeen } from './inbox';
 import { preferencesOf, savePreferences } from './preferences';
 import { pushSender } from './pushSender';
 import { registerDevice } from './registerDevice';
@@ -14,16 +13,6 @@ const SEND_EVERY = 5 * SECOND;
 export const notificationsFeature: Feature = (context) => {
   const { db, clock, settings, providers, serve, every, api } = context;
   const { pusher, mailer } = providers;
-
-  serve(routes.notifications, ({ caller, query }) => listInbox(db, caller, query, clock()));
-
-  serve(routes.unread, async ({ caller }) => ({ count: await countUnread(db, caller, clock()) }));
-
-  serve(routes.markRead, ({ caller, params, body }) =>
-    markRead(db, caller, params.id, body.andEarlier, clock()),
-  );
-
-  serve(routes.markSeen, ({ caller, body }) => markSeen(db, caller, body.ids, clock()));
 
   serve(routes.preferences, ({ caller }) => preferencesOf(db, caller.id));
 

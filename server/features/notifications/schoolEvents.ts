@@ -1,5 +1,5 @@
-import type { Tx } from '../../platform/database/openDatabase';
-import { users } from '../accounts/schema';
+import type { Tx } from '../../platform/database/Db';
+import { users } from '../../tables/accounts';
 import { hasRole } from '../accounts/users';
 import { notify, type Notice } from './notify';
 

@@ -3,11 +3,10 @@ import { DAY, MINUTE } from '../../../src/rules/time';
 import type { Booking } from '../../../src/types/bookings';
 import type { NotificationKind } from '../../../src/types/notifications';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database/openDatabase';
-import { isComing } from '../bookings/conditions';
-import { bookings } from '../bookings/schema';
+import type { Tx } from '../../platform/database/Db';
+import { bookings, isComing } from '../../tables/bookings';
+import { notifications } from '../../tables/notifications';
 import { notify, type Notice } from './notify';
-import { notifications } from './schema';
 
 // Each event is told to those of the session's two people who did not cause it: `by` is a user's id.
 

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import manifest from '../../../package.json' with { type: 'json' };
 import { errorReply } from '../../../src/types/errors';
 import type { Route, Routes } from '../../../src/types/route';
-import { successStatus } from '../../platform/http/serve';
+import { successStatus } from '../serve';
 
 const BYTES = { '*/*': {} };
 

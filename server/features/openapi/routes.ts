@@ -1,5 +1,5 @@
 import { openApiRoutes } from '../../../src/types/openApi';
-import type { Feature } from '../../platform/Feature';
+import type { Feature } from '../Feature';
 import { contract } from './contract';
 import { describeApi } from './describeApi';
 

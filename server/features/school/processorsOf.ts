@@ -1,5 +1,5 @@
 import type { Processor } from '../../../src/types/school';
-import type { Settings } from '../../platform/settings';
+import type { ProviderSettings } from '../../providers/createProviders';
 
 /** Drops the scheme, port and options of an address such as `turns:host:5349?transport=tcp`. */
 function iceHost(address: string): string[] {
@@ -8,7 +8,7 @@ function iceHost(address: string): string[] {
 }
 
 /** The outside services that these settings send data to. Anyone may read the result. */
-export function processorsOf(settings: Partial<Settings>): Processor[] {
+export function processorsOf(settings: Partial<ProviderSettings>): Processor[] {
   const { zego, firebase, mail, s3, iceServers = [], turn } = settings;
   // ZEGOCLOUD carries every call once it is set up, so no relay is used beside it.
   const iceUrls = zego ? [] : [...iceServers.flatMap(({ urls }) => urls), ...(turn?.urls ?? [])];

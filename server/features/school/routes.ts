@@ -1,5 +1,5 @@
 import { schoolRoutes } from '../../../src/types/school';
-import type { Feature } from '../../platform/Feature';
+import type { Feature } from '../Feature';
 import { processorsOf } from './processorsOf';
 
 export const schoolFeature: Feature = ({ providers, settings, serve }) => {

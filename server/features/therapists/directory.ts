@@ -9,14 +9,14 @@ import type {
   TherapistProfile,
   therapistRoutes,
 } from '../../../src/types/therapists';
-import type { Db } from '../../platform/database/openDatabase';
+import type { Db } from '../../platform/database/Db';
+import { DEFAULT_LIMIT, LOWEST_ID, readCursor, toPage } from '../../platform/database/paging';
 import { prepareSelect, type Given } from '../../platform/database/prepare';
-import { DEFAULT_LIMIT, LOWEST_ID, readCursor, toPage } from '../../platform/paging';
-import { matchesSearch } from '../../platform/search';
-import { users } from '../accounts/schema';
+import { matchesSearch } from '../../platform/database/search';
+import { users } from '../../tables/accounts';
+import { therapistProfiles } from '../../tables/therapists';
 import { nameAndAddress } from '../accounts/users';
 import { isBookable, selectPrivateProfiles, selectPublicProfiles } from './profiles';
-import { therapistProfiles } from './schema';
 
 export const byName = sql`lower(${users.displayName}), ${users.id}`;
 export const nameKey = z.tuple([displayName, id]);

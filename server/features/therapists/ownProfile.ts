@@ -1,8 +1,8 @@
 import { canApprove, sameQualifications } from '../../../src/rules/badge';
 import type { ParsedInput } from '../../../src/types/route';
 import { therapistRoutes } from '../../../src/types/therapists';
-import type { Tx } from '../../platform/database/openDatabase';
-import { alreadyHas, needsSaving } from '../../platform/revisions';
+import type { Tx } from '../../platform/database/Db';
+import { alreadyHas, needsSaving } from '../../platform/database/revisions';
 import { therapistWaiting } from '../notifications/schoolEvents';
 import { lockTherapist, reviseProfile } from './profiles';
 

@@ -1,12 +1,12 @@
 import { eq, isNull, sql } from 'drizzle-orm';
 import type { PrivateProfile } from '../../../src/types/therapists';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
 import { prepareSelect, type Given } from '../../platform/database/prepare';
 import { found } from '../../platform/Refusal';
-import { users } from '../accounts/schema';
+import { users } from '../../tables/accounts';
+import { therapistProfiles } from '../../tables/therapists';
 import { hasRole } from '../accounts/users';
-import { photoUrl } from '../photos/photoUrl';
-import { therapistProfiles } from './schema';
+import { photoUrl } from '../blobs/photoUrl';
 
 const publicColumns = {
   userId: therapistProfiles.userId,
@@ -31,18 +31,18 @@ const privateColumns = {
 };
 
 /** Joins a profile to its user. Naming the role lets the index of names give a list its order. */
-export const account = sql`${eq(users.id, therapistProfiles.userId)} and ${hasRole('therapist')}`;
+export const itsUser = sql`${eq(users.id, therapistProfiles.userId)} and ${hasRole('therapist')}`;
 
 export const isApproved = eq(therapistProfiles.status, 'approved').inlineParams();
 
-/** On a profile joined to its `account`: approved, with a therapy, and not waiting to be deleted. */
+/** On a profile joined to `itsUser`: approved, with a therapy, and not waiting to be deleted. */
 export const isBookable = sql`(${isApproved} and ${therapistProfiles.therapyTypes} <> '{}' and ${isNull(users.deletionRequestedAt)})`;
 
 export const selectPublicProfiles = (db: Db) =>
-  db.select(publicColumns).from(therapistProfiles).innerJoin(users, account);
+  db.select(publicColumns).from(therapistProfiles).innerJoin(users, itsUser);
 
 export const selectPrivateProfiles = (db: Db | Tx) =>
-  db.select(privateColumns).from(therapistProfiles).innerJoin(users, account);
+  db.select(privateColumns).from(therapistProfiles).innerJoin(users, itsUser);
 
 export async function privateProfileOf(db: Db | Tx, userId: string): Promise<PrivateProfile> {
   const rows = await selectPrivateProfiles(db).where(eq(therapistProfiles.userId, userId));

@@ -1,12 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import { therapistRoutes } from '../../../src/types/therapists';
-import type { Feature } from '../../platform/Feature';
 import { found } from '../../platform/Refusal';
+import { therapistProfiles } from '../../tables/therapists';
+import type { Feature } from '../Feature';
 import { findTherapists, listForReview } from './directory';
 import { saveProfile } from './ownProfile';
 import { isBookable, privateProfileOf, selectPublicProfiles } from './profiles';
-import { reviewTherapist } from './reviewTherapist';
-import { therapistProfiles } from './schema';
 
 export const therapistsFeature: Feature = ({ db, clock, serve }) => {
   serve(therapistRoutes.myProfile, ({ caller }) => privateProfileOf(db, caller.id));
@@ -28,8 +27,4 @@ export const therapistsFeature: Feature = ({ db, clock, serve }) => {
   serve(therapistRoutes.allTherapists, ({ query }) => listForReview(db, query));
 
   serve(therapistRoutes.therapistForReview, ({ params }) => privateProfileOf(db, params.id));
-
-  serve(therapistRoutes.reviewTherapist, ({ caller, params, body }) =>
-    db.transaction((tx) => reviewTherapist(tx, caller, params.id, body, clock())),
-  );
 };

@@ -6,24 +6,24 @@ import {
   type NewTicket,
   type TicketStatus,
 } from '../../../src/types/tickets';
-import type { Caller } from '../../platform/access';
+import { countAttempt } from '../../access/attempts';
+import type { Caller } from '../../access/Caller';
 import { iso } from '../../platform/clock';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Tx } from '../../platform/database/Db';
+import { needsSaving, nextRevision } from '../../platform/database/revisions';
 import { Refusal } from '../../platform/Refusal';
-import { needsSaving, next } from '../../platform/revisions';
-import { countAttempt } from '../accounts/attempts';
+import { ticketMessages, tickets } from '../../tables/tickets';
 import { holdUsers } from '../accounts/users';
 import { bookingFor } from '../bookings/records';
 import { ticketAnswered, ticketWaiting } from '../notifications/schoolEvents';
 import { lockTicket, messagesOf, type TicketRow } from './records';
-import { ticketMessages, tickets } from './schema';
 
 /** Every change to a ticket or its messages ends here. */
 async function revise(tx: Tx, ticket: TicketRow, status: TicketStatus, now: number) {
   const statusAt = ticket.status === status ? ticket.statusAt : iso(now);
   await tx
     .update(tickets)
-    .set({ status, statusAt, revision: next(tickets.revision) })
+    .set({ status, statusAt, revision: nextRevision(tickets.revision) })
     .where(eq(tickets.id, ticket.id));
 }
 
@@ -94,7 +94,7 @@ export async function createTicket(
   if (earlier.subject !== subject) {
     await tx
       .update(tickets)
-      .set({ subject, revision: next(tickets.revision) })
+      .set({ subject, revision: nextRevision(tickets.revision) })
       .where(eq(tickets.id, id));
   }
   await take(tx, caller, earlier, { id, body }, now);

@@ -2,12 +2,18 @@ import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Page } from '../../../src/types/fields';
 import { ticketStatuses, type TicketSummary } from '../../../src/types/tickets';
-import type { Db } from '../../platform/database/openDatabase';
-import { DEFAULT_LIMIT, readCursor, timeKey, toPage, type PageQuery } from '../../platform/paging';
-import { matchesSearch } from '../../platform/search';
+import type { Db } from '../../platform/database/Db';
+import {
+  DEFAULT_LIMIT,
+  readCursor,
+  timeKey,
+  toPage,
+  type PageQuery,
+} from '../../platform/database/paging';
+import { matchesSearch } from '../../platform/database/search';
+import { tickets } from '../../tables/tickets';
 import { nameAndAddress } from '../accounts/users';
 import { selectTickets } from './records';
-import { tickets } from './schema';
 
 const queueKey = z.tuple([z.enum(ticketStatuses), timeKey]);
 

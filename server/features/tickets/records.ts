@@ -1,13 +1,14 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { SupportTicket, TicketMessage, TicketSession } from '../../../src/types/tickets';
-import { visibleBooking, type Caller } from '../../platform/access';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Caller } from '../../access/Caller';
+import { manageableBooking, visibleTicket } from '../../access/visibility';
+import type { Db, Tx } from '../../platform/database/Db';
 import { found } from '../../platform/Refusal';
-import { users } from '../accounts/schema';
+import { users } from '../../tables/accounts';
+import { bookings } from '../../tables/bookings';
+import { ticketMessages, tickets } from '../../tables/tickets';
 import { holdUsers } from '../accounts/users';
 import { asOf, selectBookings } from '../bookings/records';
-import { bookings } from '../bookings/schema';
-import { ticketMessages, tickets } from './schema';
 
 export type TicketRow = typeof tickets.$inferSelect;
 
@@ -21,10 +22,6 @@ export const selectTickets = (db: Db | Tx) =>
     })
     .from(tickets)
     .innerJoin(users, eq(users.id, tickets.userId));
-
-/** Staff see every ticket, and anyone else only their own. */
-export const visibleTicket = (caller: Caller): SQL | undefined =>
-  caller.role === 'admin' ? undefined : eq(tickets.userId, caller.id);
 
 const theTicket = (caller: Caller, id: string): SQL | undefined =>
   and(eq(tickets.id, id), visibleTicket(caller));
@@ -53,7 +50,7 @@ async function sessionOf(
 ): Promise<TicketSession | null> {
   if (!bookingId) return null;
   const [booking] = await selectBookings(db, now).where(
-    and(eq(bookings.id, bookingId), caller.role === 'admin' ? undefined : visibleBooking(caller)),
+    and(eq(bookings.id, bookingId), manageableBooking(caller)),
   );
   return booking ? asOf(booking, now) : null;
 }

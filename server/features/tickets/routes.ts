@@ -1,5 +1,5 @@
 import { ticketRoutes } from '../../../src/types/tickets';
-import type { Feature } from '../../platform/Feature';
+import type { Feature } from '../Feature';
 import { closeTicket, createTicket, replyToTicket } from './changes';
 import { ticketQueue, ticketsOf } from './lists';
 import { ticketFor } from './records';

@@ -6,9 +6,9 @@ import { notificationRoutes } from '../../../src/types/notifications';
 import { MAX_MESSAGE, MAX_MESSAGES, ticketRoutes as routes } from '../../../src/types/tickets';
 import { useSchool } from '../../../test/support/useSchool';
 import { walkPages } from '../../../test/support/walkPages';
-import { limits } from '../accounts/attempts';
-import { users } from '../accounts/schema';
-import { ticketMessages, tickets } from './schema';
+import { limits } from '../../access/attempts';
+import { users } from '../../tables/accounts';
+import { ticketMessages, tickets } from '../../tables/tickets';
 
 const school = await useSchool();
 const admin = await school.admin();

@@ -1,13 +1,13 @@
 import { and, eq, inArray, lt } from 'drizzle-orm';
 import { canTakeOff } from '../../../src/rules/timeOff';
 import type { DayRange, TimeOff } from '../../../src/types/timeOff';
-import type { Tx } from '../../platform/database/openDatabase';
+import type { Tx } from '../../platform/database/Db';
 import { enforce, found, Refusal } from '../../platform/Refusal';
+import { bookings } from '../../tables/bookings';
+import { timeOff } from '../../tables/timeOff';
 import { cancelComing } from '../bookings/cancel';
-import { bookings } from '../bookings/schema';
 import { lockTherapist } from '../therapists/profiles';
 import { timeOffOf } from './records';
-import { timeOff } from './schema';
 
 async function periodOf(tx: Tx, therapistId: string, id: string, now: number): Promise<TimeOff> {
   const { items } = await timeOffOf(tx, therapistId, now);

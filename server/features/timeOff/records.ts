@@ -1,13 +1,12 @@
 import { and, eq, gte } from 'drizzle-orm';
 import { dateIn, overlap, timeOfDays, timeOfSession } from '../../../src/rules/slots';
 import type { TimeOffList } from '../../../src/types/timeOff';
-import type { Db, Tx } from '../../platform/database/openDatabase';
+import type { Db, Tx } from '../../platform/database/Db';
 import { found } from '../../platform/Refusal';
-import { isComing } from '../bookings/conditions';
+import { bookings, isComing } from '../../tables/bookings';
+import { therapistProfiles } from '../../tables/therapists';
+import { timeOff } from '../../tables/timeOff';
 import { asOf, selectBookings } from '../bookings/records';
-import { bookings } from '../bookings/schema';
-import { therapistProfiles } from '../therapists/schema';
-import { timeOff } from './schema';
 
 /** The time off that has not ended, each with the sessions that it runs into. */
 export async function timeOffOf(

@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import { timeOffRoutes } from '../../../src/types/timeOff';
-import type { Feature } from '../../platform/Feature';
+import type { Feature } from '../Feature';
 import { found } from '../../platform/Refusal';
 import { addTimeOff, cancelForTimeOff } from './changes';
 import { timeOffOf } from './records';
-import { timeOff } from './schema';
+import { timeOff } from '../../tables/timeOff';
 
 export const timeOffFeature: Feature = ({ db, clock, serve }) => {
   serve(timeOffRoutes.myTimeOff, ({ caller }) => timeOffOf(db, caller.id, clock()));

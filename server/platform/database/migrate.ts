@@ -1,11 +1,11 @@
+import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { fileURLToPath } from 'node:url';
 import type { PoolClient } from 'pg';
 import { OperatorError } from '../OperatorError';
-import type { ConnectionPool } from './ConnectionPool';
-import type { Db, Tx } from './openDatabase';
+import type { ConnectionPool } from './connections/ConnectionPool';
+import type { Db, Tx } from './Db';
 
 // A schema's version is the number of migrations that made it. Drizzle's own migrator can neither
 // stop at a version nor join a transaction, and a restore needs both. Its journal is kept as it is.

@@ -1,10 +1,10 @@
 import type { ClientConfig } from 'pg';
 import { SECOND } from '../../../src/rules/time';
 import { OperatorError } from '../OperatorError';
-import { ConnectionPool } from './ConnectionPool';
-import type { Connections } from './Connections';
+import { ConnectionPool } from './connections/ConnectionPool';
+import type { Connections } from './connections/Connections';
 import { migrate } from './migrate';
-import { PostgresPubSub } from './PostgresPubSub';
+import { PostgresPubSub } from './connections/PostgresPubSub';
 import { describeDatabase } from './settings';
 
 const POOL_SIZE = 10;

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { newDatabase } from '../../../test/servers/newDatabase';
-import { storedObjects } from '../../features/objects/schema';
-import { instantAt } from '../columns';
+import { blobs } from '../../tables/blobs';
+import { instantAt } from './columns';
 import { openDatabase } from './openDatabase';
 import { prepareChange, prepareSelect, type Given } from './prepare';
 
@@ -12,16 +12,16 @@ const { db, close } = await openDatabase({ databaseUrl: await newDatabase() });
 afterAll(close);
 
 const store = prepareChange((db, { id, now }: Given<{ id: string; now: number }>) =>
-  db.insert(storedObjects).values({ id, heldUntil: instantAt(now, 500).getSQL() }),
+  db.insert(blobs).values({ id, heldUntil: instantAt(now, 500).getSQL() }),
 );
 const read = prepareSelect((db, { id }: Given<{ id: string }>) =>
-  db.select().from(storedObjects).where(eq(storedObjects.id, id)),
+  db.select().from(blobs).where(eq(blobs.id, id)),
 );
 
 test('each run has its own values, and gives the rows that Drizzle would', async () => {
   const [first, second] = [randomUUID(), randomUUID()];
   expect((await store(db, { id: first, now: 2000 })).rowCount).toBe(1);
-  await db.insert(storedObjects).values({ id: second });
+  await db.insert(blobs).values({ id: second });
   expect(await read(db, { id: first })).toEqual([
     { id: first, heldUntil: '1970-01-01T00:00:01.500Z' },
   ]);

@@ -2,7 +2,7 @@ import { Column, is, sql, type Placeholder, type SQLWrapper } from 'drizzle-orm'
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { QueryResult } from 'pg';
-import type { Db, Tx } from './openDatabase';
+import type { Db, Tx } from './Db';
 
 // Drizzle takes longer to write a query's SQL than the database takes to answer it, and its own
 // prepared queries cannot join a transaction. These are written once, and run on any `Db` or `Tx`.

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readSettings } from '../settings';
+import { readSettings } from '../../settings';
 import { describeDatabase } from './settings';
 
 test('DATABASE_URL is described without its password', () => {

@@ -1,8 +1,8 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnavailable } from '../database/DatabaseUnavailable';
+import { DatabaseUnavailable } from '../database/connections/DatabaseUnavailable';
 import { Refusal } from '../Refusal';
 import { reportFault } from '../reportFault';
-import { sqlState } from '../sqlState';
+import { sqlState } from '../database/sqlState';
 
 const FULL_DISK = ['ENOSPC', 'EDQUOT'];
 const FOREIGN_KEY_VIOLATION = '23503';

@@ -6,7 +6,7 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { readSettings } from '../../platform/settings';
+import { readSettings } from '../../settings';
 import { createMailer, smtpOptions } from './createMailer';
 
 const mail = { to: 'dana@example.com', subject: 'Código', text: 'Здравствуйте\n.\n004217\n' };

@@ -9,7 +9,7 @@ import {
   serviceAccount,
   startFirebaseServer,
 } from '../../../test/support/firebaseServer';
-import { readSettings } from '../../platform/settings';
+import { readSettings } from '../../settings';
 
 const firebase = await startFirebaseServer();
 afterAll(() => firebase.close());

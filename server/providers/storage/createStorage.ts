@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Settings } from '../../platform/settings';
 import { folderStorage } from './folderStorage';
 import { s3Storage } from './s3Storage';
+import type { S3Settings } from './settings';
 import type { Storage } from './Storage';
 
 /** A school without a data folder lives in memory, and its files end with it. */
@@ -14,6 +14,6 @@ function onThisMachine(dataDir: string | undefined, name: string): Storage {
   return { ...folderStorage(folder), close: () => rm(folder, { recursive: true, force: true }) };
 }
 
-export function createStorage({ dataDir, s3 }: Partial<Settings>): Storage {
+export function createStorage({ dataDir, s3 }: { dataDir?: string; s3?: S3Settings }): Storage {
   return s3 ? s3Storage(s3, onThisMachine(dataDir, 'spool')) : onThisMachine(dataDir, 'files');
 }

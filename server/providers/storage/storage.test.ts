@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { HOUR } from '../../../src/rules/time';
 import { scratchFolder } from '../../../test/process/scratch';
 import { processorsOf } from '../../features/school/processorsOf';
-import { readSettings } from '../../platform/settings';
+import { readSettings } from '../../settings';
 import { folderStorage } from './folderStorage';
 
 const env = {

@@ -7,7 +7,7 @@ import { token04 } from './token04';
 const ROOM_TOKEN_LIFE = 10 * MINUTE;
 
 /** One device's admission to a call. */
-export interface Visit {
+export interface AdmittedDevice {
   userId: string;
   roomId: string;
   /** The secret that this join was given. */
@@ -18,21 +18,26 @@ export interface Visit {
 const opaqueId = (secret: string, ...parts: string[]): string =>
   createHmac('sha256', secret).update(parts.join(':')).digest('hex').slice(0, 32);
 
-const zegoIds = ({ serverSecret }: ZegoSettings, visit: Visit) => ({
+const zegoIds = ({ serverSecret }: ZegoSettings, device: AdmittedDevice) => ({
   // The same on each of a person's devices, so that one evicts another, and new in every room.
-  userId: opaqueId(serverSecret, 'user', visit.roomId, visit.userId),
+  userId: opaqueId(serverSecret, 'user', device.roomId, device.userId),
   // Whoever knows a stream's id can play it, from any room of the account.
-  streamId: opaqueId(serverSecret, 'stream', visit.token),
+  streamId: opaqueId(serverSecret, 'stream', device.token),
 });
 
-export function roomToken(zego: ZegoSettings, visit: Visit, now: number): string {
+export function roomToken(zego: ZegoSettings, device: AdmittedDevice, now: number): string {
   // A token that ended with the window would be renewed without pause in its last seconds.
-  const expiresAt = Math.min(now + ROOM_TOKEN_LIFE, visit.closesAt + MINUTE);
-  return token04(zego, { ...zegoIds(zego, visit), roomId: visit.roomId, issuedAt: now, expiresAt });
+  const expiresAt = Math.min(now + ROOM_TOKEN_LIFE, device.closesAt + MINUTE);
+  return token04(zego, {
+    ...zegoIds(zego, device),
+    roomId: device.roomId,
+    issuedAt: now,
+    expiresAt,
+  });
 }
 
 /** Credentials for coturn's `use-auth-secret`, which end with the call's window. */
-function turnServer({ urls, secret }: TurnSettings, { roomId, userId, closesAt }: Visit) {
+function turnServer({ urls, secret }: TurnSettings, { roomId, userId, closesAt }: AdmittedDevice) {
   const username = `${Math.ceil(closesAt / SECOND)}:${opaqueId(secret, roomId, userId)}`;
   const credential = createHmac('sha1', secret).update(username).digest('base64');
   return { urls, username, credential };
@@ -41,14 +46,17 @@ function turnServer({ urls, secret }: TurnSettings, { roomId, userId, closesAt }
 /** What the school's provider needs from a device that our server has admitted. */
 export function grant(
   { zego, turn, iceServers = [] }: Partial<VideoSettings>,
-  visit: Visit,
+  device: AdmittedDevice,
 ): ProviderAccess {
   if (zego)
     return {
       provider: 'zego',
       appId: zego.appId,
       serverUrl: zego.serverUrl,
-      ...zegoIds(zego, visit),
+      ...zegoIds(zego, device),
     };
-  return { provider: 'direct', iceServers: iceServers.concat(turn ? turnServer(turn, visit) : []) };
+  return {
+    provider: 'direct',
+    iceServers: iceServers.concat(turn ? turnServer(turn, device) : []),
+  };
 }

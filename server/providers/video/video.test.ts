@@ -2,11 +2,11 @@ import { subtle } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { MINUTE } from '../../../src/rules/time';
 import { ZEGO_SETTINGS as zego } from '../../../test/support/calls';
-import { readSettings } from '../../platform/settings';
+import { readSettings } from '../../settings';
 import { grant, roomToken } from './grants';
 
 const NOW = Date.parse('2027-03-01T08:00:00Z');
-const visit = { userId: 'dana', roomId: 'room-1', token: 'first', closesAt: NOW + 75 * MINUTE };
+const device = { userId: 'dana', roomId: 'room-1', token: 'first', closesAt: NOW + 75 * MINUTE };
 const bytesOf = (text) => new TextEncoder().encode(text);
 
 /** Reads a token from ZEGOCLOUD's description of the format, with another crypto interface. */
@@ -29,8 +29,8 @@ async function decrypt(token, secret = zego.serverSecret) {
 }
 
 test('a token opens one room and one stream to one user, for ten minutes', async () => {
-  const { userId, streamId } = grant({ zego }, visit);
-  const token = roomToken(zego, visit, NOW);
+  const { userId, streamId } = grant({ zego }, device);
+  const token = roomToken(zego, device, NOW);
   expect(await decrypt(token)).toEqual({
     app_id: zego.appId,
     user_id: userId,
@@ -43,17 +43,17 @@ test('a token opens one room and one stream to one user, for ten minutes', async
 });
 
 test('a token ends a minute after the window at the latest', async () => {
-  const { expire } = await decrypt(roomToken(zego, visit, visit.closesAt));
-  expect(expire * 1000).toBe(visit.closesAt + MINUTE);
+  const { expire } = await decrypt(roomToken(zego, device, device.closesAt));
+  expect(expire * 1000).toBe(device.closesAt + MINUTE);
 });
 
 test('ids are opaque: a user’s is new in each room, and a stream’s at each join', () => {
-  const first = grant({ zego }, visit);
-  const again = grant({ zego }, { ...visit, token: 'second' });
+  const first = grant({ zego }, device);
+  const again = grant({ zego }, { ...device, token: 'second' });
   expect(`${first.userId} ${first.streamId}`).toMatch(/^[0-9a-f]{32} [0-9a-f]{32}$/);
   expect(again.userId).toBe(first.userId);
   expect(again.streamId).not.toBe(first.streamId);
-  expect(grant({ zego }, { ...visit, roomId: 'room-2' }).userId).not.toBe(first.userId);
+  expect(grant({ zego }, { ...device, roomId: 'room-2' }).userId).not.toBe(first.userId);
   expect(JSON.stringify(first)).not.toContain(zego.serverSecret);
 });
 
@@ -64,10 +64,10 @@ test('TURN credentials are signed as coturn checks them, and end with the window
     TURN_URLS: 'turn:a.example.org, turns:a.example.org:443?transport=tcp',
     TURN_SECRET: secret,
   });
-  const [stun, turn] = grant(settings, visit).iceServers;
+  const [stun, turn] = grant(settings, device).iceServers;
   expect(stun).toEqual({ urls: 'stun:a.example.org' });
   expect(turn.urls).toEqual(['turn:a.example.org', 'turns:a.example.org:443?transport=tcp']);
-  expect(turn.username).toMatch(new RegExp(`^${visit.closesAt / 1000}:[0-9a-f]{32}$`));
+  expect(turn.username).toMatch(new RegExp(`^${device.closesAt / 1000}:[0-9a-f]{32}$`));
   const key = await subtle.importKey(
     'raw',
     bytesOf(secret),

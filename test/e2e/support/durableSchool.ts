@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { buildApp } from '../../../server/app';
 import { createSetupLink } from '../../../server/features/accounts/links';
 import { openDatabase } from '../../../server/platform/database/openDatabase';
-import { serveWebApp } from '../../../server/platform/webApp';
+import { serveWebApp } from '../../../server/webApp';
 
 const WEB_BUILD = fileURLToPath(new URL('../../../dist/web', import.meta.url));
 

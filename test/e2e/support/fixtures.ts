@@ -1,7 +1,7 @@
 import { test as base, type BrowserContextOptions, type Page } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
 import { startSignIn } from '../../../server/features/accounts/signIns';
-import { serveWebApp } from '../../../server/platform/webApp';
+import { serveWebApp } from '../../../server/webApp';
 import type { Signed } from '../../../src/types/accounts';
 import { startSchool, type School } from '../../support/school';
 import { watchMedia } from './media';

@@ -1,7 +1,7 @@
-import type { Caller } from '../../../platform/access';
+import { countAttempt } from '../../../access/attempts';
+import type { Caller } from '../../../access/Caller';
 import { Refusal } from '../../../platform/Refusal';
-import { countAttempt } from '../../accounts/attempts';
-import type { ObjectContext } from '../../objects/sweepObjects';
+import type { BlobContext } from '../../blobs/removeUnusedBlobs';
 
 const MAX_UPLOADS_AT_ONCE = 10;
 
@@ -16,7 +16,7 @@ function adjust(userId: string, change: number): void {
 
 /** Runs `upload` within the account's limits on rate and on uploads at once. */
 export async function admitUpload<Result>(
-  { db, clock }: ObjectContext,
+  { db, clock }: BlobContext,
   { id }: Caller,
   upload: () => Promise<Result>,
 ): Promise<Result> {

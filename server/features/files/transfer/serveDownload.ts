@@ -2,11 +2,11 @@ import contentDisposition from 'content-disposition';
 import parseRange from 'range-parser';
 import type { byId } from '../../../../src/types/fields';
 import type { Audience, Route } from '../../../../src/types/route';
-import type { Caller } from '../../../platform/access';
-import type { FeatureContext } from '../../../platform/Feature';
+import type { Caller } from '../../../access/Caller';
+import { enforceSignIn } from '../../../access/enforceSignIn';
 import { notFound, Refusal } from '../../../platform/Refusal';
 import type { ByteRange } from '../../../providers/storage/Storage';
-import { enforceSignIn } from './enforceSignIn';
+import type { FeatureContext } from '../../Feature';
 import { watchDownloads } from './watchDownloads';
 
 export interface Download {

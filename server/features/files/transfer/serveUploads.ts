@@ -3,7 +3,7 @@ import type { IncomingMessage } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { MEGABYTE } from '../../../../src/rules/files';
 import { allowSlowBody } from '../../../platform/http/limitBodyTime';
-import { serveOn, type Serve } from '../../../platform/http/serve';
+import { serveOn, type Serve } from '../../serve';
 import { STALL_LIMIT } from './receiveUpload';
 
 const MAX_DISCARDED = 1024 * MEGABYTE;

@@ -12,8 +12,8 @@ import { video } from '../../../../test/support/sampleFiles';
 import { schoolOn } from '../../../../test/support/school';
 import { useSchool } from '../../../../test/support/useSchool';
 import { createStorage } from '../../../providers/storage/createStorage';
-import { signIns } from '../../accounts/schema';
-import { therapistProfiles } from '../../therapists/schema';
+import { signIns } from '../../../tables/accounts';
+import { therapistProfiles } from '../../../tables/therapists';
 
 // Changes go through `school` and downloads through `other`, which share only what is stored.
 const storage = createStorage({});

@@ -2,7 +2,7 @@ import type { ServerResponse } from 'node:http';
 import { finished, pipeline, Transform, type Readable } from 'node:stream';
 import { MEGABYTE } from '../../../../src/rules/files';
 import { SECOND } from '../../../../src/rules/time';
-import type { FeatureContext } from '../../../platform/Feature';
+import type { FeatureContext } from '../../Feature';
 import { Refusal } from '../../../platform/Refusal';
 import { reportFault } from '../../../platform/reportFault';
 import { STALL_LIMIT } from './receiveUpload';

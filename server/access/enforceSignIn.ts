@@ -1,0 +1,20 @@
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../platform/database/Db';
+import { found } from '../platform/Refusal';
+import { signIns } from '../tables/accounts';
+import { therapistProfiles } from '../tables/therapists';
+import type { Caller } from './Caller';
+
+/**
+ * Throws once a caller has signed out or lost their approval. It goes by the sign-in, since a long
+ * download outlives the token that it began with.
+ */
+export async function enforceSignIn(db: Db, { signInId, audience }: Caller): Promise<void> {
+  const isApproved = eq(therapistProfiles.status, 'approved');
+  const rows = await db
+    .select({ id: signIns.id })
+    .from(signIns)
+    .leftJoin(therapistProfiles, eq(therapistProfiles.userId, signIns.userId))
+    .where(and(eq(signIns.id, signInId), audience === 'therapist' ? isApproved : undefined));
+  found(rows, 'sign-in');
+}

@@ -1,0 +1,74 @@
+import { eq, gt, sql } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+import type { Route } from '../../src/types/route';
+import type { Clock } from '../platform/clock';
+import { instantAt } from '../platform/database/columns';
+import type { Db } from '../platform/database/Db';
+import { inBatches } from '../platform/database/inBatches';
+import { prepareSelect, type Given } from '../platform/database/prepare';
+import { Refusal } from '../platform/Refusal';
+import { digest } from '../platform/secrets';
+import { signIns, tokenPairs, users } from '../tables/accounts';
+import { therapistProfiles } from '../tables/therapists';
+import type { Caller } from './Caller';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Route['access'];
+  }
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+// Asked on every request, so that a sign-out or a rejection acts at once.
+const tokenHolders = prepareSelect(
+  (db, { hashes, now }: Given<{ hashes: string[]; now: number }>) =>
+    db
+      .select({
+        hash: tokenPairs.accessHash,
+        id: users.id,
+        role: users.role,
+        signInId: signIns.id,
+        status: therapistProfiles.status,
+      })
+      .from(sql`unnest(${hashes}::text[]) as asked (hash)`)
+      .innerJoin(tokenPairs, sql`${tokenPairs.accessHash} = asked.hash`)
+      .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
+      .innerJoin(users, eq(users.id, signIns.userId))
+      .leftJoin(therapistProfiles, eq(therapistProfiles.userId, users.id))
+      .where(gt(tokenPairs.accessExpiresAt, instantAt(now))),
+);
+
+/** Admits to each route only the audiences in its `config.access`, before any body is read. */
+export function guardRoutes(api: FastifyInstance, db: Db, clock: Clock): void {
+  const holderOf = inBatches(async (hashes: string[]) => {
+    const holders = await tokenHolders(db, { hashes, now: clock() });
+    return new Map(holders.map(({ hash, ...holder }) => [hash, holder]));
+  });
+
+  async function identify(authorization = ''): Promise<Caller> {
+    const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+    const holder = token && (await holderOf(digest(token)));
+    if (!holder) throw new Refusal('unauthenticated', 'Please sign in again.');
+    const { status, ...caller } = holder;
+    const isApplicant = caller.role === 'therapist' && status !== 'approved';
+    return { ...caller, audience: isApplicant ? 'applicant' : caller.role };
+  }
+
+  api.decorateRequest('caller', null);
+  api.addHook('onRequest', async (request) => {
+    const { access = [] } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+    const caller = await identify(request.headers.authorization);
+    if (!access.includes(caller.audience)) {
+      throw new Refusal(
+        'forbidden',
+        caller.audience === 'applicant' && access.includes('therapist')
+          ? 'This opens once the school has approved your profile.'
+          : 'Your account cannot do that.',
+      );
+    }
+    request.caller = caller;
+  });
+}

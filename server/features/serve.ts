@@ -1,0 +1,74 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import type { ParsedInput, Route, RouteReply } from '../../src/types/route';
+import type { Caller } from '../access/Caller';
+import { notFound, Refusal } from '../platform/Refusal';
+
+const MAX_FIELD_ERRORS = 50;
+
+export type Call<R extends Route> = ParsedInput<R> & {
+  caller: R['access'] extends 'public' ? null : Caller;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+export type Serve = <R extends Route>(
+  route: R,
+  handler: (call: Call<R>) => Promise<RouteReply<R>>,
+) => void;
+
+function parse(schema: z.ZodType | undefined, input: unknown): unknown {
+  const result = schema?.safeParse(input, { error: () => 'This is missing or not valid.' });
+  if (!result || result.success) return result?.data;
+
+  const fields: Record<string, string> = {};
+  for (const { path, message } of result.error.issues.slice(0, MAX_FIELD_ERRORS)) {
+    if (path.length === 0) throw new Refusal('invalid', 'Send the details as a JSON object.');
+    fields[path.join('.')] ??= message;
+  }
+  const [first, ...others] = Object.values(fields);
+  const message = first && others.length === 0 ? first : 'Some details need another look.';
+  throw new Refusal('invalid', message, fields);
+}
+
+function parseParams(route: Route, input: unknown): unknown {
+  const result = route.params?.safeParse(input);
+  if (result?.success === false) throw notFound('page');
+  return result?.data;
+}
+
+/**
+ * The JSON Schema from which Fastify compiles a reply's serializer, which leaves out every field
+ * that the contract does not name. OpenAPI 3.0's dialect says `nullable` where later ones say
+ * `anyOf`, for which the serializer would validate each value to pick a branch.
+ */
+function replySchema(reply: z.ZodType): object {
+  return z.toJSONSchema(reply, { target: 'openapi-3.0' });
+}
+
+export const successStatus = (route: Route): number => route.status ?? (route.reply ? 200 : 204);
+
+/** Makes the function that puts a route of the contract on `api`. */
+export function serveOn(api: FastifyInstance): Serve {
+  return (route, handler) => {
+    const status = successStatus(route);
+    api.route({
+      method: route.method,
+      url: route.path,
+      config: { access: route.access },
+      schema: route.reply && { response: { [status]: replySchema(route.reply) } },
+      handler: async (request, reply) => {
+        const call = {
+          params: parseParams(route, request.params),
+          query: parse(route.query, request.query),
+          body: parse(route.body, request.body ?? {}),
+          caller: request.caller,
+          request,
+          reply,
+        };
+        const result = await handler(call as unknown as Call<typeof route>);
+        return reply.code(status).send(result);
+      },
+    });
+  };
+}

@@ -1,0 +1,56 @@
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import type { User } from '../../../src/types/accounts';
+import type { Page } from '../../../src/types/fields';
+import { countAttempt } from '../../access/attempts';
+import { findUser, nameAndAddress, userColumns } from '../../features/accounts/users';
+import { cancelComing } from '../../features/bookings/cancel';
+import { deletionRequested } from '../../features/notifications/schoolEvents';
+import { iso } from '../../platform/clock';
+import type { Db, Tx } from '../../platform/database/Db';
+import {
+  DEFAULT_LIMIT,
+  readCursor,
+  timeKey,
+  toPage,
+  type PageQuery,
+} from '../../platform/database/paging';
+import { matchesSearch } from '../../platform/database/search';
+import { users } from '../../tables/accounts';
+import { isSessionOf } from '../../tables/bookings';
+
+/** Asking again changes nothing, so the 30 days run from the first request. */
+export async function requestDeletion(tx: Tx, userId: string, now: number): Promise<User> {
+  // Waits for any booking that is under way, so that it is cancelled with the rest.
+  const [user] = await tx
+    .update(users)
+    .set({ deletionRequestedAt: iso(now) })
+    .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)))
+    .returning(userColumns);
+  if (!user) return findUser(tx, userId);
+
+  await countAttempt(tx, 'deletionByAccount', userId, now);
+  const absence = user.role === 'parent' ? 'child_absent' : 'therapist_absent';
+  await cancelComing(tx, isSessionOf(userId), { by: userId, absence }, now);
+  await deletionRequested(tx, now);
+  return user;
+}
+
+export async function listRequests(
+  db: Db,
+  { search, cursor, limit = DEFAULT_LIMIT }: PageQuery & { search?: string },
+): Promise<Page<User>> {
+  const after = readCursor(cursor, timeKey);
+  const rows = await db
+    .select(userColumns)
+    .from(users)
+    .where(
+      and(
+        isNotNull(users.deletionRequestedAt),
+        await matchesSearch(db, search, nameAndAddress(users.id)),
+        after && sql`(${users.deletionRequestedAt}, ${users.id}) > (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(users.deletionRequestedAt, users.id)
+    .limit(limit + 1);
+  return toPage(rows, limit, (user) => [user.deletionRequestedAt, user.id]);
+}

@@ -1,0 +1,67 @@
+import { childRoutes } from '../../../src/types/children';
+import { deletionRoutes } from '../../../src/types/deletion';
+import { changeUser } from '../../features/accounts/users';
+import { releaseBlobs, removeUnusedBlobs } from '../../features/blobs/removeUnusedBlobs';
+import type { Feature } from '../../features/Feature';
+import type { Tx } from '../../platform/database/Db';
+import { Refusal } from '../../platform/Refusal';
+import { reportFault } from '../../platform/reportFault';
+import { deleteChild, eraseChild, listChildDeletions, undoChildDeletion } from './childDeletion';
+import { eraseUser } from './eraseUser';
+import { findErased } from './findErased';
+import { listRequests, requestDeletion } from './requests';
+
+const FILES_REMAIN =
+  'The record is deleted, but some files could not be removed yet. The server will keep trying.';
+
+export const deletionWorkflow: Feature = (context) => {
+  const { db, clock, serve } = context;
+
+  serve(deletionRoutes.requestDeletion, ({ caller }) =>
+    db.transaction((tx) => requestDeletion(tx, caller.id, clock())),
+  );
+
+  serve(deletionRoutes.withdrawDeletion, ({ caller }) =>
+    changeUser(db, caller.id, { deletionRequestedAt: null }),
+  );
+
+  serve(deletionRoutes.deletions, ({ query }) => listRequests(db, query));
+
+  async function complete(erase: (tx: Tx) => Promise<string[]>): Promise<void> {
+    const blobIds = await db.transaction(erase);
+    // The rows are gone, so the background sweep finishes this after a failure or a crash.
+    await removeUnusedBlobs(context, blobIds).catch((error: unknown) => {
+      reportFault('removing stored files', error);
+      throw new Refusal('unavailable', FILES_REMAIN);
+    });
+  }
+
+  serve(deletionRoutes.completeDeletion, ({ params }) =>
+    complete((tx) => eraseUser(tx, params.userId)),
+  );
+
+  serve(childRoutes.deleteChild, async ({ caller, params }) => {
+    await releaseBlobs(
+      context,
+      await db.transaction((tx) => deleteChild(tx, caller, params.id, clock())),
+    );
+  });
+
+  serve(deletionRoutes.myChildDeletions, ({ caller }) =>
+    listChildDeletions(db, { parentId: caller.id }),
+  );
+
+  serve(deletionRoutes.undoChildDeletion, ({ caller, params }) =>
+    db.transaction((tx) => undoChildDeletion(tx, caller, params.id)),
+  );
+
+  serve(deletionRoutes.childDeletions, ({ query }) => listChildDeletions(db, query));
+
+  serve(deletionRoutes.completeChildDeletion, ({ params }) =>
+    complete((tx) => eraseChild(tx, params.id, clock())),
+  );
+
+  serve(deletionRoutes.findErased, async ({ caller, body }) => ({
+    ids: await findErased(db, caller, body.ids),
+  }));
+};

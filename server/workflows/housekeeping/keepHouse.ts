@@ -1,0 +1,22 @@
+import { lte } from 'drizzle-orm';
+import { HOUR } from '../../../src/rules/time';
+import { iso } from '../../platform/clock';
+import type { Feature } from '../../features/Feature';
+import { removeExpiredSignIns, removeShortLived } from '../../features/accounts/removeExpired';
+import { cancelledUploads } from '../../tables/files';
+import { giveUpExpired } from '../../features/notifications/dispatch';
+import { pruneInbox } from '../inbox/entries';
+import { trustedTime } from './trustedTime';
+
+export const keepHouse: Feature = ({ db, clock, every }) => {
+  every(HOUR, 'housekeeping', async () => {
+    const now = clock();
+    await removeShortLived(db, now);
+    await db.delete(cancelledUploads).where(lte(cancelledUploads.expiresAt, iso(now)));
+
+    const trusted = await trustedTime(db, now);
+    await removeExpiredSignIns(db, trusted);
+    await giveUpExpired(db, trusted);
+    await pruneInbox(db, trusted);
+  });
+};

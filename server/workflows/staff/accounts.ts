@@ -1,0 +1,70 @@
+import { randomBytes } from 'node:crypto';
+import { and, eq, sql } from 'drizzle-orm';
+import type { User } from '../../../src/types/accounts';
+import type { Page } from '../../../src/types/fields';
+import { NO_ADDRESS, type AccountsQuery } from '../../../src/types/staff';
+import { passwordLinkFor } from '../../features/accounts/links';
+import { hasRole, lockUser, nameAndAddress, userColumns } from '../../features/accounts/users';
+import { notify } from '../../features/notifications/notify';
+import { byName, nameKey } from '../../features/therapists/directory';
+import type { Db, Tx } from '../../platform/database/Db';
+import { DEFAULT_LIMIT, readCursor, toPage } from '../../platform/database/paging';
+import { matchesSearch } from '../../platform/database/search';
+import { Refusal } from '../../platform/Refusal';
+import { emailCodes, oneTimeLinks, users } from '../../tables/accounts';
+
+export async function listAccounts(
+  db: Db,
+  { search, role, cursor, limit = DEFAULT_LIMIT }: AccountsQuery,
+): Promise<Page<User>> {
+  const after = readCursor(cursor, nameKey);
+  const rows = await db
+    .select(userColumns)
+    .from(users)
+    .where(
+      and(
+        role && hasRole(role),
+        await matchesSearch(db, search, nameAndAddress(users.id)),
+        after && sql`(${byName}) > (lower(${after[0]}), ${after[1]})`,
+      ),
+    )
+    .orderBy(byName)
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => [row.displayName, row.id]);
+}
+
+async function endPasswordLinks(tx: Tx, userId: string): Promise<void> {
+  await tx
+    .delete(oneTimeLinks)
+    .where(and(eq(oneTimeLinks.userId, userId), eq(oneTimeLinks.purpose, 'password')));
+}
+
+/** Only the newest works, so a link that went astray is ended by making another. */
+export async function makePasswordLink(tx: Tx, userId: string, now: number): Promise<string> {
+  await lockUser(tx, userId);
+  await endPasswordLinks(tx, userId);
+  await notify(tx, [{ userId, kind: 'password_link_made', at: now }]);
+  return passwordLinkFor(tx, userId, now);
+}
+
+/** The account keeps its data, password and sign-ins, under an address that can get no mail. */
+export async function freeAddress(
+  tx: Tx,
+  userId: string,
+  address: string,
+  now: number,
+): Promise<User> {
+  const user = await lockUser(tx, userId);
+  if (user.email !== address)
+    throw new Refusal('conflict', 'This account has another address now.');
+  if (user.emailConfirmedAt) {
+    throw new Refusal('not_allowed', 'This address is confirmed, so it belongs to this account.');
+  }
+  const email = `${randomBytes(5).toString('hex')}${NO_ADDRESS}`;
+  await tx.update(users).set({ email }).where(eq(users.id, userId));
+  // Either may have reached the address's real owner.
+  await tx.delete(emailCodes).where(eq(emailCodes.userId, userId));
+  await endPasswordLinks(tx, userId);
+  await notify(tx, [{ userId, kind: 'address_freed', at: now }]);
+  return { ...user, email };
+}
