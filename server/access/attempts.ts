@@ -1,8 +1,7 @@
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import { DAY, HOUR, MINUTE } from '../../src/rules/time';
 import { iso } from '../platform/clock';
 import type { Db, Tx } from '../platform/database/Db';
-import { prepareChange, type Given } from '../platform/database/prepare';
 import { Refusal } from '../platform/Refusal';
 import { digest } from '../platform/secrets';
 import { attempts } from '../tables/accounts';
@@ -45,32 +44,6 @@ function inWords(wait: number): string {
   return wait <= 2 * DAY ? `${Math.ceil(wait / HOUR)} hours` : `${Math.ceil(wait / DAY)} days`;
 }
 
-const addToCount = prepareChange(
-  (
-    db,
-    {
-      keyHash,
-      now,
-      expiresAt,
-      max,
-    }: Given<{ keyHash: string; now: string; expiresAt: string; max: number }>,
-  ) => {
-    // A count that would outlast a fresh one was begun while the clock was ahead.
-    const isOpen = sql`(${attempts.expiresAt} > ${now} and ${attempts.expiresAt} <= ${expiresAt}::timestamptz + interval '1 minute')`;
-    return db
-      .insert(attempts)
-      .values({ keyHash, count: 1, expiresAt })
-      .onConflictDoUpdate({
-        target: attempts.keyHash,
-        set: {
-          count: sql`case when ${isOpen} then ${attempts.count} + 1 else 1 end`,
-          expiresAt: sql`case when ${isOpen} then ${attempts.expiresAt} else excluded.expires_at end`,
-        },
-        setWhere: sql`not ${isOpen} or ${attempts.count} < ${max}`,
-      });
-  },
-);
-
 /** Counts an attempt before it is judged, so that guesses sent together cannot outrun the count. */
 export async function countAttempt(
   db: Db | Tx,
@@ -80,12 +53,23 @@ export async function countAttempt(
 ): Promise<void> {
   const { max, window } = limits[limit];
   const keyHash = keyOf(limit, subject);
-  const { rowCount } = await addToCount(db, {
-    keyHash,
-    max,
-    now: iso(now),
-    expiresAt: iso(now + window),
-  });
+  const expiresAt = iso(now + window);
+  // A count that would outlast a fresh one was begun while the clock was ahead.
+  const isOpen = and(
+    gt(attempts.expiresAt, iso(now)),
+    lte(attempts.expiresAt, iso(now + window + MINUTE)),
+  );
+  const { rowCount } = await db
+    .insert(attempts)
+    .values({ keyHash, count: 1, expiresAt })
+    .onConflictDoUpdate({
+      target: attempts.keyHash,
+      set: {
+        count: sql`case when ${isOpen} then ${attempts.count} + 1 else 1 end`,
+        expiresAt: sql`case when ${isOpen} then ${attempts.expiresAt} else excluded.expires_at end`,
+      },
+      setWhere: sql`not ${isOpen} or ${attempts.count} < ${max}`,
+    });
   if (rowCount) return;
   const [full] = await db.select().from(attempts).where(eq(attempts.keyHash, keyHash));
   const wait = inWords(full ? Date.parse(full.expiresAt) - now : 0);

@@ -1,11 +1,8 @@
-import { eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { Route } from '../../src/types/route';
-import type { Clock } from '../platform/clock';
-import { instantAt } from '../platform/database/columns';
+import { iso, type Clock } from '../platform/clock';
 import type { Db } from '../platform/database/Db';
-import { inBatches } from '../platform/database/inBatches';
-import { prepareSelect, type Given } from '../platform/database/prepare';
 import { Refusal } from '../platform/Refusal';
 import { digest } from '../platform/secrets';
 import { signIns, tokenPairs, users } from '../tables/accounts';
@@ -21,35 +18,33 @@ declare module 'fastify' {
   }
 }
 
-// Asked on every request, so that a sign-out or a rejection acts at once.
-const tokenHolders = prepareSelect(
-  (db, { hashes, now }: Given<{ hashes: string[]; now: number }>) =>
-    db
-      .select({
-        hash: tokenPairs.accessHash,
-        id: users.id,
-        role: users.role,
-        signInId: signIns.id,
-        status: therapistProfiles.status,
-      })
-      .from(sql`unnest(${hashes}::text[]) as asked (hash)`)
-      .innerJoin(tokenPairs, sql`${tokenPairs.accessHash} = asked.hash`)
-      .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
-      .innerJoin(users, eq(users.id, signIns.userId))
-      .leftJoin(therapistProfiles, eq(therapistProfiles.userId, users.id))
-      .where(gt(tokenPairs.accessExpiresAt, instantAt(now))),
-);
-
 /** Admits to each route only the audiences in its `config.access`, before any body is read. */
 export function guardRoutes(api: FastifyInstance, db: Db, clock: Clock): void {
-  const holderOf = inBatches(async (hashes: string[]) => {
-    const holders = await tokenHolders(db, { hashes, now: clock() });
-    return new Map(holders.map(({ hash, ...holder }) => [hash, holder]));
-  });
+  // Asked on every request, so that a sign-out or a rejection acts at once.
+  const tokenHolder = db
+    .select({
+      id: users.id,
+      role: users.role,
+      signInId: signIns.id,
+      status: therapistProfiles.status,
+    })
+    .from(tokenPairs)
+    .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
+    .innerJoin(users, eq(users.id, signIns.userId))
+    .leftJoin(therapistProfiles, eq(therapistProfiles.userId, users.id))
+    .where(
+      and(
+        eq(tokenPairs.accessHash, sql.placeholder('hash')),
+        gt(tokenPairs.accessExpiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('token_holder');
 
   async function identify(authorization = ''): Promise<Caller> {
     const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-    const holder = token && (await holderOf(digest(token)));
+    const [holder] = token
+      ? await tokenHolder.execute({ hash: digest(token), now: iso(clock()) })
+      : [];
     if (!holder) throw new Refusal('unauthenticated', 'Please sign in again.');
     const { status, ...caller } = holder;
     const isApplicant = caller.role === 'therapist' && status !== 'approved';

@@ -11,7 +11,6 @@ import {
 } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import { THERAPIST_ACCESS_AFTER } from '../../src/rules/sessions';
-import type { Now } from '../platform/database/columns';
 import { bookings, endsAfter } from '../tables/bookings';
 import { children } from '../tables/children';
 import { files, fileShares } from '../tables/files';
@@ -37,7 +36,7 @@ export const notDeleted = (childId: Column): SQL =>
     where deleted.id = ${childId} and deleted.deletion_requested_at is not null
   )`;
 
-export function inCareOf(therapistId: Viewer['id'] | Column, childId: Column, now: Now): SQL {
+export function inCareOf(therapistId: Viewer['id'] | Column, childId: Column, now: number): SQL {
   const care = alias(bookings, 'care');
   const clients = new QueryBuilder({ casing: 'snake_case' })
     .select({ childId: care.childId })
@@ -67,7 +66,7 @@ export const manageableBooking = (viewer: Viewer): SQL =>
   viewer.audience === 'admin' ? everything : visibleBooking(viewer);
 
 /** On `children`: the profile, goals and progress. */
-export function visibleChild(viewer: Viewer, now: Now): SQL {
+export function visibleChild(viewer: Viewer, now: number): SQL {
   if (viewer.audience === 'parent') {
     return sql`(${eq(children.parentId, viewer.id)} and ${isNull(children.deletionRequestedAt)})`;
   }
@@ -76,7 +75,7 @@ export function visibleChild(viewer: Viewer, now: Now): SQL {
 }
 
 /** On the note's row of `bookings`. Therapists keep the notes that they wrote. */
-export function visibleNote(viewer: Viewer, now: Now): SQL {
+export function visibleNote(viewer: Viewer, now: number): SQL {
   if (viewer.audience !== 'therapist') return visibleBooking(viewer);
   return sql`(${visibleBooking(viewer)} or ${inCareOf(viewer.id, bookings.childId, now)})`;
 }

@@ -1,4 +1,4 @@
-import { eq, gt, isNotNull, lte, sql, type Column, type SQL } from 'drizzle-orm';
+import { eq, gt, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { THERAPIST_ACCESS_AFTER } from '../../src/rules/sessions';
 import { DAY } from '../../src/rules/time';
@@ -9,9 +9,8 @@ import { revisionColumn } from '../platform/database/revisions';
 import { users } from './accounts';
 import { children } from './children';
 
-/** Spelt out, since only then can a prepared query use the indexes that have this condition. */
-export const isUnsettled = (status: Column): SQL =>
-  sql`${status} not in ('completed', 'cancelled')`;
+/** Spelt out, since it is also the condition of two indexes. */
+const isUnsettled = (status: Column): SQL => sql`${status} not in ('completed', 'cancelled')`;
 
 /** A hand-written migration adds the constraints that refuse overlapping sessions. */
 export const bookings = pgTable(
@@ -61,14 +60,12 @@ export const endsAfter = (
   sql`(${gt(endAt, instantAt(now, earlier))} and ${gt(startAt, instantAt(now, earlier + DAY))})`;
 
 /** Sessions that have not ended, and are neither completed nor cancelled. */
-export const isComing = (now: Now, earlier = 0): SQL =>
+export const isComing = (now: number, earlier = 0): SQL =>
   sql`(${isUnsettled(bookings.status)} and ${endsAfter(bookings, now, earlier)})`;
 
 /** Sessions that have neither a note nor another outcome, and can still be given a note. */
-export const lacksNote = (now: Now): SQL =>
+export const lacksNote = (now: number): SQL =>
   sql`(${isComing(now, THERAPIST_ACCESS_AFTER)} and coalesce(${bookings.outcome}, 'held') = 'held')`;
 
 export const isSessionOf = (userId: string): SQL =>
   sql`(${eq(bookings.parentId, userId)} or ${eq(bookings.therapistId, userId)})`;
-
-export const hasEnded = (now: Now): SQL => lte(bookings.endAt, instantAt(now));

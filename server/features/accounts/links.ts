@@ -7,7 +7,7 @@ import type { Db, Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
 import { digest, newSecret } from '../../platform/secrets';
 import { oneTimeLinks, users } from '../../tables/accounts';
-import { findUser, hasRole } from './users';
+import { findUser } from './users';
 
 export const LINK_LIFE = DAY;
 
@@ -17,7 +17,7 @@ const spentLink = (): Refusal =>
   new Refusal('not_allowed', 'This link has expired or was already used. Ask for a new one.');
 
 const hasAdmin = async (db: Db | Tx): Promise<boolean> =>
-  (await db.$count(users, hasRole('admin'))) > 0;
+  (await db.$count(users, eq(users.role, 'admin'))) > 0;
 
 async function createToken(
   db: Db | Tx,

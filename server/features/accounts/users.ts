@@ -1,10 +1,7 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { eq, inArray } from 'drizzle-orm';
 import type { User } from '../../../src/types/accounts';
-import type { Role } from '../../../src/types/route';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/Db';
-import type { Searched } from '../../platform/database/search';
 import { found, Refusal } from '../../platform/Refusal';
 import { users } from '../../tables/accounts';
 import { therapistProfiles } from '../../tables/therapists';
@@ -21,14 +18,8 @@ export const userColumns = {
   createdAt: users.createdAt,
 };
 
-/** The role is spelt out, so that a kept plan can allow for how few have it. */
-export const hasRole = (role: Role): SQL => eq(users.role, role).inlineParams();
-
-/** What a search of people looks in, for a list that holds their ids in `key`. */
-export const nameAndAddress = (key: PgColumn): Searched[] => [
-  [users.displayName, key],
-  [users.email, key],
-];
+/** What a search of people looks in. */
+export const nameAndAddress = [users.displayName, users.email];
 
 export const findUser = async (db: Db | Tx, id: string): Promise<User> =>
   found(await db.select(userColumns).from(users).where(eq(users.id, id)), 'account');
@@ -41,14 +32,8 @@ export const lockUser = async (tx: Tx, id: string): Promise<User> =>
   );
 
 /** Before writing rows that name these users: an erasure then comes wholly before or wholly after. */
-export async function holdUsers(tx: Tx, ids: string[]): Promise<void> {
-  await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(users.id, ids))
-    .orderBy(users.id)
-    .for('share');
-}
+export const holdUsers = (tx: Tx, ids: string[]): Promise<User[]> =>
+  tx.select(userColumns).from(users).where(inArray(users.id, ids)).orderBy(users.id).for('share');
 
 export async function changeUser(
   db: Db | Tx,

@@ -1,5 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import type { Slot } from '../../../src/types/availability';
+import { and, eq } from 'drizzle-orm';
 import {
   BOOKING_SUSPENDED,
   MAX_FAMILY_BOOKINGS,
@@ -11,50 +10,20 @@ import { countAttempt } from '../../access/attempts';
 import type { Caller } from '../../access/Caller';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/Db';
-import { prepareChange, prepareSelect, type Given } from '../../platform/database/prepare';
 import { invalidField, Refusal } from '../../platform/Refusal';
-import { users } from '../../tables/accounts';
 import { bookings, isComing } from '../../tables/bookings';
+import { holdUsers } from '../accounts/users';
 import { lockChild } from '../children/records';
 import { sessionBooked } from '../notifications/sessionEvents';
 import { lockTherapist } from '../therapists/profiles';
 import { openTime } from './openTime';
 import { bookingFor } from './records';
 
-type People = Record<'parentId' | 'therapistId', string>;
-type NewBooking = BookingRequest & People & Slot & { createdAt: string };
-
 const idInUse = (): Refusal =>
   new Refusal('conflict', 'A different booking was already made here. Check your sessions first.');
 
-const bookingWithId = prepareSelect((db, { id }: Given<{ id: string }>) =>
-  db.select().from(bookings).where(eq(bookings.id, id)),
-);
-
-/** A deletion request or a suspension that comes now waits, and then cancels the booking. */
-const lockPeople = prepareSelect((db, { parentId, therapistId }: Given<People>) =>
-  db
-    .select({
-      id: users.id,
-      leavingSince: users.deletionRequestedAt,
-      suspendedAt: users.suspendedAt,
-    })
-    .from(users)
-    .where(inArray(users.id, [parentId, therapistId]))
-    .orderBy(users.id)
-    .for('share'),
-);
-
-const insertBooking = prepareChange((db, given: Given<NewBooking>) => {
-  const { id, childId, parentId, therapistId, therapyType, startAt, endAt, createdAt } = given;
-  return db
-    .insert(bookings)
-    .values({ id, childId, parentId, therapistId, therapyType, startAt, endAt, createdAt })
-    .onConflictDoNothing({ target: bookings.id });
-});
-
 async function isResent(tx: Tx, caller: Caller, request: BookingRequest): Promise<boolean> {
-  const [earlier] = await bookingWithId(tx, request);
+  const [earlier] = await tx.select().from(bookings).where(eq(bookings.id, request.id));
   if (!earlier) return false;
   const isSame =
     earlier.parentId === caller.id &&
@@ -66,18 +35,11 @@ async function isResent(tx: Tx, caller: Caller, request: BookingRequest): Promis
   return true;
 }
 
-const comingOfFamily = prepareSelect(
-  (db, { parentId, now }: Given<{ parentId: string; now: number }>) =>
-    db
-      .select({ id: bookings.id })
-      .from(bookings)
-      .where(and(eq(bookings.parentId, parentId), isComing(now))),
-);
-
 async function enforceFamilyLimits(tx: Tx, parentId: string, now: number): Promise<void> {
   // The count's row also makes a family's bookings take turns, so the limit cannot be raced.
   await countAttempt(tx, 'bookingByAccount', parentId, now);
-  if ((await comingOfFamily(tx, { parentId, now })).length >= MAX_FAMILY_BOOKINGS) {
+  const coming = await tx.$count(bookings, and(eq(bookings.parentId, parentId), isComing(now)));
+  if (coming >= MAX_FAMILY_BOOKINGS) {
     const message = `A family can have up to ${MAX_FAMILY_BOOKINGS} sessions booked at a time.`;
     throw new Refusal('not_allowed', message);
   }
@@ -89,12 +51,13 @@ export async function book(
   request: BookingRequest,
   now: number,
 ): Promise<Booking> {
-  const people = await lockPeople(tx, { parentId: caller.id, therapistId: request.therapistId });
+  // A deletion request or a suspension that comes now waits, and then cancels the booking.
+  const people = await holdUsers(tx, [caller.id, request.therapistId]);
   // This lock comes before the check, so that a resend waits for the original and then finds it.
   const therapist = await lockTherapist(tx, request.therapistId);
   if (await isResent(tx, caller, request)) return bookingFor(tx, caller, request.id, now);
   const parent = people.find(({ id }) => id === caller.id);
-  if (parent?.leavingSince) throw new Refusal('not_allowed', BOOKING_PAUSED);
+  if (parent?.deletionRequestedAt) throw new Refusal('not_allowed', BOOKING_PAUSED);
   if (parent?.suspendedAt) throw new Refusal('not_allowed', BOOKING_SUSPENDED);
   await enforceFamilyLimits(tx, caller.id, now);
   await lockChild(tx, caller, request.childId, now);
@@ -102,12 +65,10 @@ export async function book(
   if (!therapist.therapyTypes.includes(request.therapyType)) {
     throw invalidField('therapyType', 'This therapist does not offer that therapy.');
   }
-  const { rowCount } = await insertBooking(tx, {
-    ...request,
-    ...time,
-    parentId: caller.id,
-    createdAt: iso(now),
-  });
+  const { rowCount } = await tx
+    .insert(bookings)
+    .values({ ...request, ...time, parentId: caller.id, createdAt: iso(now) })
+    .onConflictDoNothing({ target: bookings.id });
   if (!rowCount) throw idInUse();
   const booking = await bookingFor(tx, caller, request.id, now);
   await sessionBooked(tx, booking, caller.id, now);

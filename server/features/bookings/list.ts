@@ -1,72 +1,68 @@
-import { and, asc, desc, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import { DAY } from '../../../src/rules/time';
-import type { Booking, BookingFilters } from '../../../src/types/bookings';
+import { bookingRoutes, type Booking, type BookingFilters } from '../../../src/types/bookings';
 import type { Page } from '../../../src/types/fields';
+import type { Audience } from '../../../src/types/route';
 import type { Caller } from '../../access/Caller';
-import { prepareForViewer } from '../../access/prepareForViewer';
 import { notDeleted, visibleBooking } from '../../access/visibility';
 import { iso } from '../../platform/clock';
-import type { Now } from '../../platform/database/columns';
+import { instantAt, type Now } from '../../platform/database/columns';
 import type { Db } from '../../platform/database/Db';
-import {
-  DEFAULT_LIMIT,
-  HIGHEST_ID,
-  readCursor,
-  timeKey,
-  toPage,
-  type PageQuery,
-} from '../../platform/database/paging';
-import type { Given } from '../../platform/database/prepare';
-import { bookings, hasEnded, lacksNote } from '../../tables/bookings';
+import { DEFAULT_LIMIT, readPage, type PageQuery } from '../../platform/database/paging';
+import { bookings, lacksNote } from '../../tables/bookings';
 import { asOf, selectBookings } from './records';
 
-interface PageValues {
-  childId: string | null;
-  fromTime: string;
-  fromId: string;
-  limit: number;
-  now: number;
-}
+export const byStart = { startAt: bookings.startAt, id: bookings.id };
 
-const preparePage = (order: 'soonest' | 'latest', only?: (now: Now) => SQL | undefined) =>
-  prepareForViewer((db, viewer, { childId, fromTime, fromId, limit, now }: Given<PageValues>) => {
-    const [direction, follows] = order === 'soonest' ? [asc, sql`>`] : [desc, sql`<`];
-    return selectBookings(db, now)
-      .where(
-        and(
-          visibleBooking(viewer),
-          sql`(${bookings.startAt}, ${bookings.id}) ${follows} (${fromTime}, ${fromId})`,
-          sql`(${childId}::uuid is null or ${bookings.childId} = ${childId})`,
-          only?.(now),
-        ),
-      )
-      .orderBy(direction(bookings.startAt), direction(bookings.id))
-      .limit(limit);
-  });
+const isCurrent = (now: Now): SQL => gt(bookings.startAt, instantAt(now, DAY));
 
-const soonestFirst = preparePage('soonest');
-const pages = {
-  all: soonestFirst,
-  current: soonestFirst,
-  past: preparePage('latest'),
-  note_due: preparePage('soonest', (now) =>
-    and(hasEnded(now), lacksNote(now), notDeleted(bookings.childId)),
-  ),
+const views = {
+  all: () => undefined,
+  current: isCurrent,
+  past: (now: number) => lte(bookings.startAt, iso(now)),
+  note_due: (now: number) =>
+    and(lte(bookings.endAt, iso(now)), lacksNote(now), notDeleted(bookings.childId)),
 };
 
-export async function listBookings(
-  db: Db,
-  caller: Caller,
-  query: PageQuery & BookingFilters,
-  now: number,
-): Promise<Page<Booking>> {
-  const { view = 'all', childId = null, cursor, limit = DEFAULT_LIMIT } = query;
-  const start = { past: now, current: now - DAY, note_due: 0, all: 0 }[view];
-  const [fromTime, fromId] = readCursor(cursor, timeKey) ?? [iso(start), HIGHEST_ID];
-  const rows = await pages[view](db, caller, { childId, fromTime, fromId, limit: limit + 1, now });
-  return toPage(
-    rows.map((row) => asOf(row, now)),
-    limit,
-    (row) => [row.startAt, row.id],
+function prepareUpcoming(db: Db, audience: Audience) {
+  const [id, now] = [sql.placeholder('id'), sql.placeholder('now')];
+  return selectBookings(db, now)
+    .where(and(visibleBooking({ id, audience }), isCurrent(now)))
+    .orderBy(bookings.startAt, bookings.id)
+    .prepare(`upcoming_of_${audience}`);
+}
+
+/** Makes the function that lists a caller's sessions. */
+export function bookingLister(db: Db) {
+  const upcomingOf = new Map(
+    bookingRoutes.bookings.access.map((audience: Audience) => [
+      audience,
+      prepareUpcoming(db, audience),
+    ]),
   );
+
+  return async (
+    caller: Caller,
+    query: PageQuery & BookingFilters,
+    now: number,
+  ): Promise<Page<Booking>> => {
+    const { view = 'all', childId, cursor, limit = DEFAULT_LIMIT } = query;
+    // Every home screen asks for this, and it nearly always fits on one page.
+    if (view === 'current' && !childId && !cursor) {
+      const rows = await upcomingOf.get(caller.audience)!.execute({ id: caller.id, now });
+      if (rows.length <= limit) return { items: rows.map((row) => asOf(row, now)) };
+    }
+
+    const { items, nextCursor } = await readPage(query, {
+      from: selectBookings(db, now),
+      where: and(
+        visibleBooking(caller),
+        views[view](now),
+        childId ? eq(bookings.childId, childId) : undefined,
+      ),
+      by: byStart,
+      descending: view === 'past',
+    });
+    return { items: items.map((row) => asOf(row, now)), nextCursor };
+  };
 }

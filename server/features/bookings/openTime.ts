@@ -9,7 +9,7 @@ import type { Caller } from '../../access/Caller';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
-import { scheduleOf, timesOfChild } from './schedule';
+import { scheduleReader, timesOfChild } from './schedule';
 
 /** The checks that booking and moving share, under the therapist's and the child's locks. */
 export async function openTime(
@@ -19,7 +19,7 @@ export async function openTime(
   now: number,
   moving?: Session,
 ): Promise<Slot> {
-  const schedule = await scheduleOf(tx, therapistId, now, moving);
+  const schedule = await scheduleReader(tx)(therapistId, now, moving);
   const start = Date.parse(startAt);
   const time = { start, end: start + lengthOf(schedule) };
   if (schedule.busy.some((taken) => overlap(taken, time))) {

@@ -1,14 +1,11 @@
-import { and, eq, getTableColumns, sql, type Column } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql, type Column } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { statusAt } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
 import type { Caller } from '../../access/Caller';
-import { prepareForViewer } from '../../access/prepareForViewer';
-import { manageableBooking, visibleBooking, type Viewer } from '../../access/visibility';
+import { manageableBooking, visibleBooking } from '../../access/visibility';
 import { instantAt, type Now } from '../../platform/database/columns';
 import type { Db, Tx } from '../../platform/database/Db';
-import type { Given } from '../../platform/database/prepare';
-import type { Searched } from '../../platform/database/search';
 import { found } from '../../platform/Refusal';
 import { users } from '../../tables/accounts';
 import { bookings } from '../../tables/bookings';
@@ -59,29 +56,16 @@ export const selectBookings = (db: Db | Tx, now: Now) =>
     .leftJoin(children, eq(children.id, bookings.childId));
 
 /** What a search of `selectBookings` looks in. */
-export const namesInBooking: Searched[] = [
-  [children.name, bookings.childId],
-  [parents.displayName, bookings.parentId],
-  [therapists.displayName, bookings.therapistId],
-];
+export const namesInBooking = [children.name, parents.displayName, therapists.displayName];
 
 /** Those of `ids` that the caller may see, by the child's name. */
-export const bookingsAmong = prepareForViewer(
-  (db, viewer, { ids, now }: Given<{ ids: string[]; now: number }>) =>
-    selectBookings(db, now)
-      .where(and(sql`${bookings.id} = any(${ids})`, visibleBooking(viewer)))
-      .orderBy(sql`lower(${children.name})`, children.id),
-);
+export const bookingsAmong = (db: Db, caller: Caller, ids: string[], now: number) =>
+  selectBookings(db, now)
+    .where(and(inArray(bookings.id, ids), visibleBooking(caller)))
+    .orderBy(sql`lower(${children.name})`, children.id);
 
-type OneBooking = Given<{ id: string; now: number }>;
-
-const selectOne = (db: Db, viewer: Viewer, { id, now }: OneBooking) =>
-  selectBookings(db, now).where(and(eq(bookings.id, id), manageableBooking(viewer)));
-
-const readOne = prepareForViewer(selectOne);
-const lockOne = prepareForViewer((db, viewer, given: OneBooking) =>
-  selectOne(db, viewer, given).for('no key update', { of: bookings }),
-);
+const theBooking = (caller: Caller, id: string) =>
+  and(eq(bookings.id, id), manageableBooking(caller));
 
 export async function bookingFor(
   db: Db | Tx,
@@ -89,7 +73,7 @@ export async function bookingFor(
   id: string,
   now: number,
 ): Promise<Booking> {
-  return found(await readOne(db, caller, { id, now }), 'session');
+  return found(await selectBookings(db, now).where(theBooking(caller, id)), 'session');
 }
 
 /** Holds the booking until the transaction ends, so that its status can be judged and changed. */
@@ -99,7 +83,11 @@ export async function lockBooking(
   id: string,
   now: number,
 ): Promise<Booking> {
-  await lockOne(tx, caller, { id, now });
+  await tx
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(theBooking(caller, id))
+    .for('no key update');
   // A statement that waited for the lock does not see who joined meanwhile.
   return bookingFor(tx, caller, id, now);
 }

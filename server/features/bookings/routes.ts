@@ -7,19 +7,22 @@ import type { Feature } from '../Feature';
 import { book } from './book';
 import { cancel } from './cancel';
 import { listClients } from './clients';
-import { listBookings } from './list';
+import { bookingLister } from './list';
 import { setOutcome } from './outcome';
 import { asOf, bookingFor } from './records';
 import { reschedule } from './reschedule';
-import { scheduleOf, timesOfChild } from './schedule';
+import { scheduleReader, timesOfChild } from './schedule';
 
 export const bookingsFeature: Feature = ({ db, clock, serve }) => {
+  const readSchedule = scheduleReader(db);
+  const listBookings = bookingLister(db);
+
   serve(availabilityRoutes.slots, async ({ caller, params, query }) => {
     const now = clock();
     const moving = query.moving ? await bookingFor(db, caller, query.moving, now) : undefined;
     const child = query.childId ? await childFor(db, caller, query.childId, now) : undefined;
     const childId = moving?.childId ?? child?.id;
-    const schedule = await scheduleOf(db, params.id, now, moving);
+    const schedule = await readSchedule(params.id, now, moving);
     if (childId) schedule.busy.push(...(await timesOfChild(db, childId, now, moving)));
     return { items: openSlots(schedule) };
   });
@@ -28,7 +31,7 @@ export const bookingsFeature: Feature = ({ db, clock, serve }) => {
     asOf(await db.transaction((tx) => book(tx, caller, body, clock())), clock()),
   );
 
-  serve(bookingRoutes.bookings, ({ caller, query }) => listBookings(db, caller, query, clock()));
+  serve(bookingRoutes.bookings, ({ caller, query }) => listBookings(caller, query, clock()));
 
   serve(bookingRoutes.booking, async ({ caller, params }) =>
     asOf(await bookingFor(db, caller, params.id, clock()), clock()),

@@ -1,11 +1,11 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { bookedMinutes } from '../../../src/rules/sessions';
 import { timeOfSession, type Schedule, type TimeRange } from '../../../src/rules/slots';
-import { DAY, SECOND } from '../../../src/rules/time';
+import { DAY } from '../../../src/rules/time';
 import type { Session } from '../../../src/types/bookings';
+import type { DayRange } from '../../../src/types/timeOff';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/Db';
-import { prepareSelect, type Given } from '../../platform/database/prepare';
 import { found } from '../../platform/Refusal';
 import { users } from '../../tables/accounts';
 import { availabilityBlocks } from '../../tables/availability';
@@ -14,97 +14,56 @@ import { therapistProfiles } from '../../tables/therapists';
 import { timeOff } from '../../tables/timeOff';
 import { isBookable, itsUser } from '../therapists/profiles';
 
-type Asked = Given<{ therapistId: string; now: number; yesterday: string; moving: string | null }>;
+const therapistId = sql.placeholder('therapistId');
 
-// One query reads it all, as compact JSON: a row for each block and booking costs far more.
-const hours = ({ therapistId }: Asked) => sql<
-  [weekday: number, startMinute: number, endMinute: number][] | null
->`(
-  select json_agg(json_build_array(
-    ${availabilityBlocks.weekday}, ${availabilityBlocks.startMinute}, ${availabilityBlocks.endMinute}
-  ))
-  from ${availabilityBlocks}
-  where ${availabilityBlocks.therapistId} = ${therapistId}
+// The slot list is the busiest read, so one prepared query gives it all, each list as JSON.
+
+const blocks = sql<Schedule['blocks']>`(
+  select coalesce(json_agg(json_build_object(
+    'weekday', ${availabilityBlocks.weekday}, 'timezone', ${therapistProfiles.timezone},
+    'startMinute', ${availabilityBlocks.startMinute}, 'endMinute', ${availabilityBlocks.endMinute}
+  )), '[]')
+  from ${availabilityBlocks} where ${availabilityBlocks.therapistId} = ${therapistId}
 )`;
 
-const taken = ({ therapistId, now, moving }: Asked) => sql<[start: number, end: number][] | null>`(
-  select json_agg(json_build_array(
-    date_part('epoch', ${bookings.startAt}), date_part('epoch', ${bookings.endAt})
-  ))
+const busy = sql<TimeRange[]>`(
+  select coalesce(json_agg(json_build_object(
+    'start', date_part('epoch', ${bookings.startAt}) * 1000,
+    'end', date_part('epoch', ${bookings.endAt}) * 1000
+  )), '[]')
   from ${bookings}
-  where ${bookings.therapistId} = ${therapistId}
-    and ${endsAfter(bookings, now)}
+  where ${bookings.therapistId} = ${therapistId} and ${endsAfter(bookings, sql.placeholder('now'))}
     and ${bookings.status} <> 'cancelled'
-    and ${bookings.id} is distinct from ${moving}
+    and ${bookings.id} is distinct from ${sql.placeholder('movingId')}
 )`;
 
-const daysOff = ({ therapistId, yesterday }: Asked) => sql<
-  [firstDay: string, lastDay: string][] | null
->`(
-  select json_agg(json_build_array(${timeOff.firstDay}, ${timeOff.lastDay}))
+const daysOff = sql<DayRange[]>`(
+  select coalesce(json_agg(json_build_object(
+    'firstDay', ${timeOff.firstDay}, 'lastDay', ${timeOff.lastDay}
+  )), '[]')
   from ${timeOff}
-  where ${timeOff.therapistId} = ${therapistId}
-    and ${timeOff.lastDay} >= ${yesterday}
+  where ${timeOff.therapistId} = ${therapistId} and ${timeOff.lastDay} >= ${sql.placeholder('yesterday')}
 )`;
-
-const readSchedule = prepareSelect((db, asked: Asked) => {
-  const { sessionMinutes, timezone, userId } = therapistProfiles;
-  return db
-    .select({
-      sessionMinutes,
-      timezone,
-      hours: hours(asked),
-      taken: taken(asked),
-      daysOff: daysOff(asked),
-    })
-    .from(therapistProfiles)
-    .innerJoin(users, itsUser)
-    .where(and(eq(userId, asked.therapistId), isBookable));
-});
 
 /**
- * All that the slot rule needs to know about an approved therapist. A session that is `moving`
- * keeps its length, and does not block its own move.
+ * Makes the function that reads all that the slot rule needs to know about an approved therapist. A
+ * session that is `moving` keeps its length, and does not block its own move.
  */
-export async function scheduleOf(
-  db: Db | Tx,
-  therapistId: string,
-  now: number,
-  moving?: Session,
-): Promise<Schedule & { busy: TimeRange[] }> {
-  // No zone's date is behind UTC's yesterday.
-  const yesterday = iso(now - DAY).slice(0, 10);
-  const values = { therapistId, now, yesterday, moving: moving?.id ?? null };
-  const row = found(await readSchedule(db, values), 'therapist');
-  return {
-    now,
-    sessionMinutes: row.sessionMinutes,
-    movedMinutes: moving && bookedMinutes(moving),
-    blocks: (row.hours ?? []).map(([weekday, startMinute, endMinute]) => ({
-      weekday,
-      startMinute,
-      endMinute,
-      timezone: row.timezone!,
-    })),
-    busy: (row.taken ?? []).map(([start, end]) => ({ start: start * SECOND, end: end * SECOND })),
-    timeOff: (row.daysOff ?? []).map(([firstDay, lastDay]) => ({ firstDay, lastDay })),
+export function scheduleReader(db: Db | Tx) {
+  const query = db
+    .select({ sessionMinutes: therapistProfiles.sessionMinutes, blocks, busy, timeOff: daysOff })
+    .from(therapistProfiles)
+    .innerJoin(users, itsUser)
+    .where(and(eq(therapistProfiles.userId, therapistId), isBookable))
+    .prepare('schedule');
+
+  return async (therapistId: string, now: number, moving?: Session) => {
+    // No zone's date is behind UTC's yesterday.
+    const yesterday = iso(now - DAY).slice(0, 10);
+    const rows = await query.execute({ therapistId, now, yesterday, movingId: moving?.id ?? null });
+    return { ...found(rows, 'therapist'), now, movedMinutes: moving && bookedMinutes(moving) };
   };
 }
-
-const sessionsOfChild = prepareSelect(
-  (db, { childId, now, moving }: Given<{ childId: string; now: number; moving: string | null }>) =>
-    db
-      .select({ startAt: bookings.startAt, endAt: bookings.endAt })
-      .from(bookings)
-      .where(
-        and(
-          eq(bookings.childId, childId),
-          sql`${bookings.id} is distinct from ${moving}`,
-          ne(bookings.status, 'cancelled'),
-          endsAfter(bookings, now),
-        ),
-      ),
-);
 
 /** When the child's coming sessions are, with any therapist, apart from one that is `moving`. */
 export async function timesOfChild(
@@ -113,7 +72,16 @@ export async function timesOfChild(
   now: number,
   moving?: Session,
 ): Promise<TimeRange[]> {
-  return (await sessionsOfChild(db, { childId, now, moving: moving?.id ?? null })).map(
-    timeOfSession,
-  );
+  const sessions = await db
+    .select({ startAt: bookings.startAt, endAt: bookings.endAt })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.childId, childId),
+        moving && ne(bookings.id, moving.id),
+        ne(bookings.status, 'cancelled'),
+        endsAfter(bookings, now),
+      ),
+    );
+  return sessions.map(timeOfSession);
 }

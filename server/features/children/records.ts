@@ -1,16 +1,12 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Child } from '../../../src/types/children';
 import type { Caller } from '../../access/Caller';
-import { prepareForViewer } from '../../access/prepareForViewer';
-import { visibleChild, type Viewer } from '../../access/visibility';
+import { visibleChild } from '../../access/visibility';
 import type { Db, Tx } from '../../platform/database/Db';
-import type { Given } from '../../platform/database/prepare';
 import { found } from '../../platform/Refusal';
 import { children, goals } from '../../tables/children';
 import { goalScores } from '../../tables/notes';
 import { photoUrl } from '../blobs/photoUrl';
-
-type OneChild = Given<{ id: string; now: number }>;
 
 /** On `goals`. */
 export const isScored = sql<boolean>`exists (
@@ -25,7 +21,7 @@ const itsGoals = sql`(
   from ${goals} where ${goals.childId} = ${children.id}
 )`;
 
-const selectChildren = (db: Db) =>
+const selectChildren = (db: Db | Tx) =>
   db
     .select({
       ...getTableColumns(children),
@@ -35,24 +31,14 @@ const selectChildren = (db: Db) =>
     })
     .from(children);
 
-const theChild = (viewer: Viewer, { id, now }: OneChild) =>
-  and(eq(children.id, id), visibleChild(viewer, now));
-
-const readAll = prepareForViewer((db, viewer, { now }: Given<{ now: number }>) =>
-  selectChildren(db)
-    .where(visibleChild(viewer, now))
-    .orderBy(sql`lower(${children.name})`, children.id),
-);
-const readOne = prepareForViewer((db, viewer, given: OneChild) =>
-  selectChildren(db).where(theChild(viewer, given)),
-);
-const lockOne = prepareForViewer((db, viewer, given: OneChild) =>
-  db.select().from(children).where(theChild(viewer, given)).for('no key update'),
-);
+export const theChild = (caller: Caller, id: string, now: number) =>
+  and(eq(children.id, id), visibleChild(caller, now));
 
 /** The children whom the caller may see, by name. */
 export const childrenFor = (db: Db, caller: Caller, now: number): Promise<Child[]> =>
-  readAll(db, caller, { now });
+  selectChildren(db)
+    .where(visibleChild(caller, now))
+    .orderBy(sql`lower(${children.name})`, children.id);
 
 export async function childFor(
   db: Db | Tx,
@@ -60,7 +46,7 @@ export async function childFor(
   id: string,
   now: number,
 ): Promise<Child> {
-  return found(await readOne(db, caller, { id, now }), 'child');
+  return found(await selectChildren(db).where(theChild(caller, id, now)), 'child');
 }
 
 /** Makes changes to this child's goals, notes and bookings take turns. */
@@ -70,5 +56,10 @@ export async function lockChild(
   id: string,
   now: number,
 ): Promise<typeof children.$inferSelect> {
-  return found(await lockOne(tx, caller, { id, now }), 'child');
+  const rows = await tx
+    .select()
+    .from(children)
+    .where(theChild(caller, id, now))
+    .for('no key update');
+  return found(rows, 'child');
 }

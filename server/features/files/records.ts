@@ -1,16 +1,10 @@
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Page } from '../../../src/types/fields';
 import type { FileItem } from '../../../src/types/files';
 import type { Caller } from '../../access/Caller';
 import { visibleBooking, visibleFile } from '../../access/visibility';
 import type { Db, Tx } from '../../platform/database/Db';
-import {
-  DEFAULT_LIMIT,
-  readCursor,
-  timeKey,
-  toPage,
-  type PageQuery,
-} from '../../platform/database/paging';
+import { readPage, type PageQuery } from '../../platform/database/paging';
 import { found } from '../../platform/Refusal';
 import { bookings } from '../../tables/bookings';
 import { files, fileShares } from '../../tables/files';
@@ -71,23 +65,18 @@ export async function listFiles(
   db: Db,
   caller: Caller,
   childId: string,
-  { bookingId, cursor, limit = DEFAULT_LIMIT }: PageQuery & { bookingId?: string },
+  { bookingId, ...query }: PageQuery & { bookingId?: string },
   now: number,
 ): Promise<Page<FileItem>> {
   await childFor(db, caller, childId, now);
-  const last = readCursor(cursor, timeKey);
-  const rows = await db
-    .select()
-    .from(files)
-    .where(
-      and(
-        eq(files.childId, childId),
-        visibleFile(caller, now),
-        bookingId ? await attachedTo(db, caller, { bookingId, childId }, now) : undefined,
-        last && sql`(${files.uploadedAt}, ${files.id}) < (${last[0]}, ${last[1]})`,
-      ),
-    )
-    .orderBy(desc(files.uploadedAt), desc(files.id))
-    .limit(limit + 1);
-  return toPage(await toItems(db, caller, rows), limit, (file) => [file.uploadedAt, file.id]);
+  const attached = bookingId
+    ? await attachedTo(db, caller, { bookingId, childId }, now)
+    : undefined;
+  const { items, nextCursor } = await readPage(query, {
+    from: db.select().from(files),
+    where: and(eq(files.childId, childId), visibleFile(caller, now), attached),
+    by: { uploadedAt: files.uploadedAt, id: files.id },
+    descending: true,
+  });
+  return { items: await toItems(db, caller, items), nextCursor };
 }

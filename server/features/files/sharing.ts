@@ -28,7 +28,7 @@ export function therapistsOf(db: Db | Tx, childId: string, now: number): Promise
     .select({ id: bookings.therapistId })
     .from(bookings)
     .where(eq(bookings.childId, childId));
-  const candidates = sql`${users.id} = any(array(${everBooked} union ${sharers}))`;
+  const candidates = sql`${users.id} in (${everBooked} union ${sharers})`;
   return db
     .select({ userId: users.id, displayName: users.displayName, current })
     .from(therapistProfiles)

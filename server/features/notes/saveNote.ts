@@ -17,7 +17,7 @@ import { bookingFor, changeBooking, lockBooking } from '../bookings/records';
 import { goalsOf, noteFirstScores, reviseGoals, type GoalChange } from '../children/goals';
 import { lockChild } from '../children/records';
 import { noteSaved } from '../notifications/sessionEvents';
-import { findNote, noteFor } from './records';
+import { noteFor, selectNote } from './records';
 
 type Score = SessionNote['scores'][number];
 
@@ -132,7 +132,7 @@ export async function saveNote(
   const booking = await lockBooking(tx, caller, bookingId, now);
   enforce(canWriteNote(booking, now));
 
-  const saved = await findNote(tx, caller, bookingId, now);
+  const [saved] = await selectNote(tx, caller, bookingId, now);
   const goals = await goalsOf(tx, childId);
   const newGoals = newGoalsIn(input, goals);
   const reworded = newGoals

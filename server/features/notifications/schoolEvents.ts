@@ -1,6 +1,6 @@
+import { eq } from 'drizzle-orm';
 import type { Tx } from '../../platform/database/Db';
 import { users } from '../../tables/accounts';
-import { hasRole } from '../accounts/users';
 import { notify, type Notice } from './notify';
 
 interface Ticket {
@@ -13,7 +13,7 @@ async function tellStaff(tx: Tx, notice: Omit<Notice, 'userId'>): Promise<void> 
   const admins = await tx
     .select({ userId: users.id })
     .from(users)
-    .where(hasRole('admin'))
+    .where(eq(users.role, 'admin'))
     .orderBy(users.id)
     .for('key share');
   await notify(

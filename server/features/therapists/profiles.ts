@@ -1,11 +1,9 @@
 import { eq, isNull, sql } from 'drizzle-orm';
 import type { PrivateProfile } from '../../../src/types/therapists';
 import type { Db, Tx } from '../../platform/database/Db';
-import { prepareSelect, type Given } from '../../platform/database/prepare';
 import { found } from '../../platform/Refusal';
 import { users } from '../../tables/accounts';
 import { therapistProfiles } from '../../tables/therapists';
-import { hasRole } from '../accounts/users';
 import { photoUrl } from '../blobs/photoUrl';
 
 const publicColumns = {
@@ -31,9 +29,9 @@ const privateColumns = {
 };
 
 /** Joins a profile to its user. Naming the role lets the index of names give a list its order. */
-export const itsUser = sql`${eq(users.id, therapistProfiles.userId)} and ${hasRole('therapist')}`;
+export const itsUser = sql`${eq(users.id, therapistProfiles.userId)} and ${eq(users.role, 'therapist')}`;
 
-export const isApproved = eq(therapistProfiles.status, 'approved').inlineParams();
+export const isApproved = eq(therapistProfiles.status, 'approved');
 
 /** On a profile joined to `itsUser`: approved, with a therapy, and not waiting to be deleted. */
 export const isBookable = sql`(${isApproved} and ${therapistProfiles.therapyTypes} <> '{}' and ${isNull(users.deletionRequestedAt)})`;
@@ -51,21 +49,18 @@ export async function privateProfileOf(db: Db | Tx, userId: string): Promise<Pri
 
 export type ProfileRow = typeof therapistProfiles.$inferSelect;
 
-const lockProfile = prepareSelect((db, { userId }: Given<{ userId: string }>) =>
-  db
-    .select()
-    .from(therapistProfiles)
-    .where(eq(therapistProfiles.userId, userId))
-    .for('no key update'),
-);
-
 /**
  * Makes bookings and changes to this therapist take turns. Without it, inserts from several
  * processes deadlock on the overlap constraint. Locks are always taken in one order: the therapist,
  * then the child, then bookings by id.
  */
 export async function lockTherapist(tx: Tx, userId: string): Promise<ProfileRow> {
-  return found(await lockProfile(tx, { userId }), 'therapist');
+  const rows = await tx
+    .select()
+    .from(therapistProfiles)
+    .where(eq(therapistProfiles.userId, userId))
+    .for('no key update');
+  return found(rows, 'therapist');
 }
 
 /** For a profile that is locked. */

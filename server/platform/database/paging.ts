@@ -1,3 +1,4 @@
+import { and, asc, desc, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import * as z from 'zod';
 import { id, instant, type Page, type pageQuery } from '../../../src/types/fields';
 import { invalidField } from '../Refusal';
@@ -6,27 +7,74 @@ export const DEFAULT_LIMIT = 100;
 
 export type PageQuery = z.output<typeof pageQuery>;
 
-/** The key of a list in time order. Its instant is in UTC, in a year that the database accepts. */
-export const timeKey = z.tuple([instant.regex(/^[1-9].*Z$/), id]);
+export interface List<Row> {
+  /** A select with its joins, and nothing after them. */
+  from: {
+    where(condition?: SQL): {
+      orderBy(...order: SQL[]): { limit(count: number): PromiseLike<Row[]> };
+    };
+  };
+  where: SQL | undefined;
+  /** The columns that sort it, each under the row's name for it. The last must be unique. */
+  by: { [Name in keyof NoInfer<Row>]?: Column };
+  descending?: boolean;
+}
 
-/** A cursor holds the sort key of the last row that was sent. */
-export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
-  if (!cursor) return undefined;
+/** What the database accepts for each type of column, since a cursor comes from the client. */
+const keyTypes: Record<string, z.ZodType> = {
+  uuid: id,
+  bigserial: z.int(),
+  text: z.string().refine((text) => !text.includes('\0')),
+  'timestamp (3) with time zone': instant.regex(/^[1-9].*Z$/),
+};
+
+const columnsOf = <Row>({ by }: List<Row>) => Object.values(by) as Column[];
+
+/** Text sorts whatever its case. */
+const sortValue = (column: Column, value: unknown = column): SQLWrapper =>
+  column.getSQLType() === 'text' ? sql`lower(${value})` : sql`${value}`;
+
+/** A cursor says which of the lists the last row that was sent came from, and holds its sort key. */
+function readCursor<Row>(cursor: string, lists: List<Row>[]): [index: number, key: unknown[]] {
+  const cursors = lists.map((list, index) => {
+    const [first, ...others] = columnsOf(list).map((column) => keyTypes[column.getSQLType()]!);
+    return z.tuple([z.literal(index), z.tuple([first!, ...others])]);
+  });
   try {
-    return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    return z.union(cursors).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
     throw invalidField('cursor', 'That page link is not valid. Load the list again.');
   }
 }
 
-/** `rows` are fetched with `limit + 1`: the extra one shows that there is another page. */
-export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unknown): Page<Row> {
-  const items = rows.slice(0, limit);
-  const last = items.at(-1);
-  if (last === undefined || rows.length === items.length) return { items };
-  return { items, nextCursor: Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') };
+function rowsAfter<Row>(list: List<Row>, key: unknown[] | undefined, count: number) {
+  const columns = columnsOf(list);
+  const order = columns.map((column) => sortValue(column));
+  const last = key && columns.map((column, index) => sortValue(column, key[index]));
+  const follows = last && (list.descending ? sql`${order} < ${last}` : sql`${order} > ${last}`);
+  return list.from
+    .where(and(list.where, follows))
+    .orderBy(...order.map(list.descending ? desc : asc))
+    .limit(count);
 }
 
-/** With these, a first page is a page after a key like any other, and shares its prepared query. */
-export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
-export const HIGHEST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+/** One page of a list, or of several that follow each other, each in an order of its own. */
+export async function readPage<Row>(
+  { cursor, limit = DEFAULT_LIMIT }: PageQuery,
+  ...lists: List<Row>[]
+): Promise<Page<Row>> {
+  const [first, key] = cursor ? readCursor(cursor, lists) : [0];
+  // One row more than the page holds shows that there is another.
+  const rows: { row: Row; index: number }[] = [];
+  for (const [index, list] of lists.entries()) {
+    if (index < first || rows.length > limit) continue;
+    const part = await rowsAfter(list, index === first ? key : undefined, limit + 1 - rows.length);
+    for (const row of part) rows.push({ row, index });
+  }
+
+  const items = rows.slice(0, limit).map(({ row }) => row);
+  if (rows.length <= limit) return { items };
+  const { row, index } = rows[limit - 1]!;
+  const lastKey = Object.keys(lists[index]!.by).map((name) => row[name as keyof Row]);
+  return { items, nextCursor: Buffer.from(JSON.stringify([index, lastKey])).toString('base64url') };
+}

@@ -9,7 +9,7 @@ import { cancelComing } from '../../features/bookings/cancel';
 import { deletionRequested } from '../../features/notifications/schoolEvents';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/Db';
-import { DEFAULT_LIMIT, readCursor, timeKey, toPage } from '../../platform/database/paging';
+import { readPage } from '../../platform/database/paging';
 import { matchesSearch } from '../../platform/database/search';
 import { found } from '../../platform/Refusal';
 import { users } from '../../tables/accounts';
@@ -93,36 +93,28 @@ export async function eraseChild(tx: Tx, id: string, now: number): Promise<strin
 }
 
 /** Oldest request first. */
-export async function listChildDeletions(
+export function listChildDeletions(
   db: Db,
-  { parentId, search, cursor, limit = DEFAULT_LIMIT }: SearchQuery & { parentId?: string },
+  { parentId, search, ...query }: SearchQuery & { parentId?: string },
 ): Promise<Page<ChildDeletion>> {
-  const after = readCursor(cursor, timeKey);
-  const rows = await db
-    .select({
-      id: children.id,
-      name: children.name,
-      parentName: users.displayName,
-      parentEmail: users.email,
-      deletionRequestedAt: sql`${children.deletionRequestedAt}`.mapWith(
-        children.deletionRequestedAt,
-      ),
-    })
-    .from(children)
-    .innerJoin(users, eq(users.id, children.parentId))
-    .where(
-      and(
-        isWaiting,
-        parentId ? eq(children.parentId, parentId) : undefined,
-        await matchesSearch(db, search, [
-          [children.name, children.id],
-          ...nameAndAddress(children.parentId),
-        ]),
-        after &&
-          sql`(${children.deletionRequestedAt}, ${children.id}) > (${after[0]}, ${after[1]})`,
-      ),
-    )
-    .orderBy(children.deletionRequestedAt, children.id)
-    .limit(limit + 1);
-  return toPage(rows, limit, (row) => [row.deletionRequestedAt, row.id]);
+  return readPage(query, {
+    from: db
+      .select({
+        id: children.id,
+        name: children.name,
+        parentName: users.displayName,
+        parentEmail: users.email,
+        deletionRequestedAt: sql`${children.deletionRequestedAt}`.mapWith(
+          children.deletionRequestedAt,
+        ),
+      })
+      .from(children)
+      .innerJoin(users, eq(users.id, children.parentId)),
+    where: and(
+      isWaiting,
+      parentId ? eq(children.parentId, parentId) : undefined,
+      matchesSearch(search, [children.name, ...nameAndAddress]),
+    ),
+    by: { deletionRequestedAt: children.deletionRequestedAt, id: children.id },
+  });
 }

@@ -1,19 +1,14 @@
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { User } from '../../../src/types/accounts';
 import type { Page } from '../../../src/types/fields';
+import type { SearchQuery } from '../../../src/types/search';
 import { countAttempt } from '../../access/attempts';
 import { findUser, nameAndAddress, userColumns } from '../../features/accounts/users';
 import { cancelComing } from '../../features/bookings/cancel';
 import { deletionRequested } from '../../features/notifications/schoolEvents';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/Db';
-import {
-  DEFAULT_LIMIT,
-  readCursor,
-  timeKey,
-  toPage,
-  type PageQuery,
-} from '../../platform/database/paging';
+import { readPage } from '../../platform/database/paging';
 import { matchesSearch } from '../../platform/database/search';
 import { users } from '../../tables/accounts';
 import { isSessionOf } from '../../tables/bookings';
@@ -35,22 +30,10 @@ export async function requestDeletion(tx: Tx, userId: string, now: number): Prom
   return user;
 }
 
-export async function listRequests(
-  db: Db,
-  { search, cursor, limit = DEFAULT_LIMIT }: PageQuery & { search?: string },
-): Promise<Page<User>> {
-  const after = readCursor(cursor, timeKey);
-  const rows = await db
-    .select(userColumns)
-    .from(users)
-    .where(
-      and(
-        isNotNull(users.deletionRequestedAt),
-        await matchesSearch(db, search, nameAndAddress(users.id)),
-        after && sql`(${users.deletionRequestedAt}, ${users.id}) > (${after[0]}, ${after[1]})`,
-      ),
-    )
-    .orderBy(users.deletionRequestedAt, users.id)
-    .limit(limit + 1);
-  return toPage(rows, limit, (user) => [user.deletionRequestedAt, user.id]);
+export function listRequests(db: Db, query: SearchQuery): Promise<Page<User>> {
+  return readPage(query, {
+    from: db.select(userColumns).from(users),
+    where: and(isNotNull(users.deletionRequestedAt), matchesSearch(query.search, nameAndAddress)),
+    by: { deletionRequestedAt: users.deletionRequestedAt, id: users.id },
+  });
 }

@@ -3,11 +3,11 @@ import type { FastifyRequest } from 'fastify';
 import { PHOTO_KINDS_HINT, PHOTO_SIZE_HINT } from '../../../src/rules/files';
 import { photoRoutes } from '../../../src/types/files';
 import type { Caller } from '../../access/Caller';
-import { visibleChild, visibleTherapistPhoto } from '../../access/visibility';
+import { visibleTherapistPhoto } from '../../access/visibility';
 import { photoUrl } from '../../features/blobs/photoUrl';
 import { releaseBlobs } from '../../features/blobs/removeUnusedBlobs';
 import { withNewBlob } from '../../features/blobs/withNewBlob';
-import { childFor, lockChild } from '../../features/children/records';
+import { childFor, lockChild, theChild } from '../../features/children/records';
 import type { Feature } from '../../features/Feature';
 import { makePortrait } from '../../features/files/media/pictures';
 import { admitUpload } from '../../features/files/transfer/admitUpload';
@@ -39,9 +39,6 @@ function download([owner]: { photoId: string | null }[]): Download {
 
 export const photosWorkflow: Feature = (context) => {
   const { db, clock, serve, api, providers } = context;
-
-  const theChild = (caller: Caller, id: string) =>
-    and(eq(children.id, id), visibleChild(caller, clock()));
 
   const childPhoto =
     (caller: Caller, id: string): SetPhoto =>
@@ -105,7 +102,12 @@ export const photosWorkflow: Feature = (context) => {
   serve(photoRoutes.removeMyPhoto, ({ caller }) => removePhoto(ownPhoto(caller)));
 
   serveDownload(context, photoRoutes.childPhoto, async (caller, id) =>
-    download(await db.select().from(children).where(theChild(caller, id))),
+    download(
+      await db
+        .select()
+        .from(children)
+        .where(theChild(caller, id, clock())),
+    ),
   );
 
   serveDownload(context, photoRoutes.therapistPhoto, async (caller, id) => {

@@ -1,36 +1,26 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { User } from '../../../src/types/accounts';
 import type { Page } from '../../../src/types/fields';
 import { NO_ADDRESS, type AccountsQuery } from '../../../src/types/staff';
 import { passwordLinkFor } from '../../features/accounts/links';
-import { hasRole, lockUser, nameAndAddress, userColumns } from '../../features/accounts/users';
+import { lockUser, nameAndAddress, userColumns } from '../../features/accounts/users';
 import { notify } from '../../features/notifications/notify';
-import { byName, nameKey } from '../../features/therapists/directory';
 import type { Db, Tx } from '../../platform/database/Db';
-import { DEFAULT_LIMIT, readCursor, toPage } from '../../platform/database/paging';
+import { readPage } from '../../platform/database/paging';
 import { matchesSearch } from '../../platform/database/search';
 import { Refusal } from '../../platform/Refusal';
 import { emailCodes, oneTimeLinks, users } from '../../tables/accounts';
 
-export async function listAccounts(
+export function listAccounts(
   db: Db,
-  { search, role, cursor, limit = DEFAULT_LIMIT }: AccountsQuery,
+  { search, role, ...query }: AccountsQuery,
 ): Promise<Page<User>> {
-  const after = readCursor(cursor, nameKey);
-  const rows = await db
-    .select(userColumns)
-    .from(users)
-    .where(
-      and(
-        role && hasRole(role),
-        await matchesSearch(db, search, nameAndAddress(users.id)),
-        after && sql`(${byName}) > (lower(${after[0]}), ${after[1]})`,
-      ),
-    )
-    .orderBy(byName)
-    .limit(limit + 1);
-  return toPage(rows, limit, (row) => [row.displayName, row.id]);
+  return readPage(query, {
+    from: db.select(userColumns).from(users),
+    where: and(role && eq(users.role, role), matchesSearch(search, nameAndAddress)),
+    by: { displayName: users.displayName, id: users.id },
+  });
 }
 
 async function endPasswordLinks(tx: Tx, userId: string): Promise<void> {

@@ -1,12 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../../access/Caller';
 import { lockLinks } from '../../features/accounts/links';
-import { hasRole } from '../../features/accounts/users';
 import type { Tx } from '../../platform/database/Db';
 import { found, Refusal } from '../../platform/Refusal';
 import { oneTimeLinks, users } from '../../tables/accounts';
 
-const isAdmin = hasRole('admin');
+const isAdmin = eq(users.role, 'admin');
 
 /** Changes to who can sign in go one at a time, and none by an admin who was removed meanwhile. */
 export async function takeTurn(tx: Tx, admin: Caller): Promise<void> {

@@ -15,11 +15,8 @@ const deletionsIn = (db: Db, table: typeof users | typeof children) =>
 export async function overviewOf(db: Db): Promise<Overview> {
   const queues = [...(await deletionsIn(db, users)), ...(await deletionsIn(db, children))];
   return {
-    pendingTherapists: await db.$count(
-      therapistProfiles,
-      eq(therapistProfiles.status, 'pending').inlineParams(),
-    ),
-    openTickets: await db.$count(tickets, eq(tickets.status, 'open').inlineParams()),
+    pendingTherapists: await db.$count(therapistProfiles, eq(therapistProfiles.status, 'pending')),
+    openTickets: await db.$count(tickets, eq(tickets.status, 'open')),
     deletions: queues.reduce((total, queue) => total + queue.count, 0),
     firstDeletionRequestedAt: queues.flatMap(({ first }) => first ?? []).sort()[0] ?? null,
   };

@@ -1,29 +1,23 @@
-import { and, sql } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import type { Page } from '../../../src/types/fields';
 import type { SearchQuery } from '../../../src/types/search';
 import { staffSession, type StaffSession } from '../../../src/types/staff';
+import { byStart } from '../../features/bookings/list';
 import { asOf, namesInBooking, selectBookings } from '../../features/bookings/records';
 import type { Db } from '../../platform/database/Db';
-import { DEFAULT_LIMIT, readCursor, timeKey, toPage } from '../../platform/database/paging';
+import { readPage } from '../../platform/database/paging';
 import { matchesSearch } from '../../platform/database/search';
-import { bookings, isComing } from '../../tables/bookings';
+import { isComing } from '../../tables/bookings';
 
 export async function listComing(
   db: Db,
-  { search, cursor, limit = DEFAULT_LIMIT }: SearchQuery,
+  query: SearchQuery,
   now: number,
 ): Promise<Page<StaffSession>> {
-  const after = readCursor(cursor, timeKey);
-  const rows = await selectBookings(db, now)
-    .where(
-      and(
-        isComing(now),
-        await matchesSearch(db, search, namesInBooking),
-        after && sql`(${bookings.startAt}, ${bookings.id}) > (${after[0]}, ${after[1]})`,
-      ),
-    )
-    .orderBy(bookings.startAt, bookings.id)
-    .limit(limit + 1);
-  const sessions = rows.map((row) => staffSession.parse(asOf(row, now)));
-  return toPage(sessions, limit, (session) => [session.startAt, session.id]);
+  const { items, nextCursor } = await readPage(query, {
+    from: selectBookings(db, now),
+    where: and(isComing(now), matchesSearch(query.search, namesInBooking)),
+    by: byStart,
+  });
+  return { items: items.map((row) => staffSession.parse(asOf(row, now))), nextCursor };
 }
