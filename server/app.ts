@@ -112,7 +112,7 @@ export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): 
       });
       acceptJson(api);
       guardRoutes(api, db, clock);
-      limitRequests(api);
+      await limitRequests(api);
       api.setNotFoundHandler(() => {
         throw notFound('page');
       });

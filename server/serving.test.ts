@@ -46,7 +46,7 @@ test("behind a proxy each client has a limit of their own, and cannot claim anot
 });
 
 test('a runaway sender is stopped until the next minute, and nobody else is', async () => {
-  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  vi.useFakeTimers({ toFake: ['Date'] });
   onTestFinished(() => vi.useRealTimers());
   const school = serverWith();
   const parent = await newParent();
@@ -63,13 +63,15 @@ test('a runaway sender is stopped until the next minute, and nobody else is', as
 });
 
 test('a client that reads without end waits a minute, and can still save', async () => {
-  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  vi.useFakeTimers({ toFake: ['Date'] });
   onTestFinished(() => vi.useRealTimers());
   const { app } = serverWith();
   const read = async (options) => (await app.inject({ url: '/api/school', ...options })).statusCode;
   for (let sent = 1; sent < MOST_PER_MINUTE.reads; sent++) await read();
 
   expect([await read(), await read()]).toEqual([200, 429]);
+  const refusal = await app.inject('/api/no-such-page');
+  expect([refusal.json().code, refusal.headers['retry-after']]).toEqual(['rate_limited', '60']);
   expect(await read({ remoteAddress: '198.51.100.1' })).toBe(200);
   expect(await read({ method: 'POST', url: '/api/auth/logout' })).toBe(422);
   vi.advanceTimersByTime(MINUTE);

@@ -1,26 +1,32 @@
-import type { FastifyInstance } from 'fastify';
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { MINUTE, SECOND } from '../../src/rules/time';
 import { Refusal } from '../platform/Refusal';
 
 export const MOST_PER_MINUTE = { reads: 30_000, changes: 6000 };
 
+const kindOf = ({ method }: FastifyRequest) =>
+  ['GET', 'HEAD'].includes(method) ? 'reads' : 'changes';
+
 /**
  * Stops a runaway client: each process counts what a sign-in asks for, or an address on public
  * routes. Guessing has far lower limits of its own, which all processes share.
  */
-export function limitRequests(api: FastifyInstance): void {
-  const counts = { reads: new Map<string, number>(), changes: new Map<string, number>() };
-  const forget = () => Object.values(counts).forEach((bySender) => bySender.clear());
-  const newMinute = setInterval(forget, MINUTE).unref();
-  api.addHook('onClose', async () => clearInterval(newMinute));
+export async function limitRequests(api: FastifyInstance): Promise<void> {
+  // It remembers the latest 5,000 senders, and a runaway is always among those.
+  await api.register(rateLimit, {
+    global: false,
+    timeWindow: MINUTE,
+    max: (request) => MOST_PER_MINUTE[kindOf(request)],
+    keyGenerator: (request) => `${kindOf(request)} ${request.caller?.signInId ?? request.ip}`,
+  });
 
-  api.addHook('onRequest', (request, reply, done) => {
-    const kind = request.method === 'GET' || request.method === 'HEAD' ? 'reads' : 'changes';
-    const sender = request.caller?.signInId ?? request.ip;
-    const count = (counts[kind].get(sender) ?? 0) + 1;
-    counts[kind].set(sender, count);
-    if (count <= MOST_PER_MINUTE[kind]) return done();
+  // The plugin's own hook is per route, so it would not count requests for pages that do not exist.
+  const count = api.createRateLimit();
+  api.addHook('onRequest', async (request, reply) => {
+    const counted = await count(request);
+    if (counted.isAllowed || !counted.isExceeded) return;
     reply.header('retry-after', MINUTE / SECOND);
-    done(new Refusal('rate_limited', 'Too many requests at once. Please try again in a minute.'));
+    throw new Refusal('rate_limited', 'Too many requests at once. Please try again in a minute.');
   });
 }

@@ -1,19 +1,26 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { eq, gt } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openBackup } from '../../server/backup/openBackup';
 import { restoreBackup } from '../../server/backup/restoreBackup';
 import { loadRows } from '../../server/backup/rows';
 import { writeBackup } from '../../server/backup/writeBackup';
-import { bookings } from '../../server/tables/bookings';
+import { sessionBooked } from '../../server/features/notifications/sessionEvents';
+import { iso } from '../../server/platform/clock';
 import { latestVersion, migrate, schemaVersion } from '../../server/platform/database/migrate';
 import { dbOn, openDatabase } from '../../server/platform/database/openDatabase';
 import { openEmbedded } from '../../server/platform/database/pglite/openEmbedded';
 import { folderStorage } from '../../server/providers/storage/folderStorage';
+import { users } from '../../server/tables/accounts';
+import { bookings } from '../../server/tables/bookings';
+import { notifications } from '../../server/tables/notifications';
+import { DAY, MINUTE } from '../../src/rules/time';
 import { draftTyped } from '../../src/store/offline/draftsSlice';
 import { sendWaitingDrafts } from '../../src/store/offline/sendDraft';
 import { accountRoutes } from '../../src/types/accounts';
 import { noteRoutes } from '../../src/types/notes';
+import { notificationRoutes } from '../../src/types/notifications';
 import { ticketRoutes } from '../../src/types/tickets';
 import { scratchFolder } from '../process/scratch';
 import { openDevice } from '../support/device';
@@ -94,6 +101,60 @@ test('sessions from before outcomes get those that are known', async () => {
     { status: 'booked', outcome: null, minutes: null },
     { status: 'cancelled', outcome: 'child_absent', minutes: null },
   ]);
+});
+
+describe('reminders', () => {
+  const first = fixtures.find(({ layout }) => layout.schemaVersion === FIRST_VERSION)!;
+
+  async function upgradedAt(now: number) {
+    const { pool, db } = await load(first);
+    await migrate(pool);
+    const school = schoolOn(db, { now, mail: true });
+    onTestFinished(school.close);
+    await db.update(users).set({ emailConfirmedAt: iso(now) });
+    return school;
+  }
+
+  test("a session of release 0.1.0 gets both people's, as booking writes them", async () => {
+    const { db } = await upgradedAt(new Date(first.now).getTime());
+    const stored = async () =>
+      (await db.select().from(notifications).orderBy(notifications.at, notifications.userId))
+        .filter(({ kind }) => kind.startsWith('reminder'))
+        .map(({ id, position, ...rest }) => rest);
+    const migrated = await stored();
+
+    await db.delete(notifications);
+    const [session] = await db.select().from(bookings).where(eq(bookings.id, first.coming.id));
+    await db.transaction((tx) =>
+      sessionBooked(tx, session, session.parentId, Date.parse(session.createdAt)),
+    );
+
+    expect(migrated).toHaveLength(4);
+    expect(migrated).toEqual(await stored());
+  });
+
+  test.each([
+    ['is about to start', -MINUTE, 2, ['reminder_15m', 'reminder_24h']],
+    ['has passed', DAY, 0, []],
+  ])('upgrading when that session %s tells only what is of use', async (_, later, mails, kinds) => {
+    const school = await upgradedAt(Date.parse(first.coming.startAt) + later);
+    const body = { email: first.parent.email, password: PASSWORD };
+    const parent = await school.call(null, accountRoutes.login, { body });
+    await school.runJobs();
+
+    const { items } = await school.call(parent, notificationRoutes.notifications);
+    expect(items.map(({ kind }) => kind)).toEqual(kinds);
+    expect(await school.db.$count(notifications, gt(notifications.emailTries, 0))).toBe(mails);
+  });
+
+  test.each(fixtures.filter((fixture) => fixture !== first))(
+    'data of schema $layout.schemaVersion gets no more',
+    async (fixture) => {
+      const { pool, db } = await load(fixture);
+      await migrate(pool);
+      expect(await db.$count(notifications)).toBe(fixture.rows.notifications.length);
+    },
+  );
 });
 
 describe('a device that release 0.6.1 left with unsent work', () => {

@@ -1,4 +1,4 @@
-import { DAY, SECOND } from '../../../src/rules/time';
+import { SECOND } from '../../../src/rules/time';
 import { notificationRoutes as routes } from '../../../src/types/notifications';
 import type { Feature } from '../Feature';
 import { dispatch } from './dispatch';
@@ -6,7 +6,6 @@ import { emailSender } from './emailSender';
 import { preferencesOf, savePreferences } from './preferences';
 import { pushSender } from './pushSender';
 import { registerDevice } from './registerDevice';
-import { addMissingReminders } from './sessionEvents';
 
 const SEND_EVERY = 5 * SECOND;
 
@@ -23,10 +22,6 @@ export const notificationsFeature: Feature = (context) => {
 
   serve(routes.registerDevice, ({ caller, body }) =>
     db.transaction((tx) => registerDevice(tx, caller.signInId, body, clock())),
-  );
-
-  every(DAY, 'adding missing reminders', () =>
-    db.transaction((tx) => addMissingReminders(tx, clock())),
   );
 
   const closing = new AbortController();

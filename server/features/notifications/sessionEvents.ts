@@ -1,10 +1,8 @@
-import { and, eq, gt, inArray, notExists } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import { DAY, MINUTE } from '../../../src/rules/time';
 import type { Booking } from '../../../src/types/bookings';
 import type { NotificationKind } from '../../../src/types/notifications';
-import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/Db';
-import { bookings, isComing } from '../../tables/bookings';
 import { notifications } from '../../tables/notifications';
 import { notify, type Notice } from './notify';
 
@@ -82,28 +80,3 @@ export const noteSaved = (
   kind: 'note_posted' | 'note_corrected',
   now: number,
 ): Promise<void> => notify(tx, notices(session, kind, now, session.therapistId));
-
-/** Coming sessions that were stored without reminders, as release 0.1.0 did, get them here. */
-export async function addMissingReminders(tx: Tx, now: number): Promise<void> {
-  const itsReminders = tx
-    .select({ id: notifications.id })
-    .from(notifications)
-    .where(and(eq(notifications.bookingId, bookings.id), isReminder));
-  // A session that is locked is being moved or cancelled, which sees to its reminders.
-  const sessions = await tx
-    .select()
-    .from(bookings)
-    .where(
-      and(
-        isComing(now),
-        eq(bookings.status, 'booked'),
-        gt(bookings.startAt, iso(now)),
-        notExists(itsReminders),
-      ),
-    )
-    .for('share', { skipLocked: true });
-  await notify(
-    tx,
-    sessions.flatMap((session) => comingReminders(session, now)),
-  );
-}
