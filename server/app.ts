@@ -8,7 +8,7 @@ import { keepStorageClean } from './features/blobs/keepStorageClean';
 import { bookingsFeature } from './features/bookings/routes';
 import { callsFeature } from './features/calls/routes';
 import { childrenFeature } from './features/children/routes';
-import type { Feature } from './features/Feature';
+import type { Contract, Feature } from './features/Feature';
 import { filesFeature } from './features/files/routes';
 import { healthFeature } from './features/health/routes';
 import { notesFeature } from './features/notes/routes';
@@ -61,6 +61,8 @@ const features: Feature[] = [
   staffWorkflow,
   keepHouse,
 ];
+
+export const contract: Contract = Object.assign({}, ...features.map(({ routes }) => routes));
 
 const BODY_LIMIT = 256 * 1024;
 
@@ -116,8 +118,9 @@ export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): 
       api.setNotFoundHandler(() => {
         throw notFound('page');
       });
-      const context = { db, pubSub, clock, settings, providers, serve: serveOn(api), every, api };
-      for (const feature of features) await feature(context);
+      const serve = serveOn(api);
+      const context = { db, pubSub, clock, settings, providers, serve, every, contract, api };
+      for (const feature of features) await feature.start(context);
     },
     { prefix: '/api' },
   );

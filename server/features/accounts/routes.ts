@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 import { accountRoutes, type Signed, type User } from '../../../src/types/accounts';
 import { countAttempt, forgiveAttempt } from '../../access/attempts';
 import type { Tx } from '../../platform/database/Db';
-import type { Feature } from '../Feature';
+import { defineFeature } from '../Feature';
 import { changeEmail } from './changeEmail';
 import { changePassword, replacePassword } from './changePassword';
 import { offerConfirmation } from './codeRequests';
@@ -14,7 +14,7 @@ import { endSignIn, refreshSignIn, startSignIn } from './signIns';
 import { sourceOf } from './sources';
 import { createUser, findUser } from './users';
 
-export const accountsFeature: Feature = (context) => {
+export const accountsFeature = defineFeature({ account: accountRoutes }, (context) => {
   const { db, clock, providers, serve } = context;
   serveCodes(context);
 
@@ -80,4 +80,4 @@ export const accountsFeature: Feature = (context) => {
   );
 
   serve(accountRoutes.me, ({ caller }) => findUser(db, caller.id));
-};
+});

@@ -1,11 +1,16 @@
 import { availabilityRoutes } from '../../../src/types/availability';
-import type { Feature } from '../Feature';
+import { defineFeature } from '../Feature';
 import { saveWeeklyHours, weeklyHoursOf } from './weeklyHours';
 
-export const availabilityFeature: Feature = ({ db, serve }) => {
-  serve(availabilityRoutes.myAvailability, ({ caller }) => weeklyHoursOf(db, caller.id));
+export const availabilityFeature = defineFeature(
+  { availability: availabilityRoutes },
+  (context) => {
+    const { db, serve } = context;
 
-  serve(availabilityRoutes.saveAvailability, ({ caller, body }) =>
-    db.transaction((tx) => saveWeeklyHours(tx, caller.id, body)),
-  );
-};
+    serve(availabilityRoutes.myAvailability, ({ caller }) => weeklyHoursOf(db, caller.id));
+
+    serve(availabilityRoutes.saveAvailability, ({ caller, body }) =>
+      db.transaction((tx) => saveWeeklyHours(tx, caller.id, body)),
+    );
+  },
+);

@@ -3,7 +3,7 @@ import { availabilityRoutes } from '../../../src/types/availability';
 import { bookingRoutes } from '../../../src/types/bookings';
 import { countAttempt } from '../../access/attempts';
 import { childFor } from '../children/records';
-import type { Feature } from '../Feature';
+import { defineFeature } from '../Feature';
 import { book } from './book';
 import { cancel } from './cancel';
 import { listClients } from './clients';
@@ -13,7 +13,7 @@ import { asOf, bookingFor } from './records';
 import { reschedule } from './reschedule';
 import { scheduleReader, timesOfChild } from './schedule';
 
-export const bookingsFeature: Feature = ({ db, clock, serve }) => {
+export const bookingsFeature = defineFeature({ booking: bookingRoutes }, ({ db, clock, serve }) => {
   const readSchedule = scheduleReader(db);
   const listBookings = bookingLister(db);
 
@@ -55,4 +55,4 @@ export const bookingsFeature: Feature = ({ db, clock, serve }) => {
   serve(bookingRoutes.clients, async ({ caller }) => ({
     items: await listClients(db, caller, clock()),
   }));
-};
+});

@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket';
 import { callRoutes, type CallAccess } from '../../../src/types/calls';
+import type { Route } from '../../../src/types/route';
 import { SIGNALLING_PATH } from '../../../src/types/signalling';
 import { countAttempt } from '../../access/attempts';
 import type { Caller } from '../../access/Caller';
@@ -7,7 +8,7 @@ import type { Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
 import { reportFault } from '../../platform/reportFault';
 import { grant, roomToken } from '../../providers/video/grants';
-import type { Feature } from '../Feature';
+import { defineFeature } from '../Feature';
 import { admit } from './admit';
 import { attendSocket, MAX_MESSAGE_BYTES } from './attendSocket';
 import { issueTicket, joinCall } from './joinCall';
@@ -15,71 +16,84 @@ import type { Claim } from './participants';
 import { findToken, removeExpiredPasses, spendTicket } from './passes';
 import { SharedRooms } from './SharedRooms';
 
-export const callsFeature: Feature = async ({ db, pubSub, clock, settings, serve, api }) => {
-  const { zego } = settings;
-  const rooms = new SharedRooms(pubSub, clock);
-  api.addHook('onClose', async () => rooms.close());
-
-  async function join(tx: Tx, claim: Claim): Promise<CallAccess> {
-    const { place, device } = await joinCall(tx, claim, clock());
-    return { ...place, ...grant(settings, device) };
-  }
-
-  async function claimPlace(caller: Caller, bookingId: string): Promise<Claim> {
-    await countAttempt(db, 'joinByAccount', caller.id, clock());
-    await removeExpiredPasses(db, clock());
-    return { bookingId, signInId: caller.signInId };
-  }
-
-  serve(callRoutes.callProvider, async () => ({
-    provider: zego ? ('zego' as const) : ('direct' as const),
-  }));
-
-  serve(callRoutes.join, async ({ caller, params }) => {
-    const claim = await claimPlace(caller, params.id);
-    return db.transaction((tx) => join(tx, claim));
-  });
-
-  serve(callRoutes.callTicket, async ({ caller, params }) => {
-    const claim = await claimPlace(caller, params.id);
-    return { ticket: await db.transaction((tx) => issueTicket(tx, claim, clock())) };
-  });
-
-  serve(callRoutes.joinWithTicket, ({ body }) =>
-    db.transaction(async (tx) => {
-      const claim = await spendTicket(tx, body.ticket, clock());
-      if (claim) return join(tx, claim);
-      throw new Refusal(
-        'not_allowed',
-        'This link has expired or was already used. Go back to the app and open the call again.',
-      );
-    }),
-  );
-
-  serve(callRoutes.joinAgain, async ({ body }) => {
-    const claim = await findToken(db, body.token, clock());
-    if (!claim) {
-      throw new Refusal(
-        'not_allowed',
-        'This page can no longer join. Go back to the app and open the call again.',
-      );
-    }
-    await countAttempt(db, 'joinByAccount', claim.signInId, clock());
-    return db.transaction((tx) => join(tx, claim));
-  });
-
-  await api.register(websocket, {
-    options: { maxPayload: MAX_MESSAGE_BYTES },
-    // Waiting for a device that has dropped off the network would hold up a shutdown.
-    preClose: async () => api.websocketServer.clients.forEach((socket) => socket.terminate()),
-  });
-  // Public, because a browser cannot give a socket a header: the first message carries the token.
-  api.get(SIGNALLING_PATH, { websocket: true, config: { access: 'public' } }, (socket) =>
-    attendSocket(socket, {
-      rooms,
-      admit: (token) => admit(db, clock, token),
-      newRoomToken: zego && ((device) => roomToken(zego, device, clock())),
-      onError: (error) => reportFault('a call', error),
-    }),
-  );
+export const signalling: Route = {
+  method: 'GET',
+  path: SIGNALLING_PATH,
+  summary: "A call's WebSocket; its first message carries the token from joining",
+  // A browser cannot give a socket a header.
+  access: 'public',
+  status: 101,
 };
+
+export const callsFeature = defineFeature(
+  { call: { ...callRoutes, signalling } },
+  async (context) => {
+    const { db, pubSub, clock, settings, serve, api } = context;
+
+    const { zego } = settings;
+    const rooms = new SharedRooms(pubSub, clock);
+    api.addHook('onClose', async () => rooms.close());
+
+    async function join(tx: Tx, claim: Claim): Promise<CallAccess> {
+      const { place, device } = await joinCall(tx, claim, clock());
+      return { ...place, ...grant(settings, device) };
+    }
+
+    async function claimPlace(caller: Caller, bookingId: string): Promise<Claim> {
+      await countAttempt(db, 'joinByAccount', caller.id, clock());
+      await removeExpiredPasses(db, clock());
+      return { bookingId, signInId: caller.signInId };
+    }
+
+    serve(callRoutes.callProvider, async () => ({
+      provider: zego ? ('zego' as const) : ('direct' as const),
+    }));
+
+    serve(callRoutes.join, async ({ caller, params }) => {
+      const claim = await claimPlace(caller, params.id);
+      return db.transaction((tx) => join(tx, claim));
+    });
+
+    serve(callRoutes.callTicket, async ({ caller, params }) => {
+      const claim = await claimPlace(caller, params.id);
+      return { ticket: await db.transaction((tx) => issueTicket(tx, claim, clock())) };
+    });
+
+    serve(callRoutes.joinWithTicket, ({ body }) =>
+      db.transaction(async (tx) => {
+        const claim = await spendTicket(tx, body.ticket, clock());
+        if (claim) return join(tx, claim);
+        throw new Refusal(
+          'not_allowed',
+          'This link has expired or was already used. Go back to the app and open the call again.',
+        );
+      }),
+    );
+
+    serve(callRoutes.joinAgain, async ({ body }) => {
+      const claim = await findToken(db, body.token, clock());
+      if (!claim) {
+        throw new Refusal(
+          'not_allowed',
+          'This page can no longer join. Go back to the app and open the call again.',
+        );
+      }
+      await countAttempt(db, 'joinByAccount', claim.signInId, clock());
+      return db.transaction((tx) => join(tx, claim));
+    });
+
+    await api.register(websocket, {
+      options: { maxPayload: MAX_MESSAGE_BYTES },
+      // Waiting for a device that has dropped off the network would hold up a shutdown.
+      preClose: async () => api.websocketServer.clients.forEach((socket) => socket.terminate()),
+    });
+    api.get(signalling.path, { websocket: true, config: { access: signalling.access } }, (socket) =>
+      attendSocket(socket, {
+        rooms,
+        admit: (token) => admit(db, clock, token),
+        newRoomToken: zego && ((device) => roomToken(zego, device, clock())),
+        onError: (error) => reportFault('a call', error),
+      }),
+    );
+  },
+);

@@ -1,10 +1,10 @@
 import { childRoutes } from '../../../src/types/children';
-import type { Feature } from '../Feature';
+import { defineFeature } from '../Feature';
 import { addChild, editChild } from './changes';
 import { addGoal, editGoal } from './oneGoal';
 import { childFor, childrenFor } from './records';
 
-export const childrenFeature: Feature = ({ db, clock, serve }) => {
+export const childrenFeature = defineFeature({ child: childRoutes }, ({ db, clock, serve }) => {
   serve(childRoutes.addChild, ({ caller, body }) =>
     db.transaction((tx) => addChild(tx, caller, body, clock())),
   );
@@ -26,4 +26,4 @@ export const childrenFeature: Feature = ({ db, clock, serve }) => {
   serve(childRoutes.editGoal, (call) =>
     db.transaction((tx) => editGoal(tx, call.caller, call, clock())),
   );
-};
+});

@@ -6,7 +6,7 @@ import { found, notFound } from '../../platform/Refusal';
 import { files } from '../../tables/files';
 import { releaseBlobs, thumbnailKey } from '../blobs/removeUnusedBlobs';
 import { childFor } from '../children/records';
-import type { Feature } from '../Feature';
+import { defineFeature } from '../Feature';
 import { cancelUpload } from './cancelUpload';
 import { fileFor, listFiles, selectFile } from './records';
 import { shareFile, therapistsOf } from './sharing';
@@ -14,7 +14,7 @@ import { serveDownload } from './transfer/serveDownload';
 import { serveUploads } from './transfer/serveUploads';
 import { uploadFile } from './uploadFile';
 
-export const filesFeature: Feature = (context) => {
+export const filesFeature = defineFeature({ file: fileRoutes }, (context) => {
   const { db, clock, serve, api } = context;
 
   serveUploads(api, (serveUpload) => {
@@ -60,4 +60,4 @@ export const filesFeature: Feature = (context) => {
     if (file.kind !== 'photo') throw notFound('thumbnail');
     return { key: thumbnailKey(file.blobId), mime: 'image/jpeg', name: 'thumbnail.jpg' };
   });
-};
+});

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { healthRoutes } from '../../../src/types/health';
-import type { Feature } from '../Feature';
 import { Refusal } from '../../platform/Refusal';
+import { defineFeature } from '../Feature';
 import { watchDisks } from './watchDisks';
 
-export const healthFeature: Feature = (context) => {
+export const healthFeature = defineFeature({ health: healthRoutes }, (context) => {
   const { db, serve } = context;
   const canStore = watchDisks(context);
 
@@ -13,4 +13,4 @@ export const healthFeature: Feature = (context) => {
     await db.execute(sql`select 1`);
     return { status: 'ok' as const };
   });
-};
+});

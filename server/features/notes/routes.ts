@@ -1,9 +1,9 @@
 import { noteRoutes } from '../../../src/types/notes';
-import type { Feature } from '../Feature';
+import { defineFeature } from '../Feature';
 import { historyOf, noteFor, progressFor } from './records';
 import { saveNote } from './saveNote';
 
-export const notesFeature: Feature = ({ db, clock, serve }) => {
+export const notesFeature = defineFeature({ note: noteRoutes }, ({ db, clock, serve }) => {
   serve(noteRoutes.saveNote, ({ caller, params, body }) =>
     db.transaction((tx) => saveNote(tx, caller, params.id, body, clock())),
   );
@@ -17,4 +17,4 @@ export const notesFeature: Feature = ({ db, clock, serve }) => {
   serve(noteRoutes.progress, ({ caller, params, query }) =>
     progressFor(db, caller, params.id, query, clock()),
   );
-};
+});

@@ -1,6 +1,6 @@
 import { SECOND } from '../../../src/rules/time';
 import { notificationRoutes as routes } from '../../../src/types/notifications';
-import type { Feature } from '../Feature';
+import { defineFeature } from '../Feature';
 import { dispatch } from './dispatch';
 import { emailSender } from './emailSender';
 import { preferencesOf, savePreferences } from './preferences';
@@ -9,7 +9,7 @@ import { registerDevice } from './registerDevice';
 
 const SEND_EVERY = 5 * SECOND;
 
-export const notificationsFeature: Feature = (context) => {
+export const notificationsFeature = defineFeature({ notification: routes }, (context) => {
   const { db, clock, settings, providers, serve, every, api } = context;
   const { pusher, mailer } = providers;
 
@@ -32,4 +32,4 @@ export const notificationsFeature: Feature = (context) => {
       dispatch(db, clock, sender, closing.signal),
     );
   }
-};
+});

@@ -1,8 +1,9 @@
 import { STATUS_CODES } from 'node:http';
 import * as z from 'zod';
-import manifest from '../../../package.json' with { type: 'json' };
+import manifest from '../../../package.json';
 import { errorReply } from '../../../src/types/errors';
-import type { Route, Routes } from '../../../src/types/route';
+import type { Route } from '../../../src/types/route';
+import type { Contract } from '../Feature';
 import { successStatus } from '../serve';
 
 const BYTES = { '*/*': {} };
@@ -60,8 +61,7 @@ function operation(route: Route): object {
   };
 }
 
-/** The OpenAPI document of `contract`, which holds the routes by heading and name. */
-export function describeApi(contract: Record<string, Routes>): object {
+export function describeApi(contract: Contract): object {
   const paths: Record<string, object> = {};
   for (const [tag, routes] of Object.entries(contract)) {
     for (const [operationId, route] of Object.entries(routes)) {

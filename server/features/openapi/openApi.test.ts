@@ -27,6 +27,20 @@ test('it has every route, with every parameter of its path', () => {
   }
 });
 
+test('every route that the shared types declare is served', () => {
+  const modules = import.meta.glob(['../../../src/types/**/*.ts', '!**/*.test.ts'], {
+    eager: true,
+  });
+  const declared = Object.values(modules)
+    .flatMap((module) => Object.values(module))
+    .flatMap((exported) => (exported?.constructor === Object ? Object.values(exported) : []))
+    .filter((route) => route?.method && route.path)
+    .map(({ method, path }) => `${method} /api${path.replace(/:(\w+)/g, '{$1}')}`);
+
+  expect(declared).toContain('POST /api/auth/login');
+  expect(declared.filter((route) => !registered.includes(route))).toEqual([]);
+});
+
 test('it says what to send, and who needs a token', () => {
   const { paths } = document;
   const login = paths['/auth/login'].post;

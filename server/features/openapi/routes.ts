@@ -1,9 +1,8 @@
 import { openApiRoutes } from '../../../src/types/openApi';
-import type { Feature } from '../Feature';
-import { contract } from './contract';
+import { defineFeature } from '../Feature';
 import { describeApi } from './describeApi';
 
-export const openApiFeature: Feature = ({ api }) => {
+export const openApiFeature = defineFeature({ openApi: openApiRoutes }, ({ api, contract }) => {
   const { path, access } = openApiRoutes.openApi;
   // It is large and anyone may ask, so it is made and serialised only once.
   let document: Buffer | undefined;
@@ -11,4 +10,4 @@ export const openApiFeature: Feature = ({ api }) => {
     document ??= Buffer.from(JSON.stringify(describeApi(contract)));
     return reply.type('application/json; charset=utf-8').send(document);
   });
-};
+});

@@ -2,12 +2,14 @@ import { and, eq } from 'drizzle-orm';
 import { therapistRoutes } from '../../../src/types/therapists';
 import { found } from '../../platform/Refusal';
 import { therapistProfiles } from '../../tables/therapists';
-import type { Feature } from '../Feature';
+import { defineFeature } from '../Feature';
 import { findTherapists, listForReview } from './directory';
 import { saveProfile } from './ownProfile';
 import { isBookable, privateProfileOf, selectPublicProfiles } from './profiles';
 
-export const therapistsFeature: Feature = ({ db, clock, serve }) => {
+export const therapistsFeature = defineFeature({ therapist: therapistRoutes }, (context) => {
+  const { db, clock, serve } = context;
+
   serve(therapistRoutes.myProfile, ({ caller }) => privateProfileOf(db, caller.id));
 
   serve(therapistRoutes.saveProfile, ({ caller, body }) =>
@@ -27,4 +29,4 @@ export const therapistsFeature: Feature = ({ db, clock, serve }) => {
   serve(therapistRoutes.allTherapists, ({ query }) => listForReview(db, query));
 
   serve(therapistRoutes.therapistForReview, ({ params }) => privateProfileOf(db, params.id));
-};
+});

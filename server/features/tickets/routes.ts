@@ -1,10 +1,10 @@
 import { ticketRoutes } from '../../../src/types/tickets';
-import type { Feature } from '../Feature';
+import { defineFeature } from '../Feature';
 import { closeTicket, createTicket, replyToTicket } from './changes';
 import { ticketQueue, ticketsOf } from './lists';
 import { ticketFor } from './records';
 
-export const ticketsFeature: Feature = ({ db, clock, serve }) => {
+export const ticketsFeature = defineFeature({ ticket: ticketRoutes }, ({ db, clock, serve }) => {
   serve(ticketRoutes.myTickets, ({ caller, query }) => ticketsOf(db, caller.id, query));
 
   serve(ticketRoutes.ticketQueue, ({ query }) => ticketQueue(db, query));
@@ -31,4 +31,4 @@ export const ticketsFeature: Feature = ({ db, clock, serve }) => {
       return ticketFor(tx, caller, params.id, clock());
     }),
   );
-};
+});

@@ -1,12 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 import { timeOffRoutes } from '../../../src/types/timeOff';
-import type { Feature } from '../Feature';
 import { found } from '../../platform/Refusal';
+import { timeOff } from '../../tables/timeOff';
+import { defineFeature } from '../Feature';
 import { addTimeOff, cancelForTimeOff } from './changes';
 import { timeOffOf } from './records';
-import { timeOff } from '../../tables/timeOff';
 
-export const timeOffFeature: Feature = ({ db, clock, serve }) => {
+export const timeOffFeature = defineFeature({ timeOff: timeOffRoutes }, ({ db, clock, serve }) => {
   serve(timeOffRoutes.myTimeOff, ({ caller }) => timeOffOf(db, caller.id, clock()));
 
   serve(timeOffRoutes.addTimeOff, ({ caller, body }) =>
@@ -24,4 +24,4 @@ export const timeOffFeature: Feature = ({ db, clock, serve }) => {
       .returning({ id: timeOff.id });
     found(removed, 'time off');
   });
-};
+});

@@ -2,7 +2,7 @@ import { childRoutes } from '../../../src/types/children';
 import { deletionRoutes } from '../../../src/types/deletion';
 import { changeUser } from '../../features/accounts/users';
 import { releaseBlobs, removeUnusedBlobs } from '../../features/blobs/removeUnusedBlobs';
-import type { Feature } from '../../features/Feature';
+import { defineFeature } from '../../features/Feature';
 import type { Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
 import { reportFault } from '../../platform/reportFault';
@@ -14,7 +14,7 @@ import { listRequests, requestDeletion } from './requests';
 const FILES_REMAIN =
   'The record is deleted, but some files could not be removed yet. The server will keep trying.';
 
-export const deletionWorkflow: Feature = (context) => {
+export const deletionWorkflow = defineFeature({ deletion: deletionRoutes }, (context) => {
   const { db, clock, serve } = context;
 
   serve(deletionRoutes.requestDeletion, ({ caller }) =>
@@ -64,4 +64,4 @@ export const deletionWorkflow: Feature = (context) => {
   serve(deletionRoutes.findErased, async ({ caller, body }) => ({
     ids: await findErased(db, caller, body.ids),
   }));
-};
+});

@@ -1,14 +1,14 @@
 import { lte } from 'drizzle-orm';
 import { HOUR } from '../../../src/rules/time';
-import { iso } from '../../platform/clock';
-import type { Feature } from '../../features/Feature';
 import { removeExpiredSignIns, removeShortLived } from '../../features/accounts/removeExpired';
-import { cancelledUploads } from '../../tables/files';
+import { defineFeature } from '../../features/Feature';
 import { giveUpExpired } from '../../features/notifications/dispatch';
+import { iso } from '../../platform/clock';
+import { cancelledUploads } from '../../tables/files';
 import { pruneInbox } from '../inbox/entries';
 import { trustedTime } from './trustedTime';
 
-export const keepHouse: Feature = ({ db, clock, every }) => {
+export const keepHouse = defineFeature({}, ({ db, clock, every }) => {
   every(HOUR, 'housekeeping', async () => {
     const now = clock();
     await removeShortLived(db, now);
@@ -19,4 +19,4 @@ export const keepHouse: Feature = ({ db, clock, every }) => {
     await giveUpExpired(db, trusted);
     await pruneInbox(db, trusted);
   });
-};
+});

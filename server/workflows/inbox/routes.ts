@@ -1,9 +1,9 @@
 import { notificationRoutes as routes } from '../../../src/types/notifications';
-import type { Feature } from '../../features/Feature';
+import { defineFeature } from '../../features/Feature';
 import { countUnread, listInbox, markRead, markSeen } from './entries';
 
 /** Shows notifications with the sessions that they are about, as far as the caller may see those. */
-export const inboxWorkflow: Feature = ({ db, clock, serve }) => {
+export const inboxWorkflow = defineFeature({}, ({ db, clock, serve }) => {
   serve(routes.notifications, ({ caller, query }) => listInbox(db, caller, query, clock()));
 
   serve(routes.unread, async ({ caller }) => ({ count: await countUnread(db, caller, clock()) }));
@@ -13,4 +13,4 @@ export const inboxWorkflow: Feature = ({ db, clock, serve }) => {
   );
 
   serve(routes.markSeen, ({ caller, body }) => markSeen(db, caller, body.ids, clock()));
-};
+});

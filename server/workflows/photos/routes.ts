@@ -8,7 +8,7 @@ import { photoUrl } from '../../features/blobs/photoUrl';
 import { releaseBlobs } from '../../features/blobs/removeUnusedBlobs';
 import { withNewBlob } from '../../features/blobs/withNewBlob';
 import { childFor, lockChild, theChild } from '../../features/children/records';
-import type { Feature } from '../../features/Feature';
+import { defineFeature } from '../../features/Feature';
 import { makePortrait } from '../../features/files/media/pictures';
 import { admitUpload } from '../../features/files/transfer/admitUpload';
 import { receiveUpload, type Accepted } from '../../features/files/transfer/receiveUpload';
@@ -37,7 +37,7 @@ function download([owner]: { photoId: string | null }[]): Download {
   return { key: owner.photoId, mime: 'image/jpeg', name: 'photo.jpg' };
 }
 
-export const photosWorkflow: Feature = (context) => {
+export const photosWorkflow = defineFeature({ photo: photoRoutes }, (context) => {
   const { db, clock, serve, api, providers } = context;
 
   const childPhoto =
@@ -114,4 +114,4 @@ export const photosWorkflow: Feature = (context) => {
     const theTherapist = and(eq(therapistProfiles.userId, id), visibleTherapistPhoto(caller));
     return download(await db.select().from(therapistProfiles).where(theTherapist));
   });
-};
+});

@@ -1,6 +1,6 @@
 import { accountRoutes, type User } from '../../../src/types/accounts';
 import { changeUser, lockUser } from '../../features/accounts/users';
-import type { Feature } from '../../features/Feature';
+import { defineFeature } from '../../features/Feature';
 import { therapistRenamed } from '../../features/therapists/ownProfile';
 import type { Tx } from '../../platform/database/Db';
 
@@ -12,8 +12,8 @@ async function changeName(tx: Tx, id: string, displayName: string, now: number):
   return changeUser(tx, id, { displayName });
 }
 
-export const renamingWorkflow: Feature = ({ db, clock, serve }) => {
+export const renamingWorkflow = defineFeature({}, ({ db, clock, serve }) => {
   serve(accountRoutes.changeName, ({ caller, body }) =>
     db.transaction((tx) => changeName(tx, caller.id, body.displayName, clock())),
   );
-};
+});

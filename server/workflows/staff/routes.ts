@@ -4,7 +4,7 @@ import type { Caller } from '../../access/Caller';
 import { createInvitation, LINK_LIFE } from '../../features/accounts/links';
 import { findUser } from '../../features/accounts/users';
 import { cancel } from '../../features/bookings/cancel';
-import type { Feature } from '../../features/Feature';
+import { defineFeature } from '../../features/Feature';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/Db';
 import { freeAddress, listAccounts, makePasswordLink } from './accounts';
@@ -14,7 +14,9 @@ import { reviewTherapist } from './reviewTherapist';
 import { listComing } from './sessions';
 import { reinstateParent, suspendParent } from './suspension';
 
-export const staffWorkflow: Feature = ({ db, clock, settings, serve }) => {
+export const staffWorkflow = defineFeature({ staff: staffRoutes }, (context) => {
+  const { db, clock, settings, serve } = context;
+
   const inTurn = <Result>(admin: Caller, work: (tx: Tx) => Promise<Result>): Promise<Result> =>
     db.transaction(async (tx) => {
       await takeTurn(tx, admin);
@@ -69,4 +71,4 @@ export const staffWorkflow: Feature = ({ db, clock, settings, serve }) => {
   serve(staffRoutes.removeAdmin, ({ caller, params }) =>
     inTurn(caller, (tx) => removeAdmin(tx, params.id)),
   );
-};
+});

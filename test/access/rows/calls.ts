@@ -1,5 +1,5 @@
+import { signalling } from '../../../server/features/calls/routes';
 import { callRoutes as routes } from '../../../src/types/calls';
-import { SIGNALLING_PATH } from '../../../src/types/signalling';
 import { everyone, thePair, theSession, type Row } from '../Row';
 
 export const rows: Row[] = [
@@ -22,9 +22,5 @@ export const rows: Row[] = [
     },
   },
   // It answers only an upgrade. Whom the socket admits is tested with the calls feature.
-  {
-    route: { method: 'GET', path: SIGNALLING_PATH, summary: 'Signalling', access: 'public' },
-    allowed: everyone,
-    status: 404,
-  },
+  { route: signalling, allowed: everyone, status: 404 },
 ];
