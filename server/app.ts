@@ -25,7 +25,6 @@ import type { PubSub } from './platform/database/connections/PubSub';
 import type { Db } from './platform/database/Db';
 import { acceptJson } from './platform/http/acceptJson';
 import { limitBodyTime, UPLOAD_TIME_LIMIT } from './platform/http/limitBodyTime';
-import { securityHeaders } from './platform/http/securityHeaders';
 import { sendError } from './platform/http/sendError';
 import { scheduleJobs } from './platform/jobs';
 import { notFound } from './platform/Refusal';
@@ -71,6 +70,14 @@ const API_HEADERS = {
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
 };
 
+const SECURITY_HEADERS = {
+  'x-content-type-options': 'nosniff',
+  'cross-origin-resource-policy': 'same-origin',
+};
+
+// Without includeSubDomains: the school's other sites are not ours to decide for.
+const HTTPS_HEADERS = { ...SECURITY_HEADERS, 'strict-transport-security': 'max-age=31536000' };
+
 export interface AppOptions {
   db: Db;
   /** Reaches the other processes on `db`. Without it, this one is taken to be alone. */
@@ -87,10 +94,13 @@ export interface AppOptions {
 export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): FastifyInstance {
   const { pubSub = new LocalPubSub() } = options;
   const providers = { ...createProviders(settings), ...options.providers };
-  const stamp = (reply: FastifyReply) =>
-    reply
-      .headers(securityHeaders(reply.request, settings.publicUrl))
+  /** What every reply carries. The API and the browser app each add their own content policy. */
+  function stamp(reply: FastifyReply): FastifyReply {
+    const isHttps = settings.publicUrl?.startsWith('https:') || reply.request.protocol === 'https';
+    return reply
+      .headers(isHttps ? HTTPS_HEADERS : SECURITY_HEADERS)
       .header(SERVER_TIME_HEADER, clock());
+  }
   const app = Fastify({
     bodyLimit: BODY_LIMIT,
     requestTimeout: UPLOAD_TIME_LIMIT,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { databaseSettings } from './platform/database/settings';
 import { OperatorError } from './platform/OperatorError';
 import { serverSettings } from './platform/settings';
-import { providerSettings } from './providers/createProviders';
+import { providerSettings } from './providers/settings';
 
 const environment = serverSettings.and(databaseSettings).and(providerSettings);
 

@@ -4,7 +4,9 @@ import type { Clock } from '../platform/clock';
 import type { PubSub } from '../platform/database/connections/PubSub';
 import type { Db } from '../platform/database/Db';
 import type { Every } from '../platform/jobs';
-import type { Providers, ProviderSettings } from '../providers/createProviders';
+import type { ServerSettings } from '../platform/settings';
+import type { Providers } from '../providers/createProviders';
+import type { ProviderSettings } from '../providers/settings';
 import type { Serve } from './serve';
 
 /** Routes by their heading in the API's documents, and then by name. */
@@ -14,7 +16,7 @@ export interface FeatureContext {
   db: Db;
   pubSub: PubSub;
   clock: Clock;
-  settings: Partial<ProviderSettings>;
+  settings: Partial<ServerSettings & ProviderSettings>;
   providers: Providers;
   serve: Serve;
   every: Every;

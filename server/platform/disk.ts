@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { rm, statfs, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -24,4 +25,14 @@ export async function checkWritable(folder: string): Promise<void> {
   const probe = join(folder, PROBE);
   await writeFile(probe, Buffer.alloc(4096), { mode: 0o600 });
   await rm(probe, { force: true });
+}
+
+/** Flushes a file, or a folder's list of names, to the disk. */
+export function flushPath(path: string): void {
+  const descriptor = fs.openSync(path, 'r');
+  try {
+    fs.fsyncSync(descriptor);
+  } finally {
+    fs.closeSync(descriptor);
+  }
 }

@@ -1,22 +1,11 @@
-import * as z from 'zod';
 import type { ServerSettings } from '../platform/settings';
 import { createMailer } from './mail/createMailer';
 import type { Mailer } from './mail/Mailer';
-import { mailSettings } from './mail/settings';
 import { createFirebasePusher } from './push/createFirebasePusher';
 import type { Pusher } from './push/Pusher';
-import { pushSettings } from './push/settings';
+import type { ProviderSettings } from './settings';
 import { createStorage } from './storage/createStorage';
-import { storageSettings } from './storage/settings';
 import type { Storage } from './storage/Storage';
-import { videoSettings } from './video/settings';
-
-export const providerSettings = storageSettings
-  .and(videoSettings)
-  .and(mailSettings)
-  .and(pushSettings);
-
-export type ProviderSettings = ServerSettings & z.output<typeof providerSettings>;
 
 /** The outside services that the operator has set up. */
 export interface Providers {
@@ -25,7 +14,7 @@ export interface Providers {
   pusher?: Pusher;
 }
 
-export function createProviders(settings: Partial<ProviderSettings>): Providers {
+export function createProviders(settings: Partial<ServerSettings & ProviderSettings>): Providers {
   return {
     storage: createStorage(settings),
     mailer: settings.mail && createMailer(settings.mail),

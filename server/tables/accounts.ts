@@ -1,7 +1,7 @@
 import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { Role } from '../../src/types/route';
-import { instant } from '../platform/database/columns';
+import { belongsTo, instant } from '../platform/database/columns';
 import { searchIndex } from '../platform/database/search';
 
 export const users = pgTable(
@@ -33,9 +33,7 @@ export const signIns = pgTable(
   'sign_ins',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: belongsTo(() => users.id),
     expiresAt: instant().notNull(),
     /** Until then it may set a password without the current one, having begun with a code. */
     mayResetUntil: instant(),
@@ -48,9 +46,7 @@ export const tokenPairs = pgTable(
   {
     accessHash: text().primaryKey(),
     refreshHash: text().notNull().unique('token_pairs_refresh_hash_unique'),
-    signInId: uuid()
-      .notNull()
-      .references(() => signIns.id, { onDelete: 'cascade' }),
+    signInId: belongsTo(() => signIns.id),
     accessExpiresAt: instant().notNull(),
     refreshExpiresAt: instant().notNull(),
   },
@@ -68,9 +64,7 @@ export const oneTimeLinks = pgTable('one_time_links', {
 export const knownSources = pgTable(
   'known_sources',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: belongsTo(() => users.id),
     sourceHash: text().notNull(),
     expiresAt: instant().notNull(),
   },
@@ -103,9 +97,7 @@ export const emailCodes = pgTable(
   'email_codes',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: belongsTo(() => users.id),
     /** Where it was sent. It counts only while this is the user's address, or their pending one. */
     email: text().notNull(),
     purpose: text().$type<CodePurpose>().notNull(),

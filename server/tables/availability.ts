@@ -1,13 +1,12 @@
 import { integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { belongsTo } from '../platform/database/columns';
 import { therapistProfiles } from './therapists';
 
 export const availabilityBlocks = pgTable(
   'availability_blocks',
   {
     id: uuid().notNull().defaultRandom(),
-    therapistId: uuid()
-      .notNull()
-      .references(() => therapistProfiles.userId, { onDelete: 'cascade' }),
+    therapistId: belongsTo(() => therapistProfiles.userId),
     weekday: integer().notNull(),
     startMinute: integer().notNull(),
     endMinute: integer().notNull(),

@@ -1,5 +1,5 @@
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../platform/database/columns';
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { belongsTo, instant } from '../platform/database/columns';
 import { signIns, users } from './accounts';
 import { bookings } from './bookings';
 
@@ -7,12 +7,8 @@ import { bookings } from './bookings';
 export const attendances = pgTable(
   'attendances',
   {
-    bookingId: uuid()
-      .notNull()
-      .references(() => bookings.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    bookingId: belongsTo(() => bookings.id),
+    userId: belongsTo(() => users.id),
     joinedAt: instant().notNull(),
     /** Kept a little ahead while they are in the call, so that it lapses if their process dies. */
     presentUntil: instant(),
@@ -28,12 +24,8 @@ export const callPasses = pgTable(
   {
     secretHash: text().primaryKey(),
     kind: text().$type<'token' | 'ticket'>().notNull(),
-    bookingId: uuid()
-      .notNull()
-      .references(() => bookings.id, { onDelete: 'cascade' }),
-    signInId: uuid()
-      .notNull()
-      .references(() => signIns.id, { onDelete: 'cascade' }),
+    bookingId: belongsTo(() => bookings.id),
+    signInId: belongsTo(() => signIns.id),
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.signInId), index().on(table.bookingId)],

@@ -1,6 +1,6 @@
 import { isNotNull } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../platform/database/columns';
+import { belongsTo, instant } from '../platform/database/columns';
 import { revisionColumn } from '../platform/database/revisions';
 import { searchIndex } from '../platform/database/search';
 import { users } from './accounts';
@@ -10,9 +10,7 @@ export const children = pgTable(
   'children',
   {
     id: uuid().primaryKey().defaultRandom(),
-    parentId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    parentId: belongsTo(() => users.id),
     name: text().notNull(),
     dateOfBirth: date({ mode: 'string' }).notNull(),
     conditions: text().array().notNull().default([]),
@@ -35,9 +33,7 @@ export const goals = pgTable(
   'goals',
   {
     id: uuid().primaryKey().defaultRandom(),
-    childId: uuid()
-      .notNull()
-      .references(() => children.id, { onDelete: 'cascade' }),
+    childId: belongsTo(() => children.id),
     title: text().notNull(),
     active: boolean().notNull().default(true),
     revision: revisionColumn(),

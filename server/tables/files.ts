@@ -1,21 +1,17 @@
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { FileKind } from '../../src/types/files';
-import { instant } from '../platform/database/columns';
+import { belongsTo, instant } from '../platform/database/columns';
 import { revisionColumn } from '../platform/database/revisions';
 import { users } from './accounts';
-import { children } from './children';
 import { blobs } from './blobs';
+import { children } from './children';
 
 export const files = pgTable(
   'files',
   {
     id: uuid().primaryKey(),
-    childId: uuid()
-      .notNull()
-      .references(() => children.id, { onDelete: 'cascade' }),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    childId: belongsTo(() => children.id),
+    ownerId: belongsTo(() => users.id),
     blobId: uuid('object_id')
       .notNull()
       .references(() => blobs.id),
@@ -36,12 +32,8 @@ export const files = pgTable(
 export const fileShares = pgTable(
   'file_shares',
   {
-    fileId: uuid()
-      .notNull()
-      .references(() => files.id, { onDelete: 'cascade' }),
-    therapistId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    fileId: belongsTo(() => files.id),
+    therapistId: belongsTo(() => users.id),
   },
   (table) => [
     primaryKey({ name: 'file_shares_pk', columns: [table.fileId, table.therapistId] }),
@@ -53,9 +45,7 @@ export const fileShares = pgTable(
 export const cancelledUploads = pgTable(
   'cancelled_uploads',
   {
-    childId: uuid()
-      .notNull()
-      .references(() => children.id, { onDelete: 'cascade' }),
+    childId: belongsTo(() => children.id),
     fileId: uuid().notNull(),
     expiresAt: instant().notNull(),
   },

@@ -9,7 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { NoteVersion } from '../../src/types/notes';
-import { instant } from '../platform/database/columns';
+import { belongsTo, instant } from '../platform/database/columns';
 import { revisionColumn } from '../platform/database/revisions';
 import { bookings } from './bookings';
 import { goals } from './children';
@@ -31,9 +31,7 @@ export const sessionNotes = pgTable('session_notes', {
 export const noteVersions = pgTable(
   'note_versions',
   {
-    noteId: uuid()
-      .notNull()
-      .references(() => sessionNotes.id, { onDelete: 'cascade' }),
+    noteId: belongsTo(() => sessionNotes.id),
     revision: integer().notNull(),
     summary: text().notNull(),
     homeActivities: text().notNull(),
@@ -47,12 +45,8 @@ export const goalScores = pgTable(
   'goal_scores',
   {
     id: uuid().primaryKey().defaultRandom(),
-    noteId: uuid()
-      .notNull()
-      .references(() => sessionNotes.id, { onDelete: 'cascade' }),
-    goalId: uuid()
-      .notNull()
-      .references(() => goals.id, { onDelete: 'cascade' }),
+    noteId: belongsTo(() => sessionNotes.id),
+    goalId: belongsTo(() => goals.id),
     /** The goal's words when it was scored, which a later rewording does not change. */
     goalTitle: text().notNull(),
     score: integer().notNull(),

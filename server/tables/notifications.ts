@@ -10,7 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { DeviceToken, NotificationKind } from '../../src/types/notifications';
-import { instant } from '../platform/database/columns';
+import { belongsTo, instant } from '../platform/database/columns';
 import { signIns, users } from './accounts';
 import { bookings } from './bookings';
 import { tickets } from './tickets';
@@ -22,9 +22,7 @@ export const notifications = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     /** Orders those that are due at the same instant. */
     position: bigserial({ mode: 'number' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: belongsTo(() => users.id),
     kind: text().$type<NotificationKind>().notNull(),
     bookingId: uuid().references(() => bookings.id, { onDelete: 'cascade' }),
     ticketId: uuid().references(() => tickets.id, { onDelete: 'cascade' }),

@@ -1,6 +1,6 @@
 import { bigserial, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { TicketStatus } from '../../src/types/tickets';
-import { instant } from '../platform/database/columns';
+import { belongsTo, instant } from '../platform/database/columns';
 import { revisionColumn } from '../platform/database/revisions';
 import { searchIndex } from '../platform/database/search';
 import { users } from './accounts';
@@ -10,9 +10,7 @@ export const tickets = pgTable(
   'tickets',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: belongsTo(() => users.id),
     subject: text().notNull(),
     bookingId: uuid().references(() => bookings.id, { onDelete: 'set null' }),
     status: text().$type<TicketStatus>().notNull().default('open'),
@@ -34,9 +32,7 @@ export const ticketMessages = pgTable(
     id: uuid().primaryKey(),
     /** Orders those that were written at the same instant. */
     position: bigserial({ mode: 'number' }),
-    ticketId: uuid()
-      .notNull()
-      .references(() => tickets.id, { onDelete: 'cascade' }),
+    ticketId: belongsTo(() => tickets.id),
     /** A reply outlives the member of staff who wrote it. */
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     body: text().notNull(),

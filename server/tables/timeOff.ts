@@ -1,4 +1,5 @@
 import { date, index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { belongsTo } from '../platform/database/columns';
 import { therapistProfiles } from './therapists';
 
 /** Days, not instants, so that they follow the zone of the therapist's weekly hours. */
@@ -6,9 +7,7 @@ export const timeOff = pgTable(
   'time_off',
   {
     id: uuid().primaryKey(),
-    therapistId: uuid()
-      .notNull()
-      .references(() => therapistProfiles.userId, { onDelete: 'cascade' }),
+    therapistId: belongsTo(() => therapistProfiles.userId),
     firstDay: date().notNull(),
     lastDay: date().notNull(),
   },

@@ -4,9 +4,7 @@ import { saveWeeklyHours, weeklyHoursOf } from './weeklyHours';
 
 export const availabilityFeature = defineFeature(
   { availability: availabilityRoutes },
-  (context) => {
-    const { db, serve } = context;
-
+  ({ db, serve }) => {
     serve(availabilityRoutes.myAvailability, ({ caller }) => weeklyHoursOf(db, caller.id));
 
     serve(availabilityRoutes.saveAvailability, ({ caller, body }) =>

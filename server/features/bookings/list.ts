@@ -29,17 +29,14 @@ function prepareUpcoming(db: Db, audience: Audience) {
   return selectBookings(db, now)
     .where(and(visibleBooking({ id, audience }), isCurrent(now)))
     .orderBy(bookings.startAt, bookings.id)
+    .limit(sql.placeholder('limit'))
     .prepare(`upcoming_of_${audience}`);
 }
 
 /** Makes the function that lists a caller's sessions. */
 export function bookingLister(db: Db) {
-  const upcomingOf = new Map(
-    bookingRoutes.bookings.access.map((audience: Audience) => [
-      audience,
-      prepareUpcoming(db, audience),
-    ]),
-  );
+  const audiences: readonly Audience[] = bookingRoutes.bookings.access;
+  const upcomingOf = new Map(audiences.map((each) => [each, prepareUpcoming(db, each)]));
 
   return async (
     caller: Caller,
@@ -49,7 +46,8 @@ export function bookingLister(db: Db) {
     const { view = 'all', childId, cursor, limit = DEFAULT_LIMIT } = query;
     // Every home screen asks for this, and it nearly always fits on one page.
     if (view === 'current' && !childId && !cursor) {
-      const rows = await upcomingOf.get(caller.audience)!.execute({ id: caller.id, now });
+      const upcoming = upcomingOf.get(caller.audience)!;
+      const rows = await upcoming.execute({ id: caller.id, now, limit: limit + 1 });
       if (rows.length <= limit) return { items: rows.map((row) => asOf(row, now)) };
     }
 

@@ -25,75 +25,74 @@ export const signalling: Route = {
   status: 101,
 };
 
-export const callsFeature = defineFeature(
-  { call: { ...callRoutes, signalling } },
-  async (context) => {
-    const { db, pubSub, clock, settings, serve, api } = context;
+const call = { ...callRoutes, signalling };
 
-    const { zego } = settings;
-    const rooms = new SharedRooms(pubSub, clock);
-    api.addHook('onClose', async () => rooms.close());
+export const callsFeature = defineFeature({ call }, async (context) => {
+  const { db, pubSub, clock, settings, serve, api } = context;
 
-    async function join(tx: Tx, claim: Claim): Promise<CallAccess> {
-      const { place, device } = await joinCall(tx, claim, clock());
-      return { ...place, ...grant(settings, device) };
+  const { zego } = settings;
+  const rooms = new SharedRooms(pubSub, clock);
+  api.addHook('onClose', async () => rooms.close());
+
+  async function join(tx: Tx, claim: Claim): Promise<CallAccess> {
+    const { place, device } = await joinCall(tx, claim, clock());
+    return { ...place, ...grant(settings, device) };
+  }
+
+  async function claimPlace(caller: Caller, bookingId: string): Promise<Claim> {
+    await countAttempt(db, 'joinByAccount', caller.id, clock());
+    await removeExpiredPasses(db, clock());
+    return { bookingId, signInId: caller.signInId };
+  }
+
+  serve(callRoutes.callProvider, async () => ({
+    provider: zego ? ('zego' as const) : ('direct' as const),
+  }));
+
+  serve(callRoutes.join, async ({ caller, params }) => {
+    const claim = await claimPlace(caller, params.id);
+    return db.transaction((tx) => join(tx, claim));
+  });
+
+  serve(callRoutes.callTicket, async ({ caller, params }) => {
+    const claim = await claimPlace(caller, params.id);
+    return { ticket: await db.transaction((tx) => issueTicket(tx, claim, clock())) };
+  });
+
+  serve(callRoutes.joinWithTicket, ({ body }) =>
+    db.transaction(async (tx) => {
+      const claim = await spendTicket(tx, body.ticket, clock());
+      if (claim) return join(tx, claim);
+      throw new Refusal(
+        'not_allowed',
+        'This link has expired or was already used. Go back to the app and open the call again.',
+      );
+    }),
+  );
+
+  serve(callRoutes.joinAgain, async ({ body }) => {
+    const claim = await findToken(db, body.token, clock());
+    if (!claim) {
+      throw new Refusal(
+        'not_allowed',
+        'This page can no longer join. Go back to the app and open the call again.',
+      );
     }
+    await countAttempt(db, 'joinByAccount', claim.signInId, clock());
+    return db.transaction((tx) => join(tx, claim));
+  });
 
-    async function claimPlace(caller: Caller, bookingId: string): Promise<Claim> {
-      await countAttempt(db, 'joinByAccount', caller.id, clock());
-      await removeExpiredPasses(db, clock());
-      return { bookingId, signInId: caller.signInId };
-    }
-
-    serve(callRoutes.callProvider, async () => ({
-      provider: zego ? ('zego' as const) : ('direct' as const),
-    }));
-
-    serve(callRoutes.join, async ({ caller, params }) => {
-      const claim = await claimPlace(caller, params.id);
-      return db.transaction((tx) => join(tx, claim));
-    });
-
-    serve(callRoutes.callTicket, async ({ caller, params }) => {
-      const claim = await claimPlace(caller, params.id);
-      return { ticket: await db.transaction((tx) => issueTicket(tx, claim, clock())) };
-    });
-
-    serve(callRoutes.joinWithTicket, ({ body }) =>
-      db.transaction(async (tx) => {
-        const claim = await spendTicket(tx, body.ticket, clock());
-        if (claim) return join(tx, claim);
-        throw new Refusal(
-          'not_allowed',
-          'This link has expired or was already used. Go back to the app and open the call again.',
-        );
-      }),
-    );
-
-    serve(callRoutes.joinAgain, async ({ body }) => {
-      const claim = await findToken(db, body.token, clock());
-      if (!claim) {
-        throw new Refusal(
-          'not_allowed',
-          'This page can no longer join. Go back to the app and open the call again.',
-        );
-      }
-      await countAttempt(db, 'joinByAccount', claim.signInId, clock());
-      return db.transaction((tx) => join(tx, claim));
-    });
-
-    await api.register(websocket, {
-      options: { maxPayload: MAX_MESSAGE_BYTES },
-      // Waiting for a device that has dropped off the network would hold up a shutdown.
-      preClose: async () => api.websocketServer.clients.forEach((socket) => socket.terminate()),
-    });
-    api.get(signalling.path, { websocket: true, config: { access: signalling.access } }, (socket) =>
-      attendSocket(socket, {
-        rooms,
-        admit: (token) => admit(db, clock, token),
-        newRoomToken: zego && ((device) => roomToken(zego, device, clock())),
-        onError: (error) => reportFault('a call', error),
-      }),
-    );
-  },
-);
+  await api.register(websocket, {
+    options: { maxPayload: MAX_MESSAGE_BYTES },
+    // Waiting for a device that has dropped off the network would hold up a shutdown.
+    preClose: async () => api.websocketServer.clients.forEach((socket) => socket.terminate()),
+  });
+  api.get(signalling.path, { websocket: true, config: { access: signalling.access } }, (socket) =>
+    attendSocket(socket, {
+      rooms,
+      admit: (token) => admit(db, clock, token),
+      newRoomToken: zego && ((device) => roomToken(zego, device, clock())),
+      onError: (error) => reportFault('a call', error),
+    }),
+  );
+});

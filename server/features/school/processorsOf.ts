@@ -1,5 +1,5 @@
 import type { Processor } from '../../../src/types/school';
-import type { ProviderSettings } from '../../providers/createProviders';
+import type { ProviderSettings } from '../../providers/settings';
 
 /** Drops the scheme, port and options of an address such as `turns:host:5349?transport=tcp`. */
 function iceHost(address: string): string[] {
