@@ -18,6 +18,9 @@ const SESSION_SETTINGS = `
   select set_config('synchronous_commit', 'on', false)
   where current_setting('synchronous_commit') = 'off'`;
 
+/** The default is for spinning disks, and has the planner sort every session to list a page of them. */
+const PLANNER_SETTINGS = 'set random_page_cost = 1.1';
+
 const RELEASED = new Error('The transaction has ended.');
 
 type Statement = string | QueryConfig;
@@ -72,7 +75,8 @@ export class ConnectionPool {
       // Connections are kept, since their prepared statements go with them.
       idleTimeoutMillis: 0,
       ...config,
-      onConnect: (client) => client.query([SESSION_SETTINGS, ...settings].join(';')),
+      onConnect: (client) =>
+        client.query([SESSION_SETTINGS, PLANNER_SETTINGS, ...settings].join(';')),
     });
     // A broken connection fails its statement or leaves the pool. Unheard, it would end the process.
     this.pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
