@@ -21,7 +21,7 @@ import type { Caller } from './Caller';
 // Who sees what, as conditions for a query's `where`. An audience that is not named sees nothing.
 
 /** A caller, or in a prepared query any caller of one audience. */
-export interface Viewer {
+interface Viewer {
   id: string | Placeholder;
   audience: Caller['audience'];
 }
