@@ -1,40 +1,41 @@
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { SERVER_TIME_HEADER } from '../src/types/route';
+import { guardRoutes } from './access/guardRoutes';
+import { limitRequests } from './access/limitRequests';
 import { accountsFeature } from './features/accounts/routes';
 import { availabilityFeature } from './features/availability/routes';
+import { keepStorageClean } from './features/blobs/keepStorageClean';
 import { bookingsFeature } from './features/bookings/routes';
 import { callsFeature } from './features/calls/routes';
 import { childrenFeature } from './features/children/routes';
-import { deletionFeature } from './features/deletion/routes';
+import type { Contract, Feature } from './features/Feature';
 import { filesFeature } from './features/files/routes';
 import { healthFeature } from './features/health/routes';
-import { keepHouse } from './features/housekeeping/keepHouse';
 import { notesFeature } from './features/notes/routes';
 import { notificationsFeature } from './features/notifications/routes';
-import { keepStorageClean } from './features/objects/keepStorageClean';
 import { openApiFeature } from './features/openapi/routes';
-import { photosFeature } from './features/photos/routes';
 import { schoolFeature } from './features/school/routes';
-import { staffFeature } from './features/staff/routes';
+import { serveOn } from './features/serve';
 import { therapistsFeature } from './features/therapists/routes';
 import { ticketsFeature } from './features/tickets/routes';
 import { timeOffFeature } from './features/timeOff/routes';
-import { guardRoutes } from './platform/access';
 import type { Clock } from './platform/clock';
-import { LocalPubSub } from './platform/database/LocalPubSub';
-import type { Db } from './platform/database/openDatabase';
-import type { PubSub } from './platform/database/PubSub';
-import type { Feature } from './platform/Feature';
+import { LocalPubSub } from './platform/database/connections/LocalPubSub';
+import type { PubSub } from './platform/database/connections/PubSub';
+import type { Db } from './platform/database/Db';
 import { acceptJson } from './platform/http/acceptJson';
 import { limitBodyTime, UPLOAD_TIME_LIMIT } from './platform/http/limitBodyTime';
-import { limitRequests } from './platform/http/limitRequests';
-import { securityHeaders } from './platform/http/securityHeaders';
 import { sendError } from './platform/http/sendError';
-import { serveOn } from './platform/http/serve';
 import { scheduleJobs } from './platform/jobs';
 import { notFound } from './platform/Refusal';
-import type { Settings } from './platform/settings';
 import { createProviders, type Providers } from './providers/createProviders';
+import type { Settings } from './settings';
+import { deletionWorkflow } from './workflows/deletion/routes';
+import { keepHouse } from './workflows/housekeeping/keepHouse';
+import { inboxWorkflow } from './workflows/inbox/routes';
+import { photosWorkflow } from './workflows/photos/routes';
+import { renamingWorkflow } from './workflows/renaming/routes';
+import { staffWorkflow } from './workflows/staff/routes';
 
 const features: Feature[] = [
   healthFeature,
@@ -49,14 +50,18 @@ const features: Feature[] = [
   notesFeature,
   callsFeature,
   filesFeature,
-  photosFeature,
   keepStorageClean,
   ticketsFeature,
   notificationsFeature,
-  deletionFeature,
-  staffFeature,
+  inboxWorkflow,
+  photosWorkflow,
+  renamingWorkflow,
+  deletionWorkflow,
+  staffWorkflow,
   keepHouse,
 ];
+
+export const contract: Contract = Object.assign({}, ...features.map(({ routes }) => routes));
 
 const BODY_LIMIT = 256 * 1024;
 
@@ -64,6 +69,14 @@ const API_HEADERS = {
   'cache-control': 'no-store',
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
 };
+
+const SECURITY_HEADERS = {
+  'x-content-type-options': 'nosniff',
+  'cross-origin-resource-policy': 'same-origin',
+};
+
+// Without includeSubDomains: the school's other sites are not ours to decide for.
+const HTTPS_HEADERS = { ...SECURITY_HEADERS, 'strict-transport-security': 'max-age=31536000' };
 
 export interface AppOptions {
   db: Db;
@@ -81,10 +94,13 @@ export interface AppOptions {
 export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): FastifyInstance {
   const { pubSub = new LocalPubSub() } = options;
   const providers = { ...createProviders(settings), ...options.providers };
-  const stamp = (reply: FastifyReply) =>
-    reply
-      .headers(securityHeaders(reply.request, settings.publicUrl))
+  /** What every reply carries. The API and the browser app each add their own content policy. */
+  function stamp(reply: FastifyReply): FastifyReply {
+    const isHttps = settings.publicUrl?.startsWith('https:') || reply.request.protocol === 'https';
+    return reply
+      .headers(isHttps ? HTTPS_HEADERS : SECURITY_HEADERS)
       .header(SERVER_TIME_HEADER, clock());
+  }
   const app = Fastify({
     bodyLimit: BODY_LIMIT,
     requestTimeout: UPLOAD_TIME_LIMIT,
@@ -108,12 +124,13 @@ export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): 
       });
       acceptJson(api);
       guardRoutes(api, db, clock);
-      limitRequests(api);
+      await limitRequests(api);
       api.setNotFoundHandler(() => {
         throw notFound('page');
       });
-      const context = { db, pubSub, clock, settings, providers, serve: serveOn(api), every, api };
-      for (const feature of features) await feature(context);
+      const serve = serveOn(api);
+      const context = { db, pubSub, clock, settings, providers, serve, every, contract, api };
+      for (const feature of features) await feature.start(context);
     },
     { prefix: '/api' },
   );

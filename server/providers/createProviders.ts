@@ -1,8 +1,9 @@
-import type { Settings } from '../platform/settings';
+import type { ServerSettings } from '../platform/settings';
 import { createMailer } from './mail/createMailer';
 import type { Mailer } from './mail/Mailer';
 import { createFirebasePusher } from './push/createFirebasePusher';
 import type { Pusher } from './push/Pusher';
+import type { ProviderSettings } from './settings';
 import { createStorage } from './storage/createStorage';
 import type { Storage } from './storage/Storage';
 
@@ -13,7 +14,7 @@ export interface Providers {
   pusher?: Pusher;
 }
 
-export function createProviders(settings: Partial<Settings>): Providers {
+export function createProviders(settings: Partial<ServerSettings & ProviderSettings>): Providers {
   return {
     storage: createStorage(settings),
     mailer: settings.mail && createMailer(settings.mail),

@@ -1,20 +1,37 @@
+import { openSlots } from '../../../src/rules/slots';
+import { availabilityRoutes } from '../../../src/types/availability';
 import { bookingRoutes } from '../../../src/types/bookings';
-import type { Feature } from '../../platform/Feature';
-import { countAttempt } from '../accounts/attempts';
+import { countAttempt } from '../../access/attempts';
+import { childFor } from '../children/records';
+import { defineFeature } from '../Feature';
 import { book } from './book';
 import { cancel } from './cancel';
 import { listClients } from './clients';
-import { listBookings } from './list';
+import { bookingLister } from './list';
 import { setOutcome } from './outcome';
 import { asOf, bookingFor } from './records';
 import { reschedule } from './reschedule';
+import { scheduleReader, timesOfChild } from './schedule';
 
-export const bookingsFeature: Feature = ({ db, clock, serve }) => {
+export const bookingsFeature = defineFeature({ booking: bookingRoutes }, ({ db, clock, serve }) => {
+  const readSchedule = scheduleReader(db);
+  const listBookings = bookingLister(db);
+
+  serve(availabilityRoutes.slots, async ({ caller, params, query }) => {
+    const now = clock();
+    const moving = query.moving ? await bookingFor(db, caller, query.moving, now) : undefined;
+    const child = query.childId ? await childFor(db, caller, query.childId, now) : undefined;
+    const childId = moving?.childId ?? child?.id;
+    const schedule = await readSchedule(params.id, now, moving);
+    if (childId) schedule.busy.push(...(await timesOfChild(db, childId, now, moving)));
+    return { items: openSlots(schedule) };
+  });
+
   serve(bookingRoutes.book, async ({ caller, body }) =>
     asOf(await db.transaction((tx) => book(tx, caller, body, clock())), clock()),
   );
 
-  serve(bookingRoutes.bookings, ({ caller, query }) => listBookings(db, caller, query, clock()));
+  serve(bookingRoutes.bookings, ({ caller, query }) => listBookings(caller, query, clock()));
 
   serve(bookingRoutes.booking, async ({ caller, params }) =>
     asOf(await bookingFor(db, caller, params.id, clock()), clock()),
@@ -38,4 +55,4 @@ export const bookingsFeature: Feature = ({ db, clock, serve }) => {
   serve(bookingRoutes.clients, async ({ caller }) => ({
     items: await listClients(db, caller, clock()),
   }));
-};
+});

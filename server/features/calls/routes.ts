@@ -1,13 +1,14 @@
 import websocket from '@fastify/websocket';
 import { callRoutes, type CallAccess } from '../../../src/types/calls';
+import type { Route } from '../../../src/types/route';
 import { SIGNALLING_PATH } from '../../../src/types/signalling';
-import type { Caller } from '../../platform/access';
-import type { Tx } from '../../platform/database/openDatabase';
-import type { Feature } from '../../platform/Feature';
+import { countAttempt } from '../../access/attempts';
+import type { Caller } from '../../access/Caller';
+import type { Tx } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
 import { reportFault } from '../../platform/reportFault';
 import { grant, roomToken } from '../../providers/video/grants';
-import { countAttempt } from '../accounts/attempts';
+import { defineFeature } from '../Feature';
 import { admit } from './admit';
 import { attendSocket, MAX_MESSAGE_BYTES } from './attendSocket';
 import { issueTicket, joinCall } from './joinCall';
@@ -15,14 +16,27 @@ import type { Claim } from './participants';
 import { findToken, removeExpiredPasses, spendTicket } from './passes';
 import { SharedRooms } from './SharedRooms';
 
-export const callsFeature: Feature = async ({ db, pubSub, clock, settings, serve, api }) => {
+export const signalling: Route = {
+  method: 'GET',
+  path: SIGNALLING_PATH,
+  summary: "A call's WebSocket; its first message carries the token from joining",
+  // A browser cannot give a socket a header.
+  access: 'public',
+  status: 101,
+};
+
+const call = { ...callRoutes, signalling };
+
+export const callsFeature = defineFeature({ call }, async (context) => {
+  const { db, pubSub, clock, settings, serve, api } = context;
+
   const { zego } = settings;
   const rooms = new SharedRooms(pubSub, clock);
   api.addHook('onClose', async () => rooms.close());
 
   async function join(tx: Tx, claim: Claim): Promise<CallAccess> {
-    const { place, visit } = await joinCall(tx, claim, clock());
-    return { ...place, ...grant(settings, visit) };
+    const { place, device } = await joinCall(tx, claim, clock());
+    return { ...place, ...grant(settings, device) };
   }
 
   async function claimPlace(caller: Caller, bookingId: string): Promise<Claim> {
@@ -73,13 +87,12 @@ export const callsFeature: Feature = async ({ db, pubSub, clock, settings, serve
     // Waiting for a device that has dropped off the network would hold up a shutdown.
     preClose: async () => api.websocketServer.clients.forEach((socket) => socket.terminate()),
   });
-  // Public, because a browser cannot give a socket a header: the first message carries the token.
-  api.get(SIGNALLING_PATH, { websocket: true, config: { access: 'public' } }, (socket) =>
+  api.get(signalling.path, { websocket: true, config: { access: signalling.access } }, (socket) =>
     attendSocket(socket, {
       rooms,
       admit: (token) => admit(db, clock, token),
-      newRoomToken: zego && ((visit) => roomToken(zego, visit, clock())),
+      newRoomToken: zego && ((device) => roomToken(zego, device, clock())),
       onError: (error) => reportFault('a call', error),
     }),
   );
-};
+});

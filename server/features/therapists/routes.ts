@@ -1,14 +1,15 @@
 import { and, eq } from 'drizzle-orm';
 import { therapistRoutes } from '../../../src/types/therapists';
-import type { Feature } from '../../platform/Feature';
 import { found } from '../../platform/Refusal';
+import { therapistProfiles } from '../../tables/therapists';
+import { defineFeature } from '../Feature';
 import { findTherapists, listForReview } from './directory';
 import { saveProfile } from './ownProfile';
 import { isBookable, privateProfileOf, selectPublicProfiles } from './profiles';
-import { reviewTherapist } from './reviewTherapist';
-import { therapistProfiles } from './schema';
 
-export const therapistsFeature: Feature = ({ db, clock, serve }) => {
+export const therapistsFeature = defineFeature({ therapist: therapistRoutes }, (context) => {
+  const { db, clock, serve } = context;
+
   serve(therapistRoutes.myProfile, ({ caller }) => privateProfileOf(db, caller.id));
 
   serve(therapistRoutes.saveProfile, ({ caller, body }) =>
@@ -28,8 +29,4 @@ export const therapistsFeature: Feature = ({ db, clock, serve }) => {
   serve(therapistRoutes.allTherapists, ({ query }) => listForReview(db, query));
 
   serve(therapistRoutes.therapistForReview, ({ params }) => privateProfileOf(db, params.id));
-
-  serve(therapistRoutes.reviewTherapist, ({ caller, params, body }) =>
-    db.transaction((tx) => reviewTherapist(tx, caller, params.id, body, clock())),
-  );
-};
+});
