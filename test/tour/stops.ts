@@ -172,7 +172,7 @@ const states = {
   Call: { early: at('parent', '/sessions/:coming/call'), waiting: at('parent', '/sessions/:joinable/call', see(/^Waiting for/)), leave: at('parent', '/sessions/:joinable/call', 'Hang up') },
 } satisfies Partial<Record<ScreenName, Record<string, Stop>>>;
 
-const idsByFolder = {
+const idsByFolder: Record<string, string> = {
   children: 'child',
   clients: 'child',
   sessions: 'coming',
@@ -185,7 +185,7 @@ const plainStops = Object.entries(screens)
   .map(([name, { path, viewers }]) => ({
     name: `${name}-full`,
     ...at(
-      viewers[0],
+      viewers[0]!,
       `/${path.replace(/(\w+)\/:id/, (_, folder) => `${folder}/:${idsByFolder[folder]}`)}`,
     ),
   }));
