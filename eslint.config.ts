@@ -117,7 +117,8 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/**/*.{ts,tsx}'],
+    // The rest of the server speaks only to its operator.
+    files: ['src/**/*.{ts,tsx}', 'server/{workflows,features,access,platform/http}/**/*.ts'],
     ignores: [...tests, 'src/locales/**'],
     languageOptions: { parserOptions: { projectService: true } },
     plugins: { messages: { rules: { 'no-bare-strings': noBareStrings, whole: wholeMessages } } },

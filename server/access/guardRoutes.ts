@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { Route } from '../../src/types/route';
@@ -21,8 +22,9 @@ declare module 'fastify' {
 /** Admits to each route only the audiences in its `config.access`, before any body is read. */
 export function guardRoutes(api: FastifyInstance, db: Db, clock: Clock): void {
   // Asked on every request, so that a sign-out or a rejection acts at once.
-  const tokenHolder = db
+  const tokenHolders = db
     .select({
+      hash: tokenPairs.accessHash,
       id: users.id,
       role: users.role,
       signInId: signIns.id,
@@ -34,19 +36,25 @@ export function guardRoutes(api: FastifyInstance, db: Db, clock: Clock): void {
     .leftJoin(therapistProfiles, eq(therapistProfiles.userId, users.id))
     .where(
       and(
-        eq(tokenPairs.accessHash, sql.placeholder('hash')),
+        sql`${tokenPairs.accessHash} = any(${sql.placeholder('hashes')})`,
         gt(tokenPairs.accessExpiresAt, sql.placeholder('now')),
       ),
     )
-    .prepare('token_holder');
+    .prepare('token_holders');
+  // Requests that arrive together share one query. Nothing is remembered.
+  const holders = new DataLoader(
+    async (hashes: readonly string[]) => {
+      const rows = await tokenHolders.execute({ hashes, now: iso(clock()) });
+      return hashes.map((hash) => rows.find((row) => row.hash === hash));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 
   async function identify(authorization = ''): Promise<Caller> {
     const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-    const [holder] = token
-      ? await tokenHolder.execute({ hash: digest(token), now: iso(clock()) })
-      : [];
+    const holder = token && (await holders.load(digest(token)));
     if (!holder) throw new Refusal('unauthenticated', 'Please sign in again.');
-    const { status, ...caller } = holder;
+    const { status, hash, ...caller } = holder;
     const isApplicant = caller.role === 'therapist' && status !== 'approved';
     return { ...caller, audience: isApplicant ? 'applicant' : caller.role };
   }

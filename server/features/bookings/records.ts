@@ -6,6 +6,7 @@ import type { Caller } from '../../access/Caller';
 import { manageableBooking, visibleBooking } from '../../access/visibility';
 import { instantAt, type Now } from '../../platform/database/columns';
 import type { Db, Tx } from '../../platform/database/Db';
+import type { Searched } from '../../platform/database/search';
 import { found } from '../../platform/Refusal';
 import { users } from '../../tables/accounts';
 import { bookings } from '../../tables/bookings';
@@ -56,7 +57,11 @@ export const selectBookings = (db: Db | Tx, now: Now) =>
     .leftJoin(children, eq(children.id, bookings.childId));
 
 /** What a search of `selectBookings` looks in. */
-export const namesInBooking = [children.name, parents.displayName, therapists.displayName];
+export const namesInBooking: Searched[] = [
+  [children.name, bookings.childId],
+  [parents.displayName, bookings.parentId],
+  [therapists.displayName, bookings.therapistId],
+];
 
 /** Those of `ids` that the caller may see, by the child's name. */
 export const bookingsAmong = (db: Db, caller: Caller, ids: string[], now: number) =>

@@ -1,10 +1,16 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { bookedMinutes } from '../../../src/rules/sessions';
-import { timeOfSession, type Schedule, type TimeRange } from '../../../src/rules/slots';
+import {
+  BOOKING_HORIZON,
+  timeOfSession,
+  type Schedule,
+  type TimeRange,
+} from '../../../src/rules/slots';
 import { DAY } from '../../../src/rules/time';
 import type { Session } from '../../../src/types/bookings';
 import type { DayRange } from '../../../src/types/timeOff';
 import { iso } from '../../platform/clock';
+import { instantAt } from '../../platform/database/columns';
 import type { Db, Tx } from '../../platform/database/Db';
 import { found } from '../../platform/Refusal';
 import { users } from '../../tables/accounts';
@@ -26,6 +32,7 @@ const blocks = sql<Schedule['blocks']>`(
   from ${availabilityBlocks} where ${availabilityBlocks.therapistId} = ${therapistId}
 )`;
 
+// With both ends of the time known, PostgreSQL keeps one plan rather than making one for each request.
 const busy = sql<TimeRange[]>`(
   select coalesce(json_agg(json_build_object(
     'start', date_part('epoch', ${bookings.startAt}) * 1000,
@@ -33,7 +40,8 @@ const busy = sql<TimeRange[]>`(
   )), '[]')
   from ${bookings}
   where ${bookings.therapistId} = ${therapistId} and ${endsAfter(bookings, sql.placeholder('now'))}
-    and ${bookings.status} <> 'cancelled'
+    and ${bookings.startAt} < ${instantAt(sql.placeholder('now'), -BOOKING_HORIZON - DAY)}
+and ${bookings.status} <> 'cancelled'
     and ${bookings.id} is distinct from ${sql.placeholder('movingId')}
 )`;
 

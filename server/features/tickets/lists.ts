@@ -4,9 +4,9 @@ import type { SearchQuery } from '../../../src/types/search';
 import { ticketStatuses, type TicketSummary } from '../../../src/types/tickets';
 import type { Db } from '../../platform/database/Db';
 import { readPage, type PageQuery } from '../../platform/database/paging';
-import { matchesSearch } from '../../platform/database/search';
+import { matchesJoinedSearch } from '../../platform/database/search';
+import { users } from '../../tables/accounts';
 import { tickets } from '../../tables/tickets';
-import { nameAndAddress } from '../accounts/users';
 import { selectTickets } from './records';
 
 const byStatusTime = { statusAt: tickets.statusAt, id: tickets.id };
@@ -28,8 +28,12 @@ export function ticketsOf(
 }
 
 /** Whoever has waited longest comes first. What is dealt with follows, the latest first. */
-export function ticketQueue(db: Db, query: SearchQuery): Promise<Page<TicketSummary>> {
-  const matches = matchesSearch(query.search, [tickets.subject, ...nameAndAddress]);
+export async function ticketQueue(db: Db, query: SearchQuery): Promise<Page<TicketSummary>> {
+  const matches = await matchesJoinedSearch(db, query.search, [
+    [tickets.subject, tickets.id],
+    [users.displayName, tickets.userId],
+    [users.email, tickets.userId],
+  ]);
   const lists = ticketStatuses.map((status) => ({
     from: selectTickets(db),
     where: and(eq(tickets.status, status), matches),

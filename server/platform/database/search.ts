@@ -1,6 +1,7 @@
-import { and, or, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { index, type ExtraConfigColumn, type PgColumn } from 'drizzle-orm/pg-core';
 import { LOOKALIKES, OVERLOOKED, searchWords } from '../../../src/rules/search';
+import type { Db } from './Db';
 
 /**
  * The database's side of `searchWords`. Its values are spelt out, so that it matches the index. ASCII
@@ -33,4 +34,40 @@ export function matchesSearch(search: string | undefined, searched: PgColumn[]):
   return and(
     ...searchWords(search ?? '').map((word) => or(...searched.map((text) => holds(text, word)))),
   );
+}
+
+/** A column with a `searchIndex`, and the list's own column that holds the id of its row. */
+export type Searched = [text: PgColumn, key: PgColumn];
+
+/** A word that more rows hold than this fills a page quickly when the list is read in order. */
+const RARE = 200;
+
+/**
+ * `matchesSearch` for a long list whose text is in joined tables. The few rows that hold a rare
+ * word are looked up first, so that the list need not be read to its end.
+ */
+export async function matchesJoinedSearch(
+  db: Db,
+  search: string | undefined,
+  searched: Searched[],
+): Promise<SQL | undefined> {
+  const matches = matchesSearch(
+    search,
+    searched.map(([text]) => text),
+  );
+  const [word = ''] = searchWords(search ?? '').sort((a, b) => b.length - a.length);
+  // A trigram index says nothing about a shorter word.
+  if (word.length < 3) return matches;
+  const holders = searched.map(([text]) =>
+    db
+      .select({ id: sql`id` })
+      .from(text.table)
+      .where(holds(text, word)),
+  );
+  const { rows } = await db.execute<{ id: string }>(
+    sql`${sql.join(holders, sql` union all `)} limit ${RARE + 1}`,
+  );
+  if (rows.length > RARE) return matches;
+  const ids = rows.map(({ id }) => id);
+  return and(or(...searched.map(([, key]) => inArray(key, ids))), matches);
 }

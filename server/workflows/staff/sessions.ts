@@ -6,7 +6,7 @@ import { byStart } from '../../features/bookings/list';
 import { asOf, namesInBooking, selectBookings } from '../../features/bookings/records';
 import type { Db } from '../../platform/database/Db';
 import { readPage } from '../../platform/database/paging';
-import { matchesSearch } from '../../platform/database/search';
+import { matchesJoinedSearch } from '../../platform/database/search';
 import { isComing } from '../../tables/bookings';
 
 export async function listComing(
@@ -16,7 +16,7 @@ export async function listComing(
 ): Promise<Page<StaffSession>> {
   const { items, nextCursor } = await readPage(query, {
     from: selectBookings(db, now),
-    where: and(isComing(now), matchesSearch(query.search, namesInBooking)),
+    where: and(isComing(now), await matchesJoinedSearch(db, query.search, namesInBooking)),
     by: byStart,
   });
   return { items: items.map((row) => staffSession.parse(asOf(row, now))), nextCursor };
