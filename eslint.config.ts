@@ -117,12 +117,22 @@ export default defineConfig(
     },
   },
   {
-    // The rest of the server speaks only to its operator.
-    files: ['src/**/*.{ts,tsx}', 'server/{workflows,features,access,platform/http}/**/*.ts'],
+    files: ['{src,server}/**/*.{ts,tsx}'],
     ignores: [...tests, 'src/locales/**'],
     languageOptions: { parserOptions: { projectService: true } },
     plugins: { messages: { rules: { 'no-bare-strings': noBareStrings, whole: wholeMessages } } },
-    rules: { 'messages/no-bare-strings': 'error', 'messages/whole': 'error' },
+    rules: { 'messages/whole': 'error' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...tests, 'src/locales/**'],
+    rules: { 'messages/no-bare-strings': 'error' },
+  },
+  {
+    // The rest of the server speaks to its operator, or to programmers.
+    files: ['server/{workflows,features,access}/**/*.ts'],
+    ignores: [...tests, 'server/features/openapi/**'],
+    rules: { 'messages/no-bare-strings': ['error', 'sentences'] },
   },
   {
     files: tests,

@@ -1,7 +1,9 @@
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import { msg } from '../src/locales/messages';
 import { SERVER_TIME_HEADER } from '../src/types/route';
 import { guardRoutes } from './access/guardRoutes';
 import { limitRequests } from './access/limitRequests';
+import { refuseOldApps } from './access/refuseOldApps';
 import { accountsFeature } from './features/accounts/routes';
 import { availabilityFeature } from './features/availability/routes';
 import { keepStorageClean } from './features/blobs/keepStorageClean';
@@ -123,10 +125,11 @@ export function buildApp({ db, clock, settings = {}, ...options }: AppOptions): 
         done();
       });
       acceptJson(api);
+      refuseOldApps(api);
       guardRoutes(api, db, clock);
       await limitRequests(api);
       api.setNotFoundHandler(() => {
-        throw notFound('page');
+        throw notFound(msg('We could not find that page.'));
       });
       const serve = serveOn(api);
       const context = { db, pubSub, clock, settings, providers, serve, every, contract, api };

@@ -1,5 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { msg } from '../src/locales/messages';
 import { notFound } from './platform/Refusal';
 import type { Settings } from './settings';
 
@@ -72,7 +73,7 @@ export async function serveWebApp(
   });
 
   app.setNotFoundHandler(() => {
-    throw notFound('page');
+    throw notFound(msg('We could not find that page.'));
   });
   app.get<{ Params: { '*': string } }>('/*', (request, reply) => {
     const path = request.params['*'];

@@ -4,10 +4,11 @@ import { MARKERS } from './markers';
 
 const SEVERAL_WORDS = /\p{L}[,.:?]? | \(?\p{L}/u;
 const CAPITALISED_WORD = /^\p{Lu}\p{Ll}+[.:?!…]?$/u;
+const SENTENCE = /^\p{Lu}\S* \p{L}|\p{L} \p{L}+[.?:]\s*$/u;
 const SHOWN_PROPS = /^(label|title|hint|message|placeholder|accessibility(Label|Hint)|aria-label)$/;
 /** A route's summary is for programmers, as is a fault's message. */
 const UNSHOWN_PROPS = /^(summary|d|style|[Aa]uthorization|compressVideoPreset)$/;
-const UNSHOWN_CALLS = /^(\w*Error|reportFault|log|console\.\w+|sql\.raw|window\.matchMedia)$/;
+const UNSHOWN_CALLS = /^(\w*Error|reportFault|log|close|console\.\w+|sql\.raw|window\.matchMedia)$/;
 const PASSES_ON = ['ConditionalExpression', 'LogicalExpression', 'JSXExpressionContainer'];
 const UNSHOWN_PARENTS = ['TSLiteralType', 'SwitchCase', 'ImportDeclaration', 'ImportExpression'];
 
@@ -15,11 +16,13 @@ const UNSHOWN_PARENTS = ['TSLiteralType', 'SwitchCase', 'ImportDeclaration', 'Im
 export const noBareStrings = ESLintUtils.RuleCreator.withoutDocs({
   meta: {
     type: 'problem',
-    schema: [],
+    // The server has many phrases that are not for readers, such as SQL's, and no lone labels.
+    schema: [{ type: 'string', enum: ['words', 'sentences'] }],
     messages: { bare: 'Put the whole sentence through t, msg or hint, so it can be translated.' },
   },
-  defaultOptions: [],
-  create(context) {
+  defaultOptions: ['words'],
+  create(context, [lookFor]) {
+    const phrase = lookFor === 'words' ? SEVERAL_WORDS : SENTENCE;
     const { sourceCode } = context;
     const { program, esTreeNodeToTSNodeMap } = ESLintUtils.getParserServices(context);
 
@@ -51,13 +54,13 @@ export const noBareStrings = ESLintUtils.RuleCreator.withoutDocs({
     return {
       JSXText: (node) => void (/\p{L}/u.test(node.value) && report(node)),
       TemplateLiteral(node) {
-        const isWordy = node.quasis.some(({ value }) => SEVERAL_WORDS.test(value.raw));
+        const isWordy = node.quasis.some(({ value }) => phrase.test(value.raw));
         if (isWordy && !isExempt(node)) report(node);
       },
       Literal(node) {
         const { value } = node;
         if (typeof value !== 'string' || !/\p{L}/u.test(value) || isExempt(node)) return;
-        if (SEVERAL_WORDS.test(value)) return report(node);
+        if (phrase.test(value)) return report(node);
         const isWord = CAPITALISED_WORD.test(value) || SHOWN_PROPS.test(propName(node));
         if (isWord && !isName(node)) report(node);
       },

@@ -12,6 +12,9 @@ function placeholdersIn(tokens: CompiledMessage): string[] {
   });
 }
 
+const isSum = (node: TSESTree.Node): boolean =>
+  node.type === 'BinaryExpression' && node.operator === '+';
+
 const sorted = (names: string[]): string => [...new Set(names)].sort().join(', ');
 
 /** Checks each use of `t`, `msg` and `hint`, whose mistakes would show only on a screen. */
@@ -58,7 +61,7 @@ export const wholeMessages = ESLintUtils.RuleCreator.withoutDocs({
         if (marker === 't' && sourceCode.getScope(node).variableScope.type === 'module') {
           context.report({ node, messageId: 'early' });
         }
-        if (node.parent.type === 'TemplateLiteral' || node.parent.type === 'BinaryExpression') {
+        if (node.parent.type === 'TemplateLiteral' || isSum(node.parent)) {
           context.report({ node, messageId: 'glued' });
         }
       },

@@ -1,4 +1,5 @@
 import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import { msg, type Message } from '../../src/locales/messages';
 import { DAY, HOUR, MINUTE } from '../../src/rules/time';
 import { iso } from '../platform/clock';
 import type { Db, Tx } from '../platform/database/Db';
@@ -38,10 +39,25 @@ export type Tally = [limit: Limit, subject: string];
 
 const keyOf = (limit: Limit, subject: string): string => digest(`${limit} ${subject}`);
 
-function inWords(wait: number): string {
-  if (wait <= MINUTE) return 'a minute';
-  if (wait <= 2 * HOUR) return `${Math.ceil(wait / MINUTE)} minutes`;
-  return wait <= 2 * DAY ? `${Math.ceil(wait / HOUR)} hours` : `${Math.ceil(wait / DAY)} days`;
+function tooManyTries(wait: number): Message {
+  const [minutes, hours, days] = [
+    Math.max(1, Math.ceil(wait / MINUTE)),
+    Math.ceil(wait / HOUR),
+    Math.ceil(wait / DAY),
+  ];
+  if (wait <= 2 * HOUR) {
+    return msg(
+      'Too many tries. Please try again in {minutes, plural, one {a minute} other {# minutes}}.',
+      { minutes },
+    );
+  }
+  return wait <= 2 * DAY
+    ? msg('Too many tries. Please try again in {hours, plural, one {an hour} other {# hours}}.', {
+        hours,
+      })
+    : msg('Too many tries. Please try again in {days, plural, one {a day} other {# days}}.', {
+        days,
+      });
 }
 
 /** Counts an attempt before it is judged, so that guesses sent together cannot outrun the count. */
@@ -72,8 +88,7 @@ export async function countAttempt(
     });
   if (rowCount) return;
   const [full] = await db.select().from(attempts).where(eq(attempts.keyHash, keyHash));
-  const wait = inWords(full ? Date.parse(full.expiresAt) - now : 0);
-  throw new Refusal('rate_limited', `Too many tries. Please try again in ${wait}.`);
+  throw new Refusal('rate_limited', tooManyTries(full ? Date.parse(full.expiresAt) - now : 0));
 }
 
 /** An attempt that one of these limits refuses counts against none of them. */

@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { msg } from '../../src/locales/messages';
 import type { Db } from '../platform/database/Db';
 import { found } from '../platform/Refusal';
 import { signIns } from '../tables/accounts';
@@ -16,5 +17,5 @@ export async function enforceSignIn(db: Db, { signInId, audience }: Caller): Pro
     .from(signIns)
     .leftJoin(therapistProfiles, eq(therapistProfiles.userId, signIns.userId))
     .where(and(eq(signIns.id, signInId), audience === 'therapist' ? isApproved : undefined));
-  found(rows, 'sign-in');
+  found(rows, msg('We could not find that sign-in.'));
 }

@@ -1,6 +1,7 @@
 import DataLoader from 'dataloader';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { msg } from '../../src/locales/messages';
 import type { Route } from '../../src/types/route';
 import { iso, type Clock } from '../platform/clock';
 import type { Db } from '../platform/database/Db';
@@ -53,7 +54,7 @@ export function guardRoutes(api: FastifyInstance, db: Db, clock: Clock): void {
   async function identify(authorization = ''): Promise<Caller> {
     const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
     const holder = token && (await holders.load(digest(token)));
-    if (!holder) throw new Refusal('unauthenticated', 'Please sign in again.');
+    if (!holder) throw new Refusal('unauthenticated', msg('Please sign in again.'));
     const { status, hash, ...caller } = holder;
     const isApplicant = caller.role === 'therapist' && status !== 'approved';
     return { ...caller, audience: isApplicant ? 'applicant' : caller.role };
@@ -68,8 +69,8 @@ export function guardRoutes(api: FastifyInstance, db: Db, clock: Clock): void {
       throw new Refusal(
         'forbidden',
         caller.audience === 'applicant' && access.includes('therapist')
-          ? 'This opens once the school has approved your profile.'
-          : 'Your account cannot do that.',
+          ? msg('This opens once the school has approved your profile.')
+          : msg('Your account cannot do that.'),
       );
     }
     request.caller = caller;

@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { msg } from '../../src/locales/messages';
 import { MINUTE, SECOND } from '../../src/rules/time';
 import { Refusal } from '../platform/Refusal';
 
@@ -27,6 +28,9 @@ export async function limitRequests(api: FastifyInstance): Promise<void> {
     const counted = await count(request);
     if (counted.isAllowed || !counted.isExceeded) return;
     reply.header('retry-after', MINUTE / SECOND);
-    throw new Refusal('rate_limited', 'Too many requests at once. Please try again in a minute.');
+    throw new Refusal(
+      'rate_limited',
+      msg('Too many requests at once. Please try again in a minute.'),
+    );
   });
 }

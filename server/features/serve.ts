@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
+import { hint, msg } from '../../src/locales/messages';
 import type { ParsedInput, Route, RouteReply } from '../../src/types/route';
 import type { Caller } from '../access/Caller';
 import { notFound, Refusal } from '../platform/Refusal';
@@ -18,22 +19,26 @@ export type Serve = <R extends Route>(
 ) => void;
 
 function parse(schema: z.ZodType | undefined, input: unknown): unknown {
-  const result = schema?.safeParse(input, { error: () => 'This is missing or not valid.' });
+  const result = schema?.safeParse(input, hint('This is missing or not valid.'));
   if (!result || result.success) return result?.data;
 
   const fields: Record<string, string> = {};
   for (const { path, message } of result.error.issues.slice(0, MAX_FIELD_ERRORS)) {
-    if (path.length === 0) throw new Refusal('invalid', 'Send the details as a JSON object.');
+    if (path.length === 0) throw new Refusal('invalid', msg('Send the details as a JSON object.'));
     fields[path.join('.')] ??= message;
   }
   const [first, ...others] = Object.values(fields);
-  const message = first && others.length === 0 ? first : 'Some details need another look.';
+  // The schema has already put each problem into words.
+  const message =
+    first && others.length === 0
+      ? { id: '{first}', values: { first } }
+      : msg('Some details need another look.');
   throw new Refusal('invalid', message, fields);
 }
 
 function parseParams(route: Route, input: unknown): unknown {
   const result = route.params?.safeParse(input);
-  if (result?.success === false) throw notFound('page');
+  if (result?.success === false) throw notFound(msg('We could not find that page.'));
   return result?.data;
 }
 

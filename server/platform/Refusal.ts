@@ -1,34 +1,30 @@
 import { t, type Message } from '../../src/locales/messages';
 import { errorStatus, type ErrorCode, type Verdict } from '../../src/types/errors';
 
-/** A request that the server turns down. Its message is shown to the user as it is. */
+/** A request that the server turns down. Its message is shown to the user. */
 export class Refusal extends Error {
   readonly status: number;
 
   constructor(
     readonly code: ErrorCode,
-    message: Message | string,
+    message: Message,
     readonly fields?: Record<string, string>,
   ) {
-    super(inWords(message));
+    super(t(message));
     this.status = errorStatus[code];
   }
 }
 
-export const invalidField = (path: string, message: Message | string): Refusal =>
-  new Refusal('invalid', message, { [path]: inWords(message) });
-
-const inWords = (message: Message | string): string =>
-  typeof message === 'string' ? message : t(message);
+export const invalidField = (path: string, message: Message): Refusal =>
+  new Refusal('invalid', message, { [path]: t(message) });
 
 /** Someone else's record gets the same answer as one that does not exist. */
-export const notFound = (what: string): Refusal =>
-  new Refusal('not_found', `We could not find that ${what}.`);
+export const notFound = (message: Message): Refusal => new Refusal('not_found', message);
 
-/** The first row, or a 404 that names `what`. */
-export function found<Row>(rows: readonly Row[], what: string): Row {
+/** The first row, or a 404. */
+export function found<Row>(rows: readonly Row[], ifMissing: Message): Row {
   const [row] = rows;
-  if (row === undefined) throw notFound(what);
+  if (row === undefined) throw notFound(ifMissing);
   return row;
 }
 

@@ -1,10 +1,41 @@
-import { isNotNull } from 'drizzle-orm';
-import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull, sql } from 'drizzle-orm';
+import {
+  boolean,
+  customType,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { t } from '../../src/locales/messages';
+import { commonConditions } from '../../src/types/conditions';
 import { belongsTo, instant } from '../platform/database/columns';
 import { revisionColumn } from '../platform/database/revisions';
 import { searchIndex } from '../platform/database/search';
 import { users } from './accounts';
 import { blobs } from './blobs';
+
+type CommonCondition = keyof typeof commonConditions;
+type StoredCondition = string | { code: CommonCondition };
+
+const codes = Object.keys(commonConditions) as CommonCondition[];
+
+function toStored(words: string): StoredCondition {
+  const code = codes.find((each) => t(commonConditions[each]) === words);
+  return code ? { code } : words;
+}
+
+/** A common condition is stored as its code, so that each reader gets it in their own language. */
+const conditionList = customType<{ data: string[]; driverData: unknown }>({
+  dataType: () => 'jsonb',
+  toDriver: (conditions) => JSON.stringify(conditions.map(toStored)),
+  fromDriver: (stored) =>
+    (stored as StoredCondition[]).map((each) =>
+      typeof each === 'string' ? each : t(commonConditions[each.code]),
+    ),
+});
 
 export const children = pgTable(
   'children',
@@ -13,7 +44,9 @@ export const children = pgTable(
     parentId: belongsTo(() => users.id),
     name: text().notNull(),
     dateOfBirth: date({ mode: 'string' }).notNull(),
-    conditions: text().array().notNull().default([]),
+    conditions: conditionList()
+      .notNull()
+      .default(sql`'[]'`),
     notes: text().notNull().default(''),
     photoId: uuid().references(() => blobs.id),
     revision: revisionColumn(),

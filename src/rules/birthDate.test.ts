@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
+import { t } from '../locales/messages';
 import { ageOn, checkBirthDate } from './birthDate';
 
 const instants = fc.integer({ min: Date.UTC(2024, 0), max: Date.UTC(2040, 0) });
@@ -33,8 +34,8 @@ test('a date that is still to come everywhere, or over 18 years ago everywhere, 
       (now, days) => {
         const future = moment.tz(now, 'Pacific/Kiritimati').add(days, 'days');
         const longAgo = moment.tz(now, 'Etc/GMT+12').subtract(18, 'years').subtract(days, 'days');
-        expect(checkBirthDate(date(future), now).reason).toContain('has passed');
-        expect(checkBirthDate(date(longAgo), now).reason).toContain('18 years');
+        expect(t(checkBirthDate(date(future), now).reason)).toContain('has passed');
+        expect(t(checkBirthDate(date(longAgo), now).reason)).toContain('18 years');
       },
     ),
     options,

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { t } from '../locales/messages';
 import { bookingStatuses } from '../types/bookings';
 import {
   canCancel,
   canJoin,
-  canWriteNote,
   canReschedule,
+  canWriteNote,
   isNoteDue,
   isOver,
   isShortNotice,
@@ -77,7 +78,7 @@ test('every refusal is a sentence', () => {
       canCancel(session, 'parent', now),
       canWriteNote(session, now),
     ]) {
-      if (!verdict.allowed) expect(verdict.reason).toMatch(/^[A-Z].+\.$/);
+      if (!verdict.allowed) expect(t(verdict.reason)).toMatch(/^[A-Z].+\.$/);
     }
   });
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { t } from '../locales/messages';
 import { readTypedTime } from './typedTime';
 
 test.each([
@@ -20,11 +21,11 @@ test.each([
 
 test('a bare hour is ambiguous only on a 12-hour clock', () => {
   expect(readTypedTime('3:00', true)).toEqual({ minute: 180 });
-  expect(readTypedTime('3:00', false)).toEqual({ problem: 'Add am or pm after 3:00.' });
+  expect(t(readTypedTime('3:00', false).problem)).toBe('Add am or pm after 3:00.');
 });
 
 test.each(['', 'soon', '25:00', '24:01', '9:60', '13pm'])('"%s" is refused', (typed) => {
-  expect(readTypedTime(typed, true)).toEqual({ problem: 'Enter a time such as 14:30.' });
+  expect(t(readTypedTime(typed, true).problem)).toBe('Enter a time such as 14:30.');
 });
 
 test('every minute of the day reads back from its 12-hour form', () => {

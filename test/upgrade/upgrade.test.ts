@@ -12,13 +12,15 @@ import { latestVersion, migrate, schemaVersion } from '../../server/platform/dat
 import { dbOn, openDatabase } from '../../server/platform/database/openDatabase';
 import { openEmbedded } from '../../server/platform/database/pglite/openEmbedded';
 import { folderStorage } from '../../server/providers/storage/folderStorage';
-import { draftTyped } from '../../src/store/state/draftsSlice';
 import { users } from '../../server/tables/accounts';
 import { bookings } from '../../server/tables/bookings';
+import { children } from '../../server/tables/children';
 import { notifications } from '../../server/tables/notifications';
 import { DAY, MINUTE } from '../../src/rules/time';
 import { sendWaitingDrafts } from '../../src/store/offline/sendDraft';
+import { draftTyped } from '../../src/store/state/draftsSlice';
 import { accountRoutes } from '../../src/types/accounts';
+import { commonConditions } from '../../src/types/conditions';
 import { noteRoutes } from '../../src/types/notes';
 import { notificationRoutes } from '../../src/types/notifications';
 import { ticketRoutes } from '../../src/types/tickets';
@@ -101,6 +103,19 @@ test('sessions from before outcomes get those that are known', async () => {
     { status: 'booked', outcome: null, minutes: null },
     { status: 'cancelled', outcome: 'child_absent', minutes: null },
   ]);
+});
+
+test('common conditions become codes, and every condition reads as before', async () => {
+  const { pool, db } = await load(fixtures.find(({ layout }) => layout.schemaVersion === 9)!);
+  const common = Object.values(commonConditions).map(({ id }) => id);
+  const words = ['autism', ...common.toReversed(), 'a,"b"', '{"code":"adhd"}'];
+  await pool.query('update children set conditions = $1', [words]);
+  await migrate(pool);
+
+  const codes = Object.keys(commonConditions).map((code) => ({ code }));
+  const { rows } = await pool.query('select conditions from children');
+  expect(rows[0].conditions).toEqual(['autism', ...codes.toReversed(), ...words.slice(-2)]);
+  expect((await db.select().from(children))[0].conditions).toEqual(words);
 });
 
 describe('reminders', () => {

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { msg, t } from '../../../src/locales/messages';
 import { DAY } from '../../../src/rules/time';
 import type { User } from '../../../src/types/accounts';
 import { countAttempts } from '../../access/attempts';
@@ -17,8 +18,8 @@ import { changeUser, lockUser } from './users';
 const UNIQUE_VIOLATION = '23505';
 
 function taken(): Refusal {
-  const message = 'This email address already has an account.';
-  return new Refusal('email_taken', message, { email: message });
+  const message = msg('This email address already has an account.');
+  return new Refusal('email_taken', message, { email: t(message) });
 }
 
 /** Call `lockLinks` first. The old address, if it was really theirs, is told. */

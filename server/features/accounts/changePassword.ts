@@ -1,4 +1,5 @@
 import { and, eq, gt, ne } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import type { User } from '../../../src/types/accounts';
 import { clearAttempts, countAttempt } from '../../access/attempts';
 import type { Caller } from '../../access/Caller';
@@ -71,7 +72,7 @@ export async function changePassword(
     if (!entitled) {
       throw invalidField(
         'currentPassword',
-        'Give your current password, or sign in with a new code.',
+        msg('Give your current password, or sign in with a new code.'),
       );
     }
 

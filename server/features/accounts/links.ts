@@ -1,4 +1,5 @@
 import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { DAY } from '../../../src/rules/time';
 import type { LinkDetails } from '../../../src/types/accounts';
 import { withoutInvisibles } from '../../../src/types/typedText';
@@ -14,7 +15,7 @@ export const LINK_LIFE = DAY;
 type Link = typeof oneTimeLinks.$inferSelect;
 
 const spentLink = (): Refusal =>
-  new Refusal('not_allowed', 'This link has expired or was already used. Ask for a new one.');
+  new Refusal('not_allowed', msg('This link has expired or was already used. Ask for a new one.'));
 
 const hasAdmin = async (db: Db | Tx): Promise<boolean> =>
   (await db.$count(users, eq(users.role, 'admin'))) > 0;

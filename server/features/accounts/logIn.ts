@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import type { Signed } from '../../../src/types/accounts';
 import type { Db } from '../../platform/database/Db';
 import { Refusal } from '../../platform/Refusal';
@@ -9,7 +10,7 @@ import { countTry, type Source } from './sources';
 import { userColumns } from './users';
 
 const wrongCredentials = (): Refusal =>
-  new Refusal('wrong_credentials', 'That email address and password do not match.');
+  new Refusal('wrong_credentials', msg('That email address and password do not match.'));
 
 export async function logIn(
   db: Db,

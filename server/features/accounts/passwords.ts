@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
+import { msg } from '../../../src/locales/messages';
 import { plainDigits } from '../../../src/types/typedText';
 import { invalidField } from '../../platform/Refusal';
 
@@ -16,7 +17,7 @@ export async function hashNewPassword(password: string): Promise<string> {
   if (common.has(plain) || REPEATS.test(plain)) {
     throw invalidField(
       'password',
-      'That password is too easy to guess. Try three unrelated words.',
+      msg('That password is too easy to guess. Try three unrelated words.'),
     );
   }
   return hashPassword(password);

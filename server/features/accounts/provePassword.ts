@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { countAttempts, forgiveAttempt } from '../../access/attempts';
 import type { Db } from '../../platform/database/Db';
 import { found, invalidField, type Refusal } from '../../platform/Refusal';
@@ -22,7 +23,7 @@ export async function isOwnPassword(
   );
   const { passwordHash } = found(
     await db.select().from(users).where(eq(users.id, userId)),
-    'account',
+    msg('We could not find that account.'),
   );
   for (const password of passwords) {
     if (!(await passwordMatches(passwordHash, password))) continue;
@@ -34,4 +35,4 @@ export async function isOwnPassword(
 
 /** A 422, as a 401 would sign out. */
 export const wrongPassword = (field: string): Refusal =>
-  invalidField(field, 'That is not your current password.');
+  invalidField(field, msg('That is not your current password.'));

@@ -1,9 +1,10 @@
+import { msg, t } from '../../../src/locales/messages';
 import { SECOND } from '../../../src/rules/time';
 import { accountRoutes, type User } from '../../../src/types/accounts';
-import { iso } from '../../platform/clock';
-import type { FeatureContext } from '../Feature';
-import { invalidField, Refusal } from '../../platform/Refusal';
 import { countAttempts } from '../../access/attempts';
+import { iso } from '../../platform/clock';
+import { invalidField, Refusal } from '../../platform/Refusal';
+import type { FeatureContext } from '../Feature';
 import { moveToAddress } from './changeEmail';
 import { codeLimits, codeTallies, limitSubject, queueCode, type CodeTarget } from './codeRequests';
 import { spendCode } from './codes';
@@ -12,7 +13,7 @@ import { startSignIn } from './signIns';
 import { countTry, sourceOf } from './sources';
 import { changeUser, findUser } from './users';
 
-const WRONG_CODE = 'That code is wrong or no longer works. Check it, or ask for a new one.';
+const WRONG_CODE = msg('That code is wrong or no longer works. Check it, or ask for a new one.');
 
 /** The address that a signed-in user has yet to confirm, if any. */
 function toConfirm({ id, email, emailConfirmedAt, pendingEmail }: User): CodeTarget | undefined {
@@ -25,7 +26,7 @@ export function serveCodes({ db, clock, providers, serve, every }: FeatureContex
   if (mailer) every(SECOND / 2, 'the mailing of codes', () => mailDueCodes(db, mailer, clock));
 
   function enforceMail(): void {
-    if (!mailer) throw new Refusal('unavailable', 'The school has not set up email.');
+    if (!mailer) throw new Refusal('unavailable', msg('The school has not set up email.'));
   }
 
   serve(accountRoutes.requestCode, async ({ body: { email }, reply }) => {
@@ -52,14 +53,14 @@ export function serveCodes({ db, clock, providers, serve, every }: FeatureContex
     const signed = await spendCode(db, guess, clock(), (tx, user) =>
       startSignIn(tx, user, clock(), { byCode: true, source }),
     );
-    if (!signed) throw new Refusal('wrong_credentials', WRONG_CODE, { code: WRONG_CODE });
+    if (!signed) throw new Refusal('wrong_credentials', WRONG_CODE, { code: t(WRONG_CODE) });
     return signed;
   });
 
   serve(accountRoutes.requestConfirmation, async ({ caller, request }) => {
     enforceMail();
     const target = toConfirm(await findUser(db, caller.id));
-    if (!target) throw new Refusal('not_allowed', 'Your address is already confirmed.');
+    if (!target) throw new Refusal('not_allowed', msg('Your address is already confirmed.'));
     await countAttempts(db, [['codeByAddress', request.ip], ...codeTallies(target)], clock());
     await queueCode(db, target, clock());
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { DAY, MINUTE, SECOND } from '../../../src/rules/time';
 import type { Signed, User } from '../../../src/types/accounts';
 import { countAttempt } from '../../access/attempts';
@@ -48,8 +49,8 @@ export async function startSignIn(
 
 async function refusalFor(tx: Tx, userId: string | undefined): Promise<Refusal> {
   return userId && (await tx.$count(users, eq(users.id, userId))) === 0
-    ? new Refusal('account_deleted', 'This account has been deleted.')
-    : new Refusal('unauthenticated', 'Please sign in again.');
+    ? new Refusal('account_deleted', msg('This account has been deleted.'))
+    : new Refusal('unauthenticated', msg('Please sign in again.'));
 }
 
 /** A used token lasts one more minute from its first use, in case the reply was lost. */

@@ -1,4 +1,5 @@
 import { eq, inArray } from 'drizzle-orm';
+import { msg, t } from '../../../src/locales/messages';
 import type { User } from '../../../src/types/accounts';
 import { iso } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/database/Db';
@@ -22,13 +23,16 @@ export const userColumns = {
 export const nameAndAddress = [users.displayName, users.email];
 
 export const findUser = async (db: Db | Tx, id: string): Promise<User> =>
-  found(await db.select(userColumns).from(users).where(eq(users.id, id)), 'account');
+  found(
+    await db.select(userColumns).from(users).where(eq(users.id, id)),
+    msg('We could not find that account.'),
+  );
 
 /** Makes changes to this account take turns. It is the first of the locks. */
 export const lockUser = async (tx: Tx, id: string): Promise<User> =>
   found(
     await tx.select(userColumns).from(users).where(eq(users.id, id)).for('no key update'),
-    'account',
+    msg('We could not find that account.'),
   );
 
 /** Before writing rows that name these users: an erasure then comes wholly before or wholly after. */
@@ -42,7 +46,7 @@ export async function changeUser(
 ): Promise<User> {
   return found(
     await db.update(users).set(change).where(eq(users.id, id)).returning(userColumns),
-    'account',
+    msg('We could not find that account.'),
   );
 }
 
@@ -55,8 +59,8 @@ export async function createUser(tx: Tx, details: NewUser, now: number): Promise
     .onConflictDoNothing({ target: users.email })
     .returning(userColumns);
   if (!user) {
-    const message = 'This email address already has an account. Sign in instead.';
-    throw new Refusal('email_taken', message, { email: message });
+    const message = msg('This email address already has an account. Sign in instead.');
+    throw new Refusal('email_taken', message, { email: t(message) });
   }
   if (user.role === 'therapist') await tx.insert(therapistProfiles).values({ userId: user.id });
   return user;

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { isKnownZone } from '../../../src/rules/slots';
 import { availabilityRoutes, type SavedHours } from '../../../src/types/availability';
 import type { ParsedInput } from '../../../src/types/route';
@@ -18,7 +19,7 @@ export async function weeklyHoursOf(db: Db | Tx, userId: string): Promise<SavedH
     .where(eq(therapistProfiles.userId, userId))
     .orderBy(availabilityBlocks.weekday, availabilityBlocks.startMinute);
   return {
-    revision: found(rows, 'therapist').revision,
+    revision: found(rows, msg('We could not find that therapist.')).revision,
     items: rows.flatMap(({ block, timezone }) => (block && timezone ? { ...block, timezone } : [])),
   };
 }
@@ -30,14 +31,21 @@ export async function saveWeeklyHours(
 ): Promise<SavedHours> {
   const timezone = blocks[0]?.timezone ?? null;
   if (timezone && !isKnownZone(timezone)) {
-    throw invalidField('blocks.0.timezone', 'Give a time zone, such as Europe/London.');
+    throw invalidField('blocks.0.timezone', msg('Give a time zone, such as Europe/London.'));
   }
   await lockTherapist(tx, therapistId);
   const saved = await weeklyHoursOf(tx, therapistId);
   const unchanged =
     saved.items.length === blocks.length &&
     blocks.every((block) => saved.items.some((item) => alreadyHas(item, block)));
-  if (!needsSaving({ what: 'schedule', revision: saved.revision, baseRevision, unchanged }))
+  if (
+    !needsSaving({
+      ifStale: msg('This schedule has changed since you opened it. Please look again.'),
+      revision: saved.revision,
+      baseRevision,
+      unchanged,
+    })
+  )
     return saved;
 
   await tx

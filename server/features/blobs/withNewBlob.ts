@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNotNull } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { HOUR } from '../../../src/rules/time';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/Db';
@@ -31,7 +32,7 @@ export async function withNewBlob<Written, Result>(
         .set(released)
         .where(and(eq(blobs.id, id), isNotNull(blobs.heldUntil)))
         .returning();
-      if (!held) throw new Refusal('invalid', 'The upload took too long. Please try again.');
+      if (!held) throw new Refusal('invalid', msg('The upload took too long. Please try again.'));
       return refer(tx, id, written);
     });
   } catch (error) {

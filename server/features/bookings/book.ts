@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import {
   BOOKING_SUSPENDED,
   MAX_FAMILY_BOOKINGS,
@@ -20,7 +21,10 @@ import { openTime } from './openTime';
 import { bookingFor } from './records';
 
 const idInUse = (): Refusal =>
-  new Refusal('conflict', 'A different booking was already made here. Check your sessions first.');
+  new Refusal(
+    'conflict',
+    msg('A different booking was already made here. Check your sessions first.'),
+  );
 
 async function isResent(tx: Tx, caller: Caller, request: BookingRequest): Promise<boolean> {
   const [earlier] = await tx.select().from(bookings).where(eq(bookings.id, request.id));
@@ -40,7 +44,10 @@ async function enforceFamilyLimits(tx: Tx, parentId: string, now: number): Promi
   await countAttempt(tx, 'bookingByAccount', parentId, now);
   const coming = await tx.$count(bookings, and(eq(bookings.parentId, parentId), isComing(now)));
   if (coming >= MAX_FAMILY_BOOKINGS) {
-    const message = `A family can have up to ${MAX_FAMILY_BOOKINGS} sessions booked at a time.`;
+    const message = msg(
+      'A family can have up to {max, plural, one {# session} other {# sessions}} booked at a time.',
+      { max: MAX_FAMILY_BOOKINGS },
+    );
     throw new Refusal('not_allowed', message);
   }
 }
@@ -63,7 +70,7 @@ export async function book(
   await lockChild(tx, caller, request.childId, now);
   const time = await openTime(tx, caller, request, now);
   if (!therapist.therapyTypes.includes(request.therapyType)) {
-    throw invalidField('therapyType', 'This therapist does not offer that therapy.');
+    throw invalidField('therapyType', msg('This therapist does not offer that therapy.'));
   }
   const { rowCount } = await tx
     .insert(bookings)

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { t } from '../../../src/locales/messages';
 import { availabilityRoutes } from '../../../src/types/availability';
 import { BOOKING_SUSPENDED, bookingRoutes, MAX_FAMILY_BOOKINGS } from '../../../src/types/bookings';
 import { staffRoutes } from '../../../src/types/staff';
@@ -76,7 +77,7 @@ test('suspending a parent frees their times and stops them booking, until it is 
     await school.call(admin, staffRoutes.suspendParent, at(family.user));
 
   expect((await slotsOf(family, therapist))[0].startAt).toBe(startAt);
-  await expect(school.booking(family, therapist)).rejects.toThrow(BOOKING_SUSPENDED);
+  await expect(school.booking(family, therapist)).rejects.toThrow(t(BOOKING_SUSPENDED));
   await school.call(admin, staffRoutes.reinstateParent, at(family.user));
   expect(await school.booking(family, therapist)).toMatchObject({ startAt });
   expect(await kindsOf(school, family)).toEqual([

@@ -1,3 +1,4 @@
+import { msg } from '../../../src/locales/messages';
 import { isOfferedStart, lengthOf, overlap } from '../../../src/rules/slots';
 import type { Slot } from '../../../src/types/availability';
 import {
@@ -23,19 +24,26 @@ export async function openTime(
   const start = Date.parse(startAt);
   const time = { start, end: start + lengthOf(schedule) };
   if (schedule.busy.some((taken) => overlap(taken, time))) {
-    throw new Refusal('slot_taken', 'That time was just taken');
+    throw new Refusal('slot_taken', msg('That time was just taken'));
   }
   if (!isOfferedStart(schedule, start)) {
-    throw new Refusal('slot_not_offered', 'That time is not on offer. Please choose another.');
+    throw new Refusal('slot_not_offered', msg('That time is not on offer. Please choose another.'));
   }
 
   const others = await timesOfChild(tx, childId, now, moving);
   if (others.some((other) => overlap(other, time))) {
-    const child = caller.role === 'parent' ? 'Your child' : 'This child';
-    throw new Refusal('child_busy', `${child} has another session then. Choose another time.`);
+    throw new Refusal(
+      'child_busy',
+      caller.role === 'parent'
+        ? msg('Your child has another session then. Choose another time.')
+        : msg('This child has another session then. Choose another time.'),
+    );
   }
   if (others.length >= MAX_COMING_BOOKINGS) {
-    const message = `A child can have up to ${MAX_COMING_BOOKINGS} sessions booked at a time.`;
+    const message = msg(
+      'A child can have up to {max, plural, one {# session} other {# sessions}} booked at a time.',
+      { max: MAX_COMING_BOOKINGS },
+    );
     throw new Refusal('not_allowed', message);
   }
   return { startAt: iso(time.start), endAt: iso(time.end) };

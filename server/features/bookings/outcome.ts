@@ -1,4 +1,5 @@
 import { and, eq, max, ne } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { bookedMinutes, canRecordOutcome, outcomeFits } from '../../../src/rules/sessions';
 import type { Booking, BookingStatus, Outcome, OutcomeInput } from '../../../src/types/bookings';
 import type { Caller } from '../../access/Caller';
@@ -53,13 +54,20 @@ export async function setOutcome(
   const booking = await lockBooking(tx, caller, id, now);
   enforce(canRecordOutcome(booking, caller.role, now));
   if (given && outcome !== 'held') {
-    throw invalidField('minutes', 'Only a session that was held has minutes.');
+    throw invalidField('minutes', msg('Only a session that was held has minutes.'));
   }
   // Left out, the minutes stay as they are. Null has them counted afresh.
   const kept = given === undefined ? booking.minutes : given;
   const minutes = outcome === 'held' ? (kept ?? (await minutesHeld(tx, booking))) : null;
   const unchanged = alreadyHas(booking, { outcome, minutes });
-  if (!needsSaving({ what: 'session', revision: booking.revision, baseRevision, unchanged }))
+  if (
+    !needsSaving({
+      ifStale: msg('This session has changed since you opened it. Please look again.'),
+      revision: booking.revision,
+      baseRevision,
+      unchanged,
+    })
+  )
     return booking;
   enforce(outcomeFits(booking, outcome));
   return changeBooking(tx, booking, {

@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, inArray, sql, type Column } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { msg, t } from '../../../src/locales/messages';
 import { statusAt } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
 import type { Caller } from '../../access/Caller';
@@ -28,7 +29,8 @@ const anyoneInCall = (now: Now) => sql<boolean>`(${bookings.status} = 'in_call' 
 ))`;
 
 /** The name from a left join on a booking's therapist, whose account may have been deleted. */
-export const therapistNameOr = (name: Column) => sql<string>`coalesce(${name}, 'Former therapist')`;
+export const therapistNameOr = (name: Column) =>
+  sql`coalesce(${name}, '')`.mapWith((stored: string) => stored || t('Former therapist'));
 
 const bookingColumns = {
   ...getTableColumns(bookings),
@@ -78,7 +80,10 @@ export async function bookingFor(
   id: string,
   now: number,
 ): Promise<Booking> {
-  return found(await selectBookings(db, now).where(theBooking(caller, id)), 'session');
+  return found(
+    await selectBookings(db, now).where(theBooking(caller, id)),
+    msg('We could not find that session.'),
+  );
 }
 
 /** Holds the booking until the transaction ends, so that its status can be judged and changed. */

@@ -1,3 +1,4 @@
+import { msg } from '../../../src/locales/messages';
 import { canReschedule } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
 import type { Caller } from '../../access/Caller';
@@ -16,7 +17,7 @@ export async function reschedule(
   now: number,
 ): Promise<Booking> {
   const { therapistId } = await bookingFor(tx, caller, id, now);
-  if (!therapistId) throw notFound('therapist');
+  if (!therapistId) throw notFound(msg('We could not find that therapist.'));
   // Every move holds this lock, so a resend waits for the original and then reads its result.
   await lockTherapist(tx, therapistId);
   const booking = await bookingFor(tx, caller, id, now);
@@ -25,7 +26,7 @@ export async function reschedule(
 
   enforce(canReschedule(booking, now));
   const { childId } = booking;
-  if (!childId) throw notFound('child');
+  if (!childId) throw notFound(msg('We could not find that child.'));
   await lockChild(tx, caller, childId, now);
   // Judged again under the lock, which may only be taken after the child's.
   enforce(canReschedule(await lockBooking(tx, caller, id, now), now));

@@ -1,4 +1,5 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { bookedMinutes } from '../../../src/rules/sessions';
 import {
   BOOKING_HORIZON,
@@ -69,7 +70,11 @@ export function scheduleReader(db: Db | Tx) {
     // No zone's date is behind UTC's yesterday.
     const yesterday = iso(now - DAY).slice(0, 10);
     const rows = await query.execute({ therapistId, now, yesterday, movingId: moving?.id ?? null });
-    return { ...found(rows, 'therapist'), now, movedMinutes: moving && bookedMinutes(moving) };
+    return {
+      ...found(rows, msg('We could not find that therapist.')),
+      now,
+      movedMinutes: moving && bookedMinutes(moving),
+    };
   };
 }
 

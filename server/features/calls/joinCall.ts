@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { canJoin, joinWindow } from '../../../src/rules/sessions';
 import { HOUR, SECOND } from '../../../src/rules/time';
 import type { CallPlace } from '../../../src/types/calls';
@@ -19,7 +20,7 @@ const TOKEN_GRACE = HOUR;
 
 async function lockJoinable(tx: Tx, claim: Claim, now: number) {
   const rows = await selectParticipant(tx, claim, now).for('no key update', { of: bookings });
-  const session = found(rows, 'session');
+  const session = found(rows, msg('We could not find that session.'));
   enforce(canJoin(session, now));
   return session;
 }

@@ -1,4 +1,5 @@
 import websocket from '@fastify/websocket';
+import { msg } from '../../../src/locales/messages';
 import { callRoutes, type CallAccess } from '../../../src/types/calls';
 import type { Route } from '../../../src/types/route';
 import { SIGNALLING_PATH } from '../../../src/types/signalling';
@@ -65,7 +66,9 @@ export const callsFeature = defineFeature({ call }, async (context) => {
       if (claim) return join(tx, claim);
       throw new Refusal(
         'not_allowed',
-        'This link has expired or was already used. Go back to the app and open the call again.',
+        msg(
+          'This link has expired or was already used. Go back to the app and open the call again.',
+        ),
       );
     }),
   );
@@ -75,7 +78,7 @@ export const callsFeature = defineFeature({ call }, async (context) => {
     if (!claim) {
       throw new Refusal(
         'not_allowed',
-        'This page can no longer join. Go back to the app and open the call again.',
+        msg('This page can no longer join. Go back to the app and open the call again.'),
       );
     }
     await countAttempt(db, 'joinByAccount', claim.signInId, clock());

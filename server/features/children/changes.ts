@@ -1,4 +1,5 @@
 import { and, eq, inArray, not } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { checkBirthDate } from '../../../src/rules/birthDate';
 import { MAX_CHILDREN, type Child, type childRoutes } from '../../../src/types/children';
 import type { ParsedInput } from '../../../src/types/route';
@@ -34,14 +35,19 @@ export async function addChild(
   const { goals: wanted = [], ...profile } = details;
   enforceBirthDate(profile.dateOfBirth, now);
   if (siblings.length >= MAX_CHILDREN) {
-    throw new Refusal('not_allowed', `An account can hold up to ${MAX_CHILDREN} children.`);
+    throw new Refusal(
+      'not_allowed',
+      msg('An account can hold up to {max, plural, one {# child} other {# children}}.', {
+        max: MAX_CHILDREN,
+      }),
+    );
   }
   const [added] = await tx
     .insert(children)
     .values({ ...profile, id, parentId: caller.id })
     .onConflictDoNothing()
     .returning({ id: children.id });
-  if (!added) throw new Refusal('conflict', 'That id is already in use. Start a new profile.');
+  if (!added) throw new Refusal('conflict', msg('That id is already in use. Start a new profile.'));
   await saveGoals(tx, added.id, [], changesToReach([], wanted));
   return childFor(tx, caller, added.id, now);
 }
@@ -58,7 +64,14 @@ export async function editChild(
   const changes = wanted ? changesToReach(savedGoals, wanted) : [];
   const unchanged = alreadyHas(saved, profile) && changes.length === 0;
 
-  if (needsSaving({ what: 'profile', revision: saved.revision, baseRevision, unchanged })) {
+  if (
+    needsSaving({
+      ifStale: msg('This profile has changed since you opened it. Please look again.'),
+      revision: saved.revision,
+      baseRevision,
+      unchanged,
+    })
+  ) {
     const { dateOfBirth = saved.dateOfBirth } = profile;
     // Only a changed date is checked, so that a pupil who has turned 18 can still be edited.
     if (dateOfBirth !== saved.dateOfBirth) enforceBirthDate(dateOfBirth, now);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { t } from '../../../src/locales/messages';
 import { childRoutes, GOAL_LIMIT_HINT } from '../../../src/types/children';
 import { at, startingSession } from '../../../test/support/sessions';
 import { useSchool } from '../../../test/support/useSchool';
@@ -36,7 +37,7 @@ test('at ten goals, retiring or replacing one frees a place', async () => {
   const { family, add, edit } = await client();
   const [first, second] = family.child.goals;
   for (let count = 3; count <= 10; count++) await add(`Goal ${count}`);
-  expect((await add('Eleventh')).body.message).toBe(GOAL_LIMIT_HINT);
+  expect((await add('Eleventh')).body.message).toBe(t(GOAL_LIMIT_HINT));
 
   const replacing = { id: randomUUID(), replaces: first.id };
   expect([
@@ -45,7 +46,7 @@ test('at ten goals, retiring or replacing one frees a place', async () => {
   ]).toEqual([201, 201]);
   await edit(second, { active: false });
   expect((await add('Twelfth')).status).toBe(201);
-  expect((await edit(second, { active: true })).body.message).toBe(GOAL_LIMIT_HINT);
+  expect((await edit(second, { active: true })).body.message).toBe(t(GOAL_LIMIT_HINT));
 });
 
 test('a duplicate is refused by every route, and a retired goal is none', async () => {

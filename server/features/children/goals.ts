@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { sameGoal } from '../../../src/rules/goals';
 import {
   GOAL_LIMIT_HINT,
@@ -33,13 +34,16 @@ function enforceGoalRules(saved: Goal[], changes: GoalChange[]): void {
   if (untouched.length + changes.length > MAX_GOALS) {
     throw new Refusal(
       'not_allowed',
-      `A child can have up to ${MAX_GOALS} goals, with the retired ones.`,
+      msg(
+        'A child can have up to {max, plural, one {# goal} other {# goals}}, with the retired ones.',
+        { max: MAX_GOALS },
+      ),
     );
   }
   const titles = untouched.filter((goal) => goal.active).map((goal) => goal.title);
   for (const { title, path } of changes.filter((change) => change.active)) {
     if (titles.some((other) => sameGoal(other, title))) {
-      throw invalidField(path, 'There is already a goal with these words.');
+      throw invalidField(path, msg('There is already a goal with these words.'));
     }
     if (titles.push(title) > MAX_ACTIVE_GOALS) throw invalidField(path, GOAL_LIMIT_HINT);
   }
@@ -67,7 +71,7 @@ export async function saveGoals(
       .onConflictDoNothing()
       .returning({ id: goals.id });
     if (added.length === 0)
-      throw invalidField(path, 'This goal could not be saved. Remove it and add it again.');
+      throw invalidField(path, msg('This goal could not be saved. Remove it and add it again.'));
   }
 }
 
@@ -112,7 +116,7 @@ export function changesToReach(saved: Goal[], wanted: ChildInput['goals']): Goal
     );
     const path = `goals.${index}.title`;
     if (goal.id && wanted.findIndex(({ id }) => id === goal.id) < index) {
-      throw invalidField(path, 'List each goal once.');
+      throw invalidField(path, msg('List each goal once.'));
     }
     if (same) unclaimed.delete(same);
     if (same?.active && same.title === goal.title) continue;

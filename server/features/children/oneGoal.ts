@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { childRoutes, type Goal } from '../../../src/types/children';
 import type { ParsedInput } from '../../../src/types/route';
 import type { Caller } from '../../access/Caller';
@@ -13,7 +14,7 @@ import { lockChild } from './records';
 const goalAmong = (all: Goal[], id: string): Goal =>
   found(
     all.filter((goal) => goal.id === id),
-    'goal',
+    msg('We could not find that goal.'),
   );
 
 export async function addGoal(
@@ -30,11 +31,16 @@ export async function addGoal(
   const earlier = saved.find((goal) => goal.id === id);
   if (earlier?.title === title) return earlier;
   if (earlier?.scored)
-    throw new Refusal('conflict', 'That id is already in use. Add the goal again.');
+    throw new Refusal('conflict', msg('That id is already in use. Add the goal again.'));
 
   const replaced = replaces && !earlier ? [goalAmong(saved, replaces)] : [];
   for (const { revision } of replaced)
-    needsSaving({ what: 'goal', revision, baseRevision, unchanged: false });
+    needsSaving({
+      ifStale: msg('This goal has changed since you opened it. Please look again.'),
+      revision,
+      baseRevision,
+      unchanged: false,
+    });
   await reviseGoals(tx, childId, saved, [
     { id, title, active: true, path: 'title' },
     ...replaced.map(retire),
@@ -53,12 +59,20 @@ export async function editGoal(
     .from(goals)
     .innerJoin(children, eq(children.id, goals.childId))
     .where(and(eq(goals.id, id), visibleChild(caller, now)));
-  const { childId } = found(owners, 'goal');
+  const { childId } = found(owners, msg('We could not find that goal.'));
   await lockChild(tx, caller, childId, now);
   const saved = await goalsOf(tx, childId);
   const goal = goalAmong(saved, id);
   const unchanged = alreadyHas(goal, change);
-  if (!needsSaving({ what: 'goal', revision: goal.revision, baseRevision, unchanged })) return goal;
+  if (
+    !needsSaving({
+      ifStale: msg('This goal has changed since you opened it. Please look again.'),
+      revision: goal.revision,
+      baseRevision,
+      unchanged,
+    })
+  )
+    return goal;
 
   const { title = goal.title, active = goal.active } = change;
   await reviseGoals(tx, childId, saved, [{ id, title, active, path: 'title' }]);

@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import type { Child } from '../../../src/types/children';
 import type { Caller } from '../../access/Caller';
 import { visibleChild } from '../../access/visibility';
@@ -46,7 +47,10 @@ export async function childFor(
   id: string,
   now: number,
 ): Promise<Child> {
-  return found(await selectChildren(db).where(theChild(caller, id, now)), 'child');
+  return found(
+    await selectChildren(db).where(theChild(caller, id, now)),
+    msg('We could not find that child.'),
+  );
 }
 
 /** Makes changes to this child's goals, notes and bookings take turns. */
@@ -61,5 +65,5 @@ export async function lockChild(
     .from(children)
     .where(theChild(caller, id, now))
     .for('no key update');
-  return found(rows, 'child');
+  return found(rows, msg('We could not find that child.'));
 }

@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { fileRoutes } from '../../../src/types/files';
 import type { ParsedInput } from '../../../src/types/route';
 import { countAttempt } from '../../access/attempts';
@@ -36,5 +37,5 @@ export async function cancelUpload(
 export async function refuseIfCancelled(tx: Tx, { id: childId, fileId }: Params): Promise<void> {
   const thisOne = and(eq(cancelledUploads.childId, childId), eq(cancelledUploads.fileId, fileId));
   if (await tx.$count(cancelledUploads, thisOne))
-    throw new Refusal('conflict', 'This upload was cancelled.');
+    throw new Refusal('conflict', msg('This upload was cancelled.'));
 }

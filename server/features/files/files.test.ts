@@ -10,6 +10,7 @@ import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { t } from '../../../src/locales/messages';
 import { checkFile, DOCX, MEGABYTE } from '../../../src/rules/files';
 import { DAY } from '../../../src/rules/time';
 import { childRoutes } from '../../../src/types/children';
@@ -24,9 +25,9 @@ import { iso } from '../../platform/clock';
 import { createStorage } from '../../providers/storage/createStorage';
 import { users } from '../../tables/accounts';
 import { blobs } from '../../tables/blobs';
+import { files } from '../../tables/files';
 import { blobReferences } from '../blobs/removeUnusedBlobs';
 import { BLOB_HOLD } from '../blobs/withNewBlob';
-import { files } from '../../tables/files';
 
 const dataDir = await mkdtemp(join(tmpdir(), 'okt-files-test-'));
 const s3 = await newBucket();
@@ -235,8 +236,10 @@ describe('uploading', () => {
 
   test('the app can tell before sending', () => {
     expect(checkFile({ name: 'a.MOV', sizeBytes: 100 * MEGABYTE }).allowed).toBe(true);
-    expect(checkFile({ name: 'a.MOV', sizeBytes: 100 * MEGABYTE + 1 }).reason).toContain('100 MB');
-    expect(checkFile({ name: 'a.zip' }).reason).toContain('PDF');
+    expect(t(checkFile({ name: 'a.MOV', sizeBytes: 100 * MEGABYTE + 1 }).reason)).toContain(
+      '100 MB',
+    );
+    expect(t(checkFile({ name: 'a.zip' }).reason)).toContain('PDF');
     expect(checkFile({ name: 'Scan' }).allowed).toBe(true);
   });
 });

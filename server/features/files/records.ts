@@ -1,4 +1,5 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import type { Page } from '../../../src/types/fields';
 import type { FileItem } from '../../../src/types/files';
 import type { Caller } from '../../access/Caller';
@@ -41,7 +42,10 @@ export async function fileFor(
   id: string,
   now: number,
 ): Promise<FileItem> {
-  return found(await toItems(db, caller, await selectFile(db, caller, id, now)), 'file');
+  return found(
+    await toItems(db, caller, await selectFile(db, caller, id, now)),
+    msg('We could not find that file.'),
+  );
 }
 
 async function attachedTo(
@@ -55,7 +59,7 @@ async function attachedTo(
     .from(bookings)
     .leftJoin(therapistProfiles, eq(therapistProfiles.userId, bookings.therapistId))
     .where(and(eq(bookings.id, bookingId), eq(bookings.childId, childId), visibleBooking(caller)));
-  const { id, status } = found(rows, 'session');
+  const { id, status } = found(rows, msg('We could not find that session.'));
   // The therapist's account has been deleted.
   if (!id) return sql`false`;
   return visibleFile({ id, audience: status === 'approved' ? 'therapist' : 'applicant' }, now);

@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { downloadName } from '../../../src/rules/files';
 import { fileRoutes } from '../../../src/types/files';
 import { visibleFile } from '../../access/visibility';
@@ -45,19 +46,28 @@ export const filesFeature = defineFeature({ file: fileRoutes }, (context) => {
 
   serve(fileRoutes.deleteFile, async ({ caller, params }) => {
     const theFile = and(eq(files.id, params.id), visibleFile(caller, clock()));
-    const { blobId } = found(await db.delete(files).where(theFile).returning(), 'file');
+    const { blobId } = found(
+      await db.delete(files).where(theFile).returning(),
+      msg('We could not find that file.'),
+    );
     await releaseBlobs(context, [blobId]);
   });
 
   serveDownload(context, fileRoutes.fileContent, async (caller, id) => {
-    const file = found(await selectFile(db, caller, id, clock()), 'file');
+    const file = found(
+      await selectFile(db, caller, id, clock()),
+      msg('We could not find that file.'),
+    );
     const { blobId: key, mime, sizeBytes } = file;
     return { key, mime, sizeBytes, name: downloadName(file) };
   });
 
   serveDownload(context, fileRoutes.fileThumbnail, async (caller, id) => {
-    const file = found(await selectFile(db, caller, id, clock()), 'file');
-    if (file.kind !== 'photo') throw notFound('thumbnail');
+    const file = found(
+      await selectFile(db, caller, id, clock()),
+      msg('We could not find that file.'),
+    );
+    if (file.kind !== 'photo') throw notFound(msg('We could not find that thumbnail.'));
     return { key: thumbnailKey(file.blobId), mime: 'image/jpeg', name: 'thumbnail.jpg' };
   });
 });

@@ -1,4 +1,5 @@
 import { and, eq, inArray, notInArray, or, sql } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { fileRoutes, type ChildTherapist, type FileItem } from '../../../src/types/files';
 import type { ParsedInput } from '../../../src/types/route';
 import type { Caller } from '../../access/Caller';
@@ -46,16 +47,30 @@ export async function shareFile(
   now: number,
 ): Promise<FileItem> {
   await holdUsers(tx, [caller.id, ...sharedWith]);
-  found(await selectFile(tx, caller, fileId, now).for('no key update'), 'file');
+  found(
+    await selectFile(tx, caller, fileId, now).for('no key update'),
+    msg('We could not find that file.'),
+  );
   const file = await fileFor(tx, caller, fileId, now);
   const { childId, revision } = file;
   const wanted = [...new Set(sharedWith)].sort();
   const unchanged = alreadyHas(file, { sharedWith: wanted });
-  if (!needsSaving({ what: "file's sharing", revision, baseRevision, unchanged })) return file;
+  if (
+    !needsSaving({
+      ifStale: msg("This file's sharing has changed since you opened it. Please look again."),
+      revision,
+      baseRevision,
+      unchanged,
+    })
+  )
+    return file;
   const current = (await therapistsOf(tx, childId, now)).filter((therapist) => therapist.current);
   const eligible = new Set([...current.map((therapist) => therapist.userId), ...file.sharedWith]);
   if (!sharedWith.every((id) => eligible.has(id))) {
-    throw invalidField('sharedWith', "A file can be shared only with this child's therapists.");
+    throw invalidField(
+      'sharedWith',
+      msg("A file can be shared only with this child's therapists."),
+    );
   }
   const dropped = notInArray(fileShares.therapistId, wanted);
   await tx.delete(fileShares).where(and(eq(fileShares.fileId, fileId), dropped));

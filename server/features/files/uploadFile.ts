@@ -1,5 +1,6 @@
 import { rename, rm } from 'node:fs/promises';
 import { count, eq, sum } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import {
   FILE_KINDS_HINT,
   FILE_SIZE_HINT,
@@ -36,7 +37,7 @@ const anyFile: Accepted = { kinds: fileKinds, kindHint: FILE_KINDS_HINT, sizeHin
 async function isResent(db: Db | Tx, { params }: UploadCall): Promise<boolean> {
   const [saved] = await db.select().from(files).where(eq(files.id, params.fileId));
   if (saved && saved.childId !== params.id) {
-    throw new Refusal('conflict', 'That id is already in use. Choose the file again.');
+    throw new Refusal('conflict', msg('That id is already in use. Choose the file again.'));
   }
   return saved !== undefined;
 }
@@ -48,8 +49,13 @@ async function enforceRoom(db: Db | Tx, ownerId: string, addedBytes: number): Pr
     .where(eq(files.ownerId, ownerId));
   const totalBytes = Number(used.bytes) + addedBytes;
   if (used.files >= MAX_FAMILY_FILES || totalBytes > MAX_FAMILY_GB * 1024 * MEGABYTE) {
-    const limits = `${MAX_FAMILY_FILES.toLocaleString('en')} files and ${MAX_FAMILY_GB} GB`;
-    throw new Refusal('not_allowed', `A family can keep up to ${limits}. Delete some files first.`);
+    throw new Refusal(
+      'not_allowed',
+      msg(
+        'A family can keep up to {files, plural, one {# file} other {# files}} and {size, number} GB. Delete some files first.',
+        { files: MAX_FAMILY_FILES, size: MAX_FAMILY_GB },
+      ),
+    );
   }
 }
 

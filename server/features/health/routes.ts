@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { healthRoutes } from '../../../src/types/health';
 import { Refusal } from '../../platform/Refusal';
 import { defineFeature } from '../Feature';
@@ -9,7 +10,8 @@ export const healthFeature = defineFeature({ health: healthRoutes }, (context) =
   const canStore = watchDisks(context);
 
   serve(healthRoutes.health, async () => {
-    if (!(await canStore())) throw new Refusal('unavailable', 'The server cannot store anything.');
+    if (!(await canStore()))
+      throw new Refusal('unavailable', msg('The server cannot store anything.'));
     await db.execute(sql`select 1`);
     return { status: 'ok' as const };
   });

@@ -1,4 +1,5 @@
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import type { Chart, NoteVersion, Progress, SessionNote } from '../../../src/types/notes';
 import type { Caller } from '../../access/Caller';
 import { visibleNote } from '../../access/visibility';
@@ -56,7 +57,7 @@ export async function noteFor(
   bookingId: string,
   now: number,
 ): Promise<SessionNote> {
-  return found(await selectNote(db, caller, bookingId, now), 'note');
+  return found(await selectNote(db, caller, bookingId, now), msg('We could not find that note.'));
 }
 
 export async function historyOf(

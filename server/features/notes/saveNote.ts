@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { mayBeAnother } from '../../../src/rules/goals';
 import { canWriteNote } from '../../../src/rules/sessions';
 import type { Booking } from '../../../src/types/bookings';
@@ -48,13 +49,19 @@ function scoresIn(input: NoteInput, goals: Pick<Goal, 'id' | 'title' | 'scored'>
     const path = `scores.${index}.score`;
     const goal = goals.find(({ id }) => id === goalId);
     if (!goal) {
-      throw invalidField(path, "This goal is no longer on the child's profile. Clear its score.");
+      throw invalidField(
+        path,
+        msg("This goal is no longer on the child's profile. Clear its score."),
+      );
     }
     if (scores.some((other) => other.goalId === goalId)) {
-      throw invalidField(path, `Give “${goal.title}” one score.`);
+      throw invalidField(path, msg('Give “{title}” one score.', { title: goal.title }));
     }
     if (goalTitle && mayBeAnother(goal, goalTitle)) {
-      throw invalidField(path, `This goal now reads “${goal.title}”. Choose its score again.`);
+      throw invalidField(
+        path,
+        msg('This goal now reads “{title}”. Choose its score again.', { title: goal.title }),
+      );
     }
     scores.push({ goalId, goalTitle: goalTitle ?? goal.title, score });
   }
@@ -104,7 +111,12 @@ async function correctNote(
   now: number,
 ): Promise<string> {
   if (saved.revision >= MAX_NOTE_REVISIONS) {
-    throw new Refusal('not_allowed', `A note can be saved up to ${MAX_NOTE_REVISIONS} times.`);
+    throw new Refusal(
+      'not_allowed',
+      msg('A note can be saved up to {max, plural, one {# time} other {# times}}.', {
+        max: MAX_NOTE_REVISIONS,
+      }),
+    );
   }
   await tx
     .insert(noteVersions)
@@ -126,7 +138,7 @@ export async function saveNote(
   const unlocked = await bookingFor(tx, caller, bookingId, now);
   enforce(canWriteNote(unlocked, now));
   const { childId } = unlocked;
-  if (!childId) throw notFound('child');
+  if (!childId) throw notFound(msg('We could not find that child.'));
   await lockChild(tx, caller, childId, now);
   // Judged again under the lock, which may only be taken after the child's.
   const booking = await lockBooking(tx, caller, bookingId, now);
@@ -140,7 +152,7 @@ export async function saveNote(
     .filter((id) => saved?.scores.some(({ goalId }) => goalId === id));
   const unchanged = saved !== undefined && sameContent(saved, input) && reworded.length === 0;
   const changed = needsSaving({
-    what: 'note',
+    ifStale: msg('This note has changed since you opened it. Please look again.'),
     revision: saved?.revision ?? 0,
     baseRevision,
     unchanged,

@@ -1,4 +1,5 @@
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { t } from '../../../src/locales/messages';
 import type { Db } from '../../platform/database/Db';
 import type { Mail, Mailer } from '../../providers/mail/Mailer';
 import { users } from '../../tables/accounts';
@@ -17,13 +18,17 @@ async function addressesOf(db: Db, userIds: string[]): Promise<Map<string, strin
 }
 
 function mailAbout({ kind }: DueNotification, to: string, publicUrl: string | undefined): Mail {
-  const { title, body } = kinds[kind];
+  const [title, body] = [t(kinds[kind].title), t(kinds[kind].body)];
   const paragraphs = [
-    `${title}. ${body}`,
+    t('{title}. {body}', { title, body }),
     ...(publicUrl ? [`${publicUrl}/notifications`] : []),
-    'You can turn these emails off in Settings in Online Kids Therapy.',
+    t('You can turn these emails off in Settings in Online Kids Therapy.'),
   ];
-  return { to, subject: `${title} · Online Kids Therapy`, text: paragraphs.join('\n\n') };
+  return {
+    to,
+    subject: t('{title} · Online Kids Therapy', { title }),
+    text: paragraphs.join('\n\n'),
+  };
 }
 
 // An error's message may quote the address, so only its code is logged.

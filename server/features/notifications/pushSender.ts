@@ -1,4 +1,5 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
+import { t } from '../../../src/locales/messages';
 import { iso } from '../../platform/clock';
 import type { Db } from '../../platform/database/Db';
 import type { Pusher } from '../../providers/push/Pusher';
@@ -30,7 +31,7 @@ export function pushSender(db: Db, pusher: Pusher | undefined): Sender {
       bookingId: row.bookingId ?? undefined,
       ticketId: row.ticketId ?? undefined,
     };
-    const push = { title, body, data, expiresAt: Date.parse(row.expiresAt) };
+    const push = { title: t(title), body: t(body), data, expiresAt: Date.parse(row.expiresAt) };
     const reached: string[] = [];
     let failure: Failure | undefined;
 

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import type { DeviceToken } from '../../../src/types/notifications';
 import { iso } from '../../platform/clock';
 import type { Tx } from '../../platform/database/Db';
@@ -18,7 +19,7 @@ export async function registerDevice(
     .from(signIns)
     .where(eq(signIns.id, signInId))
     .for('no key update');
-  if (!signIn) throw new Refusal('unauthenticated', 'Please sign in again.');
+  if (!signIn) throw new Refusal('unauthenticated', msg('Please sign in again.'));
 
   const row = { ...device, signInId, updatedAt: iso(now) };
   await tx.delete(deviceTokens).where(eq(deviceTokens.signInId, signInId));

@@ -1,3 +1,4 @@
+import { msg } from '../../../src/locales/messages';
 import { canApprove, sameQualifications } from '../../../src/rules/badge';
 import type { ParsedInput } from '../../../src/types/route';
 import { therapistRoutes } from '../../../src/types/therapists';
@@ -24,7 +25,15 @@ export async function saveProfile(
   };
   const appliesAgain = saved.status === 'rejected';
   const unchanged = alreadyHas(saved, profile) && !appliesAgain;
-  if (!needsSaving({ what: 'profile', revision: saved.revision, baseRevision, unchanged })) return;
+  if (
+    !needsSaving({
+      ifStale: msg('This profile has changed since you opened it. Please look again.'),
+      revision: saved.revision,
+      baseRevision,
+      unchanged,
+    })
+  )
+    return;
 
   const verified =
     saved.verified && sameQualifications(saved.qualifications, profile.qualifications);

@@ -1,4 +1,5 @@
 import { eq, isNull, sql } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import type { PrivateProfile } from '../../../src/types/therapists';
 import type { Db, Tx } from '../../platform/database/Db';
 import { found } from '../../platform/Refusal';
@@ -44,7 +45,7 @@ export const selectPrivateProfiles = (db: Db | Tx) =>
 
 export async function privateProfileOf(db: Db | Tx, userId: string): Promise<PrivateProfile> {
   const rows = await selectPrivateProfiles(db).where(eq(therapistProfiles.userId, userId));
-  return found(rows, 'therapist');
+  return found(rows, msg('We could not find that therapist.'));
 }
 
 export type ProfileRow = typeof therapistProfiles.$inferSelect;
@@ -60,7 +61,7 @@ export async function lockTherapist(tx: Tx, userId: string): Promise<ProfileRow>
     .from(therapistProfiles)
     .where(eq(therapistProfiles.userId, userId))
     .for('no key update');
-  return found(rows, 'therapist');
+  return found(rows, msg('We could not find that therapist.'));
 }
 
 /** For a profile that is locked. */

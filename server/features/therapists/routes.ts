@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { therapistRoutes } from '../../../src/types/therapists';
 import { found } from '../../platform/Refusal';
 import { therapistProfiles } from '../../tables/therapists';
@@ -23,7 +24,10 @@ export const therapistsFeature = defineFeature({ therapist: therapistRoutes }, (
 
   serve(therapistRoutes.therapist, async ({ params }) => {
     const wanted = and(eq(therapistProfiles.userId, params.id), isBookable);
-    return found(await selectPublicProfiles(db).where(wanted), 'therapist');
+    return found(
+      await selectPublicProfiles(db).where(wanted),
+      msg('We could not find that therapist.'),
+    );
   });
 
   serve(therapistRoutes.allTherapists, ({ query }) => listForReview(db, query));

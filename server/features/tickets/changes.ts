@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import {
   MAX_MESSAGES,
   type NewMessage,
@@ -34,7 +35,7 @@ async function append(tx: Tx, caller: Caller, ticket: TicketRow, message: NewMes
     .values({ ...message, ticketId: ticket.id, authorId: caller.id, at: iso(now) })
     .onConflictDoNothing()
     .returning({ id: ticketMessages.id });
-  if (!added) throw new Refusal('conflict', 'That id is already in use. Write a new message.');
+  if (!added) throw new Refusal('conflict', msg('That id is already in use. Write a new message.'));
 
   const fromStaff = caller.role === 'admin';
   await revise(tx, ticket, fromStaff ? 'answered' : 'open', now);
@@ -64,7 +65,10 @@ async function take(tx: Tx, caller: Caller, ticket: TicketRow, message: NewMessa
     }
   }
   if (messages.length >= MAX_MESSAGES) {
-    const reason = `A ticket holds up to ${MAX_MESSAGES} messages. Please continue in a new one.`;
+    const reason = msg(
+      'A ticket holds up to {max, plural, one {# message} other {# messages}}. Please continue in a new one.',
+      { max: MAX_MESSAGES },
+    );
     throw new Refusal('not_allowed', reason);
   }
   await append(tx, caller, ticket, known >= 0 ? { ...message, id: randomUUID() } : message, now);
@@ -119,7 +123,14 @@ export async function closeTicket(
 ): Promise<void> {
   const ticket = await lockTicket(tx, caller, id);
   const unchanged = ticket.status === 'closed';
-  if (needsSaving({ what: 'ticket', revision: ticket.revision, baseRevision, unchanged })) {
+  if (
+    needsSaving({
+      ifStale: msg('This ticket has changed since you opened it. Please look again.'),
+      revision: ticket.revision,
+      baseRevision,
+      unchanged,
+    })
+  ) {
     await revise(tx, ticket, 'closed', now);
   }
 }

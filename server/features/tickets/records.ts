@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import type { SupportTicket, TicketMessage, TicketSession } from '../../../src/types/tickets';
 import type { Caller } from '../../access/Caller';
 import { manageableBooking, visibleTicket } from '../../access/visibility';
@@ -29,8 +30,11 @@ const theTicket = (caller: Caller, id: string): SQL | undefined =>
 /** Holds the ticket until the transaction ends, so that its messages and status change together. */
 export async function lockTicket(tx: Tx, caller: Caller, id: string): Promise<TicketRow> {
   const select = () => tx.select().from(tickets).where(theTicket(caller, id));
-  await holdUsers(tx, [caller.id, found(await select(), 'ticket').userId]);
-  return found(await select().for('no key update'), 'ticket');
+  await holdUsers(tx, [
+    caller.id,
+    found(await select(), msg('We could not find that ticket.')).userId,
+  ]);
+  return found(await select().for('no key update'), msg('We could not find that ticket.'));
 }
 
 export const messagesOf = (db: Db | Tx, ticketId: string): Promise<TicketMessage[]> =>
@@ -61,7 +65,10 @@ export async function ticketFor(
   id: string,
   now: number,
 ): Promise<SupportTicket> {
-  const ticket = found(await selectTickets(db).where(theTicket(caller, id)), 'ticket');
+  const ticket = found(
+    await selectTickets(db).where(theTicket(caller, id)),
+    msg('We could not find that ticket.'),
+  );
   return {
     ...ticket,
     session: await sessionOf(db, caller, ticket, now),

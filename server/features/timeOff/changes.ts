@@ -1,4 +1,5 @@
 import { and, eq, inArray, lt } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { canTakeOff } from '../../../src/rules/timeOff';
 import type { DayRange, TimeOff } from '../../../src/types/timeOff';
 import type { Tx } from '../../platform/database/Db';
@@ -13,7 +14,7 @@ async function periodOf(tx: Tx, therapistId: string, id: string, now: number): P
   const { items } = await timeOffOf(tx, therapistId, now);
   return found(
     items.filter((period) => period.id === id),
-    'time off',
+    msg('We could not find that time off.'),
   );
 }
 
@@ -27,7 +28,7 @@ export async function addTimeOff(
   await lockTherapist(tx, therapistId);
   const { items, calendar } = await timeOffOf(tx, therapistId, now);
   if (!calendar) {
-    throw new Refusal('not_allowed', 'Save your weekly hours first. They set your time zone.');
+    throw new Refusal('not_allowed', msg('Save your weekly hours first. They set your time zone.'));
   }
   const resent = items.find(
     ({ id, firstDay, lastDay }) =>
@@ -44,7 +45,8 @@ export async function addTimeOff(
     .values({ ...request, therapistId })
     .onConflictDoNothing()
     .returning({ id: timeOff.id });
-  if (!added) throw new Refusal('conflict', 'That id is already in use. Choose the days again.');
+  if (!added)
+    throw new Refusal('conflict', msg('That id is already in use. Choose the days again.'));
   return periodOf(tx, therapistId, added.id, now);
 }
 

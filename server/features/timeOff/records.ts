@@ -1,4 +1,5 @@
 import { and, eq, gte } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { dateIn, overlap, timeOfDays, timeOfSession } from '../../../src/rules/slots';
 import type { TimeOffList } from '../../../src/types/timeOff';
 import type { Db, Tx } from '../../platform/database/Db';
@@ -18,7 +19,7 @@ export async function timeOffOf(
     .select({ timezone: therapistProfiles.timezone })
     .from(therapistProfiles)
     .where(eq(therapistProfiles.userId, therapistId));
-  const { timezone } = found(profiles, 'therapist');
+  const { timezone } = found(profiles, msg('We could not find that therapist.'));
   if (!timezone) return { items: [], calendar: null };
 
   const today = dateIn(timezone, now);

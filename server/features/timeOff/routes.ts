@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { timeOffRoutes } from '../../../src/types/timeOff';
 import { found } from '../../platform/Refusal';
 import { timeOff } from '../../tables/timeOff';
@@ -22,6 +23,6 @@ export const timeOffFeature = defineFeature({ timeOff: timeOffRoutes }, ({ db, c
       .delete(timeOff)
       .where(and(eq(timeOff.id, params.id), eq(timeOff.therapistId, caller.id)))
       .returning({ id: timeOff.id });
-    found(removed, 'time off');
+    found(removed, msg('We could not find that time off.'));
   });
 });

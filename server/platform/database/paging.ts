@@ -1,5 +1,6 @@
 import { and, asc, desc, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import * as z from 'zod';
+import { msg } from '../../../src/locales/messages';
 import { id, instant, type Page, type pageQuery } from '../../../src/types/fields';
 import { invalidField } from '../Refusal';
 
@@ -43,7 +44,7 @@ function readCursor<Row>(cursor: string, lists: List<Row>[]): [index: number, ke
   try {
     return z.union(cursors).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw invalidField('cursor', 'That page link is not valid. Load the list again.');
+    throw invalidField('cursor', msg('That page link is not valid. Load the list again.'));
   }
 }
 

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import { integer } from 'drizzle-orm/pg-core';
+import type { Message } from '../../../src/locales/messages';
 import { Refusal } from '../Refusal';
 
 /** The column that counts a record's changes. */
@@ -15,8 +16,7 @@ export const alreadyHas = (saved: object, change: object): boolean =>
   );
 
 interface Save {
-  /** Names the record in the refusal. */
-  what: string;
+  ifStale: Message;
   /** As it stands, read under the record's lock. */
   revision: number;
   baseRevision: number | undefined;
@@ -25,8 +25,8 @@ interface Save {
 }
 
 /** Whether there is anything to write. It refuses a change that was made to an older copy. */
-export function needsSaving({ what, revision, baseRevision, unchanged }: Save): boolean {
+export function needsSaving({ ifStale, revision, baseRevision, unchanged }: Save): boolean {
   if (unchanged) return false;
   if (baseRevision === undefined || baseRevision === revision) return true;
-  throw new Refusal('stale', `This ${what} has changed since you opened it. Please look again.`);
+  throw new Refusal('stale', ifStale);
 }

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { msg } from '../../../src/locales/messages';
 import { Refusal } from '../Refusal';
 
 /** Bodies are JSON only. An empty one counts as none: clients name the type on every POST. */
@@ -11,6 +12,8 @@ export function acceptJson(api: FastifyInstance): void {
     (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
   );
   api.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, body, done) =>
-    done(body === '' ? null : new Refusal('unsupported_type', 'Send this as application/json.')),
+    done(
+      body === '' ? null : new Refusal('unsupported_type', msg('Send this as application/json.')),
+    ),
   );
 }

@@ -1,8 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { msg } from '../../../src/locales/messages';
 import { DatabaseUnavailable } from '../database/connections/DatabaseUnavailable';
+import { sqlState } from '../database/sqlState';
 import { Refusal } from '../Refusal';
 import { reportFault } from '../reportFault';
-import { sqlState } from '../database/sqlState';
 
 const FULL_DISK = ['ENOSPC', 'EDQUOT'];
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -16,23 +17,23 @@ function isOutage(error: unknown): boolean {
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   const status = error.statusCode ?? 500;
-  if (status === 413) return new Refusal('too_large', 'That is too much to send at once.');
+  if (status === 413) return new Refusal('too_large', msg('That is too much to send at once.'));
   if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY') {
-    return new Refusal('bad_request', 'The request is not valid JSON.');
+    return new Refusal('bad_request', msg('The request is not valid JSON.'));
   }
-  if (status < 500) return new Refusal('bad_request', 'The request could not be read.');
+  if (status < 500) return new Refusal('bad_request', msg('The request could not be read.'));
   // Every id is looked up before it is stored, so its row was deleted in between.
   if (sqlState(error) === FOREIGN_KEY_VIOLATION) {
-    return new Refusal('not_found', 'What this is about has just been deleted.');
+    return new Refusal('not_found', msg('What this is about has just been deleted.'));
   }
   reportFault(`${request.method} ${request.routeOptions.url}`, error);
   if (isOutage(error)) {
     return new Refusal(
       'unavailable',
-      'The service is unavailable just now. Please try again soon.',
+      msg('The service is unavailable just now. Please try again soon.'),
     );
   }
-  return new Refusal('internal', 'Something went wrong on our side. Please try again.');
+  return new Refusal('internal', msg('Something went wrong on our side. Please try again.'));
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {

@@ -1,3 +1,4 @@
+import { msg } from '../../../src/locales/messages';
 import { Refusal } from '../../platform/Refusal';
 import { reportFault } from '../../platform/reportFault';
 import type { Bucket } from './Bucket';
@@ -16,7 +17,10 @@ export function s3Storage(settings: S3Settings, spool: Storage): Storage {
       return await request(await opening);
     } catch (error) {
       reportFault('a request to the file store', error);
-      throw new Refusal('unavailable', 'Files are unavailable just now. Please try again soon.');
+      throw new Refusal(
+        'unavailable',
+        msg('Files are unavailable just now. Please try again soon.'),
+      );
     }
   }
 

@@ -1,4 +1,5 @@
 import { and, eq, inArray, isNotNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { msg, type Message } from '../../../src/locales/messages';
 import type { ChildDeletion } from '../../../src/types/deletion';
 import type { Page } from '../../../src/types/fields';
 import type { SearchQuery } from '../../../src/types/search';
@@ -24,17 +25,21 @@ type ChildRow = typeof children.$inferSelect;
 const isWaiting = isNotNull(children.deletionRequestedAt);
 
 /** The parent, the child and all the child's sessions, whether or not the child is deleted. */
-async function lockFamily(tx: Tx, which: SQL | undefined, what: string): Promise<ChildRow> {
+async function lockFamily(tx: Tx, which: SQL | undefined, ifMissing: Message): Promise<ChildRow> {
   const select = () => tx.select().from(children).where(which);
-  await lockUser(tx, found(await select(), what).parentId);
-  const child = found(await select().for('no key update'), what);
+  await lockUser(tx, found(await select(), ifMissing).parentId);
+  const child = found(await select().for('no key update'), ifMissing);
   // All at once, since taking the coming ones first could deadlock with a therapist's suspension.
   await lockSessions(tx, eq(bookings.childId, child.id));
   return child;
 }
 
 const lockOwn = (tx: Tx, caller: Caller, id: string): Promise<ChildRow> =>
-  lockFamily(tx, and(eq(children.id, id), eq(children.parentId, caller.id)), 'child');
+  lockFamily(
+    tx,
+    and(eq(children.id, id), eq(children.parentId, caller.id)),
+    msg('We could not find that child.'),
+  );
 
 /**
  * Coming sessions stay, cancelled and without the child, so that their therapists see the change.
@@ -87,7 +92,11 @@ export async function undoChildDeletion(tx: Tx, caller: Caller, id: string): Pro
 export async function eraseChild(tx: Tx, id: string, now: number): Promise<string[]> {
   return erase(
     tx,
-    await lockFamily(tx, and(eq(children.id, id), isWaiting), 'deletion request'),
+    await lockFamily(
+      tx,
+      and(eq(children.id, id), isWaiting),
+      msg('We could not find that deletion request.'),
+    ),
     now,
   );
 }

@@ -3,6 +3,7 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { t } from '../../../src/locales/messages';
 import { DAY, MINUTE } from '../../../src/rules/time';
 import { accountRoutes } from '../../../src/types/accounts';
 import { availabilityRoutes } from '../../../src/types/availability';
@@ -89,7 +90,7 @@ describe('a request', () => {
     await ask(family);
     expect(await tryBooking(family, therapist)).toMatchObject({
       status: 422,
-      body: { message: BOOKING_PAUSED },
+      body: { message: t(BOOKING_PAUSED) },
     });
 
     expect((await call(family, routes.withdrawDeletion)).deletionRequestedAt).toBeNull();

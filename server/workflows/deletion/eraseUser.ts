@@ -1,4 +1,5 @@
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { lockLinks } from '../../features/accounts/links';
 import { removeAccount } from '../../features/accounts/removeAccount';
 import { lockTherapist } from '../../features/therapists/profiles';
@@ -24,7 +25,7 @@ export async function eraseUser(tx: Tx, userId: string): Promise<string[]> {
     .from(users)
     .where(and(eq(users.id, userId), isNotNull(users.deletionRequestedAt)))
     .for('no key update');
-  const user = found(asked, 'deletion request');
+  const user = found(asked, msg('We could not find that deletion request.'));
 
   // The usual order of locks, which the cascades below would not keep.
   const profiles = user.role === 'therapist' ? [await lockTherapist(tx, userId)] : [];

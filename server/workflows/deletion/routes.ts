@@ -1,3 +1,4 @@
+import { msg } from '../../../src/locales/messages';
 import { childRoutes } from '../../../src/types/children';
 import { deletionRoutes } from '../../../src/types/deletion';
 import { changeUser } from '../../features/accounts/users';
@@ -11,8 +12,9 @@ import { eraseUser } from './eraseUser';
 import { findErased } from './findErased';
 import { listRequests, requestDeletion } from './requests';
 
-const FILES_REMAIN =
-  'The record is deleted, but some files could not be removed yet. The server will keep trying.';
+const FILES_REMAIN = msg(
+  'The record is deleted, but some files could not be removed yet. The server will keep trying.',
+);
 
 export const deletionWorkflow = defineFeature({ deletion: deletionRoutes }, (context) => {
   const { db, clock, serve } = context;

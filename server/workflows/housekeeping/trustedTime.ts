@@ -1,7 +1,6 @@
 import { DAY } from '../../../src/rules/time';
 import { iso } from '../../platform/clock';
 import type { Db } from '../../platform/database/Db';
-import { found } from '../../platform/Refusal';
 import { clockReadings } from '../../tables/housekeeping';
 
 export const DOUBT_LASTS = 7 * DAY;
@@ -16,7 +15,7 @@ export function trustedTime(db: Db, now: number): Promise<number> {
       .insert(clockReadings)
       .values({ trusted: iso(0), doubted: iso(now) })
       .onConflictDoNothing();
-    const last = found(await tx.select().from(clockReadings).for('update'), 'clock');
+    const last = (await tx.select().from(clockReadings).for('update'))[0]!;
     let trusted = Math.min(now, Date.parse(last.trusted));
     let doubted = Math.min(now, Date.parse(last.doubted));
     if (now - doubted >= DOUBT_LASTS) [trusted, doubted] = [doubted, now];

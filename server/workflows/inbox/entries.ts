@@ -13,6 +13,7 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { DAY, HOUR } from '../../../src/rules/time';
 import type { Page } from '../../../src/types/fields';
 import type { Notification, NotificationKind } from '../../../src/types/notifications';
@@ -117,7 +118,7 @@ export async function markRead(
     .select()
     .from(notifications)
     .where(and(thisOne, inInbox(caller, now)));
-  const { at, position } = found(rows, 'notification');
+  const { at, position } = found(rows, msg('We could not find that notification.'));
   const upToIt = sql`(${notifications.at}, ${notifications.position}) <= (${at}, ${position})`;
   await setRead(db, caller, andEarlier ? upToIt : thisOne, now);
 }

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import { msg } from '../../../src/locales/messages';
 import { PHOTO_KINDS_HINT, PHOTO_SIZE_HINT } from '../../../src/rules/files';
 import { photoRoutes } from '../../../src/types/files';
 import type { Caller } from '../../access/Caller';
@@ -33,7 +34,7 @@ const photosOnly: Accepted = {
 };
 
 function download([owner]: { photoId: string | null }[]): Download {
-  if (!owner?.photoId) throw notFound('photo');
+  if (!owner?.photoId) throw notFound(msg('We could not find that photo.'));
   return { key: owner.photoId, mime: 'image/jpeg', name: 'photo.jpg' };
 }
 
@@ -49,7 +50,7 @@ export const photosWorkflow = defineFeature({ photo: photoRoutes }, (context) =>
         .set({ photoId })
         .where(eq(children.id, id))
         .returning({ url: photoUrl('children', children.id, children.photoId) });
-      return { ...found(rows, 'child'), replaced };
+      return { ...found(rows, msg('We could not find that child.')), replaced };
     };
 
   const ownPhoto =
@@ -62,7 +63,7 @@ export const photosWorkflow = defineFeature({ photo: photoRoutes }, (context) =>
         .set({ photoId })
         .where(eq(userId, caller.id))
         .returning({ url: photoUrl('therapists', userId, column) });
-      return { ...found(rows, 'therapist'), replaced };
+      return { ...found(rows, msg('We could not find that therapist.')), replaced };
     };
 
   async function savePhoto(caller: Caller, request: FastifyRequest, setPhoto: SetPhoto) {

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import type { User } from '../../../src/types/accounts';
 import type { Page } from '../../../src/types/fields';
 import { NO_ADDRESS, type AccountsQuery } from '../../../src/types/staff';
@@ -46,9 +47,12 @@ export async function freeAddress(
 ): Promise<User> {
   const user = await lockUser(tx, userId);
   if (user.email !== address)
-    throw new Refusal('conflict', 'This account has another address now.');
+    throw new Refusal('conflict', msg('This account has another address now.'));
   if (user.emailConfirmedAt) {
-    throw new Refusal('not_allowed', 'This address is confirmed, so it belongs to this account.');
+    throw new Refusal(
+      'not_allowed',
+      msg('This address is confirmed, so it belongs to this account.'),
+    );
   }
   const email = `${randomBytes(5).toString('hex')}${NO_ADDRESS}`;
   await tx.update(users).set({ email }).where(eq(users.id, userId));

@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import type { Caller } from '../../access/Caller';
 import { lockLinks } from '../../features/accounts/links';
 import type { Tx } from '../../platform/database/Db';
@@ -11,7 +12,7 @@ const isAdmin = eq(users.role, 'admin');
 export async function takeTurn(tx: Tx, admin: Caller): Promise<void> {
   await lockLinks(tx);
   if (!(await tx.$count(users, eq(users.id, admin.id)))) {
-    throw new Refusal('unauthenticated', 'Please sign in again.');
+    throw new Refusal('unauthenticated', msg('Please sign in again.'));
   }
 }
 
@@ -21,9 +22,12 @@ export async function removeAdmin(tx: Tx, id: string): Promise<void> {
     .delete(users)
     .where(and(eq(users.id, id), isAdmin))
     .returning({ id: users.id });
-  found(removed, 'admin');
+  found(removed, msg('We could not find that admin.'));
   if (!(await tx.$count(users, isAdmin))) {
-    throw new Refusal('not_allowed', 'The last admin cannot be removed. Invite another first.');
+    throw new Refusal(
+      'not_allowed',
+      msg('The last admin cannot be removed. Invite another first.'),
+    );
   }
   // They may have kept one, which would open someone else's account.
   await tx.delete(oneTimeLinks).where(eq(oneTimeLinks.purpose, 'password'));

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import { canApprove, sameQualifications } from '../../../src/rules/badge';
 import {
   REASON_HINT,
@@ -42,15 +43,25 @@ export async function reviewTherapist(
   const saved = await lockTherapist(tx, userId);
   if (status === 'rejected' && !reason) throw invalidField('reason', REASON_HINT);
   if (seenQualifications && !sameQualifications(saved.qualifications, seenQualifications)) {
-    throw new Refusal('conflict', 'The qualifications have just changed. Please read them again.');
+    throw new Refusal(
+      'conflict',
+      msg('The qualifications have just changed. Please read them again.'),
+    );
   }
 
   const decision = decide(saved, review);
   const badgeIsBarred = Boolean(verified) && !decision.verified;
   const unchanged = alreadyHas(saved, decision) && !badgeIsBarred;
-  if (needsSaving({ what: 'therapist', revision: saved.revision, baseRevision, unchanged })) {
+  if (
+    needsSaving({
+      ifStale: msg('This therapist has changed since you opened it. Please look again.'),
+      revision: saved.revision,
+      baseRevision,
+      unchanged,
+    })
+  ) {
     if (badgeIsBarred)
-      throw new Refusal('not_allowed', 'Approve this therapist before giving the badge.');
+      throw new Refusal('not_allowed', msg('Approve this therapist before giving the badge.'));
     if (status === 'approved') enforce(canApprove(saved));
     if (status && endsAccess(status)) {
       await cancelComing(

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { msg } from '../../../src/locales/messages';
 import type { User } from '../../../src/types/accounts';
 import type { Caller } from '../../access/Caller';
 import { changeUser, lockUser } from '../../features/accounts/users';
@@ -11,7 +12,7 @@ import { bookings } from '../../tables/bookings';
 
 async function lockParent(tx: Tx, id: string): Promise<User> {
   const user = await lockUser(tx, id);
-  if (user.role !== 'parent') throw notFound('parent');
+  if (user.role !== 'parent') throw notFound(msg('We could not find that parent.'));
   return user;
 }
 

@@ -1,10 +1,11 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import sharp from 'sharp';
+import { msg } from '../../../../src/locales/messages';
 import { MEGABYTE } from '../../../../src/rules/files';
+import { Refusal } from '../../../platform/Refusal';
 import type { PictureSource } from './convertPicture';
 import { cleanPage } from './pictures';
-import { tooManyPages } from './tiffPages';
 
 const MAX_PDF_MB = 100;
 /** A4's, in points. */
@@ -15,7 +16,14 @@ async function addPages(pdf: PDFKit.PDFDocument, pages: PictureSource[]): Promis
   for (const page of pages) {
     const { bytes } = await cleanPage(page);
     total += bytes.length;
-    if (total > MAX_PDF_MB * MEGABYTE) throw tooManyPages(`Its pages pass ${MAX_PDF_MB} MB.`);
+    if (total > MAX_PDF_MB * MEGABYTE) {
+      throw new Refusal(
+        'too_large',
+        msg('That scan is too long. Its pages pass {max, number} MB. Scan fewer pages at a time.', {
+          max: MAX_PDF_MB,
+        }),
+      );
+    }
     const pixels = await sharp(bytes).metadata();
     const scale = LONG_SIDE / Math.max(pixels.width, pixels.height);
     const [width, height] = [pixels.width * scale, pixels.height * scale];

@@ -1,3 +1,4 @@
+import { msg } from '../../../../src/locales/messages';
 import { Refusal } from '../../../platform/Refusal';
 import { blank, boxesIn, findBody, type Box } from './boxes';
 import { damaged, noPicture } from './damaged';
@@ -50,8 +51,12 @@ export function cleanMovie(movie: Buffer, fileSize: number): Span[] {
 
   const dropped = tracks.filter((track) => !PLAYED.includes(handlerOf(track)));
   if (dropped.length > 0 && findBody(movie, 'mvex')) {
-    const remedy = 'Save or export it as an ordinary MP4, then try again.';
-    throw new Refusal('invalid', `We cannot remove the location from that video. ${remedy}`);
+    throw new Refusal(
+      'invalid',
+      msg(
+        'We cannot remove the location from that video. Save or export it as an ordinary MP4, then try again.',
+      ),
+    );
   }
 
   const isOutside = ({ position, length }: Span): boolean => position + length > fileSize;

@@ -1,4 +1,5 @@
 import sharp, { type Metadata, type Sharp } from 'sharp';
+import { msg } from '../../../../src/locales/messages';
 import { Refusal } from '../../../platform/Refusal';
 import { ConversionQueue } from './ConversionQueue';
 import { asDamaged } from './damaged';
@@ -28,7 +29,7 @@ const queue = new ConversionQueue(CONVERSION_LIMITS);
 sharp.cache(false);
 
 const moving = (): Refusal =>
-  new Refusal('unsupported_type', 'That picture moves. Choose a still one, or a video.');
+  new Refusal('unsupported_type', msg('That picture moves. Choose a still one, or a video.'));
 
 // The pixels are counted here, from the header, so that a refusal can name the limit.
 const open = ({ path, page }: PictureSource, failOn: 'error' | 'warning' = 'error'): Sharp =>

@@ -1,10 +1,11 @@
+import { msg } from '../../../../src/locales/messages';
 import { FILE_KINDS_HINT } from '../../../../src/rules/files';
 import { Refusal } from '../../../platform/Refusal';
 
 export const damaged = (): Refusal =>
   new Refusal(
     'invalid',
-    'That file is damaged or incomplete. Check that it opens, then try again.',
+    msg('That file is damaged or incomplete. Check that it opens, then try again.'),
   );
 
 /** For a video file that holds only sound. */

@@ -1,4 +1,5 @@
 import type { Metadata } from 'sharp';
+import { msg } from '../../../../src/locales/messages';
 import { Refusal } from '../../../platform/Refusal';
 import type { ConversionLimits } from './ConversionQueue';
 
@@ -42,6 +43,9 @@ export function enforcePixelLimit(header: Metadata): void {
   if (width * height <= maxMegapixels * MILLION && Math.max(width, height) <= MAX_SIDE) return;
   throw new Refusal(
     'too_large',
-    `That picture has too many pixels. One of its kind can have up to ${maxMegapixels} megapixels, with no side over ${MAX_SIDE.toLocaleString('en')} pixels.`,
+    msg(
+      'That picture has too many pixels. One of its kind can have up to {maxMegapixels, number} megapixels, with no side over {maxSide, number} pixels.',
+      { maxMegapixels, maxSide: MAX_SIDE },
+    ),
   );
 }

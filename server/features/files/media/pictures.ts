@@ -1,4 +1,5 @@
 import sharp, { type Metadata, type Sharp } from 'sharp';
+import { msg } from '../../../../src/locales/messages';
 import { Refusal } from '../../../platform/Refusal';
 import { convertPicture, type PictureSource } from './convertPicture';
 import { KEPT_PIXELS } from './pictureLimits';
@@ -54,8 +55,12 @@ export const cleanPicture = (source: PictureSource): Promise<Picture & { thumbna
 export async function makePortrait(source: PictureSource): Promise<Buffer> {
   const pages = await pagesOf(source);
   if (pages.length > 1) {
-    const cause = `That scan has ${pages.length} pages.`;
-    throw new Refusal('unsupported_type', `${cause} Choose a single picture.`);
+    throw new Refusal(
+      'unsupported_type',
+      msg('That scan has {count, plural, one {# page} other {# pages}}. Choose a single picture.', {
+        count: pages.length,
+      }),
+    );
   }
   return convertPicture(pages[0]!, (picture) => square(picture, PORTRAIT_SIDE));
 }

@@ -1,3 +1,4 @@
+import { msg } from '../../../../src/locales/messages';
 import { Refusal } from '../../../platform/Refusal';
 import { damaged } from './damaged';
 import { readAt } from './readAt';
@@ -59,9 +60,6 @@ function stretchOf(tags: Tags): number {
   return (tags.get(TAG.orientation) ?? 1) >= FIRST_SIDEWAYS ? 1 / stored : stored;
 }
 
-export const tooManyPages = (limit: string): Refusal =>
-  new Refusal('too_large', `That scan is too long. ${limit} Scan fewer pages at a time.`);
-
 /** At least one. */
 export const tiffPages = (path: string): Promise<TiffPage[]> =>
   withFile(path, 'r', async (file) => {
@@ -77,14 +75,22 @@ export const tiffPages = (path: string): Promise<TiffPage[]> =>
     for await (const tags of directories(read)) {
       if (!((tags.get(TAG.role) ?? 0) & PREVIEW_OR_MASK)) {
         if (tags.get(TAG.compression) === OLD_JPEG) {
-          const remedy = 'Set the scanner to PDF, then try again.';
-          throw new Refusal('unsupported_type', `That TIFF's compression is too old. ${remedy}`);
+          throw new Refusal(
+            'unsupported_type',
+            msg("That TIFF's compression is too old. Set the scanner to PDF, then try again."),
+          );
         }
         pages.push({ index, stretch: stretchOf(tags) });
       }
       // Each page may bring a preview and a mask.
       if (pages.length > MAX_PAGES || ++index > 3 * MAX_PAGES) {
-        throw tooManyPages(`A TIFF can have up to ${MAX_PAGES} pages.`);
+        throw new Refusal(
+          'too_large',
+          msg(
+            'That scan is too long. A TIFF can have up to {max, plural, one {# page} other {# pages}}. Scan fewer pages at a time.',
+            { max: MAX_PAGES },
+          ),
+        );
       }
     }
     if (pages.length === 0) throw damaged();

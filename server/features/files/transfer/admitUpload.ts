@@ -1,3 +1,4 @@
+import { msg } from '../../../../src/locales/messages';
 import { countAttempt } from '../../../access/attempts';
 import type { Caller } from '../../../access/Caller';
 import { Refusal } from '../../../platform/Refusal';
@@ -22,8 +23,13 @@ export async function admitUpload<Result>(
 ): Promise<Result> {
   await countAttempt(db, 'uploadByAccount', id, clock());
   if (running.get(id) === MAX_UPLOADS_AT_ONCE) {
-    const limit = `Up to ${MAX_UPLOADS_AT_ONCE} files can be sent at once.`;
-    throw new Refusal('rate_limited', `${limit} Try again when the others have finished.`);
+    throw new Refusal(
+      'rate_limited',
+      msg(
+        'Up to {max, plural, one {# file} other {# files}} can be sent at once. Try again when the others have finished.',
+        { max: MAX_UPLOADS_AT_ONCE },
+      ),
+    );
   }
   adjust(id, 1);
   return upload().finally(() => adjust(id, -1));

@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import type { IncomingMessage } from 'node:http';
 import { finished, Transform } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import type { Message } from '../../../../src/locales/messages';
+import { msg, type Message } from '../../../../src/locales/messages';
 import { EMPTY_FILE_HINT, maxBytes, MEGABYTE } from '../../../../src/rules/files';
 import { MINUTE } from '../../../../src/rules/time';
 import type { FileKind } from '../../../../src/types/files';
@@ -25,7 +25,7 @@ export interface Received {
 }
 
 const cutOff = (): Refusal =>
-  new Refusal('invalid', 'The upload stopped before the end. Please try again.');
+  new Refusal('invalid', msg('The upload stopped before the end. Please try again.'));
 
 async function spool(body: IncomingMessage, path: string, accepted: Accepted): Promise<number> {
   const limit = Math.max(...accepted.kinds.map((kind) => maxBytes[kind]));

@@ -1,5 +1,6 @@
 import contentDisposition from 'content-disposition';
 import parseRange from 'range-parser';
+import { msg } from '../../../../src/locales/messages';
 import type { byId } from '../../../../src/types/fields';
 import type { Audience, Route } from '../../../../src/types/route';
 import type { Caller } from '../../../access/Caller';
@@ -39,21 +40,22 @@ export function serveDownload(
   api.get(route.path, { config: { access: route.access } }, async (request, reply) => {
     const params = route.params.safeParse(request.params).data;
     const { caller } = request;
-    if (!params || !caller) throw notFound('page');
+    if (!params || !caller) throw notFound(msg('We could not find that page.'));
     const { key, mime, name, sizeBytes } = await find(caller, params.id);
     const enforceAccess = async (): Promise<void> => {
       await enforceSignIn(db, caller);
       // A profile photo that was replaced is found under another key.
-      if ((await find(caller, params.id)).key !== key) throw notFound('file');
+      if ((await find(caller, params.id)).key !== key)
+        throw notFound(msg('We could not find that file.'));
     };
 
     const range = sizeBytes ? rangeOf(request.headers.range, sizeBytes) : undefined;
     if (range === 'outside') {
       reply.header('content-range', `bytes */${sizeBytes}`);
-      throw new Refusal('bad_range', 'That part is outside the file.');
+      throw new Refusal('bad_range', msg('That part is outside the file.'));
     }
     const bytes = await providers.storage.get(key, range);
-    if (!bytes) throw notFound('file');
+    if (!bytes) throw notFound(msg('We could not find that file.'));
 
     if (sizeBytes) reply.headers({ 'accept-ranges': 'bytes', 'content-length': sizeBytes });
     if (range) {
