@@ -95,7 +95,7 @@ export default defineConfig(
         'error',
         {
           selector:
-            "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.raw=/^'/], JSXExpressionContainer[expression.callee.name='t'])",
+            "JSXElement[openingElement.name.name!=/(Text|Caption)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.raw=/^'/], JSXExpressionContainer[expression.callee.name='t'])",
           message: 'On phones, a string outside <Text> is an error.',
         },
         {

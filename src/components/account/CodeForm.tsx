@@ -11,7 +11,7 @@ import { useSubmit } from '../ui/form/useSubmit';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { Row, Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 interface Props {
   /** Says where the code went. */
@@ -78,9 +78,7 @@ export function CodeForm({
         onFull={submission.submit}
       />
       <Stack gap="sm">
-        <Text variant="small" tone="muted">
-          {help}
-        </Text>
+        <Caption>{help}</Caption>
         {resent && <Notice {...resent} />}
         <Row wrap gap="sm">
           <Stack style={sharesLine}>

@@ -9,7 +9,7 @@ import { Dialog } from '../ui/Dialog';
 import { Input } from '../ui/form/Input';
 import { Notice } from '../ui/Notice';
 import { Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { whenLabel } from '../ui/times';
 
 interface Props {
@@ -34,9 +34,7 @@ export function LinkDialog({ title, advice, link, onClose }: Props) {
       <Text>{[advice, t('It works once, and is not shown again.')].join(' ')}</Text>
       <Stack gap="xs">
         <Input label={t('Link')} value={url} readOnly multiline selectTextOnFocus />
-        <Text variant="small" tone="muted">
-          {t('Expires: {when}', { when: whenLabel(link.expiresAt, now) })}
-        </Text>
+        <Caption>{t('Expires: {when}', { when: whenLabel(link.expiresAt, now) })}</Caption>
       </Stack>
       {passed && <Notice kind="success" message={linkSharing.done && t(linkSharing.done)} />}
       {passed === false && (

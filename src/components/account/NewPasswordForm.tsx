@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useSubmit } from '../ui/form/useSubmit';
 import { accountRoutes } from '../../types/accounts';
+import { useSchemaForm } from '../ui/form/useSchemaForm';
+import { useSubmit } from '../ui/form/useSubmit';
 import { NewPasswordPage } from './NewPasswordPage';
 
 interface Props {
@@ -13,9 +12,8 @@ interface Props {
 
 /** The page that replaces a forgotten password. */
 export function NewPasswordForm({ onSave, ...page }: Props) {
-  const form = useForm({
-    resolver: zodResolver(accountRoutes.resetPassword.body.omit({ token: true })),
-    defaultValues: { password: '' },
+  const form = useSchemaForm(accountRoutes.resetPassword.body.omit({ token: true }), {
+    password: '',
   });
   const submission = useSubmit(form, ({ password }) => onSave(password));
 

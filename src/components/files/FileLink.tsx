@@ -3,7 +3,7 @@ import type { FileItem } from '../../types/files';
 import { useNavigator } from '../navigation/useNavigator';
 import { LinkRow } from '../ui/LinkRow';
 import { Photo } from '../ui/Photo';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { Tile } from '../ui/Tile';
 import { dayLabel, localDate } from '../ui/times';
 import { fileLooks, sizeLabel } from './fileWording';
@@ -21,11 +21,11 @@ export function FileLink({ file, now }: { file: FileItem; now: number }) {
       onPress={() => navigator.navigate('FileViewer', { id: file.id })}
     >
       <Text variant="strong">{file.name}</Text>
-      <Text variant="small" tone="muted">
+      <Caption>
         {[t(label), sizeLabel(file.sizeBytes), dayLabel(localDate(file.uploadedAt), now)].join(
           ' · ',
         )}
-      </Text>
+      </Caption>
     </LinkRow>
   );
 }

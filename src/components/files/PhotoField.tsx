@@ -9,7 +9,7 @@ import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row, Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Caption } from '../ui/Text';
 import { PickButton } from './PickButton';
 
 export const PHOTO_UNSAVED = msg(
@@ -82,11 +82,7 @@ export function PhotoField({ choice, name, hint }: Props) {
           {choice.url && <Button kind="quiet" label={t('Remove photo')} onPress={choice.remove} />}
         </Row>
       </Row>
-      {choice.isDirty && (
-        <Text variant="small" tone="muted">
-          {t('The photo changes when you save.')}
-        </Text>
-      )}
+      {choice.isDirty && <Caption>{t('The photo changes when you save.')}</Caption>}
       <Notice kind="error" message={problem} />
     </Stack>
   );

@@ -11,7 +11,7 @@ import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { percentOf, ProgressBar } from '../ui/ProgressBar';
 import { Row, Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { sizeLabel, UPLOAD_OFFLINE } from './fileWording';
 
 export const useUploads = (childId: string): Upload[] =>
@@ -40,9 +40,7 @@ export function UploadCard({ upload }: { upload: Upload }) {
       <Row>
         <Stack grow style={{ gap: 2 }}>
           <Text variant="strong">{name}</Text>
-          <Text variant="small" tone="muted">
-            {[state, sizeLabel(file.sizeBytes)].join(' · ')}
-          </Text>
+          <Caption>{[state, sizeLabel(file.sizeBytes)].join(' · ')}</Caption>
         </Stack>
         {status !== 'cancelling' && (
           <IconButton

@@ -89,7 +89,7 @@ export function ProgressList({ childId, header, onEditGoal }: Props) {
     <List
       query={progress}
       items={(data) => data.pages.flatMap((page) => page.notes)}
-      keyOf={(note) => note.id}
+      keyOf={({ id }) => id}
       renderItem={(note) => <Note note={note} now={now} onOpenHistory={openHistory} />}
       header={
         <>

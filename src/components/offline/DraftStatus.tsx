@@ -5,7 +5,7 @@ import { Button } from '../ui/Button';
 import { useConfirm } from '../ui/ConfirmProvider';
 import { Notice } from '../ui/Notice';
 import { Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Caption } from '../ui/Text';
 import { draftLook, whereDraftIs } from './draftWording';
 import { useStoredDraft } from './useDraft';
 
@@ -40,9 +40,7 @@ export function DraftStatus({ id, onDiscard }: { id: string; onDiscard: () => vo
           message={t('This device could not store the draft. Keep the app open until it is sent.')}
         />
       ) : (
-        <Text variant="small" tone="muted" centered>
-          {whereDraftIs()}
-        </Text>
+        <Caption centered>{whereDraftIs()}</Caption>
       )}
       <Button kind="quiet" label={t('Discard draft')} onPress={discard} />
     </Stack>

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { t } from '../../locales/messages';
 import { canRecordOutcome, outcomeFits } from '../../rules/sessions';
@@ -14,6 +12,7 @@ import { Fact } from '../ui/Fact';
 import { ChoiceField } from '../ui/form/Choices';
 import { SubmitButton } from '../ui/form/SubmitButton';
 import { TextField } from '../ui/form/TextField';
+import { useSchemaForm } from '../ui/form/useSchemaForm';
 import { useSubmit } from '../ui/form/useSubmit';
 import { Stack } from '../ui/Stack';
 import { outcomeLabel, outcomeLabels, RECORD_OFFLINE } from './attendance';
@@ -35,12 +34,9 @@ function OutcomeDialog({ session, onClose }: { session: Session; onClose: () => 
   const { record, sending } = useRecordOutcome(seen);
   if (sending.error?.code === 'stale' && session.revision > seen.revision && !sending.isLoading)
     setSeen(session);
-  const form = useForm({
-    resolver: zodResolver(outcomeForm),
-    defaultValues: {
-      outcome: session.outcome,
-      minutes: String(session.minutes ?? ''),
-    },
+  const form = useSchemaForm(outcomeForm, {
+    outcome: session.outcome,
+    minutes: String(session.minutes ?? ''),
   });
   const submission = useSubmit(form, (input) => record(input).then(onClose));
   const options = outcome.options

@@ -8,7 +8,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row, Stack } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { space } from '../ui/theme';
 import { localDate, shortDateLabel } from '../ui/times';
 import { ScoreLine } from './ScoreLine';
@@ -53,9 +53,7 @@ export function GoalChart({ goal, scores, now, action }: Props) {
       <Row wrap style={{ alignItems: 'flex-start' }}>
         <Stack style={{ gap: 2, flexGrow: 1, flexShrink: 1, flexBasis: 170 }}>
           <Text variant="strong">{goal.title}</Text>
-          <Text variant="small" tone="muted">
-            {first && latest ? trend(first, latest, now) : t('No scores yet')}
-          </Text>
+          <Caption>{first && latest ? trend(first, latest, now) : t('No scores yet')}</Caption>
           {!goal.active && <Tag label={t('Earlier goal')} tint="sand" />}
         </Stack>
         {latest && <Tag label={scoreLabel(latest.score)} tint="plum" />}
@@ -72,17 +70,15 @@ export function GoalChart({ goal, scores, now, action }: Props) {
       )}
       {first && latest && first !== latest && (
         <Row gap="xs" style={{ justifyContent: 'space-between', marginVertical: -12 }}>
-          <Text variant="small" tone="muted" maxFontSizeMultiplier={1} style={{ marginStart: 24 }}>
+          <Caption maxFontSizeMultiplier={1} style={{ marginStart: 24 }}>
             {dateOf(first, now)}
-          </Text>
+          </Caption>
           <Button
             kind="quiet"
             label={listed ? t('Hide scores') : t('List scores')}
             onPress={() => setListed(!listed)}
           />
-          <Text variant="small" tone="muted" maxFontSizeMultiplier={1}>
-            {dateOf(latest, now)}
-          </Text>
+          <Caption maxFontSizeMultiplier={1}>{dateOf(latest, now)}</Caption>
         </Row>
       )}
       {listed && <Text variant="small">{scores.map(valueOf).join('\n')}</Text>}

@@ -6,7 +6,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Row, Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { useNarrow } from '../ui/theme';
 import { Tile } from '../ui/Tile';
 import { localDate, longDateLabel } from '../ui/times';
@@ -27,12 +27,12 @@ export function NoteCard({ note, now, onOpenHistory }: Props) {
         {!narrow && <Tile {...therapyLooks[note.therapyType]} size={44} />}
         <Stack grow style={{ gap: 0 }}>
           <Text variant="strong">{longDateLabel(localDate(note.sessionAt), now)}</Text>
-          <Text variant="small" tone="muted">
+          <Caption>
             {[
               therapyWith(note.therapyType, note.therapistName),
               ...(note.editedAt ? [t('Edited')] : []),
             ].join(' · ')}
-          </Text>
+          </Caption>
         </Stack>
       </Row>
       <NoteContent note={note} />

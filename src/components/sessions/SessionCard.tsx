@@ -9,7 +9,7 @@ import { therapyLooks, therapyName } from '../therapists/therapies';
 import { Card } from '../ui/Card';
 import { LinkRow } from '../ui/LinkRow';
 import { Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { Tile } from '../ui/Tile';
 import { whenLabel } from '../ui/times';
 import { NoteButton } from './NoteButton';
@@ -53,9 +53,7 @@ export function SessionCard({ booking, now, action }: Props) {
             : t('{child} with {therapist}', { child, therapist: booking.therapistName })}
         </Text>
         <Row wrap gap="sm" style={{ rowGap: 2 }}>
-          <Text variant="small" tone="muted">
-            {therapy}
-          </Text>
+          <Caption>{therapy}</Caption>
           <SessionStatus session={booking} now={now} />
           <NoteDueTag session={booking} now={now} />
         </Row>

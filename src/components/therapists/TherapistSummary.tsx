@@ -2,7 +2,7 @@ import { listLabel, t } from '../../locales/messages';
 import type { TherapistProfile } from '../../types/therapists';
 import { Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { space } from '../ui/theme';
 import { therapyLooks } from './therapies';
 import { VerifiedBadge } from './VerifiedBadge';
@@ -16,9 +16,7 @@ export function TherapistSummary({ therapist }: { therapist: TherapistProfile })
         <VerifiedBadge therapist={therapist} />
       </Row>
       {therapist.languages.length > 0 && (
-        <Text variant="small" tone="muted">
-          {t('Speaks {languages}', { languages: listLabel(therapist.languages) })}
-        </Text>
+        <Caption>{t('Speaks {languages}', { languages: listLabel(therapist.languages) })}</Caption>
       )}
       <Row wrap gap="xs" style={{ marginTop: space.xs }}>
         {therapist.therapyTypes.map((type) => (

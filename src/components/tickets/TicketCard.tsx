@@ -5,7 +5,7 @@ import { useNavigator } from '../navigation/useNavigator';
 import { Card } from '../ui/Card';
 import { LinkRow } from '../ui/LinkRow';
 import { Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { whenLabel } from '../ui/times';
 import { TicketStatusTag } from './TicketStatusTag';
 
@@ -27,9 +27,7 @@ export function TicketCard({ ticket, now }: { ticket: TicketSummary; now: number
         {!isOwn && <Text>{authorLabel(ticket)}</Text>}
         <Row wrap gap="sm" style={{ marginTop: 4 }}>
           <TicketStatusTag status={ticket.status} />
-          <Text variant="small" tone="muted">
-            {whenLabel(ticket.statusAt, now)}
-          </Text>
+          <Caption>{whenLabel(ticket.statusAt, now)}</Caption>
         </Row>
       </LinkRow>
     </Card>

@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable } from 'react-native';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { shielded } from './TapShield';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 import { leaf, MIN_TARGET, pressed, space, useColors, useNarrow, type Colors } from './theme';
 
 type Kind = 'primary' | 'secondary' | 'quiet' | 'danger';
@@ -68,11 +68,7 @@ export function Button({ label, kind = 'primary', icon, busy, disabledReason, ..
           {label}
         </Text>
       </Pressable>
-      {disabledReason ? (
-        <Text variant="small" tone="muted" centered>
-          {disabledReason}
-        </Text>
-      ) : null}
+      {disabledReason ? <Caption centered>{disabledReason}</Caption> : null}
     </Stack>
   );
 }

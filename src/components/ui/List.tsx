@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales/messages';
 import { Button } from './Button';
+import { EmptyState } from './EmptyState';
 import { Footer } from './Footer';
 import { Pending, shownData, type Query } from './Loaded';
 import { Stack } from './Stack';
@@ -20,7 +22,9 @@ interface Props<Data, Item> {
   items: (data: Data) => readonly Item[];
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
-  empty: ReactElement;
+  /** What the list is narrowed to. While there is one, or no `empty`, it says that nothing matches. */
+  search?: string;
+  empty?: ReactElement;
   header?: ReactNode;
   /** Follows the last row. */
   after?: ReactNode;
@@ -33,10 +37,20 @@ export const allItems = <Item,>(data: { pages: { items: Item[] }[] }): Item[] =>
 
 const band = { ...column, paddingHorizontal: space.lg, paddingBottom: space.md } as const;
 
+const NoMatches = () => (
+  <EmptyState
+    icon={SearchX}
+    tint="sand"
+    title={t('Nothing matches')}
+    message={t('Check the spelling, or search for fewer words.')}
+  />
+);
+
 /** A screen that is a list, with its loading, empty and error states, and paging. */
 export function List<Data, Item>({ query, keyOf, renderItem, ...props }: Props<Data, Item>) {
   const { bottom } = useSafeAreaInsets();
   const data = shownData(query);
+  const empty = (!props.search && props.empty) || <NoMatches />;
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage?.();
   };
@@ -64,7 +78,7 @@ export function List<Data, Item>({ query, keyOf, renderItem, ...props }: Props<D
           ) : null
         }
         ListEmptyComponent={
-          <View style={band}>{data === undefined ? <Pending query={query} /> : props.empty}</View>
+          <View style={band}>{data === undefined ? <Pending query={query} /> : empty}</View>
         }
         ListFooterComponent={
           <Stack style={band}>

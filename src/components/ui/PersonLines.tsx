@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Row, Stack } from './Stack';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 import { space, useWide } from './theme';
 
 interface Props {
@@ -19,9 +19,7 @@ export function PersonLines({ person, children }: Props) {
       <Text variant="strong" style={wide && { flex: 1 }}>
         {person.displayName}
       </Text>
-      <Text variant="small" tone="muted" style={wide && { flex: 1 }}>
-        {person.email}
-      </Text>
+      <Caption style={wide && { flex: 1 }}>{person.email}</Caption>
       <Row wrap gap="xs" style={wide && { flex: 1 }}>
         {children}
       </Row>

@@ -31,3 +31,6 @@ export function Text({ variant = 'body', tone = 'ink', color, centered, style, .
     />
   );
 }
+
+/** The small, quiet line that goes with something more important. */
+export const Caption = (props: Props) => <Text variant="small" tone="muted" {...props} />;

@@ -1,5 +1,5 @@
 import { Stack } from './Stack';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 
 interface Props {
   variant: 'heading' | 'strong';
@@ -11,11 +11,7 @@ export function TitleWithHint({ variant, title, hint }: Props) {
   return (
     <Stack style={{ gap: 2 }}>
       <Text variant={variant}>{title}</Text>
-      {hint ? (
-        <Text variant="small" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
+      {hint ? <Caption>{hint}</Caption> : null}
     </Stack>
   );
 }

@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { PasswordField } from '../../../components/account/AccountFields';
 import { NewPasswordPage } from '../../../components/account/NewPasswordPage';
 import { useNavigator } from '../../../components/navigation/useNavigator';
 import { useFindOut } from '../../../components/requests/useFindOut';
 import { Button } from '../../../components/ui/Button';
+import { useSchemaForm } from '../../../components/ui/form/useSchemaForm';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
@@ -15,9 +14,9 @@ import { accountRoutes } from '../../../types/accounts';
 export function ChangePasswordScreen() {
   const navigator = useNavigator();
   const [change, { isSuccess }] = useChangePasswordMutation();
-  const form = useForm({
-    resolver: zodResolver(accountRoutes.changePassword.body.required()),
-    defaultValues: { currentPassword: '', password: '' },
+  const form = useSchemaForm(accountRoutes.changePassword.body.required(), {
+    currentPassword: '',
+    password: '',
   });
   const { run, doubt } = useFindOut();
   const submission = useSubmit(form, (body) => run(() => change({ body }).unwrap()));

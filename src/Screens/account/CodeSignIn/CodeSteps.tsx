@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { EmailField } from '../../../components/account/AccountFields';
 import { CodeForm } from '../../../components/account/CodeForm';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { useSchemaForm } from '../../../components/ui/form/useSchemaForm';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Page } from '../../../components/ui/Page';
 import { Text } from '../../../components/ui/Text';
@@ -24,10 +23,7 @@ export function CodeSteps({ intro, submitLabel, onSigned }: Props) {
   const [verifyCode] = useVerifyCodeMutation();
   const [email, setEmail] = useState<string>();
   const typedEmail = useAppSelector((state) => state.auth.typedEmail);
-  const form = useForm({
-    resolver: zodResolver(accountRoutes.requestCode.body),
-    defaultValues: { email: typedEmail ?? '' },
-  });
+  const form = useSchemaForm(accountRoutes.requestCode.body, { email: typedEmail ?? '' });
   const submission = useSubmit(form, async (body) => {
     await requestCode({ body }).unwrap();
     setEmail(body.email);

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { EmailField, PasswordField } from '../../../components/account/AccountFields';
 import { Button } from '../../../components/ui/Button';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { useSchemaForm } from '../../../components/ui/form/useSchemaForm';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Page } from '../../../components/ui/Page';
 import { Text } from '../../../components/ui/Text';
@@ -26,10 +25,7 @@ export function CorrectAddress({
   onCancel,
 }: Props) {
   const [correct] = useCorrectEmailMutation();
-  const form = useForm({
-    resolver: zodResolver(accountRoutes.changeEmail.body),
-    defaultValues: { email, password: '' },
-  });
+  const form = useSchemaForm(accountRoutes.changeEmail.body, { email, password: '' });
   const submission = useSubmit(form, (body) => correct({ body }).unwrap().then(onSaved));
 
   return (

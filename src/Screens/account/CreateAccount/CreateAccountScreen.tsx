@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { NewAccountFields } from '../../../components/account/NewAccountFields';
 import { PrivacyLink } from '../../../components/account/PrivacyLink';
 import { useBeginSignIn } from '../../../components/account/useBeginSignIn';
 import { ChoiceField } from '../../../components/ui/form/Choices';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { useSchemaForm } from '../../../components/ui/form/useSchemaForm';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
@@ -20,9 +19,11 @@ const roleOptions = () => [
 export function CreateAccountScreen() {
   const [register] = useRegisterMutation();
   const begin = useBeginSignIn();
-  const form = useForm({
-    resolver: zodResolver(accountRoutes.register.body),
-    defaultValues: { role: 'parent' as const, displayName: '', email: '', password: '' },
+  const form = useSchemaForm(accountRoutes.register.body, {
+    role: 'parent' as const,
+    displayName: '',
+    email: '',
+    password: '',
   });
   const submission = useSubmit(form, (body) => begin(register({ body })));
 

@@ -22,7 +22,7 @@ import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Tag, type TagLook } from '../../../components/ui/Tag';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { Tile } from '../../../components/ui/Tile';
 import { whenLabel } from '../../../components/ui/times';
 import { msg, t, type Message } from '../../../locales/messages';
@@ -124,9 +124,7 @@ export function NotificationCard({ notification, isNew, now }: Props) {
       )}
       {therapist && <Text>{therapist.name}</Text>}
       {session && <Text variant="small">{sessionLabel(session, isParent)}</Text>}
-      <Text variant="small" tone="muted">
-        {t('Sent: {when}', { when: whenLabel(at, now) })}
-      </Text>
+      <Caption>{t('Sent: {when}', { when: whenLabel(at, now) })}</Caption>
     </>
   );
 

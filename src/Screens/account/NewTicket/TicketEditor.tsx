@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useNavigator } from '../../../components/navigation/useNavigator';
 import { DraftStatus } from '../../../components/offline/DraftStatus';
 import { useDraft } from '../../../components/offline/useDraft';
@@ -9,6 +7,7 @@ import { AboutSession } from '../../../components/tickets/AboutSession';
 import { NotForEmergencies } from '../../../components/tickets/NotForEmergencies';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { TextField } from '../../../components/ui/form/TextField';
+import { useSchemaForm } from '../../../components/ui/form/useSchemaForm';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Page } from '../../../components/ui/Page';
 import { t } from '../../../locales/messages';
@@ -27,7 +26,7 @@ export function TicketEditor({ start }: { start: () => NewTicket }) {
     bookingId ? { params: { id: bookingId } } : skipToken,
   ).currentData;
 
-  const form = useForm({ resolver: zodResolver(newTicket), defaultValues: initial });
+  const form = useSchemaForm(newTicket, initial);
   const send = useDraft(form, id, (values) => ({
     id,
     kind: 'ticket',

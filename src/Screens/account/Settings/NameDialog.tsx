@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/ui/Button';
 import { Dialog } from '../../../components/ui/Dialog';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { TextField } from '../../../components/ui/form/TextField';
+import { useSchemaForm } from '../../../components/ui/form/useSchemaForm';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { Stack } from '../../../components/ui/Stack';
@@ -19,10 +18,7 @@ interface Props {
 
 export function NameDialog({ name, hasBadge, onClose }: Props) {
   const [change] = useChangeNameMutation();
-  const form = useForm({
-    resolver: zodResolver(accountRoutes.changeName.body),
-    defaultValues: { displayName: name },
-  });
+  const form = useSchemaForm(accountRoutes.changeName.body, { displayName: name });
   const submission = useSubmit(form, (body) => change({ body }).unwrap().then(onClose));
 
   return (

@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { KeepSignedIn } from '../../../components/account/KeepSignedIn';
 import { NewAccountFields } from '../../../components/account/NewAccountFields';
 import { useBeginSignIn } from '../../../components/account/useBeginSignIn';
 import { WorkingLink } from '../../../components/account/WorkingLink';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { useSchemaForm } from '../../../components/ui/form/useSchemaForm';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Page } from '../../../components/ui/Page';
 import { Text } from '../../../components/ui/Text';
@@ -24,9 +23,10 @@ export function SetupScreen({ route }: ScreenProps<'Setup'>) {
 function SetupForm({ token }: { token: string }) {
   const [setup] = useSetupMutation();
   const begin = useBeginSignIn();
-  const form = useForm({
-    resolver: zodResolver(accountRoutes.setup.body.omit({ token: true })),
-    defaultValues: { displayName: '', email: '', password: '' },
+  const form = useSchemaForm(accountRoutes.setup.body.omit({ token: true }), {
+    displayName: '',
+    email: '',
+    password: '',
   });
 
   const submission = useSubmit(form, (values) => begin(setup({ body: { ...values, token } })));

@@ -1,19 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useReducer, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { DraftStatus } from '../../../components/offline/DraftStatus';
 import { useDraft, useDraftEdition, useStoredDraft } from '../../../components/offline/useDraft';
 import { Button } from '../../../components/ui/Button';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { TextField } from '../../../components/ui/form/TextField';
+import { useSchemaForm } from '../../../components/ui/form/useSchemaForm';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { Stack } from '../../../components/ui/Stack';
 import { t } from '../../../locales/messages';
 import { useAppDispatch, useOnline } from '../../../store/hooks';
-import { draftUnqueued } from '../../../store/state/draftsSlice';
 import { replyDraftId } from '../../../store/offline/replyDraftId';
+import { draftUnqueued } from '../../../store/state/draftsSlice';
 import type { Draft } from '../../../types/drafts';
 import { newMessage, type NewMessage } from '../../../types/tickets';
 import { Bubble } from './Bubble';
@@ -28,7 +27,7 @@ function ReplyForm({ ticketId, title, onDiscard }: Props & { onDiscard: () => vo
   const id = replyDraftId(ticketId);
   const draft = useStoredDraft(id);
   const [defaultValues] = useState(() => (draft?.values ?? { id: uuid(), body: '' }) as NewMessage);
-  const form = useForm({ resolver: zodResolver(newMessage), defaultValues });
+  const form = useSchemaForm(newMessage, defaultValues);
   const send = useDraft(form, id, (values) => ({ id, kind: 'reply', title, values }));
   const submission = useSubmit(form, () => send(() => {}));
 

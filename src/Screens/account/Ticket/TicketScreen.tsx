@@ -7,7 +7,7 @@ import { TicketStatusTag } from '../../../components/tickets/TicketStatusTag';
 import { Pending, shownData } from '../../../components/ui/Loaded';
 import { Page } from '../../../components/ui/Page';
 import { Row, Stack } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { msg, t, type Message } from '../../../locales/messages';
 import { canCancel } from '../../../rules/sessions';
 import { useTicketQuery } from '../../../store/endpoints/tickets';
@@ -38,9 +38,9 @@ function TicketThread({ ticket, isStaff }: { ticket: SupportTicket; isStaff: boo
         <Text variant="heading">{subject}</Text>
         <Row wrap gap="sm">
           <TicketStatusTag status={status} />
-          <Text variant="small" tone="muted" selectable>
+          <Caption selectable>
             {isStaff ? [sender, userEmail].join(' · ') : t(meanings[status])}
-          </Text>
+          </Caption>
         </Row>
       </Stack>
       {session && (

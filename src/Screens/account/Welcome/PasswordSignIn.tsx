@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { EmailField, PasswordField } from '../../../components/account/AccountFields';
 import { KeepSignedIn } from '../../../components/account/KeepSignedIn';
 import { useBeginSignIn } from '../../../components/account/useBeginSignIn';
@@ -8,14 +6,15 @@ import { useNavigator } from '../../../components/navigation/useNavigator';
 import { useFresh } from '../../../components/requests/useFresh';
 import { Button } from '../../../components/ui/Button';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
+import { useSchemaForm } from '../../../components/ui/form/useSchemaForm';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { Stack } from '../../../components/ui/Stack';
 import { t } from '../../../locales/messages';
-import { useLoginMutation } from '../../../store/endpoints/accounts';
 import { emailTyped } from '../../../store/connection/authSlice';
-import { useAppDispatch } from '../../../store/hooks';
+import { useLoginMutation } from '../../../store/endpoints/accounts';
 import { useSchoolQuery } from '../../../store/endpoints/school';
+import { useAppDispatch } from '../../../store/hooks';
 import { accountRoutes } from '../../../types/accounts';
 
 export function PasswordSignIn() {
@@ -25,10 +24,7 @@ export function PasswordSignIn() {
   const [login] = useLoginMutation();
   const begin = useBeginSignIn();
   const [forgotten, setForgotten] = useState(false);
-  const form = useForm({
-    resolver: zodResolver(accountRoutes.login.body),
-    defaultValues: { email: '', password: '' },
-  });
+  const form = useSchemaForm(accountRoutes.login.body, { email: '', password: '' });
   const submission = useSubmit(form, (body) => begin(login({ body })));
 
   function open(screen: 'CodeSignIn' | 'ForgotPassword'): void {

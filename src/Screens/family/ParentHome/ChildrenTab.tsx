@@ -25,7 +25,7 @@ export function ChildrenTab() {
     <List
       query={useFresh(useChildrenQuery())}
       items={(data) => data.items}
-      keyOf={(child) => child.id}
+      keyOf={({ id }) => id}
       renderItem={(child) => (
         <Card
           actions={

@@ -15,7 +15,7 @@ import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { allItems, List } from '../../../components/ui/List';
 import { Row, Stack } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { useNarrow } from '../../../components/ui/theme';
 import { Tile } from '../../../components/ui/Tile';
 import { localDate } from '../../../components/ui/times';
@@ -82,7 +82,7 @@ export function UpcomingTab() {
     <List
       query={bookings}
       items={() => upcoming}
-      keyOf={(booking) => booking.id}
+      keyOf={({ id }) => id}
       renderItem={(booking) => (
         <SessionCard booking={booking} now={now} action={actionOf(booking)} />
       )}
@@ -119,9 +119,7 @@ function BookAgainList({ sessions }: { sessions: Booking[] }) {
           <Text variant="strong">
             {t('Nothing booked for {child}', { child: session.childName ?? t('Deleted profile') })}
           </Text>
-          <Text variant="small" tone="muted">
-            {therapyWith(session.therapyType, session.therapistName)}
-          </Text>
+          <Caption>{therapyWith(session.therapyType, session.therapistName)}</Caption>
         </Stack>
       </Row>
     </Card>

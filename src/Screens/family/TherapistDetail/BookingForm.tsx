@@ -19,7 +19,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Page } from '../../../components/ui/Page';
 import { Section } from '../../../components/ui/Section';
 import { Row, Stack } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
+import { Caption } from '../../../components/ui/Text';
 import { useShort } from '../../../components/ui/theme';
 import { deviceZone, otherZoneLabel, whenLabel, zoneLabel } from '../../../components/ui/times';
 import { msg, t } from '../../../locales/messages';
@@ -97,12 +97,12 @@ export function BookingForm({ therapist, family, wantedTherapy, last }: Props) {
         />
       )}
       {startAt && child && (
-        <Text variant="small" tone="muted">
+        <Caption>
           {t(
             "{therapist} will see {child}'s profile, goals and notes until 90 days after your last session.",
             { therapist: displayName, child: child.name },
           )}
-        </Text>
+        </Caption>
       )}
       <Button
         label={startAt ? t('Confirm {when}', { when: whenLabel(startAt, now) }) : t('Confirm')}

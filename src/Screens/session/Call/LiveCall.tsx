@@ -7,7 +7,7 @@ import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { useCrowdedScale } from '../../../components/ui/Pinned';
 import { Row, Stack } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { column, makeStyles, space } from '../../../components/ui/theme';
 import { t } from '../../../locales/messages';
 import { permissions } from '../../../services/permissions';
@@ -72,9 +72,9 @@ export function LiveCall({ access, sendingAtStart, onSetDevice, onRetry, onEnd }
             {access.peerName}
           </Text>
           {access.childName ? (
-            <Text variant="small" tone="muted" maxFontSizeMultiplier={mostScale} numberOfLines={1}>
+            <Caption maxFontSizeMultiplier={mostScale} numberOfLines={1}>
               {t('Session for {child}', { child: access.childName })}
-            </Text>
+            </Caption>
           ) : null}
         </Row>
         <CallTiles

@@ -31,7 +31,7 @@ export function FilesScreen({ route }: ScreenProps<'Files'>) {
     <List
       query={useFresh(useFilesInfiniteQuery({ params, query: {} }))}
       items={(data) => allItems(data)}
-      keyOf={(file) => file.id}
+      keyOf={({ id }) => id}
       header={
         <>
           {child && (

@@ -13,7 +13,7 @@ export function PastSessionsScreen() {
     <List
       query={useFresh(useBookingsInfiniteQuery(PAST_SESSIONS))}
       items={(data) => allItems(data)}
-      keyOf={(booking) => booking.id}
+      keyOf={({ id }) => id}
       renderItem={(booking) => <SessionCard booking={booking} now={now} />}
       empty={
         <EmptyState

@@ -7,7 +7,6 @@ import { Card } from '../../../components/ui/Card';
 import { SearchField } from '../../../components/ui/form/SearchField';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { allItems, List } from '../../../components/ui/List';
-import { NoMatches } from '../../../components/ui/NoMatches';
 import { t } from '../../../locales/messages';
 import { useAccountsInfiniteQuery } from '../../../store/endpoints/staff';
 
@@ -30,7 +29,6 @@ export function AccountsScreen() {
           </LinkRow>
         </Card>
       )}
-      empty={<NoMatches />}
     />
   );
 }

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useNavigator } from '../../../components/navigation/useNavigator';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Row } from '../../../components/ui/Stack';
 import { Tag, type TagLook } from '../../../components/ui/Tag';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import type { Tint } from '../../../components/ui/theme';
 import { Tile } from '../../../components/ui/Tile';
-import { useNavigator } from '../../../components/navigation/useNavigator';
 
 interface Props {
   screen:
@@ -33,9 +33,7 @@ export function Destination({ screen, icon, tint, title, detail, waiting = [] }:
           ))}
         </Row>
       ) : (
-        <Text variant="small" tone="muted">
-          {detail}
-        </Text>
+        <Caption>{detail}</Caption>
       )}
     </LinkRow>
   );

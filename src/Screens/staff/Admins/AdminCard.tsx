@@ -4,10 +4,10 @@ import { Card } from '../../../components/ui/Card';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { Row, Stack } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { t } from '../../../locales/messages';
-import { useUser } from '../../../store/hooks';
 import { useRemoveAdminMutation } from '../../../store/endpoints/staff';
+import { useUser } from '../../../store/hooks';
 import type { User } from '../../../types/accounts';
 
 const person = { flexGrow: 1, flexShrink: 1, flexBasis: 260 } as const;
@@ -39,14 +39,8 @@ export function AdminCard({ admin }: { admin: User }) {
             <Text variant="strong">
               {isMe ? t('{name} (you)', { name: displayName }) : displayName}
             </Text>
-            <Text variant="small" tone="muted">
-              {email}
-            </Text>
-            {isMe && (
-              <Text variant="small" tone="muted">
-                {t('Only another admin can remove you.')}
-              </Text>
-            )}
+            <Caption>{email}</Caption>
+            {isMe && <Caption>{t('Only another admin can remove you.')}</Caption>}
           </Stack>
         </Row>
         {!isMe && (

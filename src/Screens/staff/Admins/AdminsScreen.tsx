@@ -5,7 +5,6 @@ import { useFresh } from '../../../components/requests/useFresh';
 import { Button } from '../../../components/ui/Button';
 import { SearchField } from '../../../components/ui/form/SearchField';
 import { allItems, List } from '../../../components/ui/List';
-import { NoMatches } from '../../../components/ui/NoMatches';
 import { Notice } from '../../../components/ui/Notice';
 import { t } from '../../../locales/messages';
 import { useAccountsInfiniteQuery, useInviteAdminMutation } from '../../../store/endpoints/staff';
@@ -22,7 +21,6 @@ export function AdminsScreen() {
       keyOf={({ id }) => id}
       header={<SearchField label={t('Search by name or email')} onSearch={setSearch} />}
       renderItem={(admin) => <AdminCard admin={admin} />}
-      empty={<NoMatches />}
       footer={
         <>
           <Notice kind="error" message={error?.message} />

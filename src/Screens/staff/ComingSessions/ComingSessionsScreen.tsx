@@ -7,14 +7,13 @@ import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SearchField } from '../../../components/ui/form/SearchField';
 import { allItems, List } from '../../../components/ui/List';
-import { NoMatches } from '../../../components/ui/NoMatches';
 import { Notice } from '../../../components/ui/Notice';
 import { Stack } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { timeLabel, whenLabel } from '../../../components/ui/times';
 import { t } from '../../../locales/messages';
-import { useNow } from '../../../store/hooks';
 import { useComingSessionsInfiniteQuery } from '../../../store/endpoints/staff';
+import { useNow } from '../../../store/hooks';
 
 export function ComingSessionsScreen() {
   const now = useNow();
@@ -46,9 +45,7 @@ export function ComingSessionsScreen() {
                 therapist: session.therapistName,
               })}
             </Text>
-            <Text variant="small" tone="muted">
-              {t('Parent: {name}', { name: session.parentName })}
-            </Text>
+            <Caption>{t('Parent: {name}', { name: session.parentName })}</Caption>
             {session.status !== 'booked' && <SessionStatus session={session} now={now} />}
           </Stack>
         </Card>
@@ -61,17 +58,14 @@ export function ComingSessionsScreen() {
           />
         )
       }
+      search={search}
       empty={
-        search ? (
-          <NoMatches />
-        ) : (
-          <EmptyState
-            icon={CalendarDays}
-            tint="leaf"
-            title={t('No upcoming sessions')}
-            message={t('Sessions appear here as families book them.')}
-          />
-        )
+        <EmptyState
+          icon={CalendarDays}
+          tint="leaf"
+          title={t('No upcoming sessions')}
+          message={t('Sessions appear here as families book them.')}
+        />
       }
     />
   );

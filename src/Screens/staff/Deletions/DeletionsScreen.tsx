@@ -4,7 +4,6 @@ import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SearchField } from '../../../components/ui/form/SearchField';
 import { List } from '../../../components/ui/List';
-import { NoMatches } from '../../../components/ui/NoMatches';
 import { Notice } from '../../../components/ui/Notice';
 import { t } from '../../../locales/messages';
 import {
@@ -72,20 +71,17 @@ export function DeletionsScreen() {
           onComplete={() => askAndComplete(request)}
         />
       )}
+      search={search}
       empty={
-        search ? (
-          <NoMatches />
-        ) : (
-          <EmptyState
-            icon={CircleCheck}
-            tint="leaf"
-            title={t('No deletion requests')}
-            message={t(
-              'When someone asks, you have {days, plural, one {# day} other {# days}} to complete it here.',
-              { days: DELETION_DAYS },
-            )}
-          />
-        )
+        <EmptyState
+          icon={CircleCheck}
+          tint="leaf"
+          title={t('No deletion requests')}
+          message={t(
+            'When someone asks, you have {days, plural, one {# day} other {# days}} to complete it here.',
+            { days: DELETION_DAYS },
+          )}
+        />
       }
       footer={outcome}
     />

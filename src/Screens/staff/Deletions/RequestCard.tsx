@@ -4,7 +4,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Tag } from '../../../components/ui/Tag';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { msg, t } from '../../../locales/messages';
 import { daysLeft } from '../../../rules/deletion';
 import type { DeletionRequest } from './useRequests';
@@ -48,9 +48,7 @@ export function RequestCard({ request, now, busy, onComplete }: Props) {
           label={daysLeftLabel(requestedAt, now)}
           tint={daysLeft(requestedAt, now) > URGENT_DAYS ? 'sand' : 'coral'}
         />
-        <Text variant="small" tone="muted">
-          {[t(subjectLabels[subject]), due].join(' · ')}
-        </Text>
+        <Caption>{[t(subjectLabels[subject]), due].join(' · ')}</Caption>
       </Row>
     </Card>
   );

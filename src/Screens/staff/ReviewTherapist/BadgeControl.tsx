@@ -1,6 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { Button } from '../../../components/ui/Button';
-import { Text } from '../../../components/ui/Text';
+import { Caption } from '../../../components/ui/Text';
 import { t } from '../../../locales/messages';
 import type { PrivateProfile } from '../../../types/therapists';
 import type { Reviewing } from './useReviewing';
@@ -14,9 +14,9 @@ export function BadgeControl({
 }) {
   return (
     <>
-      <Text variant="small" tone="muted" centered>
+      <Caption centered>
         {t('The verified badge tells families that the school has checked these qualifications.')}
-      </Text>
+      </Caption>
 
       <Button
         kind={verified ? 'secondary' : 'primary'}

@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { Button } from '../../../components/ui/Button';
 import { Dialog } from '../../../components/ui/Dialog';
 import { SubmitButton } from '../../../components/ui/form/SubmitButton';
 import { TextField } from '../../../components/ui/form/TextField';
+import { useSchemaForm } from '../../../components/ui/form/useSchemaForm';
 import { useSubmit } from '../../../components/ui/form/useSubmit';
 import { Notice } from '../../../components/ui/Notice';
 import { msg, t } from '../../../locales/messages';
@@ -38,7 +37,7 @@ interface Props {
 
 export function ReasonDialog({ therapist, status, reviewing, onClose }: Props) {
   const { title, submit, hint } = refusals[status];
-  const form = useForm({ resolver: zodResolver(reasonForm), defaultValues: { reason: '' } });
+  const form = useSchemaForm(reasonForm, { reason: '' });
   const submission = useSubmit(form, async ({ reason }) => {
     if (await reviewing.send({ status, reason })) onClose();
   });

@@ -10,7 +10,6 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { SearchField } from '../../../components/ui/form/SearchField';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { allItems, List } from '../../../components/ui/List';
-import { NoMatches } from '../../../components/ui/NoMatches';
 import { PersonLines } from '../../../components/ui/PersonLines';
 import { t } from '../../../locales/messages';
 import { useAllTherapistsInfiniteQuery } from '../../../store/endpoints/therapists';
@@ -39,19 +38,14 @@ export function ReviewTherapistsScreen() {
           </LinkRow>
         </Card>
       )}
+      search={search}
       empty={
-        search ? (
-          <NoMatches />
-        ) : (
-          <EmptyState
-            icon={UsersRound}
-            tint="sky"
-            title={t('No therapists yet')}
-            message={t(
-              'Ask your therapists to create an account. They wait here for your approval.',
-            )}
-          />
-        )
+        <EmptyState
+          icon={UsersRound}
+          tint="sky"
+          title={t('No therapists yet')}
+          message={t('Ask your therapists to create an account. They wait here for your approval.')}
+        />
       }
     />
   );

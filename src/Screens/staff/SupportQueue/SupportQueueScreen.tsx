@@ -6,10 +6,9 @@ import { UnsentReplies } from '../../../components/tickets/UnsentReplies';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SearchField } from '../../../components/ui/form/SearchField';
 import { allItems, List } from '../../../components/ui/List';
-import { NoMatches } from '../../../components/ui/NoMatches';
 import { t } from '../../../locales/messages';
-import { useNow } from '../../../store/hooks';
 import { useTicketQueueInfiniteQuery } from '../../../store/endpoints/tickets';
+import { useNow } from '../../../store/hooks';
 
 export function SupportQueueScreen() {
   const now = useNow();
@@ -28,18 +27,13 @@ export function SupportQueueScreen() {
           <UnsentReplies />
         </>
       }
+      search={search}
       empty={
-        search ? (
-          <NoMatches />
-        ) : (
-          <EmptyState
-            icon={LifeBuoy}
-            title={t('No tickets yet')}
-            message={t(
-              'Questions from parents and therapists appear here, the longest wait first.',
-            )}
-          />
-        )
+        <EmptyState
+          icon={LifeBuoy}
+          title={t('No tickets yet')}
+          message={t('Questions from parents and therapists appear here, the longest wait first.')}
+        />
       }
     />
   );

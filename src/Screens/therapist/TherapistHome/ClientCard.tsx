@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Tag } from '../../../components/ui/Tag';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { whenLabel } from '../../../components/ui/times';
 import { t } from '../../../locales/messages';
 import { canWriteNote, hasBegun, isSettled } from '../../../rules/sessions';
@@ -37,9 +37,9 @@ export function ClientCard({ client, photoUrl, now }: Props) {
             onPress={() => navigator.navigate('ClientRecord', { id: childId })}
           >
             <Text variant="strong">{childName}</Text>
-            <Text variant="small" tone="muted">
+            <Caption>
               {hasBegun(session, now) ? when : t('First session: {when}', { when })}
-            </Text>
+            </Caption>
             {notesDue > 1 ? (
               <Tag
                 label={t('{count, plural, one {# note to write} other {# notes to write}}', {

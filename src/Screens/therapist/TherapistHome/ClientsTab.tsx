@@ -4,7 +4,6 @@ import { useFresh } from '../../../components/requests/useFresh';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SearchField } from '../../../components/ui/form/SearchField';
 import { List } from '../../../components/ui/List';
-import { NoMatches } from '../../../components/ui/NoMatches';
 import { t } from '../../../locales/messages';
 import { holdsWords } from '../../../rules/search';
 import { useClientsQuery } from '../../../store/endpoints/bookings';
@@ -42,17 +41,14 @@ export function ClientsTab() {
       renderItem={(client) => (
         <ClientCard client={client} photoUrl={photoOf(client.childId)} now={now} />
       )}
+      search={search}
       empty={
-        search ? (
-          <NoMatches />
-        ) : (
-          <EmptyState
-            icon={UsersRound}
-            tint="sky"
-            title={t('No clients yet')}
-            message={t('A child appears here once a session with you is booked.')}
-          />
-        )
+        <EmptyState
+          icon={UsersRound}
+          tint="sky"
+          title={t('No clients yet')}
+          message={t('A child appears here once a session with you is booked.')}
+        />
       }
     />
   );

@@ -2,7 +2,7 @@ import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Row, Stack } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { dayLabel, timeLabel } from '../../../components/ui/times';
 import { t } from '../../../locales/messages';
 import type { Booking } from '../../../types/bookings';
@@ -25,9 +25,9 @@ export function DayCard({
           <Text variant="heading" aria-level={3}>
             {dayLabel(date, now)}
           </Text>
-          <Text variant="small" tone="muted">
+          <Caption>
             {t('{count, plural, one {# session} other {# sessions}}', { count: sessions.length })}
-          </Text>
+          </Caption>
         </Row>
         {sessions.map(({ id, startAt, childName }) => (
           <LinkRow key={id} onPress={() => navigator.navigate('SessionDetail', { id })}>

@@ -6,7 +6,7 @@ import { useFresh } from '../../../components/requests/useFresh';
 import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { Tag } from '../../../components/ui/Tag';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { Tile } from '../../../components/ui/Tile';
 import { t } from '../../../locales/messages';
 import { useMyTimeOffQuery } from '../../../store/endpoints/timeOff';
@@ -29,11 +29,11 @@ function TimeOffLink() {
         onPress={() => navigator.navigate('TimeOff')}
       >
         <Text variant="strong">{t('Time off')}</Text>
-        <Text variant="small" tone="muted">
+        <Caption>
           {planned[0]
             ? t('Next: {days}', { days: daysLabel(planned[0], now) })
             : t('Close days to booking')}
-        </Text>
+        </Caption>
         {stillBooked > 0 && (
           <Tag
             label={t(

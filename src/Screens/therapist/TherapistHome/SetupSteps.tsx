@@ -4,7 +4,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useNavigator } from '../../../components/navigation/useNavigator';
 import { Card } from '../../../components/ui/Card';
 import { LinkRow } from '../../../components/ui/LinkRow';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { Tile } from '../../../components/ui/Tile';
 import { t } from '../../../locales/messages';
 import type { TherapistProfile } from '../../../types/therapists';
@@ -39,9 +39,7 @@ export function SetupSteps({ profile }: { profile: TherapistProfile }) {
           onPress={() => navigator.navigate(screen)}
         >
           <Text variant="strong">{title}</Text>
-          <Text variant="small" tone="muted">
-            {done ? t('Saved') : t('Needed before families can book')}
-          </Text>
+          <Caption>{done ? t('Saved') : t('Needed before families can book')}</Caption>
         </LinkRow>
       ))}
     </Card>

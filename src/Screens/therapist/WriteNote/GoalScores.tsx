@@ -8,7 +8,7 @@ import { TextField } from '../../../components/ui/form/TextField';
 import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
 import { Stack } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
+import { Caption, Text } from '../../../components/ui/Text';
 import { localDate, shortDateLabel } from '../../../components/ui/times';
 import { i18n, t } from '../../../locales/messages';
 import { mayBeAnother } from '../../../rules/goals';
@@ -31,12 +31,12 @@ interface Props {
 function LastTime({ last }: { last: ChartPoint | undefined }) {
   if (!last) return null;
   return (
-    <Text variant="small" tone="muted">
+    <Caption>
       {t('Last time: {score, number}, on {date}', {
         score: last.score,
         date: shortDateLabel(localDate(last.at)),
       })}
-    </Text>
+    </Caption>
   );
 }
 

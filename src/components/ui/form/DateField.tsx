@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { msg, t } from '../../../locales/messages';
 import { plainDigits } from '../../../types/typedText';
 import { Row, Stack } from '../Stack';
-import { Text } from '../Text';
+import { Caption } from '../Text';
 import { Field } from './Field';
 import { Input } from './Input';
 import type { Bound } from './TextField';
@@ -47,9 +47,9 @@ export function DateField<Values extends FieldValues>({ label, hint, ...bound }:
       >
         {PARTS.map(({ key, label: part, flex }) => (
           <Stack key={key} gap="xs" style={{ flex }}>
-            <Text variant="small" tone="muted" maxFontSizeMultiplier={1.5} aria-hidden>
+            <Caption maxFontSizeMultiplier={1.5} aria-hidden>
               {t(part)}
-            </Text>
+            </Caption>
             <Input
               ref={key === 'day' ? field.ref : undefined}
               label={t(part)}

@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { listLabel, t } from '../../../locales/messages';
 import { isUnanswered } from '../../../rules/failures';
@@ -11,6 +10,7 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Stack } from '../Stack';
 import { ClashDialog } from './ClashDialog';
+import { useSchemaForm } from './useSchemaForm';
 import { useSubmit, type Submission } from './useSubmit';
 
 interface Options<Values extends FieldValues, Output> {
@@ -52,10 +52,7 @@ export function useRevisedForm<Values extends FieldValues, Output>({
   save,
 }: Options<Values, Output>): RevisedForm<Values, Output> {
   const [start] = useState(() => copyOf(resume ?? { basis: latest, values: latest.values }));
-  const form = useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema),
-    defaultValues: start.values as DefaultValues<Values>,
-  });
+  const form = useSchemaForm(schema, start.values as DefaultValues<Values>);
   const basis = useRef<Basis<Values>>(start.basis);
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   const [broughtIn, setBroughtIn] = useState<string[]>([]);
