@@ -18,3 +18,13 @@ test('a code pasted with a dash, over a typed digit, signs in', async ({ school,
   await page.keyboard.press('ControlOrMeta+V');
   await expect(page.getByRole('heading', { name: 'Hello, Dana Parent' })).toBeVisible();
 });
+
+test('opening the confirmation by its address puts the focus on the code', async ({
+  school,
+  openDevice,
+}) => {
+  const page = await openDevice(await school.parent());
+  await page.goto('/confirm-email');
+  await page.waitForLoadState('networkidle');
+  await expect(page.getByLabel('Six-digit code')).toBeFocused();
+});

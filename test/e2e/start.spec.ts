@@ -57,6 +57,17 @@ test('a screen whose file has gone offers to load the app again', async ({
   await expect(page.getByText('No past sessions')).toBeVisible();
 });
 
+test('screens that did not come at first are fetched again unasked', async ({
+  school,
+  openDevice,
+}) => {
+  const page = await openDevice(await school.family());
+  await page.route(SESSION_SCREENS, (route) => route.abort(), { times: 1 });
+  const fetched = page.waitForResponse(SESSION_SCREENS);
+  await page.goto('/');
+  expect((await fetched).ok()).toBe(true);
+});
+
 test('a damaged saved copy is left out, and fetched again', async ({ school, openDevice }) => {
   const family = await school.family();
   const { startAt } = await school.booking(family, await school.therapist());

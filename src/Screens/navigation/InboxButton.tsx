@@ -23,7 +23,9 @@ export function InboxButton() {
       <IconButton
         icon={Bell}
         label={
-          count > 0 ? t('Notifications, {count} unread', { count: shown }) : t('Notifications')
+          count > 0
+            ? t('{count, plural, other {Notifications, {shown} unread}}', { count, shown })
+            : t('Notifications')
         }
         onPress={() => navigator.navigate('Inbox')}
       />

@@ -1,5 +1,4 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { t } from '../../locales/messages';
 import {
   screens,
   type HomeTab,
@@ -34,7 +33,7 @@ export const mayOpen = (viewer: Viewer, { name }: Destination): boolean =>
 
 /** A destination on top of the viewer's first screen, so that Back always has somewhere to go. */
 export function stateFor(viewer: Viewer, destination: Destination | undefined) {
-  const first = { name: viewer === 'guest' ? t('Welcome') : t('Home') };
+  const first: { name: ScreenName } = { name: viewer === 'guest' ? 'Welcome' : 'Home' };
   if (!destination || !mayOpen(viewer, destination)) return { routes: [first] };
   return { routes: destination.name === first.name ? [destination] : [first, destination] };
 }

@@ -2,11 +2,14 @@ import { reloadAppAsync } from 'expo';
 import { useEffect, useState, type ComponentType } from 'react';
 import { Pending } from '../../components/ui/Loaded';
 import { t } from '../../locales/messages';
+import { SECOND } from '../../rules/time';
 import { OFFLINE } from '../../store/connection/transport';
 import { useOnline } from '../../store/hooks';
+import type { ScreenGroup, ScreenName, ScreenProps, screens } from '../../types/navigation';
 import type { Role } from '../../types/route';
-import type { screens, ScreenGroup, ScreenName, ScreenProps } from '../../types/navigation';
 import * as accountScreens from './accountScreens';
+
+const RETRY_EVERY = 5 * SECOND;
 
 /** A group exports `NameScreen` for each of its screens. Home has a part in each role's group. */
 type Exports<Group extends ScreenGroup> = {
@@ -38,11 +41,17 @@ const load = async (group: ScreenGroup): Promise<object> =>
 
 /** Fetches all of a role's screens at once, to have them offline and after the server is updated. */
 export function useScreensOf(role: Role | undefined): void {
-  const online = useOnline();
   useEffect(() => {
-    // A screen that is opened without its file says so itself.
-    if (role) void Promise.allSettled(groupsOf[role].map(load));
-  }, [role, online]);
+    if (!role) return;
+    const attempt = () =>
+      Promise.all(groupsOf[role].map(load)).then(
+        () => clearInterval(retry),
+        () => {},
+      );
+    const retry = setInterval(attempt, RETRY_EVERY);
+    void attempt();
+    return () => clearInterval(retry);
+  }, [role]);
 }
 
 /** Stands in for a screen that is opened before its group has come. */

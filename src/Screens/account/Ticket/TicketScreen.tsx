@@ -3,6 +3,7 @@ import { OutcomeButton } from '../../../components/outcomes/OutcomeButton';
 import { useFresh } from '../../../components/requests/useFresh';
 import { StaffCancelButton } from '../../../components/sessions/StaffCancelButton';
 import { AboutSession } from '../../../components/tickets/AboutSession';
+import { authorLabel } from '../../../components/tickets/TicketCard';
 import { TicketStatusTag } from '../../../components/tickets/TicketStatusTag';
 import { Pending, shownData } from '../../../components/ui/Loaded';
 import { Page } from '../../../components/ui/Page';
@@ -27,11 +28,8 @@ const meanings: Record<TicketStatus, Message> = {
 
 function TicketThread({ ticket, isStaff }: { ticket: SupportTicket; isStaff: boolean }) {
   const now = useNow();
-  const { subject, status, session, userName, userRole, userEmail } = ticket;
-  const sender = t(
-    '{role, select, parent {{name}, parent} therapist {{name}, therapist} other {{name}, admin}}',
-    { role: userRole, name: userName },
-  );
+  const { subject, status, session, userEmail } = ticket;
+  const sender = authorLabel(ticket);
   return (
     <>
       <Stack gap="sm">
