@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { BlockList, isIPv6 } from 'node:net';
 import { expect, test } from 'vitest';
 import { parse } from 'yaml';
-import manifest from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 import { readSettings } from '../server/settings';
 
 const given = {

@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import * as z from 'zod';
-import manifest from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { errorReply } from '../../../src/types/errors';
 import type { Route } from '../../../src/types/route';
 import type { Contract } from '../Feature';

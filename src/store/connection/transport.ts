@@ -1,5 +1,5 @@
 import axios from 'axios';
-import manifest from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { msg, t, type Message } from '../../locales/messages';
 import { SECOND } from '../../rules/time';
 import { errorStatus, type ApiFailure } from '../../types/errors';
