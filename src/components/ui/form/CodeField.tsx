@@ -1,6 +1,5 @@
-import { useEffect, useRef } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 import { CodeField as Cells } from 'react-native-confirmation-code-field';
 import { CODE_LENGTH } from '../../../types/accounts';
 import { plainDigits } from '../../../types/typedText';
@@ -26,13 +25,6 @@ export function CodeField<Values extends FieldValues>({
   const control = useControlStyles();
   const styles = useStyles();
 
-  // A navigator that starts on this screen takes the focus away after the first render.
-  const input = useRef<TextInput>(null);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => input.current?.focus());
-    return () => cancelAnimationFrame(frame);
-  }, []);
-
   function change(typed: string): void {
     const code = digitsAfter(field.value, typed);
     if (code === field.value) return;
@@ -44,7 +36,7 @@ export function CodeField<Values extends FieldValues>({
   return (
     <Field label={bound.label} hint={bound.hint} error={fieldState.error?.message}>
       <Cells
-        ref={(cells) => field.ref((input.current = cells))}
+        ref={field.ref}
         aria-label={bound.label}
         aria-invalid={fieldState.invalid}
         value={field.value}
