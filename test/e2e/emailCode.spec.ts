@@ -25,6 +25,10 @@ test('opening the confirmation by its address puts the focus on the code', async
 }) => {
   const page = await openDevice(await school.parent());
   await page.goto('/confirm-email');
+  // Home is drawn beneath it, once its file has come.
+  await page
+    .getByRole('tab', { name: 'Upcoming', includeHidden: true })
+    .waitFor({ state: 'attached' });
   await page.waitForLoadState('networkidle');
   await expect(page.getByLabel('Six-digit code')).toBeFocused();
 });

@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useRef } from 'react';
-import { Platform } from 'react-native';
 import { useReducedMotion } from '../../components/ui/useReducedMotion';
 import { t } from '../../locales/messages';
 import { watchNetwork } from '../../services/watchNetwork';
@@ -82,8 +81,7 @@ export function RootNavigator({ afresh }: { afresh: boolean }) {
           // Without this a card grows with its content in browsers, and lists draw every row.
           cardStyle: { flex: 1 },
           headerMode: 'screen',
-          // In a browser it would take the focus from a field on the screen that the app starts on.
-          keyboardHandlingEnabled: Platform.OS !== 'web',
+
           ...(reducedMotion && { animation: 'none' }),
           header: ({ navigation, options, back }) => (
             <ScreenHeader title={options.title ?? ''} onBack={back && navigation.goBack} />

@@ -32,6 +32,8 @@ export function HomeTabs({ tabs }: { tabs: Partial<Record<HomeTab, ComponentType
   return (
     <Tabs.Navigator
       screenOptions={{ lazy: true, swipeEnabled: onPhone, animationEnabled }}
+      // In browsers the tabs can arrive beneath an open form, and would take the focus from it.
+      keyboardDismissMode={onPhone ? 'auto' : 'none'}
       screenLayout={({ children }) => <TabPanel>{children}</TabPanel>}
       tabBar={({ state, navigation }) => (
         <TabBar
