@@ -1,10 +1,15 @@
 import { defineConfig } from 'vitest/config';
+import { projectsOf, testFilesIn } from './test/support/vitestProjects';
 
 // Everything that needs only Node. Screen tests (*.test.tsx) run under Jest's phone presets.
+const files = testFilesIn('src', 'server', 'scripts', 'test').filter(
+  (file) => !/^test\/(servers|soak)\//.test(file),
+);
+
 export default defineConfig({
   test: {
-    include: ['{src,server,scripts,test}/**/*.test.ts'],
-    exclude: ['test/{e2e,servers,soak}/**'],
+    projects: projectsOf(files),
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

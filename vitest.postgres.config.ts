@@ -1,14 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { defineConfig } from 'vitest/config';
+import { testFilesIn } from './test/support/vitestProjects';
 
 /** Every test that starts a school, which here gets a database on a real PostgreSQL server. */
-const apiTests = ['server', 'test']
-  .flatMap((root) =>
-    readdirSync(root, { recursive: true, encoding: 'utf8' }).map((name) => join(root, name)),
-  )
-  .filter((file) => file.endsWith('.test.ts'))
-  .filter((file) => /\b(use|start)School\(/.test(readFileSync(file, 'utf8')));
+const apiTests = testFilesIn('server', 'test').filter((file) =>
+  /\b(use|start)School\(/.test(readFileSync(file, 'utf8')),
+);
 
 export default defineConfig({
   test: {
